@@ -1,0 +1,7 @@
+import type {WidgetSnapshot} from '../model/widgetSnapshot';
+
+export interface WidgetStore {
+  writeSnapshot(snapshot: WidgetSnapshot): Promise<void>;
+  clearSnapshot(): Promise<void>;
+  reloadWidgets(): Promise<void>;
+}
