@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {LANGUAGES} from './language';
 
 export const CATEGORIES = [
   'general',
@@ -12,7 +13,7 @@ export const CATEGORIES = [
   'daily_life',
 ] as const;
 
-const languageSchema = z.enum(['en', 'tr', 'ar']);
+const languageSchema = z.enum(LANGUAGES);
 const categorySchema = z.enum(CATEGORIES);
 const idSchema = z.string().regex(/^[a-z]+(-[a-z]+)*$/);
 const textSchema = z.string().trim().min(1);
