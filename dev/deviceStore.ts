@@ -1,0 +1,50 @@
+import {createStore, type StoreApi} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+import type {LiveActivityContent} from '../src/model/liveActivityContent';
+import type {ScheduledNotice} from '../src/model/notice';
+import type {WidgetSnapshot} from '../src/model/widgetSnapshot';
+import type {NotificationPermission} from '../src/platform/notifier';
+import type {Unsubscribe} from '../src/platform/subscription';
+import {addDomListener} from './addDomListener';
+import type {SyncStorage} from './memoryStorage';
+
+/** What a phone's operating system holds for the app, also across launches. */
+interface DeviceState {
+  hardwareId: string;
+  permission: NotificationPermission;
+  notices: ScheduledNotice[];
+  widgetSnapshot: WidgetSnapshot | null;
+  liveActivity: {content: LiveActivityContent; hasEnded: boolean} | null;
+}
+
+/** What the user does outside the app, through the panel. */
+type DeviceEvent = 'noticePress' | 'systemSettingsReturn';
+
+export interface DeviceStore extends StoreApi<DeviceState> {
+  emitEvent(event: DeviceEvent): void;
+  addEventListener(event: DeviceEvent, listener: () => void): Unsubscribe;
+}
+
+export function createDeviceStore(storage: SyncStorage): DeviceStore {
+  const events = new EventTarget();
+  const store = createStore<DeviceState>()(
+    persist(
+      (): DeviceState => ({
+        hardwareId: crypto.randomUUID(),
+        permission: 'undetermined',
+        notices: [],
+        widgetSnapshot: null,
+        liveActivity: null,
+      }),
+      {name: 'device', storage: createJSONStorage(() => storage)},
+    ),
+  );
+  // `persist` writes only on an update, and `hardwareId` must survive a reload.
+  store.setState({});
+  return {
+    ...store,
+    emitEvent: event => events.dispatchEvent(new Event(event)),
+    addEventListener: (event, listener) =>
+      addDomListener(events, event, listener),
+  };
+}

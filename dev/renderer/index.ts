@@ -1,0 +1,17 @@
+/**
+ * The preview's `react-native`: react-native-web, with a phone's handling of
+ * layout direction and of touch events.
+ */
+import * as Web from 'react-native-web';
+import {createStyles, withLayoutDirection} from './layoutDirection';
+import {withTouchEvents} from './touchEvents';
+
+export * from 'react-native-web';
+
+export const StyleSheet = {...Web.StyleSheet, create: createStyles};
+export const Text = withLayoutDirection<Web.TextProps>(Web.Text);
+export const View = withLayoutDirection(withTouchEvents(Web.View));
+export const TextInput = Object.assign(
+  withLayoutDirection<Web.TextInputProps>(Web.TextInput),
+  {State: Web.TextInput.State},
+);

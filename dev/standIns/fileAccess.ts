@@ -1,0 +1,27 @@
+import type {FileAccess} from '../../src/platform/fileAccess';
+
+export const fileAccess: FileAccess = {
+  pickFile: () =>
+    new Promise(resolve => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.oncancel = () => resolve(null);
+      input.onchange = () => {
+        const file = input.files![0];
+        resolve({
+          name: file.name,
+          byteCount: file.size,
+          readText: () => file.text(),
+        });
+      };
+      input.click();
+    }),
+  saveTextFile: async (fileName, text) => {
+    const anchor = document.createElement('a');
+    anchor.download = fileName;
+    anchor.href = URL.createObjectURL(new Blob([text]));
+    anchor.click();
+    URL.revokeObjectURL(anchor.href);
+    return true;
+  },
+};

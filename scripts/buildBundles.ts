@@ -1,0 +1,77 @@
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import path from 'node:path';
+
+const ROOT_DIRECTORY = path.join(__dirname, '..');
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build');
+const FORBIDDEN_SOURCE_PATTERN =
+  /^(benchmarks|dev|e2e|scripts|server|test)[\\/]|^src.*\.test\.tsx?$/;
+const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+function runCommand(executable: string, args: string[]): void {
+  execFileSync(executable, args, {cwd: ROOT_DIRECTORY, stdio: 'inherit'});
+}
+
+function findHermesc(): string {
+  const relativePath = HERMESC_PATHS[process.platform];
+  if (!relativePath) {
+    throw new Error(`hermes-compiler has no binary for ${process.platform}.`);
+  }
+  return require.resolve(`hermes-compiler/hermesc/${relativePath}`);
+}
+
+function assertOnlyAppSources(sourceMapPath: string): void {
+  const {sources}: {sources: string[]} = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  const forbiddenSources = sources
+    .map(source => path.relative(ROOT_DIRECTORY, source))
+    .filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
+  if (forbiddenSources.length > 0) {
+    throw new Error(
+      `${sourceMapPath} lists development files: ${forbiddenSources.join(
+        ', ',
+      )}`,
+    );
+  }
+}
+
+/** Returns the path of the Hermes bytecode. */
+function buildBundle(platform: 'ios' | 'android'): string {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
+  // The flags match those of React Native's Xcode and Gradle release builds.
+  runCommand(process.execPath, [
+    path.join(ROOT_DIRECTORY, 'node_modules/react-native/cli.js'),
+    'bundle',
+    `--platform=${platform}`,
+    '--entry-file=index.js',
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+  ]);
+  assertOnlyAppSources(sourceMapPath);
+  runCommand(findHermesc(), [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-output-source-map',
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]);
+  return bytecodePath;
+}
+
+mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+for (const platform of ['ios', 'android'] as const) {
+  const byteCount = statSync(buildBundle(platform)).size;
+  console.log(
+    `${platform}: ${byteCount.toLocaleString('en')} bytes of Hermes bytecode`,
+  );
+}
