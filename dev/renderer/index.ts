@@ -3,15 +3,15 @@
  * layout direction and of touch events.
  */
 import * as Web from 'react-native-web';
-import {createStyles, withLayoutDirection} from './layoutDirection';
+import {
+  createStyles,
+  withLayoutDirection,
+  withLogicalAlignment,
+} from './layoutDirection';
 import {withTouchEvents} from './touchEvents';
 
 export * from 'react-native-web';
 
 export const StyleSheet = {...Web.StyleSheet, create: createStyles};
-export const Text = withLayoutDirection<Web.TextProps>(Web.Text);
+export const Text = withLayoutDirection(withLogicalAlignment(Web.Text));
 export const View = withLayoutDirection(withTouchEvents(Web.View));
-export const TextInput = Object.assign(
-  withLayoutDirection<Web.TextInputProps>(Web.TextInput),
-  {State: Web.TextInput.State},
-);

@@ -1,24 +1,23 @@
 import React from 'react';
-import {type StyleProp, StyleSheet, type TextStyle} from 'react-native-web';
+import {
+  type StyleProp,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+} from 'react-native-web';
 
 /** Carries `direction`, which react-native-web's `StyleSheet` rejects. */
 const DIRECTION_PROPERTY = '--layout-direction';
 
-/** On a phone, these two values are relative to the layout direction. */
-const LOGICAL_ALIGNMENTS: Record<string, string> = {
-  left: 'start',
-  right: 'end',
+const LOGICAL_ALIGNMENTS: Record<string, object> = {
+  left: {textAlign: 'start'},
+  right: {textAlign: 'end'},
 };
 
 type WebStyle = Record<string, unknown>;
 
 function convertStyle({direction, ...style}: TextStyle): WebStyle {
-  const textAlign = LOGICAL_ALIGNMENTS[style.textAlign ?? 'auto'];
-  return {
-    ...style,
-    ...(textAlign && {textAlign}),
-    ...(direction && {[DIRECTION_PROPERTY]: direction}),
-  };
+  return direction ? {...style, [DIRECTION_PROPERTY]: direction} : style;
 }
 
 export function createStyles(
@@ -42,14 +41,26 @@ export function withLayoutDirection<
   Props extends {style?: StyleProp<TextStyle>},
 >(Component: React.ComponentType<Props>): React.ComponentType<Props> {
   return function DirectionalComponent(props) {
-    const {textAlign, [DIRECTION_PROPERTY]: direction} = convertStyle(
-      StyleSheet.flatten(props.style),
-    );
+    const style = convertStyle(StyleSheet.flatten(props.style));
+    const direction = style[DIRECTION_PROPERTY];
+    const isExplicit = direction === 'ltr' || direction === 'rtl';
+    return <Component {...props} {...(isExplicit && {dir: direction})} />;
+  };
+}
+
+/**
+ * On a phone, `left` and `right` follow the layout direction in a `Text`,
+ * though not in a `TextInput`.
+ */
+export function withLogicalAlignment(
+  Component: React.ComponentType<TextProps>,
+): React.ComponentType<TextProps> {
+  return function AlignedComponent(props) {
+    const {textAlign = 'auto'} = StyleSheet.flatten(props.style);
     return (
       <Component
         {...props}
-        {...((direction === 'ltr' || direction === 'rtl') && {dir: direction})}
-        style={textAlign ? [props.style, {textAlign}] : props.style}
+        style={[props.style, LOGICAL_ALIGNMENTS[textAlign]]}
       />
     );
   };
