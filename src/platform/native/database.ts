@@ -1,0 +1,79 @@
+import SQLite from 'react-native-sqlite-storage';
+import type {ResultSet, SQLError} from 'react-native-sqlite-storage';
+import type {Clock} from '../clock';
+import type {Database, SqlValue} from '../database';
+
+const DATABASE_NAME = 'dhakir.db';
+const OPEN_TIMEOUT_MS = 10_000;
+
+/**
+ * The library's callback API. Its published types lack `sqlBatch` and give the
+ * callbacks of `executeSql` a transaction argument that they never receive.
+ */
+interface Connection {
+  executeSql(
+    sql: string,
+    params: SqlValue[],
+    onSuccess: (result: ResultSet) => void,
+    onError: (error: SQLError) => void,
+  ): void;
+  sqlBatch(
+    statements: [sql: string, params: SqlValue[]][],
+    onSuccess: () => void,
+    onError: (error: SQLError) => void,
+  ): void;
+}
+
+/** The library reports most failures as plain objects. */
+function toError({message}: SQLError): Error {
+  return new Error(message);
+}
+
+/** Uses callbacks, because the library's promise resolves before the open. */
+function openConnection(clock: Clock): Promise<Connection> {
+  return new Promise((resolve, reject) => {
+    // On iOS a failed `sqlite3_open_v2` invokes neither callback.
+    const cancelTimeout = clock.startTimer(() => {
+      reject(
+        new Error(`Opening ${DATABASE_NAME} exceeded ${OPEN_TIMEOUT_MS} ms.`),
+      );
+    }, OPEN_TIMEOUT_MS);
+
+    SQLite.openDatabase(
+      // The default location is excluded from iOS backups.
+      {name: DATABASE_NAME, location: 'Library'},
+      connection => {
+        cancelTimeout();
+        resolve(connection as unknown as Connection);
+      },
+      error => {
+        cancelTimeout();
+        reject(toError(error));
+      },
+    );
+  });
+}
+
+export async function openDatabase(clock: Clock): Promise<Database> {
+  const connection = await openConnection(clock);
+
+  return {
+    query: (sql, params = []) =>
+      new Promise((resolve, reject) => {
+        connection.executeSql(
+          sql,
+          params,
+          result => resolve(result.rows.raw()),
+          error => reject(toError(error)),
+        );
+      }),
+    executeBatch: statements =>
+      new Promise((resolve, reject) => {
+        connection.sqlBatch(
+          statements.map(({sql, params = []}) => [sql, params]),
+          resolve,
+          error => reject(toError(error)),
+        );
+      }),
+  };
+}

@@ -1,0 +1,156 @@
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import type {Event, Notification} from '@notifee/react-native';
+import {Platform} from 'react-native';
+import type {ScheduledNotice} from '../../model/notice';
+import type {AppDependencies} from '../dependencies';
+import type {NotificationPermission, Notifier} from '../notifier';
+
+const CHANNEL_ID = 'reminders';
+const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
+const IOS_PENDING_LIMIT = 64;
+const ANDROID_PENDING_LIMIT = 50;
+
+type NotifierDependencies = Pick<
+  AppDependencies,
+  'clock' | 'keyValueStorage' | 'reportError'
+>;
+
+/** Each notification carries its `ScheduledNotice` as JSON in `data.notice`. */
+function getNoticeJson(notification?: Notification): string | null {
+  const json = notification?.data?.notice;
+  return typeof json === 'string' ? json : null;
+}
+
+async function createTriggerNotification(
+  notice: ScheduledNotice,
+): Promise<void> {
+  // Renames the channel if it exists; a no-op on iOS.
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: notice.channelName,
+    sound: 'default',
+  });
+  await notifee.createTriggerNotification(
+    {
+      id: notice.id,
+      title: notice.title,
+      body: notice.body,
+      data: {notice: JSON.stringify(notice)},
+      ios: {sound: 'default'},
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'ic_notification',
+        pressAction: {id: 'default'},
+      },
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: notice.fireAt,
+      // Android skips exact alarms unless the user grants a special permission.
+      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+    },
+  );
+}
+
+async function listPendingNotices(): Promise<ScheduledNotice[]> {
+  const pending = await notifee.getTriggerNotifications();
+  return pending.flatMap(({notification}) => {
+    const json = getNoticeJson(notification);
+    return json === null ? [] : [JSON.parse(json) as ScheduledNotice];
+  });
+}
+
+/** Subscribes at once, and keeps a press until there is a listener for it. */
+function observePresses(
+  reportError: NotifierDependencies['reportError'],
+): Notifier['addPressListener'] {
+  const listeners = new Set<() => void>();
+  let lastPressedJson: string | null = null;
+  let hasUnreportedPress = false;
+
+  function handlePress(notification?: Notification): void {
+    const json = getNoticeJson(notification);
+    // Android reports a launching press as an event and as the initial one.
+    if (json === null || json === lastPressedJson) {
+      return;
+    }
+    lastPressedJson = json;
+    hasUnreportedPress = listeners.size === 0;
+    listeners.forEach(listener => listener());
+  }
+
+  async function handleEvent({type, detail}: Event): Promise<void> {
+    if (type === EventType.PRESS) {
+      handlePress(detail.notification);
+    }
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+
+  return listener => {
+    listeners.add(listener);
+    if (hasUnreportedPress) {
+      hasUnreportedPress = false;
+      listener();
+    }
+    // Android reads it from the activity, which a headless start lacks. On iOS
+    // it is always null under scenes, and the press arrives as an event.
+    notifee
+      .getInitialNotification()
+      .then(initial => handlePress(initial?.notification))
+      .catch(reportError);
+    return () => {
+      listeners.delete(listener);
+    };
+  };
+}
+
+export function createNotifier({
+  clock,
+  keyValueStorage,
+  reportError,
+}: NotifierDependencies): Notifier {
+  const isAndroid = Platform.OS === 'android';
+
+  async function getPermission(): Promise<NotificationPermission> {
+    const {authorizationStatus} = await notifee.getNotificationSettings();
+    if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
+      return 'undetermined';
+    }
+    if (authorizationStatus !== AuthorizationStatus.DENIED) {
+      return 'granted';
+    }
+    // Android also reports DENIED before the first request.
+    const isUndetermined =
+      isAndroid &&
+      (await keyValueStorage.getItem(PERMISSION_REQUESTED_KEY)) === null;
+    return isUndetermined ? 'undetermined' : 'denied';
+  }
+
+  return {
+    pendingLimit: isAndroid ? ANDROID_PENDING_LIMIT : IOS_PENDING_LIMIT,
+    schedule: async notice => {
+      const isGranted = (await getPermission()) === 'granted';
+      // Notifee throws on a timestamp that is not in the future.
+      if (isGranted && notice.fireAt > clock.now()) {
+        await createTriggerNotification(notice);
+      }
+    },
+    cancel: id => notifee.cancelTriggerNotification(id),
+    cancelAll: () => notifee.cancelAllNotifications(),
+    permission: getPermission,
+    requestPermission: async () => {
+      await notifee.requestPermission({alert: true, sound: true, badge: false});
+      await keyValueStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+      return getPermission();
+    },
+    listPendingNotices,
+    addPressListener: observePresses(reportError),
+  };
+}

@@ -1,0 +1,14 @@
+import type {TurboModule} from 'react-native';
+import {TurboModuleRegistry} from 'react-native';
+
+export interface Spec extends TurboModule {
+  /** The build's API address; empty in a build without a server. */
+  getApiBaseUrl(): string;
+  /** Decodes the file at `uri` as UTF-8. */
+  readTextFile(uri: string): Promise<string>;
+  /** Writes `text` as UTF-8 and resolves to the `file:` URI. */
+  writeTemporaryFile(fileName: string, text: string): Promise<string>;
+  deleteTemporaryFile(fileName: string): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('NativeAppSupport');
