@@ -29,6 +29,6 @@ async function openDatabase(location: DatabaseLocation): Promise<Database> {
 
 /** Every call returns one connection, so an in-memory database keeps its rows. */
 export function createDatabaseOpener(location: DatabaseLocation): OpenDatabase {
-  let database: Database | undefined;
-  return async () => (database ??= await openDatabase(location));
+  let database: Promise<Database> | undefined;
+  return () => (database ??= openDatabase(location));
 }
