@@ -13,11 +13,3 @@
   font-size: 22px;
   opacity: 0.55;
 }
-
-.time-picker::-webkit-datetime-edit-hour-field:focus,
-.time-picker::-webkit-datetime-edit-minute-field:focus,
-.time-picker::-webkit-datetime-edit-ampm-field:focus {
-  border-radius: 8px;
-  background: rgb(120 128 124 / 22%);
-  color: inherit;
-}
