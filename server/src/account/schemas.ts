@@ -1,0 +1,6 @@
+import {z} from 'zod';
+import {queryIntegerSchema} from '../http/validation.js';
+
+export const deleteDataQuerySchema = z.object({
+  requestedAt: queryIntegerSchema,
+});

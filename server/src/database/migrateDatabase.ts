@@ -1,0 +1,26 @@
+import type {Knex} from 'knex';
+import * as createTables from '../../migrations/001-create-tables.js';
+
+interface NamedMigration extends Knex.Migration {
+  name: string;
+}
+
+// A static list keeps the recorded names free of a file extension, so the
+// TypeScript source and the compiled build can migrate the same database.
+const MIGRATIONS: NamedMigration[] = [
+  {name: '001-create-tables', ...createTables},
+];
+
+const migrationSource: Knex.MigrationSource<NamedMigration> = {
+  getMigrations: () => Promise.resolve(MIGRATIONS),
+  getMigrationName: migration => migration.name,
+  getMigration: migration => Promise.resolve(migration),
+};
+
+/** Applies the pending migrations and returns their names. */
+export async function migrateDatabase(database: Knex): Promise<string[]> {
+  const [, appliedNames] = (await database.migrate.latest({
+    migrationSource,
+  })) as [number, string[]];
+  return appliedNames;
+}

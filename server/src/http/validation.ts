@@ -1,0 +1,31 @@
+import express from 'express';
+import {z} from 'zod';
+import {ApiError} from './errors.js';
+
+export const MAX_BODY_BYTES = 1024 * 1024;
+
+export const parseJsonBody = express.json({limit: MAX_BODY_BYTES});
+
+export const nonNegativeIntegerSchema = z.int().min(0);
+
+/** Accepts decimal digits only; z.coerce would read an empty parameter as 0. */
+export const queryIntegerSchema = z.preprocess(
+  value =>
+    typeof value === 'string' && /^\d+$/.test(value) ? Number(value) : value,
+  nonNegativeIntegerSchema,
+);
+
+/** Returns the parsed body or query, or throws a 400 that names each invalid field. */
+export function parseRequest<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+): Output {
+  const result = schema.safeParse(input);
+  if (result.success) {
+    return result.data;
+  }
+  const problems = result.error.issues.map(
+    ({path, message}) => `${path.join('.') || 'JSON body'}: ${message}`,
+  );
+  throw new ApiError('invalid_request', problems.join('; '));
+}

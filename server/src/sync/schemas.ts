@@ -1,0 +1,75 @@
+import {z} from 'zod';
+import {
+  nonNegativeIntegerSchema,
+  queryIntegerSchema,
+} from '../http/validation.js';
+import {syncRecordSchema} from './recordSchemas.js';
+
+export const MAX_PAGE_SIZE = 1000;
+
+const dataEpochSchema = z.string().regex(/^[ -~]{0,128}$/);
+const recordPageSchema = z.array(syncRecordSchema).max(MAX_PAGE_SIZE);
+
+export const epochStateSchema = z.object({
+  dataEpoch: dataEpochSchema,
+  deletedBefore: nonNegativeIntegerSchema.meta({
+    description: 'Cutoff of the last deletion in epoch milliseconds, or 0.',
+  }),
+});
+
+export const epochMismatchErrorSchema = z
+  .object({
+    code: z.literal('epoch_mismatch'),
+    message: z.string(),
+    ...epochStateSchema.shape,
+  })
+  .meta({id: 'EpochMismatchError'});
+
+export const pushRequestSchema = z
+  .object({dataEpoch: dataEpochSchema, records: recordPageSchema})
+  .meta({id: 'PushRequest'});
+
+/** A push whose records are not validated yet, so that one cannot fail the rest. */
+export const pushEnvelopeSchema = pushRequestSchema.extend({
+  records: z.array(z.unknown()),
+});
+
+const rejectedRecordSchema = z
+  .object({
+    type: z.string().meta({description: 'As sent; empty if not a string.'}),
+    id: z.string().meta({description: 'As sent; empty if not a string.'}),
+    code: z
+      .enum(['unknown_type', 'invalid_id', 'invalid_data', 'invalid_record'])
+      .meta({id: 'RejectionCode'}),
+  })
+  .meta({id: 'RejectedRecord'});
+
+export const pushResponseSchema = z
+  .object({
+    conflictRecords: recordPageSchema.meta({
+      description:
+        'The stored copy of each record whose updatedAt was not later than the stored one.',
+    }),
+    rejectedRecords: z.array(rejectedRecordSchema),
+  })
+  .meta({id: 'PushResponse'});
+
+export const pullQuerySchema = z.object({
+  since: queryIntegerSchema,
+  dataEpoch: dataEpochSchema,
+});
+
+export const pullResponseSchema = z
+  .object({
+    records: recordPageSchema,
+    cursor: nonNegativeIntegerSchema,
+    hasMore: z.boolean(),
+  })
+  .meta({id: 'PullResponse'});
+
+export type EpochState = z.infer<typeof epochStateSchema>;
+export type PushEnvelope = z.infer<typeof pushEnvelopeSchema>;
+export type RejectedRecord = z.infer<typeof rejectedRecordSchema>;
+export type PushResponse = z.infer<typeof pushResponseSchema>;
+export type PullQuery = z.infer<typeof pullQuerySchema>;
+export type PullResponse = z.infer<typeof pullResponseSchema>;

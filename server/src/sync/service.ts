@@ -1,0 +1,77 @@
+import {createDeletedAccountError} from '../auth/authenticate.js';
+import type {Clock} from '../clock.js';
+import {ApiError} from '../http/errors.js';
+import {
+  MAX_PAGE_SIZE,
+  type EpochState,
+  type PullQuery,
+  type PullResponse,
+  type PushEnvelope,
+  type PushResponse,
+} from './schemas.js';
+import type {SyncStore} from './store.js';
+import {validateBatch} from './validateBatch.js';
+
+export interface SyncService {
+  pushRecords(userId: string, envelope: PushEnvelope): Promise<PushResponse>;
+  pullRecords(userId: string, query: PullQuery): Promise<PullResponse>;
+}
+
+function assertEpochMatches(
+  state: EpochState | undefined,
+  requestEpoch: string,
+): asserts state is EpochState {
+  if (!state) {
+    throw createDeletedAccountError();
+  }
+  const {dataEpoch, deletedBefore} = state;
+  if (dataEpoch !== requestEpoch) {
+    throw new ApiError(
+      'epoch_mismatch',
+      'dataEpoch is not the current epoch of this account.',
+      {dataEpoch, deletedBefore},
+    );
+  }
+}
+
+export function createSyncService(store: SyncStore, clock: Clock): SyncService {
+  return {
+    async pushRecords(userId, {dataEpoch, records}): Promise<PushResponse> {
+      if (records.length > MAX_PAGE_SIZE) {
+        throw new ApiError(
+          'payload_too_large',
+          `records has ${records.length} items; the limit is ${MAX_PAGE_SIZE}.`,
+        );
+      }
+      const {validRecords, rejectedRecords} = validateBatch(records);
+      const result = await store.upsertRecords({
+        userId,
+        dataEpoch,
+        records: validRecords,
+        receivedAt: clock.now(),
+      });
+      assertEpochMatches(result, dataEpoch);
+      // The upsert's snapshot predates the row lock and can miss the winning
+      // copies, so they are read in a second statement.
+      const conflictRecords =
+        result.conflictKeys.length > 0
+          ? await store.findRecords(userId, result.conflictKeys)
+          : [];
+      return {conflictRecords, rejectedRecords};
+    },
+
+    async pullRecords(userId, {since, dataEpoch}): Promise<PullResponse> {
+      const page = await store.findPage({
+        userId,
+        since,
+        pageSize: MAX_PAGE_SIZE,
+      });
+      assertEpochMatches(page, dataEpoch);
+      return {
+        records: page.records,
+        cursor: page.cursor,
+        hasMore: page.hasMore,
+      };
+    },
+  };
+}
