@@ -6,10 +6,9 @@ import {
 
 // The secrets are constant so that sessions survive a restart. They protect
 // nothing: POST /dev/identity signs in as any user.
-const DEVELOPMENT_DEFAULTS = {
+export const DEVELOPMENT_SECRETS = {
   ACCESS_TOKEN_SECRET: '0'.repeat(64),
   APPLE_TOKEN_ENCRYPTION_KEY: '1'.repeat(64),
-  LOG_LEVEL: 'warn',
 };
 
 export const ENVIRONMENT_FILE = new URL('../.env', import.meta.url);
@@ -18,7 +17,8 @@ export function parseDevelopmentConfig(
   environment: NodeJS.ProcessEnv,
 ): ServerConfig {
   return parseConfig(serverConfigSchema, {
-    ...DEVELOPMENT_DEFAULTS,
+    ...DEVELOPMENT_SECRETS,
+    LOG_LEVEL: 'warn',
     ...environment,
   });
 }
