@@ -66,7 +66,6 @@ export const dhikrSchema = narrationSchema.extend({
   furtherOccasions: z.array(occasionSchema),
 });
 
-export type Language = z.infer<typeof languageSchema>;
 export type LocalizedText = z.infer<typeof localizedTextSchema>;
 export type Category = z.infer<typeof categorySchema>;
 export type Citation = z.infer<typeof citationSchema>;

@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import {MINUTE_MS} from './dates';
 
 function createFormatter(timeZone: string): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat('en-US-u-ca-gregory', {

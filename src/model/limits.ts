@@ -1,0 +1,6 @@
+/** Upper bound of a goal, a target and a manual entry. */
+export const MAX_AMOUNT = 100_000;
+/** In Unicode code points. */
+export const MAX_LABEL_LENGTH = 60;
+export const MAX_TALLY_COUNT = 2 ** 31 - 1;
+export const MAX_REMINDER_TIME_COUNT = 5;

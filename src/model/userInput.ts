@@ -1,0 +1,61 @@
+import {toLatinDigits} from '../utils/digits';
+import {amountSchema, labelSchema} from './records';
+
+export type InputErrorCode =
+  | 'amountRequired'
+  | 'amountNotWhole'
+  | 'amountOutOfRange'
+  | 'labelRequired'
+  | 'labelTooLong'
+  | 'labelInvalid';
+
+export type ParsedInput<Value> =
+  | {isValid: true; value: Value}
+  | {isValid: false; errorCode: InputErrorCode};
+
+// Arabic keyboards and pasted text carry invisible direction marks.
+const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const PLAIN_INTEGER = /^-?\d+$/;
+const GROUPED_INTEGER = /^[1-9]\d{0,2}([,.\s٬،]\d{3})+$/;
+const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}]/u;
+
+/** Parses a goal, target or count typed in Latin, Arabic or Persian digits. */
+export function parseAmount(text: string): ParsedInput<number> {
+  const digits = toLatinDigits(text).replace(DIRECTION_MARKS, '').trim();
+  if (digits === '') {
+    return {isValid: false, errorCode: 'amountRequired'};
+  }
+  if (!PLAIN_INTEGER.test(digits) && !GROUPED_INTEGER.test(digits)) {
+    return {isValid: false, errorCode: 'amountNotWhole'};
+  }
+  const value = Number(digits.replace(/[^\d-]/g, ''));
+  return amountSchema.safeParse(value).success
+    ? {isValid: true, value}
+    : {isValid: false, errorCode: 'amountOutOfRange'};
+}
+
+/** Like `parseAmount`, but blank `text` means no target. */
+export function parseTarget(text: string): ParsedInput<number | null> {
+  const amount = parseAmount(text);
+  return !amount.isValid && amount.errorCode === 'amountRequired'
+    ? {isValid: true, value: null}
+    : amount;
+}
+
+/** Normalizes a label, so that the same words name the same counter. */
+export function parseLabel(text: string): ParsedInput<string> {
+  const value = text
+    .normalize('NFC')
+    .replace(DIRECTION_MARKS, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  if (value === '') {
+    return {isValid: false, errorCode: 'labelRequired'};
+  }
+  if (UNPRINTABLE_CHARACTER.test(value)) {
+    return {isValid: false, errorCode: 'labelInvalid'};
+  }
+  return labelSchema.safeParse(value).success
+    ? {isValid: true, value}
+    : {isValid: false, errorCode: 'labelTooLong'};
+}

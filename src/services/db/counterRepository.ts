@@ -1,0 +1,85 @@
+import type {CounterKey} from '../../model/counter';
+import {
+  EMPTY_RECORDS,
+  sumTallies,
+  type CountingRecords,
+} from '../../model/countingChanges';
+import type {CounterSession, Tally} from '../../model/records';
+import type {Database} from '../../platform/database';
+import {listDataColumns} from './recordTables';
+
+// Android binds a null SELECT parameter as empty text, so '' stands for null.
+const OPEN_SESSIONS_SQL = `
+  counter_sessions WHERE status = 'open' AND deleted = 0
+    AND COALESCE(dhikr_id, '') = ? AND COALESCE(label, '') = ?`;
+
+/** Undo reaches back through this many counted days of an opened counter. */
+const UNDOABLE_TALLY_LIMIT = 30;
+
+/**
+ * A counter can stay open for years, so only the tallies that `deviceId` can
+ * undo are listed; SQLite sums the rest.
+ */
+export async function loadCounterRecords(
+  database: Database,
+  key: CounterKey,
+  deviceId: string,
+): Promise<CountingRecords> {
+  const params = [key.dhikrId ?? '', key.label ?? ''];
+  const rows = await database.query<CounterSession & {count: number}>(
+    `SELECT id, ${listDataColumns('counterSession')},
+        (SELECT COALESCE(SUM(count), 0) FROM tallies
+          WHERE parent_id = counter_sessions.id AND deleted = 0) AS count
+      FROM ${OPEN_SESSIONS_SQL}`,
+    params,
+  );
+  const tallies = await database.query<Tally>(
+    `SELECT ${listDataColumns('tally')} FROM tallies
+      WHERE parent_id IN (SELECT id FROM ${OPEN_SESSIONS_SQL})
+        AND device_id = ? AND deleted = 0 AND count > 0
+      ORDER BY last_tap_at DESC LIMIT ${UNDOABLE_TALLY_LIMIT}`,
+    [...params, deviceId],
+  );
+  const unlistedCounts: Record<string, number> = {};
+  const sessions = rows.map(({count, ...session}) => {
+    unlistedCounts[session.id] =
+      count -
+      sumTallies(tallies.filter(tally => tally.parentId === session.id));
+    return session;
+  });
+  return {...EMPTY_RECORDS, sessions, tallies, unlistedCounts};
+}
+
+export interface GeneralCounterSummary {
+  label: string | null;
+  count: number;
+}
+
+/** Returns the open general counters, the most recently used one first. */
+export function loadGeneralCounters(
+  database: Database,
+): Promise<GeneralCounterSummary[]> {
+  return database.query<GeneralCounterSummary>(
+    `SELECT label, COALESCE(SUM(tally.count), 0) AS count
+      FROM counter_sessions session
+      LEFT JOIN tallies tally
+        ON tally.parent_id = session.id AND tally.deleted = 0
+      WHERE status = 'open' AND session.dhikr_id IS NULL AND session.deleted = 0
+      GROUP BY label
+      ORDER BY MAX(COALESCE(last_tap_at, started_at)) DESC`,
+  );
+}
+
+/** Returns the counter of the dhikr or label that received the latest tap. */
+export async function loadLastUsedCounterKey(
+  database: Database,
+): Promise<CounterKey | undefined> {
+  const rows = await database.query<CounterKey>(
+    `SELECT tally.dhikr_id AS dhikrId, session.label
+      FROM tallies tally
+      LEFT JOIN counter_sessions session ON session.id = tally.parent_id
+      WHERE tally.deleted = 0 AND tally.count > 0
+      ORDER BY tally.last_tap_at DESC, tally.rowid DESC LIMIT 1`,
+  );
+  return rows[0];
+}

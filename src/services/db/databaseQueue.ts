@@ -1,0 +1,83 @@
+import type {CountingChange} from '../../model/countingChanges';
+import type {CancelTimer, Clock} from '../../platform/clock';
+import type {Database} from '../../platform/database';
+import {buildCountingStatements} from './countingStatements';
+
+export const WRITE_RETRY_DELAY_MS = 1000;
+
+/** The only path to the database. It runs one task at a time, in order. */
+export interface DatabaseQueue {
+  /**
+   * Runs `task` after everything queued before it. While it runs, the database
+   * plus `listUnsavedChanges()` is exactly the current state. A task must not
+   * await the network or another task, since taps are written after it.
+   */
+  runTask<Result>(
+    task: (database: Database) => Promise<Result>,
+  ): Promise<Result>;
+  /** Starts an atomic write of `changes`, and retries until it succeeds. */
+  enqueueChanges(changes: CountingChange[]): void;
+  listUnsavedChanges(): readonly CountingChange[];
+  /** Call only inside a task, when no write is in flight. */
+  discardUnsavedChanges(): void;
+  /** Stops retrying. */
+  dispose(): void;
+}
+
+interface WriteListeners {
+  onWriteSuccess: () => void;
+  onWriteFailure: (error: unknown) => void;
+}
+
+export function createDatabaseQueue(
+  database: Database,
+  clock: Clock,
+  {onWriteSuccess, onWriteFailure}: WriteListeners,
+): DatabaseQueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  let unsavedChanges: CountingChange[] = [];
+  let isWriteQueued = false;
+  let cancelRetry: CancelTimer | undefined;
+
+  const runTask: DatabaseQueue['runTask'] = task => {
+    const result = lastTask.then(() => task(database));
+    // The caller handles the rejection; later tasks still run.
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+
+  async function writeUnsavedChanges(): Promise<void> {
+    isWriteQueued = false;
+    const changeCount = unsavedChanges.length;
+    await database.executeBatch(
+      buildCountingStatements(unsavedChanges, clock.now()),
+    );
+    unsavedChanges = unsavedChanges.slice(changeCount);
+  }
+
+  function queueWrite(): void {
+    cancelRetry?.();
+    if (isWriteQueued) {
+      return;
+    }
+    isWriteQueued = true;
+    runTask(writeUnsavedChanges).then(onWriteSuccess, error => {
+      cancelRetry?.();
+      cancelRetry = clock.startTimer(queueWrite, WRITE_RETRY_DELAY_MS);
+      onWriteFailure(error);
+    });
+  }
+
+  return {
+    runTask,
+    enqueueChanges: changes => {
+      unsavedChanges.push(...changes);
+      queueWrite();
+    },
+    listUnsavedChanges: () => unsavedChanges,
+    discardUnsavedChanges: () => {
+      unsavedChanges = [];
+    },
+    dispose: () => cancelRetry?.(),
+  };
+}

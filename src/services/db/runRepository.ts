@@ -1,0 +1,40 @@
+import {
+  EMPTY_RECORDS,
+  type CountingRecords,
+  type SkippedStep,
+} from '../../model/countingChanges';
+import type {SequenceRun, Tally} from '../../model/records';
+import type {Database} from '../../platform/database';
+import type {LocalDate} from '../../utils/dates';
+import {listDataColumns} from './recordTables';
+
+const CURRENT_RUN_IDS_SQL = `(
+  SELECT id FROM sequence_runs WHERE status = 'inProgress' AND device_id = ?1
+  UNION
+  SELECT run.id FROM tallies JOIN sequence_runs run ON run.id = parent_id
+    WHERE date = ?2)`;
+
+/** Loads the unfinished runs of `deviceId` and every run counted on `today`. */
+export async function loadCurrentRunRecords(
+  database: Database,
+  deviceId: string,
+  today: LocalDate,
+): Promise<CountingRecords> {
+  const params = [deviceId, today];
+  const runs = await database.query<SequenceRun>(
+    `SELECT id, ${listDataColumns('sequenceRun')} FROM sequence_runs
+      WHERE deleted = 0 AND id IN ${CURRENT_RUN_IDS_SQL}`,
+    params,
+  );
+  const tallies = await database.query<Tally>(
+    `SELECT ${listDataColumns('tally')} FROM tallies
+      WHERE deleted = 0 AND parent_id IN ${CURRENT_RUN_IDS_SQL}`,
+    params,
+  );
+  const skippedSteps = await database.query<SkippedStep>(
+    `SELECT run_id AS runId, step_index AS stepIndex FROM skipped_steps
+      WHERE run_id IN ${CURRENT_RUN_IDS_SQL}`,
+    params,
+  );
+  return {...EMPTY_RECORDS, runs, tallies, skippedSteps};
+}

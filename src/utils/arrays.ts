@@ -1,0 +1,27 @@
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** Returns the item with the greatest value; the last one on a tie. */
+export function maxBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): Item | undefined {
+  return items.reduce<Item | undefined>(
+    (best, item) =>
+      best === undefined || getValue(item) >= getValue(best) ? item : best,
+    undefined,
+  );
+}
+
+export function splitIntoChunks<Item>(
+  items: readonly Item[],
+  chunkSize: number,
+): Item[][] {
+  return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
