@@ -1,0 +1,75 @@
+import React, {useMemo} from 'react';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  type Metrics,
+} from 'react-native-safe-area-context';
+import AppFrame from './src/components/AppFrame';
+import ErrorBoundary from './src/components/ErrorBoundary';
+import SaveFailureBanner from './src/components/SaveFailureBanner';
+import {StoresContext, useStores} from './src/contexts/StoresContext';
+import {useAppStartup} from './src/hooks/useAppStartup';
+import {useSettings} from './src/hooks/useSettings';
+import {createI18n} from './src/i18n/createI18n';
+import {selectLanguage} from './src/model/language';
+import RootNavigator from './src/navigation/RootNavigator';
+import type {AppDependencies} from './src/platform/dependencies';
+import RecoveryScreen from './src/screens/RecoveryScreen';
+
+const StartedApp: React.FC = () => {
+  const {i18n, dependencies} = useStores();
+  const language = useSettings(state => state.language);
+  const appearance = useSettings(state => state.device.appearance);
+  return (
+    <AppFrame i18nInstance={i18n} language={language} appearance={appearance}>
+      <ErrorBoundary
+        onError={dependencies.reportError}
+        renderFallback={recover => (
+          <RecoveryScreen failure="render" onRecover={recover} />
+        )}>
+        <RootNavigator />
+      </ErrorBoundary>
+      <SaveFailureBanner />
+    </AppFrame>
+  );
+};
+
+interface AppProps {
+  dependencies: AppDependencies;
+  /** Needed where no native view measures the safe area. */
+  initialMetrics?: Metrics | null;
+}
+
+const App: React.FC<AppProps> = ({
+  dependencies,
+  initialMetrics = initialWindowMetrics,
+}) => {
+  const {stores, hasFailed, retry} = useAppStartup(dependencies);
+  // The user's own language is in the database, which may fail to open.
+  const deviceLanguage = selectLanguage(
+    dependencies.deviceLocale.getLanguageTags(),
+  );
+  const startupI18n = useMemo(
+    () => createI18n(deviceLanguage),
+    [deviceLanguage],
+  );
+
+  return (
+    <SafeAreaProvider initialMetrics={initialMetrics}>
+      {stores ? (
+        <StoresContext value={stores}>
+          <StartedApp />
+        </StoresContext>
+      ) : (
+        <AppFrame
+          i18nInstance={startupI18n}
+          language={deviceLanguage}
+          appearance="system">
+          {hasFailed && <RecoveryScreen failure="startup" onRecover={retry} />}
+        </AppFrame>
+      )}
+    </SafeAreaProvider>
+  );
+};
+
+export default App;

@@ -1,0 +1,136 @@
+import {PRAYERS} from '../src/model/prayers';
+import {getTallyId, type SyncedRecord, type Tally} from '../src/model/records';
+import {listRoutineSteps} from '../src/model/routines';
+import {HOUR_MS, listDatesEndingOn, type LocalDate} from '../src/utils/dates';
+
+const DEVICE_ID =
+  '0F3B6C1E-8D52-4A77-9C41-5E2A7B90D3F6.6a1d9e40-27c8-4b53-a0f2-c83e51b7d946';
+const DHIKR_IDS = [
+  'astaghfirullah',
+  'salawat-short',
+  'subhanallahi-wa-bihamdihi',
+  'la-hawla-wa-la-quwwata',
+  'la-ilaha-illallah',
+  'astaghfirullah',
+];
+const POST_PRAYER_STEPS = listRoutineSteps('post-prayer', 'none');
+
+export interface SampleDay {
+  goal: number;
+  runCount: number;
+  sessionCount: number;
+}
+
+interface SampleOptions {
+  endDate: LocalDate;
+  dayCount: number;
+  /** `dayAge` is 0 for `endDate`, 1 for the day before it, and so on. */
+  planDay: (dayAge: number) => SampleDay;
+  generateId: () => string;
+}
+
+function createTallyRecord(tally: Omit<Tally, 'deviceId'>): SyncedRecord {
+  const data = {...tally, deviceId: DEVICE_ID};
+  const id = getTallyId(data);
+  return {type: 'tally', id, updatedAt: data.lastTapAt, deleted: false, data};
+}
+
+function createRunRecords(
+  id: string,
+  date: LocalDate,
+  index: number,
+): SyncedRecord[] {
+  const startedAt = Date.parse(date) + (5 + index * 3.5) * HOUR_MS;
+  const completedAt = startedAt + 120_000;
+  return [
+    {
+      type: 'sequenceRun',
+      id,
+      updatedAt: completedAt,
+      deleted: false,
+      data: {
+        routineId: 'post-prayer',
+        prayer: PRAYERS[index],
+        status: 'completed',
+        startedAt,
+        completedAt,
+        deviceId: DEVICE_ID,
+      },
+    },
+    ...POST_PRAYER_STEPS.map(({stepIndex, dhikr, target}) =>
+      createTallyRecord({
+        parentId: id,
+        stepIndex,
+        date,
+        dhikrId: dhikr.id,
+        count: target,
+        lastTapAt: completedAt,
+      }),
+    ),
+  ];
+}
+
+function createSessionRecords(
+  id: string,
+  date: LocalDate,
+  index: number,
+  dayAge: number,
+): SyncedRecord[] {
+  const startedAt = Date.parse(date) + (13 + index) * HOUR_MS;
+  const dhikrId = DHIKR_IDS[(index + dayAge) % DHIKR_IDS.length];
+  const count = 40 + ((dayAge * 37 + index * 11) % 61);
+  const status = dayAge === 0 ? 'open' : 'closed';
+  return [
+    {
+      type: 'counterSession',
+      id,
+      updatedAt: startedAt,
+      deleted: false,
+      data: {
+        dhikrId,
+        label: null,
+        target: 100,
+        status,
+        startedAt,
+        deviceId: DEVICE_ID,
+      },
+    },
+    createTallyRecord({
+      parentId: id,
+      stepIndex: 0,
+      date,
+      dhikrId,
+      count,
+      lastTapAt: startedAt + 60_000,
+    }),
+  ];
+}
+
+/** Returns the records of a history in which each day follows `planDay`. */
+export function createSampleRecords({
+  endDate,
+  dayCount,
+  planDay,
+  generateId,
+}: SampleOptions): SyncedRecord[] {
+  return listDatesEndingOn(endDate, dayCount).flatMap((date, dayIndex) => {
+    const dayAge = dayCount - 1 - dayIndex;
+    const {goal, runCount, sessionCount} = planDay(dayAge);
+    const dayGoal: SyncedRecord = {
+      type: 'dayGoal',
+      id: date,
+      updatedAt: Date.parse(date),
+      deleted: false,
+      data: {goal},
+    };
+    return [
+      ...(runCount + sessionCount > 0 ? [dayGoal] : []),
+      ...Array.from({length: runCount}, (_, index) =>
+        createRunRecords(generateId(), date, index),
+      ).flat(),
+      ...Array.from({length: sessionCount}, (_, index) =>
+        createSessionRecords(generateId(), date, index, dayAge),
+      ).flat(),
+    ];
+  });
+}

@@ -1,0 +1,34 @@
+import type {Scene} from '../scene';
+
+function createSettingsScene(
+  name: string,
+  rowKey?: string,
+  run?: Scene['run'],
+): Scene {
+  return {
+    name,
+    sample: true,
+    run: async (page, t) => {
+      await page.getByTestId('tab-settings').click();
+      if (rowKey) {
+        await page.getByRole('button', {name: t(rowKey)}).click();
+      }
+      await run?.(page, t);
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  createSettingsScene('settings'),
+  createSettingsScene('settings-language', 'settings.language'),
+  createSettingsScene('settings-appearance', 'settings.appearance'),
+  createSettingsScene('settings-text-size', 'settings.arabicTextSize'),
+  createSettingsScene(
+    'settings-goal-error',
+    'settings.dailyGoal',
+    async (page, t) => {
+      await page.getByLabel(t('settings.goalLabel')).fill('1.5');
+      await page.getByRole('button', {name: t('common.save')}).click();
+    },
+  ),
+];

@@ -1,0 +1,46 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../contexts/ThemeContext';
+import {localizeDigits} from '../i18n/formatNumber';
+import type {Citation} from '../model/dhikr';
+import {spacing} from '../theme/spacing';
+import AppText from './AppText';
+import Icon from './Icon';
+import Tag from './Tag';
+
+interface CitationRowProps {
+  citation: Citation;
+}
+
+const CitationRow: React.FC<CitationRowProps> = ({citation}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const {collection, number, grade, gradedBy} = citation;
+  return (
+    <View accessible style={styles.row}>
+      <Icon name="book-open-variant" size={18} color="primary" />
+      <View style={styles.texts}>
+        <AppText variant="caption" color="textSecondary">
+          {`${t(`sources.collections.${collection}`)} ${localizeDigits(
+            number,
+            language,
+          )}`}
+        </AppText>
+        {gradedBy !== null && (
+          <AppText variant="small" color="textSecondary">
+            {t('sources.gradedBy')}
+          </AppText>
+        )}
+      </View>
+      {grade !== 'quran' && <Tag title={t(`sources.grades.${grade}`)} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  texts: {flex: 1},
+});
+
+export default CitationRow;

@@ -1,0 +1,58 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../theme/spacing';
+import AppText from './AppText';
+import BeadRing from './BeadRing';
+import Button from './Button';
+import Icon, {type IconName} from './Icon';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: {title: string; onPress: () => void};
+}
+
+/** Fills the place of content that is absent or could not be loaded. */
+const EmptyState: React.FC<EmptyStateProps> = ({
+  icon,
+  title,
+  message,
+  action,
+}) => (
+  <View style={styles.container}>
+    <BeadRing size={124} count={1} target={15}>
+      <Icon name={icon} size={38} color="primary" />
+    </BeadRing>
+    <View style={styles.texts}>
+      <AppText role="heading" variant="heading" align="center">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {message}
+      </AppText>
+    </View>
+    {action && (
+      <Button
+        title={action.title}
+        onPress={action.onPress}
+        style={styles.button}
+      />
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
+  texts: {gap: spacing.sm, maxWidth: 340},
+  button: {minWidth: 200},
+});
+
+export default EmptyState;

@@ -1,0 +1,44 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../contexts/ThemeContext';
+import {formatNumber} from '../i18n/formatNumber';
+import {parseAmount} from '../model/userInput';
+import {spacing} from '../theme/spacing';
+import Chip from './Chip';
+import TextField, {type TextFieldProps} from './TextField';
+
+interface NumberFieldProps extends TextFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Common values, offered below the field. */
+  presets: number[];
+}
+
+const NumberField: React.FC<NumberFieldProps> = ({presets, ...fieldProps}) => {
+  const {language} = useTheme();
+  const amount = parseAmount(fieldProps.value);
+  return (
+    <View style={styles.field}>
+      <TextField inputMode="numeric" selectTextOnFocus {...fieldProps} />
+      <View role="radiogroup" style={styles.presets}>
+        {presets.map(preset => (
+          <Chip
+            key={preset}
+            title={formatNumber(preset, language)}
+            isSelected={amount.isValid && amount.value === preset}
+            onPress={() =>
+              fieldProps.onChangeText(formatNumber(preset, language))
+            }
+          />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: {gap: spacing.md},
+  presets: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+});
+
+export default NumberField;

@@ -1,0 +1,47 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useDeviceSetting} from '../../hooks/useSettings';
+import {spacing} from '../../theme/spacing';
+import Card from '../Card';
+import ControlButton from './ControlButton';
+
+interface ControlBarProps extends React.PropsWithChildren {
+  canUndo: boolean;
+  onUndo: () => void;
+}
+
+/** Undo and the haptics switch, followed by the screen's own controls. */
+const ControlBar: React.FC<ControlBarProps> = ({canUndo, onUndo, children}) => {
+  const {t} = useTranslation();
+  const [hapticsOn, setHapticsOn] = useDeviceSetting('hapticsOn');
+  return (
+    <Card style={styles.bar}>
+      <ControlButton
+        testID="undo-button"
+        icon="undo-variant"
+        title={t('counter.undo')}
+        disabled={!canUndo}
+        onPress={onUndo}
+      />
+      <ControlButton
+        role="switch"
+        aria-checked={hapticsOn}
+        icon={hapticsOn ? 'vibrate' : 'vibrate-off'}
+        title={t('counter.haptics')}
+        onPress={() => setHapticsOn(!hapticsOn)}
+      />
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    paddingVertical: 0,
+    paddingHorizontal: spacing.xs,
+  },
+});
+
+export default ControlBar;

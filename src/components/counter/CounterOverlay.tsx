@@ -1,0 +1,93 @@
+import {useNavigation} from '@react-navigation/native';
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../contexts/StoresContext';
+import {useFocusedStore} from '../../hooks/useFocusedStore';
+import {parseTarget} from '../../model/userInput';
+import ConfirmationDialog from '../ConfirmationDialog';
+import ListGroup from '../ListGroup';
+import ListRow from '../ListRow';
+import NumberSheet from '../NumberSheet';
+import Sheet from '../Sheet';
+import NamedCountersSheet from './NamedCountersSheet';
+
+export type CounterOverlayName = 'menu' | 'target' | 'counters' | 'reset';
+
+interface CounterOverlayProps {
+  name: CounterOverlayName;
+  onCloseEyes: () => void;
+  onClose: () => void;
+}
+
+/** The sheet or dialog that is open above the counter. */
+const CounterOverlay: React.FC<CounterOverlayProps> = ({
+  name,
+  onCloseEyes,
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {counter, setTarget, reset, finish} = useFocusedStore(
+    useStores().counterStore,
+    state => state,
+  );
+
+  switch (name) {
+    case 'counters':
+      return (
+        <NamedCountersSheet currentLabel={counter.label} onClose={onClose} />
+      );
+    case 'target':
+      return (
+        <NumberSheet
+          title={t('counter.targetSheet.title')}
+          label={t('counter.targetSheet.label')}
+          hint={t('counter.targetSheet.hint')}
+          presets={[33, 100, 500, 1000]}
+          initialValue={counter.target}
+          parseText={parseTarget}
+          onSave={setTarget}
+          onClose={onClose}
+        />
+      );
+    case 'reset':
+      return (
+        <ConfirmationDialog
+          icon="restore"
+          title={t('counter.resetDialog.title')}
+          message={t('counter.resetDialog.message', {value: counter.count})}
+          confirmTitle={t('counter.reset')}
+          onConfirm={reset}
+          onClose={onClose}
+        />
+      );
+    case 'menu':
+      return (
+        <Sheet title={t('counter.menu')} onClose={onClose}>
+          <ListGroup>
+            <ListRow
+              icon="eye-closed"
+              title={t('counter.eyesClosed.title')}
+              caption={t('counter.eyesClosed.caption')}
+              onPress={() => {
+                onClose();
+                onCloseEyes();
+              }}
+            />
+            <ListRow
+              icon="check"
+              title={t('counter.finish')}
+              caption={t('counter.finishCaption')}
+              onPress={() => {
+                onClose();
+                finish();
+                navigation.goBack();
+              }}
+            />
+          </ListGroup>
+        </Sheet>
+      );
+  }
+};
+
+export default CounterOverlay;

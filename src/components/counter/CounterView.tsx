@@ -1,0 +1,101 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../contexts/StoresContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useCountingMode} from '../../hooks/useCountingMode';
+import {useFocusedStore} from '../../hooks/useFocusedStore';
+import {formatNumber} from '../../i18n/formatNumber';
+import {getCounterTitle} from '../../i18n/titles';
+import {findDhikr} from '../../model/catalogue';
+import IconButton from '../IconButton';
+import StackScreen from '../StackScreen';
+import ControlBar from './ControlBar';
+import ControlButton from './ControlButton';
+import CounterDisplay from './CounterDisplay';
+import CounterOverlay, {type CounterOverlayName} from './CounterOverlay';
+import EyesClosedView from './EyesClosedView';
+import TapArea from './TapArea';
+
+/** The counter that the counter store has open. */
+const CounterView: React.FC = () => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const {counterStore} = useStores();
+  const dhikrId = useFocusedStore(counterStore, ({counter}) => counter.dhikrId);
+  const label = useFocusedStore(counterStore, ({counter}) => counter.label);
+  const hasCount = useFocusedStore(
+    counterStore,
+    ({counter}) => counter.count > 0,
+  );
+  const canUndo = useFocusedStore(
+    counterStore,
+    ({counter}) => counter.undoableTally !== undefined,
+  );
+  const {isEyesClosed, setIsEyesClosed, playCue} = useCountingMode();
+  const [overlayName, setOverlayName] = useState<CounterOverlayName>();
+
+  const countTap = (): void =>
+    playCue(counterStore.getState().tap(), () =>
+      formatNumber(counterStore.getState().counter.count, language),
+    );
+  const undoTap = (): void => {
+    counterStore.getState().undo();
+    playCue('undo');
+  };
+
+  if (isEyesClosed) {
+    return (
+      <EyesClosedView onTap={countTap} onExit={() => setIsEyesClosed(false)} />
+    );
+  }
+  return (
+    <StackScreen
+      title={getCounterTitle({dhikrId, label}, t, language)}
+      headerAction={
+        <IconButton
+          icon="dots-horizontal"
+          label={t('counter.menu')}
+          onPress={() => setOverlayName('menu')}
+        />
+      }
+      footer={
+        <ControlBar canUndo={canUndo} onUndo={undoTap}>
+          {dhikrId === null ? (
+            <ControlButton
+              icon="format-list-bulleted"
+              title={t('counter.counters')}
+              onPress={() => setOverlayName('counters')}
+            />
+          ) : (
+            <ControlButton
+              icon="flag-outline"
+              title={t('counter.target')}
+              onPress={() => setOverlayName('target')}
+            />
+          )}
+          <ControlButton
+            icon="restore"
+            title={t('counter.reset')}
+            disabled={!hasCount}
+            onPress={() => setOverlayName('reset')}
+          />
+        </ControlBar>
+      }>
+      <TapArea onTap={countTap}>
+        <CounterDisplay
+          dhikr={dhikrId === null ? undefined : findDhikr(dhikrId)}
+          onTap={countTap}
+        />
+      </TapArea>
+      {overlayName && (
+        <CounterOverlay
+          name={overlayName}
+          onCloseEyes={() => setIsEyesClosed(true)}
+          onClose={() => setOverlayName(undefined)}
+        />
+      )}
+    </StackScreen>
+  );
+};
+
+export default CounterView;

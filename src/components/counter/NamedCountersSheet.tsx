@@ -1,0 +1,102 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../contexts/StoresContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useInputField} from '../../hooks/useInputField';
+import {useScreenQuery} from '../../hooks/useScreenQuery';
+import {useSubmission} from '../../hooks/useSubmission';
+import {formatNumber} from '../../i18n/formatNumber';
+import {parseLabel} from '../../model/userInput';
+import {loadGeneralCounters} from '../../services/db/counterRepository';
+import Banner from '../Banner';
+import Button from '../Button';
+import ListGroup from '../ListGroup';
+import OptionRow from '../OptionRow';
+import Sheet from '../Sheet';
+import TaskResult from '../TaskResult';
+import TextField from '../TextField';
+
+interface NamedCountersSheetProps {
+  currentLabel: string | null;
+  onClose: () => void;
+}
+
+/** Switches between the general counters, and starts a new one. */
+const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
+  currentLabel,
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const {open, openNamed} = useStores().counterStore.getState();
+  const query = useScreenQuery(loadGeneralCounters);
+  const field = useInputField(parseLabel);
+  const {submit, isPending, hasFailed} = useSubmission(onClose);
+  const [isAdding, setIsAdding] = useState(false);
+
+  const startCounter = (): void => {
+    const input = field.validate();
+    if (input.isValid) {
+      submit(() => openNamed(input.value));
+    }
+  };
+  return (
+    <Sheet
+      title={t(isAdding ? 'counter.named.add' : 'counter.named.title')}
+      isDirty={field.isDirty}
+      onClose={onClose}>
+      {hasFailed && (
+        <Banner tone="error" message={t('common.errors.loadMessage')} />
+      )}
+      {isAdding ? (
+        <>
+          <TextField
+            autoFocus
+            label={t('counter.named.label')}
+            placeholder={t('counter.named.placeholder')}
+            hint={t('counter.named.hint')}
+            onSubmitEditing={startCounter}
+            {...field.fieldProps}
+          />
+          <Button
+            title={t('counter.named.start')}
+            isBusy={isPending}
+            onPress={startCounter}
+          />
+        </>
+      ) : (
+        <>
+          <TaskResult task={query}>
+            {counters => (
+              <ListGroup>
+                {[
+                  counters.find(({label}) => label === null) ?? {
+                    label: null,
+                    count: 0,
+                  },
+                  ...counters.filter(({label}) => label !== null),
+                ].map(({label, count}) => (
+                  <OptionRow
+                    key={label ?? ''}
+                    title={label ?? t('counter.freeDhikr')}
+                    value={formatNumber(count, language)}
+                    isSelected={label === currentLabel}
+                    onPress={() => submit(() => open({dhikrId: null, label}))}
+                  />
+                ))}
+              </ListGroup>
+            )}
+          </TaskResult>
+          <Button
+            title={t('counter.named.add')}
+            icon="plus"
+            variant="secondary"
+            onPress={() => setIsAdding(true)}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+};
+
+export default NamedCountersSheet;

@@ -1,0 +1,24 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTapHandlers} from '../../hooks/useTapHandlers';
+
+interface TapAreaProps extends React.PropsWithChildren {
+  onTap: () => void;
+}
+
+/** Fills its parent and counts every finger. Keep other controls outside it. */
+const TapArea: React.FC<TapAreaProps> = ({onTap, children}) => (
+  <View
+    testID="tap-area"
+    collapsable={false}
+    style={styles.area}
+    {...useTapHandlers(onTap)}>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  area: {flex: 1},
+});
+
+export default TapArea;

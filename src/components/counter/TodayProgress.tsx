@@ -1,0 +1,45 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useProgress} from '../../hooks/useProgress';
+import {isGoalMet} from '../../model/progress';
+import {spacing} from '../../theme/spacing';
+import AppText from '../AppText';
+import Entrance from '../Entrance';
+import Icon from '../Icon';
+
+const TodayProgress: React.FC = () => {
+  const {t} = useTranslation();
+  const progress = useProgress();
+  const isMet = isGoalMet(progress);
+  return (
+    <View style={styles.row}>
+      {isMet && (
+        <Entrance distance={6}>
+          <Icon name="check-circle" size={16} color="primary" />
+        </Entrance>
+      )}
+      <AppText
+        variant="caption"
+        color={isMet ? 'primary' : 'textSecondary'}
+        isCompact>
+        {t('common.todayProgress', {
+          value: progress.total,
+          total: progress.goal,
+        })}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    pointerEvents: 'none',
+  },
+});
+
+export default TodayProgress;

@@ -1,0 +1,77 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/useLargeText';
+import {useRunAction} from '../../hooks/useRunAction';
+import {useDeviceSetting, useSettings} from '../../hooks/useSettings';
+import {formatNumber} from '../../i18n/formatNumber';
+import {radius, spacing} from '../../theme/spacing';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+import GoalSheet from '../GoalSheet';
+import OfferCard from './OfferCard';
+
+const SUGGESTED_GOALS = [
+  {goal: 100, caption: 'gentle'},
+  {goal: 300, caption: 'steady'},
+  {goal: 500, caption: 'everyPrayer'},
+] as const;
+
+/** Shown until the user chooses a goal or dismisses the card. */
+const GoalCard: React.FC = () => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const isLargeText = useLargeText();
+  const runAction = useRunAction();
+  const saveSetting = useSettings(state => state.saveSetting);
+  const hasChosenGoal = useSettings(state => state.hasChosenGoal);
+  const [isDismissed, setIsDismissed] = useDeviceSetting('isGoalCardDismissed');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      {!hasChosenGoal && !isDismissed && (
+        <OfferCard
+          title={t('home.goalCard.title')}
+          message={t('home.goalCard.message')}
+          onDismiss={() => setIsDismissed(true)}>
+          <View style={[styles.goals, !isLargeText && styles.row]}>
+            {SUGGESTED_GOALS.map(({goal, caption}) => (
+              <Card
+                key={goal}
+                isTinted
+                onPress={() => runAction(saveSetting('dailyGoal', goal))}
+                style={[styles.goal, !isLargeText && styles.fill]}>
+                <AppText variant="title" fontSize={19} color="primary">
+                  {formatNumber(goal, language)}
+                </AppText>
+                <AppText variant="small" color="textSecondary" align="center">
+                  {t(`home.goalCard.captions.${caption}`)}
+                </AppText>
+              </Card>
+            ))}
+          </View>
+          <Button
+            title={t('home.goalCard.custom')}
+            variant="plain"
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.custom}
+          />
+        </OfferCard>
+      )}
+      {isSheetOpen && <GoalSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  goals: {gap: spacing.sm},
+  row: {flexDirection: 'row'},
+  fill: {flex: 1},
+  goal: {alignItems: 'center', padding: spacing.sm, borderRadius: radius.sm},
+  custom: {marginVertical: -spacing.sm},
+});
+
+export default GoalCard;

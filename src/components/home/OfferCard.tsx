@@ -1,0 +1,54 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme/spacing';
+import AppText from '../AppText';
+import Card from '../Card';
+import IconButton from '../IconButton';
+
+interface OfferCardProps extends React.PropsWithChildren {
+  title: string;
+  message: string;
+  onDismiss: () => void;
+}
+
+/** A suggestion on Home that the user can dismiss. */
+const OfferCard: React.FC<OfferCardProps> = ({
+  title,
+  message,
+  onDismiss,
+  children,
+}) => {
+  const {t} = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <AppText role="heading" variant="bodyStrong">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {message}
+          </AppText>
+        </View>
+        <IconButton
+          icon="close"
+          label={t('common.dismiss')}
+          color="textSecondary"
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      </View>
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  header: {flexDirection: 'row', alignItems: 'flex-start'},
+  texts: {flex: 1, gap: 2},
+  dismiss: {marginTop: -10, marginEnd: -10},
+});
+
+export default OfferCard;

@@ -1,0 +1,5 @@
+import React from 'react';
+
+const PermissionBanner: React.FC = () => null;
+
+export default PermissionBanner;

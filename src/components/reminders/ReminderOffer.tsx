@@ -1,0 +1,5 @@
+import React from 'react';
+
+const ReminderOffer: React.FC = () => null;
+
+export default ReminderOffer;

@@ -1,0 +1,5 @@
+import React from 'react';
+
+const ReminderRows: React.FC = () => null;
+
+export default ReminderRows;

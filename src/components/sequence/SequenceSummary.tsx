@@ -1,0 +1,82 @@
+import {useNavigation} from '@react-navigation/native';
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStores} from '../../contexts/StoresContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useFocusedStore} from '../../hooks/useFocusedStore';
+import {formatNumber} from '../../i18n/formatNumber';
+import {getRunTitle} from '../../i18n/titles';
+import {BEAD_COUNT} from '../../model/beads';
+import {spacing} from '../../theme/spacing';
+import AppText from '../AppText';
+import BeadRing from '../BeadRing';
+import Button from '../Button';
+import TodayProgress from '../counter/TodayProgress';
+import Entrance from '../Entrance';
+import Icon from '../Icon';
+import ListGroup from '../ListGroup';
+import ListRow from '../ListRow';
+import RingNumber from '../RingNumber';
+import ScrollColumn from '../ScrollColumn';
+import StackScreen from '../StackScreen';
+
+const RING_SIZE = 196;
+
+const SequenceSummary: React.FC = () => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const navigation = useNavigation();
+  const sequence = useFocusedStore(
+    useStores().sequenceStore,
+    state => state.sequence,
+  );
+  const returnHome = (): void =>
+    navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
+
+  return (
+    <StackScreen
+      title={getRunTitle(sequence, t)}
+      footer={<Button title={t('common.done')} onPress={returnHome} />}>
+      <ScrollColumn
+        testID="sequence-summary"
+        contentContainerStyle={styles.content}>
+        <Entrance style={styles.result}>
+          <BeadRing size={RING_SIZE} count={BEAD_COUNT} target={BEAD_COUNT}>
+            <Icon name="check-circle" size={26} color="primary" />
+            <RingNumber value={sequence.count} ringSize={RING_SIZE} />
+          </BeadRing>
+          <View>
+            <AppText role="heading" variant="title" align="center">
+              {t('sequence.summary.title')}
+            </AppText>
+            <AppText color="textSecondary" align="center">
+              {t('sequence.summary.message')}
+            </AppText>
+          </View>
+        </Entrance>
+        <ListGroup>
+          {sequence.steps.map(({stepIndex, dhikr, count}) => (
+            <ListRow
+              key={stepIndex}
+              title={dhikr.titles[language]}
+              value={
+                count === 0
+                  ? t('sequence.skipped')
+                  : formatNumber(count, language)
+              }
+            />
+          ))}
+        </ListGroup>
+        <TodayProgress />
+      </ScrollColumn>
+    </StackScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {justifyContent: 'center', gap: spacing.xl},
+  result: {alignItems: 'center', gap: spacing.lg},
+});
+
+export default SequenceSummary;

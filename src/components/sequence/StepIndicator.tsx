@@ -1,0 +1,67 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import type {Sequence, StepProgress} from '../../model/sequence';
+import {spacing} from '../../theme/spacing';
+import AppText from '../AppText';
+import Column from '../Column';
+import ProgressBar from '../ProgressBar';
+
+interface StepIndicatorProps {
+  sequence: Sequence;
+  step: StepProgress;
+}
+
+const StepIndicator: React.FC<StepIndicatorProps> = ({sequence, step}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const {steps, count, target} = sequence;
+  const stepNumber = steps.indexOf(step) + 1;
+  const nextStep: StepProgress | undefined = steps[stepNumber];
+  return (
+    <Column accessible style={styles.indicator}>
+      <View style={styles.row}>
+        <AppText variant="label" color="primary" isCompact style={styles.fill}>
+          {t('sequence.step', {step: stepNumber, total: steps.length})}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" isCompact>
+          {t('common.countOfTotal', {value: count, total: target})}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        {steps.map(segment => (
+          <ProgressBar
+            key={segment.stepIndex}
+            fraction={segment.count / segment.target}
+            style={styles.fill}
+          />
+        ))}
+      </View>
+      <AppText
+        variant="small"
+        color="textSecondary"
+        isCompact
+        numberOfLines={1}>
+        {nextStep
+          ? t('sequence.next', {
+              title: nextStep.dhikr.titles[language],
+              value: nextStep.target,
+            })
+          : t('sequence.lastStep')}
+      </AppText>
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  indicator: {
+    gap: 6,
+    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  fill: {flex: 1},
+});
+
+export default StepIndicator;

@@ -1,0 +1,61 @@
+import React, {useState} from 'react';
+import type {IconName} from '../Icon';
+import ListGroup from '../ListGroup';
+import ListRow from '../ListRow';
+import OptionRow from '../OptionRow';
+import Sheet from '../Sheet';
+
+interface ChoiceRowProps<Option extends string> {
+  icon: IconName;
+  title: string;
+  options: readonly Option[];
+  selectedOption: Option;
+  getOptionTitle: (option: Option) => string;
+  onSelect: (option: Option) => void;
+  /** Shows the effect of the choice; the sheet then stays open. */
+  preview?: React.ReactNode;
+}
+
+/** A setting that opens a sheet of options. */
+function ChoiceRow<Option extends string>({
+  icon,
+  title,
+  options,
+  selectedOption,
+  getOptionTitle,
+  onSelect,
+  preview,
+}: ChoiceRowProps<Option>): React.ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectOption = (option: Option): void => {
+    onSelect(option);
+    setIsOpen(preview !== undefined);
+  };
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={title}
+        value={getOptionTitle(selectedOption)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          {preview}
+          <ListGroup>
+            {options.map(option => (
+              <OptionRow
+                key={option}
+                title={getOptionTitle(option)}
+                isSelected={option === selectedOption}
+                onPress={() => selectOption(option)}
+              />
+            ))}
+          </ListGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export default ChoiceRow;

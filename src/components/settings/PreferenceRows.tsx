@@ -1,0 +1,69 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRunAction} from '../../hooks/useRunAction';
+import {useDeviceSetting, useSettings} from '../../hooks/useSettings';
+import {CATALOGUE} from '../../model/catalogue';
+import {LANGUAGES, type Language} from '../../model/language';
+import {APPEARANCES, ARABIC_TEXT_SIZES} from '../../model/settings';
+import ArabicText from '../ArabicText';
+import Card from '../Card';
+import SwitchRow from '../SwitchRow';
+import ChoiceRow from './ChoiceRow';
+
+// Each language is named in itself, so that its readers can always find it.
+const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  tr: 'Türkçe',
+  ar: 'العربية',
+};
+
+const PreferenceRows: React.FC = () => {
+  const {t} = useTranslation();
+  const runAction = useRunAction();
+  const language = useSettings(state => state.language);
+  const saveSetting = useSettings(state => state.saveSetting);
+  const [appearance, setAppearance] = useDeviceSetting('appearance');
+  const [textSize, setTextSize] = useDeviceSetting('arabicTextSize');
+  const [hapticsOn, setHapticsOn] = useDeviceSetting('hapticsOn');
+  return (
+    <>
+      <ChoiceRow
+        icon="translate"
+        title={t('settings.language')}
+        options={LANGUAGES}
+        selectedOption={language}
+        getOptionTitle={option => LANGUAGE_NAMES[option]}
+        onSelect={option => runAction(saveSetting('language', option))}
+      />
+      <ChoiceRow
+        icon="theme-light-dark"
+        title={t('settings.appearance')}
+        options={APPEARANCES}
+        selectedOption={appearance}
+        getOptionTitle={option => t(`settings.appearances.${option}`)}
+        onSelect={setAppearance}
+      />
+      <ChoiceRow
+        icon="format-size"
+        title={t('settings.arabicTextSize')}
+        options={ARABIC_TEXT_SIZES}
+        selectedOption={textSize}
+        getOptionTitle={option => t(`settings.arabicTextSizes.${option}`)}
+        onSelect={setTextSize}
+        preview={
+          <Card isTinted>
+            <ArabicText>{CATALOGUE[0].arabic}</ArabicText>
+          </Card>
+        }
+      />
+      <SwitchRow
+        icon="vibrate"
+        title={t('settings.haptics')}
+        isOn={hapticsOn}
+        onChange={setHapticsOn}
+      />
+    </>
+  );
+};
+
+export default PreferenceRows;

@@ -1,0 +1,5 @@
+import React from 'react';
+
+const DeleteDataRow: React.FC = () => null;
+
+export default DeleteDataRow;

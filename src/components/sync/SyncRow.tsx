@@ -1,0 +1,5 @@
+import React from 'react';
+
+const SyncRow: React.FC = () => null;
+
+export default SyncRow;

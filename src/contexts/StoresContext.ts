@@ -1,0 +1,12 @@
+import {createContext, useContext} from 'react';
+import type {AppStores} from '../stores/createAppStores';
+
+export const StoresContext = createContext<AppStores | null>(null);
+
+export function useStores(): AppStores {
+  const stores = useContext(StoresContext);
+  if (!stores) {
+    throw new Error('useStores requires an enclosing StoresContext');
+  }
+  return stores;
+}

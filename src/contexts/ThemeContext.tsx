@@ -1,0 +1,47 @@
+import React, {createContext, useContext, useMemo} from 'react';
+import {useColorScheme} from 'react-native';
+import {isRightToLeft, type Language} from '../model/language';
+import type {Appearance} from '../model/settings';
+import {DARK_COLORS, LIGHT_COLORS, type Colors} from '../theme/colors';
+
+export interface Theme {
+  colorScheme: 'light' | 'dark';
+  colors: Colors;
+  language: Language;
+  /** Follows `language` at once; `I18nManager.isRTL` does not. */
+  direction: 'ltr' | 'rtl';
+}
+
+const ThemeContext = createContext<Theme | null>(null);
+
+interface ThemeProviderProps extends React.PropsWithChildren {
+  appearance: Appearance;
+  language: Language;
+}
+
+export const ThemeProvider: React.FC<ThemeProviderProps> = ({
+  appearance,
+  language,
+  children,
+}) => {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = appearance === 'system' ? systemScheme : appearance;
+  const theme = useMemo<Theme>(
+    () => ({
+      colorScheme,
+      colors: colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS,
+      language,
+      direction: isRightToLeft(language) ? 'rtl' : 'ltr',
+    }),
+    [colorScheme, language],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+};
+
+export function useTheme(): Theme {
+  const theme = useContext(ThemeContext);
+  if (!theme) {
+    throw new Error('useTheme requires an enclosing ThemeProvider');
+  }
+  return theme;
+}

@@ -1,0 +1,42 @@
+import type {Translation} from '../translation';
+
+export const home: Translation<'home', 'ar'> = {
+  greeting: 'السلام عليكم',
+  remainingCaption: 'لبلوغ هدف اليوم',
+  goalReachedCaption: 'تقبّل الله منك',
+  week_zero: 'لم يُبلغ الهدف في الأيام السبعة الأخيرة',
+  week_one: 'بلغت الهدف في يوم واحد من آخر سبعة أيام',
+  week_two: 'بلغت الهدف في يومين من آخر سبعة أيام',
+  week_few: 'بلغت الهدف في {{count}} أيام من آخر سبعة أيام',
+  week_many: 'بلغت الهدف في {{count}} يومًا من آخر سبعة أيام',
+  week_other: 'بلغت الهدف في {{count}} يوم من آخر سبعة أيام',
+  generalCounter: 'العدّاد الحر',
+  afterPrayer: 'بعد الصلاة',
+  collection: 'الأذكار',
+  afterPrayerToday: 'تسبيح الصلوات اليوم',
+  completed: 'تمّت',
+  notCompleted: 'لم تتم بعد',
+  lastUsed: 'آخر ذكر',
+  startAgain: 'ابدأ العدّ من جديد',
+  goalCard: {
+    title: 'اختر هدفك اليومي',
+    message: 'ابدأ بالقليل. يمكنك تغييره متى شئت من الإعدادات.',
+    captions: {
+      gentle: 'بداية يسيرة',
+      steady: 'وِرد ثابت',
+      everyPrayer: 'بعد كل صلاة',
+    },
+    custom: 'أختار عددًا آخر',
+  },
+  routines: {
+    title: 'أذكار اليوم والليلة',
+    now: 'الآن',
+    stepCount_zero: 'لا أذكار',
+    stepCount_one: 'ذكر واحد',
+    stepCount_two: 'ذكران',
+    stepCount_few: '{{count}} أذكار',
+    stepCount_many: '{{count}} ذكرًا',
+    stepCount_other: '{{count}} ذكر',
+    resume: 'تابع من الخطوة {{step}} من {{total}}',
+  },
+};

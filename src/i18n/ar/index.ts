@@ -1,0 +1,27 @@
+import {about} from './about';
+import {backup} from './backup';
+import {collection} from './collection';
+import {common} from './common';
+import {counter} from './counter';
+import {history} from './history';
+import {home} from './home';
+import {reminders} from './reminders';
+import {sequence} from './sequence';
+import {settings} from './settings';
+import {sources} from './sources';
+import {sync} from './sync';
+
+export const ar = {
+  about,
+  backup,
+  collection,
+  common,
+  counter,
+  history,
+  home,
+  reminders,
+  sequence,
+  settings,
+  sources,
+  sync,
+};

@@ -1,0 +1,35 @@
+import type {Translation} from '../translation';
+
+export const sequence: Translation<'sequence', 'ar'> = {
+  afterPrayer: {
+    fajr: 'بعد الفجر',
+    dhuhr: 'بعد الظهر',
+    asr: 'بعد العصر',
+    maghrib: 'بعد المغرب',
+    isha: 'بعد العشاء',
+    none: 'بعد الصلاة',
+  },
+  routines: {
+    morning: 'أذكار الصباح',
+    evening: 'أذكار المساء',
+    sleep: 'أذكار النوم',
+  },
+  unknownRoutine: 'وِرد',
+  forms: {'post-prayer': 'التسبيح', 'post-prayer-full': 'الأذكار كاملة'},
+  formCaptions: {
+    'post-prayer': '٣٣ و٣٣ و٣٤',
+    'post-prayer-full': 'الاستغفار، و٣٣ من كل ذكر، والتهليل، والأدعية',
+  },
+  options: {
+    title: 'بعد الصلاة',
+    open: 'تغيير الصلاة أو الصيغة',
+    prayer: 'الصلاة',
+    form: 'الصيغة',
+  },
+  step: 'الخطوة {{step}} من {{total}}',
+  next: 'التالي: {{title}} × {{value}}',
+  lastStep: 'الخطوة الأخيرة',
+  skip: 'تخطٍّ',
+  skipped: 'تم تخطيه',
+  summary: {title: 'أتممت الذكر', message: 'تقبّل الله منك'},
+};

@@ -1,0 +1,32 @@
+export const home = {
+  greeting: 'Assalamu alaikum',
+  remainingCaption: 'to reach today’s goal',
+  goalReachedCaption: 'May Allah accept it',
+  week_one: 'Goal reached on {{count}} of the last 7 days',
+  week_other: 'Goal reached on {{count}} of the last 7 days',
+  generalCounter: 'General counter',
+  afterPrayer: 'After prayer',
+  collection: 'Collection',
+  afterPrayerToday: 'After prayer today',
+  completed: 'Done',
+  notCompleted: 'Not done yet',
+  lastUsed: 'Last used',
+  startAgain: 'Count again',
+  goalCard: {
+    title: 'Choose your daily goal',
+    message: 'Start small. You can change it at any time in Settings.',
+    captions: {
+      gentle: 'A gentle start',
+      steady: 'A steady habit',
+      everyPrayer: 'After every prayer',
+    },
+    custom: 'Choose my own number',
+  },
+  routines: {
+    title: 'Daily adhkar',
+    now: 'Now',
+    stepCount_one: '{{count}} dhikr',
+    stepCount_other: '{{count}} dhikrs',
+    resume: 'Continue from step {{step}} of {{total}}',
+  },
+} as const;

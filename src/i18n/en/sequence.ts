@@ -1,0 +1,34 @@
+export const sequence = {
+  afterPrayer: {
+    fajr: 'After Fajr',
+    dhuhr: 'After Dhuhr',
+    asr: 'After Asr',
+    maghrib: 'After Maghrib',
+    isha: 'After Isha',
+    none: 'After prayer',
+  },
+  routines: {
+    morning: 'Morning adhkar',
+    evening: 'Evening adhkar',
+    sleep: 'Before sleep',
+  },
+  unknownRoutine: 'Routine',
+  forms: {'post-prayer': 'Tasbih', 'post-prayer-full': 'Full form'},
+  formCaptions: {
+    'post-prayer': '33, 33 and 34',
+    'post-prayer-full':
+      'Istighfar, 33 of each, the tahlil and the supplications',
+  },
+  options: {
+    title: 'After prayer',
+    open: 'Change the prayer or the form',
+    prayer: 'Prayer',
+    form: 'Form',
+  },
+  step: 'Step {{step}}/{{total}}',
+  next: 'Next: {{title}} × {{value}}',
+  lastStep: 'Last step',
+  skip: 'Skip',
+  skipped: 'Skipped',
+  summary: {title: 'Completed', message: 'May Allah accept it'},
+} as const;

@@ -1,0 +1,45 @@
+import type {TFunction} from 'i18next';
+import {findDhikr} from '../model/catalogue';
+import type {CounterKey} from '../model/counter';
+import type {Dhikr} from '../model/dhikr';
+import type {Language} from '../model/language';
+import type {SequenceRun} from '../model/records';
+import {isAfterPrayerRoutine, isRoutineId} from '../model/routines';
+
+/** Returns the user's label, else the dhikr's title, else "Free dhikr". */
+export function getCounterTitle(
+  {dhikrId, label}: CounterKey,
+  t: TFunction,
+  language: Language,
+): string {
+  if (dhikrId === null) {
+    return label ?? t('counter.freeDhikr');
+  }
+  return findDhikr(dhikrId)?.titles[language] ?? t('counter.unknownDhikr');
+}
+
+/** For example "After Maghrib" or "Morning adhkar". */
+export function getRunTitle(
+  {routineId, prayer}: Pick<SequenceRun, 'routineId' | 'prayer'>,
+  t: TFunction,
+): string {
+  if (isAfterPrayerRoutine(routineId)) {
+    return t(`sequence.afterPrayer.${prayer}`);
+  }
+  return isRoutineId(routineId) && !isAfterPrayerRoutine(routineId)
+    ? t(`sequence.routines.${routineId}`)
+    : t('sequence.unknownRoutine');
+}
+
+/** Returns null in Arabic, whose readers need no transliteration. */
+export function getTransliteration(
+  dhikr: Dhikr,
+  language: Language,
+): string | null {
+  if (language === 'ar') {
+    return null;
+  }
+  return language === 'tr'
+    ? dhikr.turkishTransliteration
+    : dhikr.transliteration;
+}

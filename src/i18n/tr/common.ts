@@ -1,0 +1,61 @@
+import type {Translation} from '../translation';
+
+export const common: Translation<'common', 'tr'> = {
+  appName: 'Zâkir',
+  back: 'Geri',
+  cancel: 'Vazgeç',
+  close: 'Kapat',
+  dismiss: 'Gizle',
+  done: 'Bitti',
+  save: 'Kaydet',
+  tryAgain: 'Tekrar dene',
+  loading: 'Yükleniyor',
+  today: 'Bugün',
+  yesterday: 'Dün',
+  ofTotal: '/ {{total}}',
+  countOfTotal: '{{value}} / {{total}}',
+  times: '× {{value}}',
+  todayProgress: 'Bugün {{value}} / {{total}}',
+  remaining: '{{value}} kaldı',
+  goalReached: 'Hedef tamam',
+  streak_one: '{{count}} günlük seri',
+  streak_other: '{{count}} günlük seri',
+  noStreak: 'Seri başlatın',
+  tabs: {
+    Home: 'Ana sayfa',
+    Collection: 'Zikirler',
+    History: 'Geçmiş',
+    Settings: 'Ayarlar',
+  },
+  prayers: {
+    fajr: 'Sabah',
+    dhuhr: 'Öğle',
+    asr: 'İkindi',
+    maghrib: 'Akşam',
+    isha: 'Yatsı',
+    none: 'Vakit seçme',
+  },
+  inputErrors: {
+    amountRequired: '1 ile {{maxAmount}} arasında bir tam sayı girin.',
+    amountNotWhole:
+      'Yalnızca rakam kullanın: 1 ile {{maxAmount}} arasında bir tam sayı.',
+    amountOutOfRange: 'Sayı 1 ile {{maxAmount}} arasında olmalı.',
+    labelRequired: 'En fazla {{maxLabelLength}} karakterlik bir ad girin.',
+    labelTooLong: 'Ad en fazla {{maxLabelLength}} karakter olabilir.',
+    labelInvalid: 'Adda kaydedilemeyen bir karakter var. Yeniden yazın.',
+  },
+  errors: {
+    unsavedTaps:
+      'Son dokunuşlarınız henüz kaydedilmedi. Yeniden denenirken uygulamayı açık tutun ve cihazınızda boş yer olduğundan emin olun.',
+    saveFailed:
+      'Kaydedilemedi. Cihazınızda boş yer olduğundan emin olup tekrar deneyin.',
+    loadTitle: 'Yüklenemedi',
+    loadMessage: 'Kayıtlarınız güvende. Lütfen tekrar deneyin.',
+    startupTitle: 'Kayıtlarınız açılamadı',
+    startupMessage:
+      'Hiçbir şey silinmedi. Cihazınızda boş yer olduğundan ve Zâkir’in güncel olduğundan emin olup tekrar deneyin.',
+    renderTitle: 'Bir sorun oluştu',
+    renderMessage: 'Sayımlarınız güvende. Devam etmek için ana sayfaya dönün.',
+    returnHome: 'Ana sayfaya dön',
+  },
+};

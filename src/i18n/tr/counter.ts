@@ -1,0 +1,41 @@
+import type {Translation} from '../translation';
+
+export const counter: Translation<'counter', 'tr'> = {
+  freeDhikr: 'Serbest zikir',
+  unknownDhikr: 'Diğer zikir',
+  count: 'Say',
+  tapHint: 'Saymak için ekrana dokunun',
+  round: '{{value}}. tur',
+  undo: 'Geri al',
+  target: 'Hedef',
+  haptics: 'Titreşim',
+  reset: 'Sıfırla',
+  counters: 'Sayaçlar',
+  menu: 'Diğer seçenekler',
+  finish: 'Bitir',
+  finishCaption: 'Bu sayımı kapatır. Geçmişinizde kalır.',
+  targetSheet: {
+    title: 'Hedef',
+    label: 'Bir turdaki sayı',
+    hint: 'Hedefsiz saymak için boş bırakın.',
+  },
+  resetDialog: {
+    title: 'Sayaç sıfırlansın mı?',
+    message:
+      'Sayaç 0’dan başlar. Çektiğiniz {{value}} zikir günlük toplamınızda ve geçmişinizde kalır.',
+  },
+  named: {
+    title: 'Sayaçlarım',
+    add: 'Yeni sayaç',
+    label: 'Ad',
+    placeholder: 'Örneğin Salavat',
+    hint: 'Her ad kendi sayısını tutar.',
+    start: 'Saymaya başla',
+  },
+  eyesClosed: {
+    title: 'Gözler kapalı',
+    caption: 'Yalnızca titreşimle sayan siyah ekran.',
+    exitHint: 'Çıkmak için basılı tutun',
+    exit: 'Gözler kapalı modundan çık',
+  },
+};

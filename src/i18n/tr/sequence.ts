@@ -1,0 +1,35 @@
+import type {Translation} from '../translation';
+
+export const sequence: Translation<'sequence', 'tr'> = {
+  afterPrayer: {
+    fajr: 'Sabah tesbihatı',
+    dhuhr: 'Öğle tesbihatı',
+    asr: 'İkindi tesbihatı',
+    maghrib: 'Akşam tesbihatı',
+    isha: 'Yatsı tesbihatı',
+    none: 'Namaz tesbihatı',
+  },
+  routines: {
+    morning: 'Sabah zikirleri',
+    evening: 'Akşam zikirleri',
+    sleep: 'Uyumadan önce',
+  },
+  unknownRoutine: 'Vird',
+  forms: {'post-prayer': 'Tesbih', 'post-prayer-full': 'Uzun tesbihat'},
+  formCaptions: {
+    'post-prayer': '33, 33 ve 34',
+    'post-prayer-full': 'İstiğfar, 33’er tesbih, tehlil ve dualar',
+  },
+  options: {
+    title: 'Namaz tesbihatı',
+    open: 'Vakti veya tesbihatı değiştir',
+    prayer: 'Vakit',
+    form: 'Tesbihat',
+  },
+  step: 'Adım {{step}}/{{total}}',
+  next: 'Sıradaki: {{title}} × {{value}}',
+  lastStep: 'Son adım',
+  skip: 'Atla',
+  skipped: 'Atlandı',
+  summary: {title: 'Tamamlandı', message: 'Allah kabul etsin'},
+};

@@ -1,0 +1,60 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import React, {useMemo, useState} from 'react';
+import {useTheme} from '../contexts/ThemeContext';
+import AboutScreen from '../screens/AboutScreen';
+import BackupScreen from '../screens/BackupScreen';
+import CounterScreen from '../screens/CounterScreen';
+import DayDetailScreen from '../screens/DayDetailScreen';
+import DhikrDetailScreen from '../screens/DhikrDetailScreen';
+import SequenceScreen from '../screens/SequenceScreen';
+import SyncScreen from '../screens/SyncScreen';
+import type {RootStackParamList} from './routes';
+import TabNavigator from './TabNavigator';
+import {useDeepLinks} from './useDeepLinks';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const RootNavigator: React.FC = () => {
+  const {colors, colorScheme, direction} = useTheme();
+  const navigation = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  useDeepLinks(navigation, isReady);
+
+  const theme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: {...DefaultTheme.colors, background: colors.background},
+    }),
+    [colors, colorScheme],
+  );
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      direction={direction}
+      onReady={() => setIsReady(true)}>
+      {/* A full-screen back gesture would cancel taps that slide a little. */}
+      <Stack.Navigator
+        screenOptions={{headerShown: false, fullScreenGestureEnabled: false}}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Counter" component={CounterScreen} />
+        <Stack.Screen name="GeneralCounter" component={CounterScreen} />
+        <Stack.Screen name="Sequence" component={SequenceScreen} />
+        <Stack.Screen name="DhikrDetail" component={DhikrDetailScreen} />
+        <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

@@ -1,0 +1,34 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {PrayerChoice} from '../model/prayers';
+import type {RoutineId} from '../model/routines';
+import type {LocalDate} from '../utils/dates';
+
+export type TabParamList = {
+  Home: undefined;
+  Collection: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Counter: {dhikrId: string};
+  /** Without parameters, resumes the most recently used general counter. */
+  GeneralCounter: {label: string | null} | undefined;
+  Sequence: {routineId: RoutineId; prayer?: PrayerChoice};
+  DhikrDetail: {dhikrId: string};
+  DayDetail: {date: LocalDate};
+  Sync: undefined;
+  Backup: undefined;
+  About: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

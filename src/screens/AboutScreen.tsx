@@ -1,0 +1,5 @@
+import React from 'react';
+
+const AboutScreen: React.FC = () => null;
+
+export default AboutScreen;

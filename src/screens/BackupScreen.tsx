@@ -1,0 +1,5 @@
+import React from 'react';
+
+const BackupScreen: React.FC = () => null;
+
+export default BackupScreen;

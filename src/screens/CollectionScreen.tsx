@@ -1,0 +1,5 @@
+import React from 'react';
+
+const CollectionScreen: React.FC = () => null;
+
+export default CollectionScreen;

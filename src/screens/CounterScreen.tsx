@@ -1,0 +1,28 @@
+import React, {useCallback, useMemo} from 'react';
+import CounterView from '../components/counter/CounterView';
+import StackScreen from '../components/StackScreen';
+import TaskResult from '../components/TaskResult';
+import {useStores} from '../contexts/StoresContext';
+import {useScreenTask} from '../hooks/useScreenTask';
+import type {RootScreenProps} from '../navigation/routes';
+
+/** Serves both the Counter and the General Counter routes. */
+const CounterScreen: React.FC<
+  RootScreenProps<'Counter' | 'GeneralCounter'>
+> = ({route: {params}}) => {
+  const {open} = useStores().counterStore.getState();
+  const key = useMemo(
+    () => params && {dhikrId: null, label: null, ...params},
+    [params],
+  );
+  const opening = useScreenTask(useCallback(() => open(key), [open, key]));
+  return opening.status === 'loaded' ? (
+    <CounterView />
+  ) : (
+    <StackScreen title="">
+      <TaskResult task={opening} />
+    </StackScreen>
+  );
+};
+
+export default CounterScreen;

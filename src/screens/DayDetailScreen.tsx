@@ -1,0 +1,5 @@
+import React from 'react';
+
+const DayDetailScreen: React.FC = () => null;
+
+export default DayDetailScreen;

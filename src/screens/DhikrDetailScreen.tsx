@@ -1,0 +1,5 @@
+import React from 'react';
+
+const DhikrDetailScreen: React.FC = () => null;
+
+export default DhikrDetailScreen;

@@ -1,0 +1,5 @@
+import React from 'react';
+
+const HistoryScreen: React.FC = () => null;
+
+export default HistoryScreen;

@@ -1,0 +1,69 @@
+import {useIsFocused} from '@react-navigation/native';
+import React from 'react';
+import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Column from '../components/Column';
+import GoalCard from '../components/home/GoalCard';
+import HomeHeader from '../components/home/HomeHeader';
+import LastUsedCard from '../components/home/LastUsedCard';
+import PrayerCard from '../components/home/PrayerCard';
+import ProgressCard from '../components/home/ProgressCard';
+import RoutineList from '../components/home/RoutineList';
+import Shortcuts from '../components/home/Shortcuts';
+import ReminderOffer from '../components/reminders/ReminderOffer';
+import TaskResult from '../components/TaskResult';
+import {useTheme} from '../contexts/ThemeContext';
+import {useHome} from '../hooks/useHome';
+import {spacing} from '../theme/spacing';
+
+const HomeScreen: React.FC = () => {
+  const {colors} = useTheme();
+  const isFocused = useIsFocused();
+  const statusBarHeight = useSafeAreaInsets().top;
+  const home = useHome();
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <View
+        style={{height: statusBarHeight, backgroundColor: colors.headerTop}}
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <HomeHeader />
+        <Column>
+          <ProgressCard
+            previousDays={
+              home.status === 'loaded' ? home.data.previousDays : []
+            }
+          />
+          <GoalCard />
+          <Shortcuts />
+          <TaskResult task={home}>
+            {({
+              completedPrayers,
+              suggestedPrayer,
+              routineOffers,
+              lastUsedCounter,
+            }) => (
+              <>
+                <PrayerCard
+                  completedPrayers={completedPrayers}
+                  suggestedPrayer={suggestedPrayer}
+                />
+                {lastUsedCounter && <LastUsedCard counter={lastUsedCounter} />}
+                <RoutineList offers={routineOffers} />
+                <ReminderOffer />
+              </>
+            )}
+          </TaskResult>
+        </Column>
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  content: {paddingBottom: spacing.xl},
+});
+
+export default HomeScreen;

@@ -1,0 +1,35 @@
+import React, {useCallback} from 'react';
+import SequenceSummary from '../components/sequence/SequenceSummary';
+import SequenceView from '../components/sequence/SequenceView';
+import StackScreen from '../components/StackScreen';
+import TaskResult from '../components/TaskResult';
+import {useStores} from '../contexts/StoresContext';
+import {useFocusedStore} from '../hooks/useFocusedStore';
+import {useScreenTask} from '../hooks/useScreenTask';
+import type {RootScreenProps} from '../navigation/routes';
+import {selectVisibleStep} from '../stores/sequenceStore';
+
+/** Runs the post-prayer sequence and every other routine. */
+const SequenceScreen: React.FC<RootScreenProps<'Sequence'>> = ({route}) => {
+  const {routineId, prayer} = route.params;
+  const {sequenceStore} = useStores();
+  const {open} = sequenceStore.getState();
+  const opening = useScreenTask(
+    useCallback(() => open(routineId, prayer), [open, routineId, prayer]),
+  );
+  const isFinished = useFocusedStore(
+    sequenceStore,
+    state => selectVisibleStep(state) === undefined,
+  );
+
+  if (opening.status !== 'loaded') {
+    return (
+      <StackScreen title="">
+        <TaskResult task={opening} />
+      </StackScreen>
+    );
+  }
+  return isFinished ? <SequenceSummary /> : <SequenceView />;
+};
+
+export default SequenceScreen;

@@ -1,0 +1,5 @@
+import React from 'react';
+
+const SyncScreen: React.FC = () => null;
+
+export default SyncScreen;

@@ -1,0 +1,17 @@
+import type {CountingChange} from '../model/countingChanges';
+import type {Tally} from '../model/records';
+import {toLocalDate} from '../utils/dates';
+import type {StoreContext} from './storeContext';
+
+/** Returns the change for one tap of this device, at this moment. */
+export function createTap(
+  {dependencies: {clock}, deviceId}: StoreContext,
+  subject: Pick<Tally, 'parentId' | 'stepIndex' | 'dhikrId'>,
+): CountingChange {
+  const now = clock.now();
+  const date = toLocalDate(now, clock);
+  return {
+    kind: 'addTaps',
+    tally: {...subject, deviceId, date, count: 1, lastTapAt: now},
+  };
+}

@@ -1,0 +1,53 @@
+export const LIGHT_COLORS = {
+  background: '#F5F9F3',
+  surface: '#FFFFFF',
+  surfaceTinted: '#E4F6DA',
+  text: '#17241A',
+  textSecondary: '#5A6B5D',
+  primary: '#1F7A2B',
+  onPrimary: '#FFFFFF',
+  /** Marks the latest bead and today. Never a text colour. */
+  highlight: '#B97C0A',
+  track: '#D9E6D5',
+  divider: '#E3EBE0',
+  danger: '#C62828',
+  dangerSurface: '#FDECEA',
+  headerTop: '#0F4A24',
+  headerBottom: '#2B8236',
+  onHeader: '#FFFFFF',
+  moon: '#F3D27F',
+  heatmapLow: '#CFEBC4',
+  heatmapHigh: '#8FCF86',
+  switchTrack: '#7F9181',
+  switchThumb: '#FFFFFF',
+  scrim: 'rgba(8, 20, 12, 0.5)',
+  shadow: 'rgba(23, 60, 30, 0.06)',
+  eyesClosedBackground: '#000000',
+  onEyesClosed: '#7A7A7A',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  ...LIGHT_COLORS,
+  background: '#0B140E',
+  surface: '#152219',
+  surfaceTinted: '#1B3322',
+  text: '#EAF3E8',
+  textSecondary: '#9DB2A0',
+  primary: '#6FD070',
+  onPrimary: '#08210D',
+  highlight: '#EDBE5A',
+  track: '#273A2C',
+  divider: '#223327',
+  danger: '#FF8A80',
+  dangerSurface: '#38201D',
+  headerTop: '#06170E',
+  headerBottom: '#14452A',
+  heatmapLow: '#21432A',
+  heatmapHigh: '#357540',
+  switchTrack: '#5C7261',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  shadow: 'rgba(0, 0, 0, 0.2)',
+};

@@ -1,0 +1,78 @@
+import type {AxiosInstance} from 'axios';
+import {randomUUID} from 'node:crypto';
+import {createFakeClock, type FakeClock} from './fakes/clock';
+import {createFakeDatabase} from './fakes/database';
+import {createFakeFileAccess} from './fakes/fileAccess';
+import {createFakeIdentityProvider} from './fakes/identityProvider';
+import {createFakeLiveActivity} from './fakes/liveActivity';
+import {createFakeNotifier} from './fakes/notifier';
+import {createFakeStorage} from './fakes/storage';
+import {
+  createFakeConnectivity,
+  createFakeHaptics,
+  createFakeKeepAwake,
+  createFakeLifecycle,
+  createFakeLinks,
+} from './fakes/system';
+import {FakeTimePicker} from './fakes/timePicker';
+import {createFakeWidgetStore} from './fakes/widgetStore';
+
+export interface DeviceOptions {
+  /** ISO 8601. The default is Sunday 10 January 2027, 13:00 in Istanbul. */
+  time?: string;
+  timeZone?: string;
+  /** Replaces `time` and `timeZone`, so that devices can share one clock. */
+  clock?: FakeClock;
+  languageTags?: string[];
+  region?: string;
+  databasePath?: string;
+  httpClient?: AxiosInstance;
+}
+
+/** Returns `AppDependencies` made of fakes. It outlives an app, like a phone. */
+export function createDevice({
+  time = '2027-01-10T13:00:00+03:00',
+  timeZone = 'Europe/Istanbul',
+  clock = createFakeClock(time, timeZone),
+  languageTags = ['en-GB'],
+  region = 'GB',
+  databasePath,
+  httpClient,
+}: DeviceOptions = {}) {
+  const database = createFakeDatabase(clock, databasePath);
+  const hardwareId = randomUUID();
+  const reportedErrors: unknown[] = [];
+  return {
+    appVersion: '1.0.0',
+    database,
+    openDatabase: async () => database,
+    keyValueStorage: createFakeStorage(),
+    secureStorage: createFakeStorage(),
+    clock,
+    generateId: (): string => randomUUID(),
+    getHardwareId: async (): Promise<string> => hardwareId,
+    deviceLocale: {
+      getLanguageTags: () => languageTags,
+      getRegion: () => region,
+      uses24HourClock: () => true,
+    },
+    haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
+    notifier: createFakeNotifier(),
+    liveActivity: createFakeLiveActivity(),
+    widgetStore: createFakeWidgetStore(),
+    identityProvider: createFakeIdentityProvider(),
+    connectivity: createFakeConnectivity(),
+    appLifecycle: createFakeLifecycle(),
+    links: createFakeLinks(),
+    fileAccess: createFakeFileAccess(),
+    TimePicker: FakeTimePicker,
+    httpClient: httpClient ?? null,
+    reportedErrors,
+    reportError: (error: unknown) => {
+      reportedErrors.push(error);
+    },
+  };
+}
+
+export type Device = ReturnType<typeof createDevice>;

@@ -1,0 +1,17 @@
+import type {LiveActivityContent} from '../../src/model/liveActivityContent';
+
+type Method = 'start' | 'update' | 'end';
+
+export function createFakeLiveActivity() {
+  const calls: {method: Method; content: LiveActivityContent | null}[] = [];
+  const recordCall =
+    (method: Method) => async (content: LiveActivityContent | null) => {
+      calls.push({method, content});
+    };
+  return {
+    calls,
+    start: recordCall('start'),
+    update: recordCall('update'),
+    end: recordCall('end'),
+  };
+}

@@ -1,0 +1,82 @@
+import {act, fireEvent, render} from '@testing-library/react-native';
+import React from 'react';
+import App from '../App';
+import {createDevice, type Device} from './createDevice';
+import {flushPromises} from './flushPromises';
+
+const METRICS = {
+  frame: {x: 0, y: 0, width: 390, height: 844},
+  insets: {top: 47, bottom: 34, left: 0, right: 0},
+};
+
+/** Runs `action`, then everything that follows from it without time passing. */
+export function settle(action?: () => unknown) {
+  return act(async () => {
+    await action?.();
+    await flushPromises();
+  });
+}
+
+export function createTouchEvent(identifier = 0, pageX = 200, pageY = 400) {
+  return {nativeEvent: {changedTouches: [{identifier, pageX, pageY}]}};
+}
+
+/** Renders the whole app on `device`, with helpers that act as its user. */
+export async function launchApp(device: Device = createDevice()) {
+  const view = render(<App dependencies={device} initialMetrics={METRICS} />);
+  await settle();
+
+  const pressElement = async (
+    element: Parameters<typeof fireEvent.press>[0],
+  ) => {
+    fireEvent.press(element);
+    await settle();
+    // A screen that the press opened starts its own load after it mounts.
+    await settle();
+  };
+
+  return {
+    ...view,
+    device,
+    /** Presses the control with the accessible `name`. */
+    press: (name: string | RegExp, role = 'button') =>
+      pressElement(view.getByRole(role, {name})),
+    pressTestId: (testId: string) => pressElement(view.getByTestId(testId)),
+    typeText: async (label: string, text: string) => {
+      fireEvent.changeText(view.getByLabelText(label), text);
+      await settle();
+    },
+    /** Taps the tap area `tapCount` times, with no time in between. */
+    tap: (tapCount = 1) => {
+      const tapArea = view.getByTestId('tap-area');
+      return settle(() => {
+        for (let index = 0; index < tapCount; index++) {
+          tapArea.props.onTouchStart(createTouchEvent());
+          tapArea.props.onTouchEnd(createTouchEvent());
+        }
+      });
+    },
+    openLink: async (url: string) => {
+      await settle(() => device.links.receiveUrl(url));
+      await settle();
+    },
+    advanceTime: async (durationMs: number) => {
+      await settle(() => device.clock.advance(durationMs));
+      await settle();
+    },
+    /** Suspends the app, and returns to it at `time`. */
+    returnAt: async (time: string | number) => {
+      await settle(() => device.appLifecycle.setState('background'));
+      device.clock.setTime(time);
+      await settle(() => device.appLifecycle.setState('foreground'));
+      await settle();
+    },
+    /** Ends the app without warning, and launches it again on the same device. */
+    relaunch: () => {
+      view.unmount();
+      return launchApp(device);
+    },
+  };
+}
+
+export type LaunchedApp = Awaited<ReturnType<typeof launchApp>>;

@@ -1,0 +1,39 @@
+import {STEP_ADVANCE_DELAY_MS} from '../src/model/sequence';
+import type {LaunchedApp} from './launchApp';
+
+// These flows use the English interface, and start and end on the tabs.
+
+export async function countFreely(app: LaunchedApp, tapCount: number) {
+  await app.pressTestId('tab-home');
+  await app.pressTestId('shortcut-general-counter');
+  await app.tap(tapCount);
+  await app.press('Back');
+}
+
+export async function setDailyGoal(app: LaunchedApp, goalText: string) {
+  await app.pressTestId('tab-settings');
+  await app.press(/^Daily goal/);
+  await app.typeText('Dhikr each day', goalText);
+  await app.press('Save');
+}
+
+export async function chooseLanguage(app: LaunchedApp, languageName: string) {
+  await app.pressTestId('tab-settings');
+  await app.press(/^Language/);
+  await app.press(languageName, 'radio');
+}
+
+/** Counts steps of `targets` taps on the open sequence screen. */
+export async function countSteps(app: LaunchedApp, targets: number[]) {
+  for (const target of targets) {
+    await app.tap(target);
+    await app.advanceTime(STEP_ADVANCE_DELAY_MS);
+  }
+}
+
+export async function completeSequence(app: LaunchedApp) {
+  await app.pressTestId('tab-home');
+  await app.pressTestId('shortcut-after-prayer');
+  await countSteps(app, [33, 33, 34]);
+  await app.press('Done');
+}
