@@ -51,26 +51,19 @@ export function createSyncService(store: SyncStore, clock: Clock): SyncService {
         receivedAt: clock.now(),
       });
       assertEpochMatches(result, dataEpoch);
-      // The upsert's snapshot predates the row lock and can miss the winning
-      // copies, so they are read in a second statement.
-      const conflictRecords =
-        result.conflictKeys.length > 0
-          ? await store.findRecords(userId, result.conflictKeys)
-          : [];
-      return {conflictRecords, rejectedRecords};
+      return {conflictRecords: result.conflictRecords, rejectedRecords};
     },
 
     async pullRecords(userId, {since, dataEpoch}): Promise<PullResponse> {
-      const page = await store.findPage({
-        userId,
-        since,
-        pageSize: MAX_PAGE_SIZE,
-      });
-      assertEpochMatches(page, dataEpoch);
+      // The additional row shows whether another page follows.
+      const limit = MAX_PAGE_SIZE + 1;
+      const result = await store.findChanges({userId, since, limit});
+      assertEpochMatches(result, dataEpoch);
+      const page = result.changes.slice(0, MAX_PAGE_SIZE);
       return {
-        records: page.records,
-        cursor: page.cursor,
-        hasMore: page.hasMore,
+        records: page.map(change => change.record),
+        cursor: page.at(-1)?.revision ?? since,
+        hasMore: result.changes.length > MAX_PAGE_SIZE,
       };
     },
   };

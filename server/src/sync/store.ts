@@ -3,8 +3,6 @@ import type {QueryResult} from 'pg';
 import type {SyncRecord} from './recordSchemas.js';
 import type {EpochState} from './schemas.js';
 
-type RecordKey = Pick<SyncRecord, 'type' | 'id'>;
-
 interface Batch {
   userId: string;
   dataEpoch: string;
@@ -13,36 +11,39 @@ interface Batch {
 }
 
 interface UpsertResult extends EpochState {
-  /** The records that were not written. */
-  conflictKeys: RecordKey[];
+  /** The stored copy of each record that was not later than it. */
+  conflictRecords: SyncRecord[];
 }
 
-interface PageQuery {
+interface ChangeQuery {
   userId: string;
   since: number;
-  pageSize: number;
+  limit: number;
 }
 
-interface Page extends EpochState {
-  records: SyncRecord[];
-  cursor: number;
-  hasMore: boolean;
+interface ChangeResult extends EpochState {
+  /** In ascending order of revision. */
+  changes: {revision: number; record: SyncRecord}[];
 }
 
+/** Each method is one statement, and returns undefined if the user does not exist. */
 export interface SyncStore {
-  /**
-   * Writes each record that is later than its stored copy, provided that
-   * `dataEpoch` is current. Returns undefined if the user does not exist.
-   */
+  /** Writes each record that is later than its stored copy, if `dataEpoch` is current. */
   upsertRecords(batch: Batch): Promise<UpsertResult | undefined>;
-  findRecords(userId: string, keys: RecordKey[]): Promise<SyncRecord[]>;
-  /** Returns undefined if the user does not exist. */
-  findPage(query: PageQuery): Promise<Page | undefined>;
+  findChanges(query: ChangeQuery): Promise<ChangeResult | undefined>;
 }
+
+const RECORD_JSON_SQL = `json_build_object(
+  'type', type, 'id', id, 'updatedAt', updated_at, 'deleted', deleted, 'data', data
+)`;
 
 // The UPDATE reserves a range of revisions and holds the user's row lock until
 // the statement commits. Revisions therefore become visible in ascending
 // order, and a pull cannot move its cursor past an uncommitted record.
+//
+// On a conflict the later version is kept, and on a tie the stored one, whose
+// revision is lower. A winning stored version is rewritten unchanged so that
+// RETURNING includes it: a SELECT here would use a snapshot older than the lock.
 const UPSERT_RECORDS_SQL = `
   WITH locked_user AS (
     UPDATE users SET revision = revision + :recordCount
@@ -54,61 +55,47 @@ const UPSERT_RECORDS_SQL = `
       json_to_recordset(:records)
         AS (type text, id text, "updatedAt" bigint, deleted boolean, data json)
     ) WITH ORDINALITY
-  ), written AS (
+  ), stored AS (
     INSERT INTO records
       (user_id, type, id, updated_at, deleted, data, revision, received_at)
     SELECT locked_user.id, type, pushed.id, "updatedAt", deleted, data,
       previous_revision + ordinality, :receivedAt
     FROM locked_user, pushed
     WHERE data_epoch = :dataEpoch
-    ON CONFLICT (user_id, type, id) DO UPDATE SET
-      updated_at = excluded.updated_at,
-      deleted = excluded.deleted,
-      data = excluded.data,
-      revision = excluded.revision,
-      received_at = excluded.received_at
-    WHERE excluded.updated_at > records.updated_at
-    RETURNING type, id
-  ), conflicts AS (
-    SELECT type, id FROM pushed EXCEPT SELECT type, id FROM written
+    ON CONFLICT (user_id, type, id) DO UPDATE
+    SET (updated_at, deleted, data, revision, received_at) = (
+      SELECT updated_at, deleted, data, revision, received_at
+      FROM (SELECT records.* UNION ALL SELECT excluded.*) AS versions
+      ORDER BY updated_at DESC, revision
+      LIMIT 1
+    )
+    RETURNING *
   )
-  SELECT data_epoch AS "dataEpoch", deleted_before AS "deletedBefore",
-    (SELECT coalesce(json_agg(conflicts), '[]') FROM conflicts) AS "conflictKeys"
+  SELECT data_epoch AS "dataEpoch", deleted_before AS "deletedBefore", (
+    SELECT coalesce(json_agg(${RECORD_JSON_SQL}), '[]')
+    FROM stored
+    WHERE revision <= previous_revision
+  ) AS "conflictRecords"
   FROM locked_user`;
 
-// LIMIT keeps the subquery a primary-key lookup per key. A plain join can scan
-// all of the user's records while the table statistics are out of date.
-const FIND_RECORDS_SQL = `
-  SELECT stored.*
-  FROM json_to_recordset(:keys) AS key (type text, id text), LATERAL (
-    SELECT type, id, updated_at AS "updatedAt", deleted, data
+// The epoch and the records come from one snapshot.
+//
+// The limit is a subquery so that the planner reads the index in order. With a
+// constant limit and statistics that predate a first sync, it sorts the user's
+// whole history for every page.
+const FIND_CHANGES_SQL = `
+  WITH changes AS (
+    SELECT revision, ${RECORD_JSON_SQL} AS record
     FROM records
-    WHERE user_id = :userId AND type = key.type AND id = key.id
-    LIMIT 1
-  ) AS stored`;
-
-// One statement, so that the epoch and the records come from one snapshot.
-const FIND_PAGE_SQL = `
-  WITH page AS (
-    SELECT coalesce(max(revision), :since) AS cursor,
-      coalesce(json_agg(json_build_object(
-        'type', type, 'id', id, 'updatedAt', updated_at,
-        'deleted', deleted, 'data', data
-      ) ORDER BY revision), '[]') AS records
-    FROM (
-      SELECT * FROM records
-      WHERE user_id = :userId AND revision > :since
-      ORDER BY revision
-      LIMIT :pageSize
-    ) AS changed
+    WHERE user_id = :userId AND revision > :since
+    ORDER BY revision
+    LIMIT (SELECT CAST(:limit AS integer))
   )
-  SELECT data_epoch AS "dataEpoch", deleted_before AS "deletedBefore",
-    page.records, page.cursor,
-    page.cursor < (
-      SELECT coalesce(max(revision), 0) FROM records WHERE user_id = :userId
-    ) AS "hasMore"
-  FROM users, page
-  WHERE users.id = :userId`;
+  SELECT data_epoch AS "dataEpoch", deleted_before AS "deletedBefore", (
+    SELECT coalesce(json_agg(changes ORDER BY revision), '[]') FROM changes
+  ) AS changes
+  FROM users
+  WHERE id = :userId`;
 
 export function createSyncStore(database: Knex): SyncStore {
   return {
@@ -124,18 +111,11 @@ export function createSyncStore(database: Knex): SyncStore {
       return rows[0];
     },
 
-    async findRecords(userId, keys): Promise<SyncRecord[]> {
-      const {rows} = await database.raw<QueryResult<SyncRecord>>(
-        FIND_RECORDS_SQL,
-        {userId, keys: JSON.stringify(keys)},
+    async findChanges(query): Promise<ChangeResult | undefined> {
+      const {rows} = await database.raw<QueryResult<ChangeResult>>(
+        FIND_CHANGES_SQL,
+        {...query},
       );
-      return rows;
-    },
-
-    async findPage(query): Promise<Page | undefined> {
-      const {rows} = await database.raw<QueryResult<Page>>(FIND_PAGE_SQL, {
-        ...query,
-      });
       return rows[0];
     },
   };
