@@ -1,0 +1,100 @@
+import type {CounterKey} from '../../model/counter';
+import type {Clock} from '../../platform/clock';
+import type {SqlStatement} from '../../platform/database';
+import {toLocalDate, toTimestamp, type LocalDate} from '../../utils/dates';
+import {buildTallyIncrement} from './countingStatements';
+import {buildTodayGoalWrite, CURRENT_GOAL_SQL} from './dayGoalStatements';
+import {buildLocalWrite, buildLocalWriteAssignments} from './recordStatements';
+
+const NOON_MINUTE_OF_DAY = 12 * 60;
+
+export interface ManualEntry extends CounterKey {
+  /** A new UUID. */
+  sessionId: string;
+  deviceId: string;
+  /** Today or earlier. */
+  date: LocalDate;
+  count: number;
+}
+
+// Without a goal on or before its date, a day would follow the setting.
+const PAST_GOAL_WRITE_SQL = `
+  INSERT INTO day_goals (id, goal, updated_at)
+    SELECT ?1, ${CURRENT_GOAL_SQL}, ?2
+    WHERE NOT EXISTS (SELECT 1 FROM day_goals WHERE id <= ?1 AND deleted = 0)
+  ON CONFLICT (id) DO UPDATE SET goal = excluded.goal, deleted = 0,
+    ${buildLocalWriteAssignments('excluded.updated_at')}`;
+
+/** Stores `entry` as a closed session with one tally. */
+export function buildManualEntryWrite(
+  {sessionId, deviceId, date, dhikrId, label, count}: ManualEntry,
+  clock: Clock,
+): SqlStatement[] {
+  const now = clock.now();
+  const isToday = date === toLocalDate(now, clock);
+  const lastTapAt = isToday
+    ? now
+    : toTimestamp(date, NOON_MINUTE_OF_DAY, clock);
+  return [
+    buildLocalWrite({
+      type: 'counterSession',
+      id: sessionId,
+      updatedAt: now,
+      deleted: false,
+      data: {
+        dhikrId,
+        label,
+        target: null,
+        status: 'closed',
+        startedAt: lastTapAt,
+        deviceId,
+      },
+    }),
+    buildTallyIncrement(
+      {
+        parentId: sessionId,
+        stepIndex: 0,
+        deviceId,
+        date,
+        dhikrId,
+        count,
+        lastTapAt,
+      },
+      now,
+    ),
+    isToday
+      ? buildTodayGoalWrite(date, now)
+      : {sql: PAST_GOAL_WRITE_SQL, params: [date, now]},
+  ];
+}
+
+/**
+ * Sets every device's tallies of the session or run `parentId` on `date` to 0,
+ * and soft-deletes that parent if it is finished and has no count left.
+ */
+export function buildEntryDeletion(
+  parentId: string,
+  date: LocalDate,
+  now: number,
+): SqlStatement[] {
+  const assignmentsSql = buildLocalWriteAssignments('?1');
+  const buildParentDeletion = (
+    tableName: string,
+    unfinishedStatus: string,
+  ): SqlStatement => ({
+    sql: `UPDATE ${tableName} SET deleted = 1, ${assignmentsSql}
+      WHERE id = ?2 AND deleted = 0 AND status != ?3 AND NOT EXISTS (
+        SELECT 1 FROM tallies
+        WHERE parent_id = ?2 AND deleted = 0 AND count > 0)`,
+    params: [now, parentId, unfinishedStatus],
+  });
+  return [
+    {
+      sql: `UPDATE tallies SET count = 0, ${assignmentsSql}
+        WHERE parent_id = ?2 AND date = ?3 AND deleted = 0 AND count > 0`,
+      params: [now, parentId, date],
+    },
+    buildParentDeletion('counter_sessions', 'open'),
+    buildParentDeletion('sequence_runs', 'inProgress'),
+  ];
+}
