@@ -4,8 +4,13 @@ import type {CoreStores} from './createCoreStores';
 
 export interface SyncState {
   start(): Unsubscribe;
+  /** Resolves after one attempt, or at once when none is possible. */
+  syncNow(): Promise<void>;
 }
 
 export function createSyncStore(_stores: CoreStores): StoreApi<SyncState> {
-  return createStore<SyncState>(() => ({start: () => () => undefined}));
+  return createStore<SyncState>(() => ({
+    start: () => () => undefined,
+    syncNow: async () => undefined,
+  }));
 }
