@@ -1,3 +1,4 @@
+import type {SyncedRecord} from '../src/model/records';
 import type {AppDependencies} from '../src/platform/dependencies';
 import {migrateDatabase} from '../src/services/db/migrateDatabase';
 import {buildLocalWrite, buildMerge} from '../src/services/db/recordStatements';
@@ -24,6 +25,14 @@ function planDay(dayAge: number): SampleDay {
   };
 }
 
+/** Today's sample taps follow a fixed timetable, part of which is still ahead. */
+function limitTimestamps(record: SyncedRecord, now: number): SyncedRecord {
+  const updatedAt = Math.min(record.updatedAt, now);
+  return record.type === 'tally'
+    ? {...record, updatedAt, data: {...record.data, lastTapAt: updatedAt}}
+    : {...record, updatedAt};
+}
+
 /** Fills the preview's separate database with five months of history. */
 export async function seedSampleHistory({
   openDatabase,
@@ -40,7 +49,10 @@ export async function seedSampleHistory({
     generateId,
   });
   await database.executeBatch([
-    ...buildMerge(records, 'backup'),
+    ...buildMerge(
+      records.map(record => limitTimestamps(record, now)),
+      'backup',
+    ),
     buildSettingWrite('dailyGoal', 500, now),
     ...FAVOURITE_IDS.map(id =>
       buildLocalWrite({

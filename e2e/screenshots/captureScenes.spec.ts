@@ -8,7 +8,7 @@ import type {Scene} from './scene';
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY =
   process.env.OUTPUT_DIRECTORY ?? path.join(__dirname, '../output/screenshots');
-const DEFAULT_TIME = '2026-03-12T14:20:00Z';
+const DEFAULT_TIME = '2026-03-12T17:45:00Z';
 const MAX_CAPTURE_COUNT = 8;
 
 /**
@@ -66,6 +66,10 @@ for (const {name, run, ...sceneOptions} of scenes) {
         deviceScaleFactor: Number(process.env.SCALE ?? 1),
         ...sceneOptions,
         ...variant,
+        query: {
+          ...sceneOptions.query,
+          fontScale: process.env.FONT_SCALE ?? '1',
+        },
       });
       await run(page, createTranslate(language));
       await captureStableImage(

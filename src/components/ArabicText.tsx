@@ -18,7 +18,7 @@ interface ArabicTextProps extends TextProps {
 
 function getReadingFontSize(text: string): number {
   if (text.length <= 40) {
-    return 40;
+    return text.length <= 22 ? 48 : 42;
   }
   return text.length <= 130 ? 30 : 25;
 }

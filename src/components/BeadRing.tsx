@@ -11,7 +11,7 @@ import {useTheme} from '../contexts/ThemeContext';
 import {BEAD_COUNT, getBeadProgress} from '../model/beads';
 
 const LATEST_BEAD_SCALE = 1.2;
-const EMPTY_BEAD_SCALE = 0.5;
+const EMPTY_BEAD_SCALE = 0.6;
 
 interface RingGeometry {
   size: number;

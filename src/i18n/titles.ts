@@ -43,3 +43,13 @@ export function getTransliteration(
     ? dhikr.turkishTransliteration
     : dhikr.transliteration;
 }
+
+const MAX_PHRASE_LENGTH = 20;
+
+/** A short phrase is best known by its words, such as "Alhamdulillah". */
+export function getStepTitle(dhikr: Dhikr, language: Language): string {
+  const phrase = getTransliteration(dhikr, language);
+  return phrase !== null && phrase.length <= MAX_PHRASE_LENGTH
+    ? phrase
+    : dhikr.titles[language];
+}

@@ -73,7 +73,7 @@ export const scenes: Scene[] = [
   ),
   createCounterScene('sequence', 'sequence/post-prayer', 21),
   createCounterScene('sequence-options', 'sequence/post-prayer', 1, (page, t) =>
-    pressButton('sequence.afterPrayer.asr')(page, t),
+    pressButton('sequence.afterPrayer.maghrib')(page, t),
   ),
   createCounterScene(
     'sequence-eyes-closed',

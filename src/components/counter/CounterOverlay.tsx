@@ -66,7 +66,7 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
         <Sheet title={t('counter.menu')} onClose={onClose}>
           <ListGroup>
             <ListRow
-              icon="eye-closed"
+              icon="eye-off-outline"
               title={t('counter.eyesClosed.title')}
               caption={t('counter.eyesClosed.caption')}
               onPress={() => {

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   },
   content: {
     gap: 2,
-    minHeight: 96,
+    minHeight: 92,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg + spacing.sm,
     paddingVertical: spacing.md,

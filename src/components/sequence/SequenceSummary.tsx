@@ -6,7 +6,7 @@ import {useStores} from '../../contexts/StoresContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useFocusedStore} from '../../hooks/useFocusedStore';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getRunTitle} from '../../i18n/titles';
+import {getRunTitle, getStepTitle} from '../../i18n/titles';
 import {BEAD_COUNT} from '../../model/beads';
 import {spacing} from '../../theme/spacing';
 import AppText from '../AppText';
@@ -59,7 +59,7 @@ const SequenceSummary: React.FC = () => {
           {sequence.steps.map(({stepIndex, dhikr, count}) => (
             <ListRow
               key={stepIndex}
-              title={dhikr.titles[language]}
+              title={getStepTitle(dhikr, language)}
               value={
                 count === 0
                   ? t('sequence.skipped')

@@ -5,7 +5,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useCountingMode} from '../../hooks/useCountingMode';
 import {useFocusedStore} from '../../hooks/useFocusedStore';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getRunTitle} from '../../i18n/titles';
+import {getRunTitle, getStepTitle} from '../../i18n/titles';
 import {allowsSkipping, isAfterPrayerRoutine} from '../../model/routines';
 import ControlBar from '../counter/ControlBar';
 import ControlButton from '../counter/ControlButton';
@@ -36,7 +36,7 @@ const SequenceView: React.FC = () => {
       return t('sequence.summary.title');
     }
     return step.count === 0
-      ? step.dhikr.titles[language]
+      ? getStepTitle(step.dhikr, language)
       : formatNumber(step.count, language);
   };
   const countTap = (): void => playCue(tap(), getAnnouncement);
@@ -64,7 +64,7 @@ const SequenceView: React.FC = () => {
       footer={
         <ControlBar canUndo={canUndo} onUndo={undoTap}>
           <ControlButton
-            icon="eye-closed"
+            icon="eye-off-outline"
             title={t('counter.eyesClosed.title')}
             onPress={() => setIsEyesClosed(true)}
           />

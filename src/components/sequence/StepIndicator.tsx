@@ -2,6 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {getStepTitle} from '../../i18n/titles';
 import type {Sequence, StepProgress} from '../../model/sequence';
 import {spacing} from '../../theme/spacing';
 import AppText from '../AppText';
@@ -19,6 +20,18 @@ const StepIndicator: React.FC<StepIndicatorProps> = ({sequence, step}) => {
   const {steps, count, target} = sequence;
   const stepNumber = steps.indexOf(step) + 1;
   const nextStep: StepProgress | undefined = steps[stepNumber];
+
+  const getNextStepText = (): string => {
+    if (!nextStep) {
+      return t('sequence.lastStep');
+    }
+    const text = t('sequence.next', {
+      title: getStepTitle(nextStep.dhikr, language),
+    });
+    return nextStep.target > 1
+      ? `${text} ${t('common.times', {value: nextStep.target})}`
+      : text;
+  };
   return (
     <Column accessible style={styles.indicator}>
       <View style={styles.row}>
@@ -43,12 +56,7 @@ const StepIndicator: React.FC<StepIndicatorProps> = ({sequence, step}) => {
         color="textSecondary"
         isCompact
         numberOfLines={1}>
-        {nextStep
-          ? t('sequence.next', {
-              title: nextStep.dhikr.titles[language],
-              value: nextStep.target,
-            })
-          : t('sequence.lastStep')}
+        {getNextStepText()}
       </AppText>
     </Column>
   );

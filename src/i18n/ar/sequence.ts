@@ -27,7 +27,7 @@ export const sequence: Translation<'sequence', 'ar'> = {
     form: 'الصيغة',
   },
   step: 'الخطوة {{step}} من {{total}}',
-  next: 'التالي: {{title}} × {{value}}',
+  next: 'التالي: {{title}}',
   lastStep: 'الخطوة الأخيرة',
   skip: 'تخطٍّ',
   skipped: 'تم تخطيه',

@@ -11,7 +11,7 @@ export const counter = {
   counters: 'Counters',
   menu: 'More options',
   finish: 'Finish',
-  finishCaption: 'Closes this count. Your history keeps it.',
+  finishCaption: 'Closes this count and keeps it in your history.',
   targetSheet: {
     title: 'Target',
     label: 'Taps in a round',

@@ -26,7 +26,7 @@ export const sequence = {
     form: 'Form',
   },
   step: 'Step {{step}}/{{total}}',
-  next: 'Next: {{title}} × {{value}}',
+  next: 'Next: {{title}}',
   lastStep: 'Last step',
   skip: 'Skip',
   skipped: 'Skipped',

@@ -27,7 +27,7 @@ export const sequence: Translation<'sequence', 'tr'> = {
     form: 'Tesbihat',
   },
   step: 'Adım {{step}}/{{total}}',
-  next: 'Sıradaki: {{title}} × {{value}}',
+  next: 'Sıradaki: {{title}}',
   lastStep: 'Son adım',
   skip: 'Atla',
   skipped: 'Atlandı',

@@ -1,0 +1,44 @@
+import {LANGUAGES} from '../model/language';
+import {RESOURCES} from './resources';
+
+const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
+
+function listEntries(texts, prefix = '') {
+  return Object.entries(texts).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : listEntries(value, `${prefix}${key}.`),
+  );
+}
+
+function listPlaceholders(text) {
+  return (text.match(/{{\w+}}/g) ?? []).sort();
+}
+
+const ENGLISH_ENTRIES = listEntries(RESOURCES.en);
+
+describe.each(LANGUAGES)('%s', language => {
+  const texts = Object.fromEntries(listEntries(RESOURCES[language]));
+
+  it('has the English keys, with each of its own plural forms', () => {
+    const {pluralCategories} = new Intl.PluralRules(language).resolvedOptions();
+    const expectedKeys = ENGLISH_ENTRIES.flatMap(([key]) =>
+      PLURAL_SUFFIX.test(key)
+        ? pluralCategories.map(form => key.replace(PLURAL_SUFFIX, `_${form}`))
+        : [key],
+    );
+
+    expect(new Set(Object.keys(texts))).toEqual(new Set(expectedKeys));
+  });
+
+  it('has the English placeholders', () => {
+    // The singular may spell its number out.
+    const differingKeys = ENGLISH_ENTRIES.filter(
+      ([key, text]) =>
+        !key.endsWith('_one') &&
+        String(listPlaceholders(text)) !== String(listPlaceholders(texts[key])),
+    );
+
+    expect(differingKeys).toEqual([]);
+  });
+});

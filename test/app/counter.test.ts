@@ -1,0 +1,235 @@
+import {fireEvent} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import {launchApp, settle} from '../launchApp';
+import {countFreely} from '../userFlows';
+
+async function openGeneralCounter() {
+  const app = await launchApp();
+  await app.pressTestId('shortcut-general-counter');
+  return app;
+}
+
+async function openDhikrCounter() {
+  const app = await launchApp();
+  await app.openLink('dhakir://counter/subhanallah');
+  return app;
+}
+
+async function resetCounter(app) {
+  await app.press('Reset');
+  await settle(() =>
+    fireEvent.press(app.getAllByRole('button', {name: 'Reset'}).at(0)),
+  );
+}
+
+async function enterTarget(app, text) {
+  await app.press('Target');
+  await app.typeText('Taps in a round', text);
+  await app.press('Save');
+}
+
+describe('opening', () => {
+  it('creates no session', async () => {
+    const app = await openDhikrCounter();
+
+    expect(
+      app.device.database.selectRows('SELECT * FROM counter_sessions'),
+    ).toEqual([]);
+  });
+
+  it('keeps the screen awake during a pause', async () => {
+    const app = await openGeneralCounter();
+
+    await app.advanceTime(120_000);
+
+    expect(app.device.keepAwake.isActive).toBe(true);
+  });
+
+  it('lets the screen sleep again after leaving', async () => {
+    const app = await openGeneralCounter();
+
+    await app.press('Back');
+
+    expect(app.device.keepAwake.isActive).toBe(false);
+  });
+
+  it('resumes the last-used dhikr from Home', async () => {
+    const app = await openDhikrCounter();
+    await app.tap(40);
+    await app.press('Back');
+
+    await app.press('40 of 100');
+
+    expect(app.getByTestId('count-value')).toHaveTextContent('40');
+  });
+});
+
+describe('reset', () => {
+  it('says that the day keeps the taps', async () => {
+    const app = await openGeneralCounter();
+    await app.tap(20);
+
+    await app.press('Reset');
+
+    expect(
+      app.getByText(/daily total and history keep the 20/),
+    ).toBeOnTheScreen();
+  });
+
+  it('changes nothing when it is cancelled', async () => {
+    const app = await openGeneralCounter();
+    await app.tap(20);
+
+    await app.press('Reset');
+    await app.press('Cancel');
+
+    expect(app.getByTestId('count-value')).toHaveTextContent('20');
+  });
+
+  it('reads 1 on the counter and 21 on Home after 20, reset, 1 and a relaunch', async () => {
+    const firstLaunch = await openGeneralCounter();
+    await firstLaunch.tap(20);
+    await resetCounter(firstLaunch);
+    await firstLaunch.tap();
+
+    const app = await firstLaunch.relaunch();
+
+    expect(app.getByTestId('home-total')).toHaveTextContent('21');
+    await app.pressTestId('shortcut-general-counter');
+    expect(app.getByTestId('count-value')).toHaveTextContent('1');
+  });
+
+  it('keeps the target', async () => {
+    const app = await openDhikrCounter();
+    await enterTarget(app, '7');
+    await app.tap(3);
+
+    await resetCounter(app);
+
+    expect(app.getByText('of 7')).toBeOnTheScreen();
+  });
+});
+
+describe('finish', () => {
+  it('closes the session and keeps its taps in the day', async () => {
+    const app = await openGeneralCounter();
+    await app.tap(9);
+
+    await app.press('More options');
+    await app.press(/^Finish/);
+
+    expect(app.getByTestId('home-total')).toHaveTextContent('9');
+    await app.pressTestId('shortcut-general-counter');
+    expect(app.getByTestId('count-value')).toHaveTextContent('0');
+  });
+});
+
+describe('undo', () => {
+  it('removes one tap and adds none', async () => {
+    const app = await openGeneralCounter();
+    await app.tap(5);
+
+    await app.pressTestId('undo-button');
+
+    expect(app.getByTestId('count-value')).toHaveTextContent('4');
+  });
+
+  it('is disabled when the taps belong to another installation', async () => {
+    const firstLaunch = await launchApp();
+    await countFreely(firstLaunch, 5);
+    firstLaunch.device.secureStorage.items.clear();
+
+    const app = await firstLaunch.relaunch();
+    await app.pressTestId('shortcut-general-counter');
+
+    expect(app.getByTestId('count-value')).toHaveTextContent('5');
+    expect(app.getByTestId('undo-button')).toBeDisabled();
+  });
+});
+
+describe('target', () => {
+  it('continues into a second round', async () => {
+    const app = await openDhikrCounter();
+    await enterTarget(app, '33');
+
+    await app.tap(34);
+
+    expect(app.getByText('Round 2')).toBeOnTheScreen();
+    expect(app.getByText('1 of 33')).toBeOnTheScreen();
+  });
+
+  it('is removed by an empty field', async () => {
+    const app = await openDhikrCounter();
+
+    await enterTarget(app, '');
+
+    expect(app.queryByText('of 100')).toBeNull();
+  });
+
+  it('names the rule and stores nothing when it is out of range', async () => {
+    const app = await openDhikrCounter();
+
+    await enterTarget(app, '100001');
+
+    expect(
+      app.getByText('The number must be from 1 to 100,000.'),
+    ).toBeOnTheScreen();
+    expect(
+      app.device.database.selectRows('SELECT * FROM counter_sessions'),
+    ).toEqual([]);
+  });
+
+  it('is not offered by the general counter', async () => {
+    const app = await openGeneralCounter();
+
+    expect(app.queryByRole('button', {name: 'Target'})).toBeNull();
+  });
+});
+
+describe('feedback', () => {
+  it('makes taps 33, 66 and 100 feel different from tap 32', async () => {
+    const app = await openDhikrCounter();
+
+    await app.tap(100);
+
+    const {cues} = app.device.haptics;
+    expect([32, 33, 66, 100].map(count => cues[count - 1])).toEqual([
+      'tap',
+      'step',
+      'step',
+      'completion',
+    ]);
+  });
+
+  it('plays no cue when haptics are off', async () => {
+    const app = await openGeneralCounter();
+    await app.press('Haptics', 'switch');
+
+    await app.tap(33);
+
+    expect(app.device.haptics.cues).toEqual([]);
+  });
+
+  it('counts a VoiceOver activation', async () => {
+    const app = await openGeneralCounter();
+
+    await settle(() =>
+      fireEvent(app.getByRole('button', {name: 'Count'}), 'accessibilityTap'),
+    );
+
+    expect(app.getByRole('button', {name: 'Count'})).toHaveAccessibilityValue({
+      text: '1',
+    });
+  });
+
+  it('announces milestones only', async () => {
+    const app = await openGeneralCounter();
+    const announce = jest
+      .spyOn(AccessibilityInfo, 'announceForAccessibility')
+      .mockClear();
+
+    await app.tap(40);
+
+    expect(announce.mock.calls).toEqual([['33']]);
+  });
+});

@@ -1,0 +1,134 @@
+import {WRITE_RETRY_DELAY_MS} from '../../src/services/db/databaseQueue';
+import {createDevice} from '../createDevice';
+import {launchApp, settle} from '../launchApp';
+import {countFreely} from '../userFlows';
+
+const UNSAVED_MESSAGE = /not saved yet/;
+
+async function openCounter() {
+  const app = await launchApp();
+  await app.pressTestId('shortcut-general-counter');
+  return app;
+}
+
+function getStoredTotals({device: {database}}) {
+  return [
+    database.selectValue('SELECT TOTAL(count) FROM tallies'),
+    database.selectValue('SELECT TOTAL(total) FROM daily_totals'),
+    database.selectValue('SELECT TOTAL(total) FROM dhikr_totals'),
+  ];
+}
+
+describe('a slow database', () => {
+  it('stores exactly 1,000 of 1,000 taps', async () => {
+    const app = await openCounter();
+    app.device.database.writeDelayMs = 130;
+
+    for (let burst = 0; burst < 100; burst++) {
+      await app.tap(10);
+      await app.advanceTime(50);
+    }
+    await app.advanceTime(1000);
+
+    expect(getStoredTotals(app)).toEqual([1000, 1000, 1000]);
+  });
+
+  it('does not delay the count on screen', async () => {
+    const app = await openCounter();
+    app.device.database.writeDelayMs = 5000;
+
+    await app.tap(3);
+
+    expect(app.getByTestId('count-value')).toHaveTextContent('3');
+  });
+});
+
+describe('a failed write', () => {
+  it('shows that the taps are not saved yet', async () => {
+    const app = await openCounter();
+    app.device.database.failingWriteCount = 1;
+
+    await app.tap(4);
+
+    expect(app.getByText(UNSAVED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('is retried, and the message goes', async () => {
+    const app = await openCounter();
+    app.device.database.failingWriteCount = 1;
+    await app.tap(4);
+
+    await app.advanceTime(WRITE_RETRY_DELAY_MS);
+
+    expect(getStoredTotals(app)).toEqual([4, 4, 4]);
+    expect(app.queryByText(UNSAVED_MESSAGE)).toBeNull();
+  });
+
+  it('keeps its taps on screen across a reload and a reopening', async () => {
+    const app = await launchApp();
+    await countFreely(app, 2);
+    app.device.database.failingWriteCount = Infinity;
+    await countFreely(app, 5);
+
+    await app.returnAt(app.device.clock.now());
+
+    expect(app.getByTestId('home-total')).toHaveTextContent('7');
+    await app.pressTestId('shortcut-general-counter');
+    expect(app.getByTestId('count-value')).toHaveTextContent('7');
+  });
+});
+
+describe('recovery', () => {
+  it('offers a retry when the database does not open', async () => {
+    const device = createDevice();
+    device.database.isReadFailing = true;
+    const app = await launchApp(device);
+    expect(app.getByText('Your records could not be opened')).toBeOnTheScreen();
+
+    device.database.isReadFailing = false;
+    await app.press('Try again');
+
+    expect(app.getByTestId('home-total')).toBeOnTheScreen();
+  });
+
+  it('offers a retry when a counter does not load', async () => {
+    const app = await launchApp();
+    app.device.database.isReadFailing = true;
+    await app.pressTestId('shortcut-general-counter');
+
+    app.device.database.isReadFailing = false;
+    await app.press('Try again');
+
+    expect(app.getByTestId('tap-area')).toBeOnTheScreen();
+  });
+
+  it('returns to Home with every tap after a render error', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const app = await launchApp();
+    await countFreely(app, 6);
+    const activate = jest
+      .spyOn(app.device.keepAwake, 'activate')
+      .mockImplementation(() => {
+        throw new Error('Simulated render failure');
+      });
+    await app.pressTestId('shortcut-general-counter');
+    expect(app.getByText('Something went wrong')).toBeOnTheScreen();
+
+    activate.mockRestore();
+    await app.press('Return to Home');
+    await settle();
+
+    expect(app.getByTestId('home-total')).toHaveTextContent('6');
+    consoleError.mockRestore();
+  });
+
+  it('counts when the keychain fails', async () => {
+    const device = createDevice();
+    device.secureStorage.getItem = () => Promise.reject(new Error('Locked'));
+    const app = await launchApp(device);
+
+    await countFreely(app, 3);
+
+    expect(app.getByTestId('home-total')).toHaveTextContent('3');
+  });
+});

@@ -1,0 +1,50 @@
+import {launchApp} from '../launchApp';
+
+/** React gives an element a new props object whenever its parent renders. */
+function trackRerenderedTexts(app) {
+  const listTexts = () => app.getAllByText(/./, {includeHiddenElements: true});
+  const previousProps = new Set(listTexts().map(text => text.props));
+  return () =>
+    listTexts()
+      .filter(text => !previousProps.has(text.props))
+      .map(text => text.props.children);
+}
+
+async function visitEveryTab() {
+  const app = await launchApp();
+  for (const tabName of ['collection', 'history', 'settings', 'home']) {
+    await app.pressTestId(`tab-${tabName}`);
+  }
+  return app;
+}
+
+it('re-renders only the count and the daily total on a counter tap', async () => {
+  const app = await visitEveryTab();
+  await app.press(/^Collection$/);
+  await app.pressTestId('dhikr-row-subhanallah');
+  await app.press('Count');
+  await app.tap();
+  const getRerenderedTexts = trackRerenderedTexts(app);
+
+  await app.tap();
+
+  expect(getRerenderedTexts()).toEqual(['2', 'of 100', 'Today 2 of 100']);
+});
+
+it('re-renders only the progress on a sequence tap', async () => {
+  const app = await visitEveryTab();
+  await app.pressTestId('shortcut-after-prayer');
+  await app.tap();
+  const getRerenderedTexts = trackRerenderedTexts(app);
+
+  await app.tap();
+
+  expect(getRerenderedTexts()).toEqual([
+    'Step 1/3',
+    '2 of 100',
+    'Next: Alhamdulillah × 33',
+    '2',
+    'of 33',
+    'Today 2 of 100',
+  ]);
+});
