@@ -10,6 +10,9 @@ export function createFakeLiveActivity() {
     };
   return {
     calls,
+    getLastCall: () => calls[calls.length - 1],
+    countCalls: (method: Method) =>
+      calls.filter(call => call.method === method).length,
     start: recordCall('start'),
     update: recordCall('update'),
     end: recordCall('end'),

@@ -4,12 +4,16 @@ import {createListeners} from './listeners';
 
 export function createFakeNotifier() {
   const listeners = createListeners<[]>();
+  let hasUnreportedPress = false;
   const notifier = {
     pendingLimit: 64,
     notices: [] as ScheduledNotice[],
     currentPermission: 'undetermined' as NotificationPermission,
     /** What the user answers when the system asks. */
     permissionAnswer: 'granted' as NotificationPermission,
+    permissionRequestCount: 0,
+    /** The greatest number of notices that were pending at once. */
+    peakNoticeCount: 0,
 
     schedule: async (notice: ScheduledNotice) => {
       if (notifier.currentPermission === 'granted') {
@@ -17,6 +21,10 @@ export function createFakeNotifier() {
           ...notifier.notices.filter(({id}) => id !== notice.id),
           notice,
         ];
+        notifier.peakNoticeCount = Math.max(
+          notifier.peakNoticeCount,
+          notifier.notices.length,
+        );
       }
     },
     cancel: async (noticeId: string) => {
@@ -27,14 +35,29 @@ export function createFakeNotifier() {
     },
     permission: async () => notifier.currentPermission,
     requestPermission: async () => {
+      notifier.permissionRequestCount += 1;
       if (notifier.currentPermission === 'undetermined') {
         notifier.currentPermission = notifier.permissionAnswer;
       }
       return notifier.currentPermission;
     },
     listPendingNotices: async () => notifier.notices,
-    addPressListener: listeners.add,
+    addPressListener: (listener: () => void) => {
+      if (hasUnreportedPress) {
+        hasUnreportedPress = false;
+        listener();
+      }
+      return listeners.add(listener);
+    },
+
     pressNotice: listeners.emit,
+    /** A press while the app is not running; the next launch receives it. */
+    pressNoticeBeforeLaunch: () => {
+      hasUnreportedPress = true;
+    },
+    /** `dateTime` is the local YYYY-MM-DD-HH:mm. */
+    findDailyNotice: (dateTime: string) =>
+      notifier.notices.find(({id}) => id === `daily-${dateTime}`),
   };
   return notifier;
 }

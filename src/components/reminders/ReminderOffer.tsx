@@ -1,5 +1,44 @@
 import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../contexts/StoresContext';
+import {useFocusedStore} from '../../hooks/useFocusedStore';
+import {useReminders} from '../../hooks/useReminders';
+import {useRunAction} from '../../hooks/useRunAction';
+import {useDeviceSetting} from '../../hooks/useSettings';
+import Button from '../Button';
+import OfferCard from '../home/OfferCard';
 
-const ReminderOffer: React.FC = () => null;
+/** Shown after the first count, until the user accepts or dismisses it. */
+const ReminderOffer: React.FC = () => {
+  const {t} = useTranslation();
+  const runAction = useRunAction();
+  const {isPermissionDenied, setSwitches} = useReminders();
+  const [isDismissed, setIsDismissed] = useDeviceSetting(
+    'isReminderOfferDismissed',
+  );
+  const hasCounted = useFocusedStore(
+    useStores().progressStore,
+    ({progress}) => progress.lastActiveAt !== null,
+  );
+
+  if (!hasCounted || isDismissed || isPermissionDenied) {
+    return null;
+  }
+  return (
+    <OfferCard
+      title={t('reminders.offer.title')}
+      message={t('reminders.offer.message')}
+      onDismiss={() => setIsDismissed(true)}>
+      <Button
+        title={t('reminders.turnOn')}
+        variant="secondary"
+        icon="bell-outline"
+        onPress={() =>
+          runAction(setSwitches({remindersOn: true, inactivityOn: true}))
+        }
+      />
+    </OfferCard>
+  );
+};
 
 export default ReminderOffer;

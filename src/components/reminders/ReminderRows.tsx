@@ -1,5 +1,48 @@
-import React from 'react';
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useReminders} from '../../hooks/useReminders';
+import {useRunAction} from '../../hooks/useRunAction';
+import ListRow from '../ListRow';
+import SwitchRow from '../SwitchRow';
+import TimesSheet from './TimesSheet';
 
-const ReminderRows: React.FC = () => null;
+const ReminderRows: React.FC = () => {
+  const {t} = useTranslation();
+  const runAction = useRunAction();
+  const reminders = useReminders();
+  const {isPermissionDenied, enabledTimes, formatTime, setSwitches} = reminders;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const timesText =
+    enabledTimes.length > 0
+      ? enabledTimes.map(formatTime).join(t('reminders.times.separator'))
+      : t('reminders.times.none');
+
+  return (
+    <>
+      <SwitchRow
+        icon="bell-outline"
+        title={t('reminders.daily')}
+        isOn={reminders.remindersOn}
+        disabled={isPermissionDenied}
+        onChange={remindersOn => runAction(setSwitches({remindersOn}))}
+      />
+      <ListRow
+        icon="clock-outline"
+        title={t('reminders.times.row')}
+        value={timesText}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <SwitchRow
+        icon="bell-sleep-outline"
+        title={t('reminders.inactivity')}
+        caption={t('reminders.inactivityCaption')}
+        isOn={reminders.inactivityOn}
+        disabled={isPermissionDenied}
+        onChange={inactivityOn => runAction(setSwitches({inactivityOn}))}
+      />
+      {isSheetOpen && <TimesSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+};
 
 export default ReminderRows;

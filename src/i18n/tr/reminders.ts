@@ -1,3 +1,58 @@
 import type {Translation} from '../translation';
 
-export const reminders: Translation<'reminders', 'tr'> = {};
+export const reminders: Translation<'reminders', 'tr'> = {
+  daily: 'Günlük hatırlatma',
+  inactivity: 'Ara verdiğimde',
+  inactivityCaption: '3, 7, 14 ve 30. günde',
+  permissionDenied:
+    'Zâkir’in bildirimleri kapalı olduğu için hatırlatmalar size ulaşamıyor. Saymaya her zamanki gibi devam edebilirsiniz.',
+  openSystemSettings: 'Sistem ayarlarını aç',
+  times: {
+    row: 'Saatler',
+    none: 'Yok',
+    separator: ', ',
+    title: 'Hatırlatma saatleri',
+    hint: 'Hedefinize ulaştığınızda o günün hatırlatmaları durur.',
+    empty: 'Hedefiniz tamamlanmadığında hatırlatmamız için bir saat ekleyin.',
+    remindersOff: 'Günlük hatırlatma kapalı; bu saatlerde bildirim gelmez.',
+    add: 'Saat ekle',
+    edit: 'Saati değiştir',
+    editTime: 'Saati değiştir: {{time}}',
+    switch: '{{time}} hatırlatması',
+    picker: 'Saat',
+    remove: 'Bu saati kaldır',
+    duplicate: 'Bu saatte zaten bir hatırlatmanız var. Başka bir saat seçin.',
+    limitReached: 'En fazla {{maxCount}} saat ekleyebilirsiniz.',
+  },
+  turnOn: 'Hatırlatmaları aç',
+  offer: {
+    title: 'Hatırlatmamızı ister misiniz?',
+    message:
+      'Hedefiniz tamamlanmadığında veya birkaç gün ara verdiğinizde nazikçe hatırlatırız. Saatleri Ayarlar’dan seçebilirsiniz.',
+  },
+  channelName: 'Hatırlatmalar',
+  notices: {
+    daily: {
+      title: 'Zikir için kısa bir mola',
+      body_one: 'Bugünkü hedefinize yalnızca {{count}} zikir kaldı',
+      body_other: 'Bugünkü hedefinize {{count}} zikir kaldı',
+    },
+    inactivity3: {
+      title: 'Sakin bir an',
+      body: 'Birkaç zikirle kaldığınız yerden devam edebilirsiniz.',
+    },
+    inactivity7: {
+      title: 'Ne zaman isterseniz',
+      body: 'Zikirmatiğiniz bıraktığınız gibi duruyor.',
+    },
+    inactivity14: {
+      title: 'Küçük bir başlangıç',
+      body: 'Yeniden başlamak için bir Sübhânallah yeter.',
+    },
+    inactivity30: {
+      title: 'Her zaman bekleriz',
+      body: 'Siz yeniden sayana kadar hatırlatmalara ara veriyoruz.',
+    },
+  },
+  activityTarget: '/ {{target}}',
+};
