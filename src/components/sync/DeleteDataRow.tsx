@@ -1,5 +1,52 @@
-import React from 'react';
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSync} from '../../hooks/useSync';
+import type {SyncState} from '../../stores/syncStore';
+import ConfirmationDialog from '../ConfirmationDialog';
+import ListRow from '../ListRow';
 
-const DeleteDataRow: React.FC = () => null;
+function selectScope({
+  account,
+  isSignedIn,
+}: SyncState): 'device' | 'account' | 'signedOutAccount' {
+  if (!account) {
+    return 'device';
+  }
+  return isSignedIn ? 'account' : 'signedOutAccount';
+}
+
+const DeleteDataRow: React.FC = () => {
+  const {t} = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deleteAllData = useSync(state => state.deleteAllData);
+  const scope = useSync(selectScope);
+  const hasPendingDeletion = useSync(
+    state => Object.keys(state.pendingDeletions).length > 0,
+  );
+  return (
+    <>
+      <ListRow
+        testID="delete-data-row"
+        icon="trash-can-outline"
+        title={t('sync.deleteData.action')}
+        caption={hasPendingDeletion ? t('sync.deleteData.pending') : undefined}
+        isDestructive
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmationDialog
+          icon="trash-can-outline"
+          title={t('sync.deleteData.title')}
+          message={t(`sync.deleteData.messages.${scope}`)}
+          confirmTitle={t('sync.deleteData.confirm')}
+          failureMessage={t('sync.deleteData.failure')}
+          isDestructive
+          onConfirm={deleteAllData}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+};
 
 export default DeleteDataRow;

@@ -1,5 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
 import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSettings} from '../../hooks/useSettings';
+import {useLastSyncTime, useSync, useSyncStatus} from '../../hooks/useSync';
+import {joinPhrases} from '../../i18n/formatDate';
+import ListRow from '../ListRow';
+import {STATUS_ICONS} from './statusIcons';
 
-const SyncRow: React.FC = () => null;
+const SyncRow: React.FC = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const language = useSettings(state => state.language);
+  const isAvailable = useSync(state => state.isAvailable);
+  const {status, title} = useSyncStatus();
+  const time = useLastSyncTime();
+  if (!isAvailable) {
+    return null;
+  }
+  return (
+    <ListRow
+      testID="sync-row"
+      icon={STATUS_ICONS[status]}
+      title={t('sync.title')}
+      caption={
+        status === 'upToDate' && time
+          ? joinPhrases([title, time], language)
+          : title
+      }
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
+};
 
 export default SyncRow;

@@ -1,0 +1,55 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useSubmission} from '../../hooks/useSubmission';
+import {useSync} from '../../hooks/useSync';
+import {radius, spacing} from '../../theme/spacing';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+
+const AppleSignInButton: React.FC = () => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const signIn = useSync(state => state.signIn);
+  const {submit, isPending, hasFailed} = useSubmission(() => undefined);
+  return (
+    <>
+      {hasFailed && <Banner tone="error" message={t('sync.signInFailure')} />}
+      <Touchable
+        aria-busy={isPending}
+        onPress={() => submit(signIn)}
+        style={[styles.button, {backgroundColor: colors.appleButton}]}>
+        {isPending ? (
+          <ActivityIndicator aria-hidden color={colors.onAppleButton} />
+        ) : (
+          <Icon name="apple" size={24} color="onAppleButton" />
+        )}
+        <AppText
+          variant="bodyStrong"
+          color="onAppleButton"
+          align="center"
+          style={styles.title}>
+          {t('sync.signIn')}
+        </AppText>
+      </Touchable>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radius.md,
+  },
+  title: {flexShrink: 1},
+});
+
+export default AppleSignInButton;

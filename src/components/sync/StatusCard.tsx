@@ -1,0 +1,54 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme/spacing';
+import AppText from '../AppText';
+import Card from '../Card';
+import type {IconName} from '../Icon';
+import IconBadge from '../IconBadge';
+
+interface StatusCardProps extends React.PropsWithChildren {
+  icon: IconName;
+  title: string;
+  message: string;
+  needsAttention?: boolean;
+}
+
+/** The head of the sync screen; `children` are its actions. */
+const StatusCard: React.FC<StatusCardProps> = ({
+  icon,
+  title,
+  message,
+  needsAttention = false,
+  children,
+}) => (
+  <Card style={styles.card}>
+    <View style={styles.texts}>
+      <IconBadge
+        name={icon}
+        size={72}
+        isRound
+        color={needsAttention ? 'danger' : 'primary'}
+        backgroundColor={needsAttention ? 'dangerSurface' : 'surfaceTinted'}
+      />
+      <AppText
+        testID="sync-status"
+        role="heading"
+        aria-live="polite"
+        variant="heading"
+        align="center">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {message}
+      </AppText>
+    </View>
+    {children}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  texts: {alignItems: 'center', gap: spacing.md, padding: spacing.sm},
+});
+
+export default StatusCard;

@@ -1,0 +1,53 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSync, useSyncStatus} from '../../hooks/useSync';
+import type {SyncStatus} from '../../model/syncStatus';
+import Button from '../Button';
+import AppleSignInButton from './AppleSignInButton';
+import StatusCard from './StatusCard';
+import {STATUS_ICONS} from './statusIcons';
+
+const ATTENTION_STATUSES: SyncStatus[] = ['signInNeeded', 'recordsFailed'];
+
+const SyncStatusCard: React.FC = () => {
+  const {t} = useTranslation();
+  const {status, title} = useSyncStatus();
+  const {account, isSignedIn, isOnline, isSyncing, syncNow} = useSync(
+    state => state,
+  );
+
+  if (!account) {
+    return (
+      <StatusCard
+        icon="cellphone-link"
+        title={t('sync.introduction.title')}
+        message={t('sync.introduction.message')}>
+        <AppleSignInButton />
+      </StatusCard>
+    );
+  }
+  const awaitsSignIn = status === 'deletionPending' && !isSignedIn;
+  return (
+    <StatusCard
+      icon={STATUS_ICONS[status]}
+      title={title}
+      message={t(
+        `sync.messages.${awaitsSignIn ? 'deletionAwaitsSignIn' : status}`,
+      )}
+      needsAttention={ATTENTION_STATUSES.includes(status)}>
+      {!isSignedIn && <AppleSignInButton />}
+      {isSignedIn && status !== 'off' && (
+        <Button
+          title={t('sync.syncNow')}
+          variant="secondary"
+          icon="sync"
+          isBusy={isSyncing}
+          disabled={!isOnline}
+          onPress={syncNow}
+        />
+      )}
+    </StatusCard>
+  );
+};
+
+export default SyncStatusCard;

@@ -1,0 +1,15 @@
+import type {SyncStatus} from '../../model/syncStatus';
+import type {IconName} from '../Icon';
+
+export const STATUS_ICONS: Record<SyncStatus, IconName> = {
+  off: 'cloud-outline',
+  signedOut: 'cloud-outline',
+  signInNeeded: 'account-alert-outline',
+  deletionPending: 'delete-clock-outline',
+  offline: 'cloud-off-outline',
+  offlineWithChanges: 'cloud-off-outline',
+  syncing: 'cloud-sync-outline',
+  retrying: 'cloud-refresh-outline',
+  recordsFailed: 'cloud-alert-outline',
+  upToDate: 'cloud-check-outline',
+};

@@ -1,0 +1,17 @@
+/** A request that got an error status, or no response. */
+export class ApiError extends Error {
+  constructor(
+    message: string,
+    /** Null after a timeout or a network failure. */
+    readonly status: number | null,
+    readonly body: unknown = undefined,
+    /** From the `Retry-After` header; 0 without one. */
+    readonly retryAfterMs: number = 0,
+  ) {
+    super(message);
+  }
+}
+
+export function hasStatus(error: unknown, status: number): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}

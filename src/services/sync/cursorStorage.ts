@@ -1,0 +1,34 @@
+import {z} from 'zod';
+import type {SyncAccount} from '../../model/syncAccount';
+import type {KeyValueStorage} from '../../platform/keyValueStorage';
+
+const STORAGE_KEY = 'syncCursor';
+
+const storedCursorSchema = z.object({tag: z.string(), cursor: z.int()});
+
+export interface CursorStorage {
+  /** Returns 0 unless the cursor was saved for the same `account` state. */
+  loadCursor(account: SyncAccount): Promise<number>;
+  saveCursor(account: SyncAccount, cursor: number): Promise<void>;
+}
+
+export function createCursorStorage(
+  storage: KeyValueStorage,
+  installationId: string,
+): CursorStorage {
+  const getTag = ({userId, dataEpoch, generationId}: SyncAccount): string =>
+    [userId, dataEpoch, installationId, generationId].join('/');
+
+  return {
+    loadCursor: async account => {
+      const json = await storage.getItem(STORAGE_KEY);
+      const {data} = storedCursorSchema.safeParse(JSON.parse(json ?? '{}'));
+      return data?.tag === getTag(account) ? data.cursor : 0;
+    },
+    saveCursor: (account, cursor) =>
+      storage.setItem(
+        STORAGE_KEY,
+        JSON.stringify({tag: getTag(account), cursor}),
+      ),
+  };
+}

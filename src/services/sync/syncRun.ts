@@ -1,0 +1,62 @@
+import type {SyncedRecord} from '../../model/records';
+import type {SyncAccount, SyncMetadata} from '../../model/syncAccount';
+import type {Clock} from '../../platform/clock';
+import type {Database} from '../../platform/database';
+import type {ApiClient} from '../api/apiClient';
+import type {DatabaseQueue} from '../db/databaseQueue';
+import {loadSyncMetadata} from '../db/syncRepository';
+import type {CursorStorage} from './cursorStorage';
+import type {Session} from './session';
+
+export interface SyncServices {
+  api: ApiClient;
+  session: Session;
+  cursorStorage: CursorStorage;
+  databaseQueue: DatabaseQueue;
+  clock: Clock;
+  generateId(): string;
+  reloadData(): Promise<void>;
+  /** While false, only a pending deletion is sent. */
+  isSyncOn(): boolean;
+}
+
+/** One exchange of records with one epoch of one account. */
+export interface SyncRun extends SyncServices {
+  account: SyncAccount;
+  /** The `updatedAt` of each record that this run pushed, by `getRecordKey`. */
+  pushedVersions: Map<string, number>;
+  /** Set when the run changes records that screens show. */
+  needsReload: boolean;
+}
+
+export class RunCancelledError extends Error {}
+
+export function getRecordKey({type, id}: {type: string; id: string}): string {
+  return `${type}/${id}`;
+}
+
+export function isEcho(run: SyncRun, record: SyncedRecord): boolean {
+  return run.pushedVersions.get(getRecordKey(record)) === record.updatedAt;
+}
+
+/**
+ * Runs a database task, unless a deletion, a sign-out or the switch has ended
+ * `run` since it started. A response that was in flight is thus discarded.
+ */
+export function runGuardedTask<Result>(
+  run: SyncRun,
+  task: (database: Database, metadata: SyncMetadata) => Promise<Result>,
+): Promise<Result> {
+  return run.databaseQueue.runTask(async database => {
+    const metadata = await loadSyncMetadata(database);
+    const {account} = metadata;
+    if (
+      account?.generationId !== run.account.generationId ||
+      account.isSignedOut ||
+      !run.isSyncOn()
+    ) {
+      throw new RunCancelledError('The account changed during the sync run.');
+    }
+    return task(database, metadata);
+  });
+}
