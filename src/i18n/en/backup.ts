@@ -1,1 +1,75 @@
-export const backup = {} as const;
+export const backup = {
+  export: {
+    title: 'Keep a copy',
+    description:
+      'Save your history, counters, favourites and settings in one file. No account is needed.',
+    start: 'Export a backup',
+    running: 'Preparing your backup…',
+    succeeded: 'Your backup is saved.',
+  },
+  import: {
+    title: 'Restore from a file',
+    description:
+      'A backup joins what is already on this device, and nothing is counted twice. You see the changes first.',
+    start: 'Choose a backup file',
+    running: 'Checking the file…',
+    succeeded:
+      'Your backup is imported. Reminders are switched on separately, in Settings.',
+  },
+  privacyNote:
+    'The file is not encrypted. Keep it somewhere private, away from this device.',
+  preview: {
+    title: 'Import this backup?',
+    exportedOn: 'Saved on {{date}}',
+    confirm: 'Import',
+    running: 'Importing…',
+    nothingNewTitle: 'Nothing new',
+    nothingNew:
+      'This device already has everything in this backup, or a later version of it.',
+  },
+  changes: {
+    title: 'What will change',
+    added: 'Dhikr added',
+    removed: 'Dhikr removed',
+    removedCaption: 'Undone or deleted before this backup was saved',
+    days: 'Days',
+    addedFavourites: 'Favourites added',
+    removedFavourites: 'Favourites removed',
+    settings: 'Settings',
+    otherRecords: 'Counters, routines and goals',
+    reminderTimes: 'Reminder times',
+    afterPrayerForm: 'After-prayer form',
+  },
+  recordTypes: {
+    setting: 'settings',
+    favourite: 'favourites',
+    dayGoal: 'daily goals',
+    counterSession: 'counters',
+    sequenceRun: 'routines',
+    tally: 'counts',
+  },
+  errors: {
+    emptyFile:
+      'This file is empty, so nothing was imported. Choose another copy, or export the backup again.',
+    damagedFile:
+      'This backup is incomplete or damaged, so nothing was imported. Choose another copy, or export it again.',
+    foreignFile:
+      'This file is not a Dhakir backup, so nothing was imported. Choose a file that Dhakir exported. If you edited it, save it as UTF-8 text.',
+    newerVersion:
+      'This backup comes from a newer version of Dhakir, so nothing was imported. Update the app, then try again.',
+    invalidRecord:
+      'Entry {{rowNumber}} of the {{tableName}} in this backup has an invalid “{{columnName}}”, so nothing was imported. Choose another copy, or export it again.',
+    fileTooLarge:
+      'This file is larger than the limit of {{megabytes}} MB, so nothing was imported. Check that you chose a Dhakir backup.',
+    unreadableFile:
+      'This file could not be read, so nothing was imported. If it is in cloud storage, download it first, then try again.',
+    unsavedTaps:
+      'Your latest taps are not saved yet, so a backup would miss them. Check that your device has free space, then try again.',
+    exportFailed:
+      'The backup could not be saved. Check that there is free space, or choose another location.',
+    previewFailed:
+      'The file could not be compared with your records, so nothing was imported. Please try again.',
+    importFailed:
+      'The import did not finish, and your records are safe. Check that your device has free space, then try again: nothing is counted twice.',
+  },
+} as const;

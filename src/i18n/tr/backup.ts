@@ -1,3 +1,77 @@
 import type {Translation} from '../translation';
 
-export const backup: Translation<'backup', 'tr'> = {};
+export const backup: Translation<'backup', 'tr'> = {
+  export: {
+    title: 'Bir kopya saklayın',
+    description:
+      'Geçmişinizi, sayaçlarınızı, favorilerinizi ve ayarlarınızı tek bir dosyaya kaydedin. Hesap gerekmez.',
+    start: 'Yedeği dışa aktar',
+    running: 'Yedeğiniz hazırlanıyor…',
+    succeeded: 'Yedeğiniz kaydedildi.',
+  },
+  import: {
+    title: 'Dosyadan geri yükleyin',
+    description:
+      'Yedek, bu cihazdaki kayıtlarla birleştirilir; hiçbir şey iki kez sayılmaz. Değişiklikleri önceden görürsünüz.',
+    start: 'Yedek dosyası seç',
+    running: 'Dosya inceleniyor…',
+    succeeded:
+      'Yedeğiniz içe aktarıldı. Hatırlatmalar Ayarlar’dan ayrıca açılır.',
+  },
+  privacyNote:
+    'Dosya şifrelenmez. Bu cihazın dışında, size özel bir yerde saklayın.',
+  preview: {
+    title: 'Yedek içe aktarılsın mı?',
+    exportedOn: 'Kayıt tarihi: {{date}}',
+    confirm: 'İçe aktar',
+    running: 'İçe aktarılıyor…',
+    nothingNewTitle: 'Yeni bir şey yok',
+    nothingNew:
+      'Bu yedekteki her şey veya daha güncel hâli bu cihazda zaten var.',
+  },
+  changes: {
+    title: 'Neler değişecek',
+    added: 'Eklenecek zikir',
+    removed: 'Çıkarılacak zikir',
+    removedCaption: 'Bu yedek kaydedilmeden önce geri alınmış veya silinmiş',
+    days: 'Günler',
+    addedFavourites: 'Eklenecek favoriler',
+    removedFavourites: 'Çıkarılacak favoriler',
+    settings: 'Ayarlar',
+    otherRecords: 'Sayaçlar, virdler ve hedefler',
+    reminderTimes: 'Hatırlatma saatleri',
+    afterPrayerForm: 'Namaz tesbihatı',
+  },
+  recordTypes: {
+    setting: 'ayarlar',
+    favourite: 'favoriler',
+    dayGoal: 'günlük hedefler',
+    counterSession: 'sayaçlar',
+    sequenceRun: 'virdler',
+    tally: 'sayımlar',
+  },
+  errors: {
+    emptyFile:
+      'Bu dosya boş; hiçbir şey içe aktarılmadı. Başka bir kopya seçin veya yedeği yeniden dışa aktarın.',
+    damagedFile:
+      'Bu yedek eksik veya bozuk; hiçbir şey içe aktarılmadı. Başka bir kopya seçin veya yedeği yeniden dışa aktarın.',
+    foreignFile:
+      'Bu dosya bir Zâkir yedeği değil; hiçbir şey içe aktarılmadı. Zâkir’in dışa aktardığı bir dosya seçin. Dosyayı düzenlediyseniz UTF-8 metni olarak kaydedin.',
+    newerVersion:
+      'Bu yedek Zâkir’in daha yeni bir sürümüne ait; hiçbir şey içe aktarılmadı. Uygulamayı güncelleyip yeniden deneyin.',
+    invalidRecord:
+      'Yedeğin {{tableName}} bölümündeki {{rowNumber}}. kaydın “{{columnName}}” değeri geçersiz; hiçbir şey içe aktarılmadı. Başka bir kopya seçin veya yedeği yeniden dışa aktarın.',
+    fileTooLarge:
+      'Bu dosya {{megabytes}} MB sınırını aşıyor; hiçbir şey içe aktarılmadı. Bir Zâkir yedeği seçtiğinizden emin olun.',
+    unreadableFile:
+      'Bu dosya okunamadı; hiçbir şey içe aktarılmadı. Dosya buluttaysa önce indirin, sonra yeniden deneyin.',
+    unsavedTaps:
+      'Son dokunuşlarınız henüz kaydedilmediği için yedek eksik kalırdı. Cihazınızda boş yer olduğundan emin olup yeniden deneyin.',
+    exportFailed:
+      'Yedek kaydedilemedi. Boş yer olduğundan emin olun veya başka bir konum seçin.',
+    previewFailed:
+      'Dosya kayıtlarınızla karşılaştırılamadı; hiçbir şey içe aktarılmadı. Lütfen yeniden deneyin.',
+    importFailed:
+      'İçe aktarma tamamlanamadı; kayıtlarınız güvende. Cihazınızda boş yer olduğundan emin olup yeniden deneyin: hiçbir şey iki kez sayılmaz.',
+  },
+};

@@ -1,0 +1,75 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../contexts/StoresContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import type {OperationState} from '../../hooks/useBackup';
+import {formatLongDate} from '../../i18n/formatDate';
+import type {ImportPreview} from '../../stores/backupActions';
+import {toLocalDate} from '../../utils/dates';
+import Banner from '../Banner';
+import Button from '../Button';
+import ListGroup from '../ListGroup';
+import ListRow from '../ListRow';
+import Sheet from '../Sheet';
+import FailureBanner from './FailureBanner';
+import ImportChanges from './ImportChanges';
+
+interface ImportSheetProps {
+  preview: ImportPreview;
+  state: OperationState;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+const ImportSheet: React.FC<ImportSheetProps> = ({
+  preview: {fileName, backup, summary},
+  state,
+  onConfirm,
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const {clock} = useStores().dependencies;
+  const date = formatLongDate(toLocalDate(backup.exportedAt, clock), language);
+  const isImporting = state.status === 'running';
+  return (
+    <Sheet
+      title={t(
+        summary.hasChanges
+          ? 'backup.preview.title'
+          : 'backup.preview.nothingNewTitle',
+      )}
+      onClose={onClose}>
+      <ListGroup>
+        <ListRow
+          icon="file-document-outline"
+          title={fileName}
+          caption={t('backup.preview.exportedOn', {date})}
+        />
+      </ListGroup>
+      {summary.hasChanges ? (
+        <>
+          <ImportChanges summary={summary} />
+          <FailureBanner state={state} />
+          <Button
+            title={t(
+              isImporting ? 'backup.preview.running' : 'backup.preview.confirm',
+            )}
+            isBusy={isImporting}
+            onPress={onConfirm}
+          />
+        </>
+      ) : (
+        <>
+          <Banner
+            icon="check-circle-outline"
+            message={t('backup.preview.nothingNew')}
+          />
+          <Button title={t('common.done')} onPress={onClose} />
+        </>
+      )}
+    </Sheet>
+  );
+};
+
+export default ImportSheet;

@@ -1,0 +1,33 @@
+import type {RecordType} from '../../model/records';
+
+export type BackupFailure =
+  | {
+      code:
+        | 'emptyFile'
+        | 'damagedFile'
+        | 'foreignFile'
+        | 'newerVersion'
+        | 'fileTooLarge'
+        | 'unreadableFile'
+        | 'unsavedTaps'
+        | 'exportFailed'
+        | 'previewFailed'
+        | 'importFailed';
+    }
+  | {
+      code: 'invalidRecord';
+      recordType: RecordType;
+      /** Starts at 1 in each table. */
+      rowNumber: number;
+      columnName: string;
+    };
+
+/** An export or import that failed for a cause that the user is told. */
+export class BackupError extends Error {
+  readonly failure: BackupFailure;
+
+  constructor(failure: BackupFailure) {
+    super(`Backup operation failed: ${JSON.stringify(failure)}`);
+    this.failure = failure;
+  }
+}

@@ -1,0 +1,33 @@
+import {z} from 'zod';
+import {preferencesSchema} from '../../model/backup';
+import {RECORD_TYPES} from '../db/recordTables';
+
+export const FORMAT_MARKER = 'dhakir-backup';
+/** Increase it whenever an older release could not import the whole file. */
+export const FORMAT_VERSION = 1;
+export const MAX_FILE_MEGABYTES = 100;
+
+/** The fields that every format version has. */
+export const headerSchema = z.object({
+  format: z.literal(FORMAT_MARKER),
+  version: z.int().min(1),
+});
+
+// Rows are validated later, in chunks, as records.
+const tableSchema = z.object({
+  columns: z.array(z.string()),
+  rows: z.custom<unknown[][]>(
+    rows => Array.isArray(rows) && rows.every(Array.isArray),
+  ),
+});
+
+export const backupFileSchema = headerSchema.extend({
+  exportedAt: z.iso.datetime({offset: true}),
+  preferences: preferencesSchema,
+  /** A `deviceId` column holds indexes into this list. */
+  deviceIds: z.array(z.string()),
+  records: z.record(z.enum(RECORD_TYPES), tableSchema),
+});
+
+export type BackupFile = z.infer<typeof backupFileSchema>;
+export type BackupTable = z.infer<typeof tableSchema>;

@@ -1,0 +1,14 @@
+import type {SyncedRecord} from '../../model/records';
+import type {Database} from '../../platform/database';
+import {selectRecords} from './recordRepository';
+import {RECORD_TYPES} from './recordTables';
+
+/** Returns every record, including tombstones. */
+export async function loadAllRecords(
+  database: Database,
+): Promise<SyncedRecord[]> {
+  const recordLists = await Promise.all(
+    RECORD_TYPES.map(type => selectRecords(database, type, '')),
+  );
+  return recordLists.flat();
+}
