@@ -1,5 +1,75 @@
-import React from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import React, {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import CollectionEmptyState from '../components/collection/CollectionEmptyState';
+import DhikrRow from '../components/collection/DhikrRow';
+import FilterChips from '../components/collection/FilterChips';
+import SearchField from '../components/collection/SearchField';
+import Column, {columnStyle} from '../components/Column';
+import TabScreen from '../components/TabScreen';
+import TaskResult from '../components/TaskResult';
+import {useCollection} from '../hooks/useCollection';
+import type {CollectionFilter, CollectionItem} from '../model/collection';
+import {spacing} from '../theme/spacing';
 
-const CollectionScreen: React.FC = () => null;
+const CollectionScreen: React.FC = () => {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<CollectionFilter>('all');
+  // Remounts the chips, which scrolls them back to "All" in either direction.
+  const [filterResetCount, setFilterResetCount] = useState(0);
+  const {items, favourites} = useCollection(query, filter);
+  const listRef = useRef<FlatList<CollectionItem>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query, filter]);
+
+  const clearFilter = (): void => {
+    setFilter('all');
+    setFilterResetCount(count => count + 1);
+  };
+  const emptyState =
+    filter === 'favourites' && favourites.status !== 'loaded' ? (
+      <TaskResult task={favourites} />
+    ) : (
+      <CollectionEmptyState
+        filter={filter}
+        hasFavourites={
+          favourites.status === 'loaded' && favourites.data.length > 0
+        }
+        onClearQuery={() => setQuery('')}
+        onClearFilter={clearFilter}
+      />
+    );
+  return (
+    <TabScreen title={t('common.tabs.Collection')}>
+      <Column>
+        <SearchField query={query} onChangeQuery={setQuery} />
+      </Column>
+      <FilterChips
+        key={filterResetCount}
+        selectedFilter={filter}
+        onSelect={setFilter}
+      />
+      <FlatList
+        ref={listRef}
+        data={items}
+        keyExtractor={item => item.dhikr.id}
+        renderItem={({item}) => <DhikrRow {...item} />}
+        ListEmptyComponent={emptyState}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[columnStyle, styles.content]}
+      />
+    </TabScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingTop: spacing.xs, paddingBottom: spacing.xl},
+});
 
 export default CollectionScreen;

@@ -1,5 +1,78 @@
 import React from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../components/Button';
+import DhikrCounts from '../components/collection/DhikrCounts';
+import FurtherOccasions from '../components/collection/FurtherOccasions';
+import MeaningCard from '../components/collection/MeaningCard';
+import RecitationCard from '../components/collection/RecitationCard';
+import EmptyState from '../components/EmptyState';
+import IconButton from '../components/IconButton';
+import ScrollColumn from '../components/ScrollColumn';
+import StackScreen from '../components/StackScreen';
+import TaskResult from '../components/TaskResult';
+import {useTheme} from '../contexts/ThemeContext';
+import {useDhikrDetail} from '../hooks/useDhikrDetail';
+import {findDhikr} from '../model/catalogue';
+import type {RootScreenProps} from '../navigation/routes';
 
-const DhikrDetailScreen: React.FC = () => null;
+const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
+  navigation,
+  route,
+}) => {
+  const {dhikrId} = route.params;
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const {task, setFavourite} = useDhikrDetail(dhikrId);
+  const dhikr = findDhikr(dhikrId);
+
+  // Synced records can carry the id of a dhikr from a later app version.
+  if (!dhikr) {
+    return (
+      <StackScreen title={t('counter.unknownDhikr')}>
+        <ScrollColumn>
+          <EmptyState
+            icon="book-open-variant"
+            title={t('collection.unknownDhikr.title')}
+            message={t('collection.unknownDhikr.message')}
+          />
+        </ScrollColumn>
+      </StackScreen>
+    );
+  }
+
+  const isFavourite = task.status === 'loaded' && task.data.isFavourite;
+  return (
+    <StackScreen
+      title={dhikr.titles[language]}
+      headerAction={
+        <IconButton
+          role="switch"
+          aria-checked={isFavourite}
+          icon={isFavourite ? 'heart' : 'heart-outline'}
+          color={isFavourite ? 'primary' : 'text'}
+          label={t('collection.favourite')}
+          disabled={task.status !== 'loaded'}
+          onPress={() => setFavourite(!isFavourite)}
+        />
+      }
+      footer={
+        <Button
+          title={t('collection.count')}
+          onPress={() => navigation.navigate('Counter', {dhikrId})}
+        />
+      }>
+      <ScrollColumn>
+        <RecitationCard dhikr={dhikr} />
+        <MeaningCard dhikr={dhikr} />
+        <TaskResult task={task}>
+          {({todayCount, totalCount}) => (
+            <DhikrCounts todayCount={todayCount} totalCount={totalCount} />
+          )}
+        </TaskResult>
+        <FurtherOccasions occasions={dhikr.furtherOccasions} />
+      </ScrollColumn>
+    </StackScreen>
+  );
+};
 
 export default DhikrDetailScreen;

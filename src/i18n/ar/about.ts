@@ -1,3 +1,50 @@
 import type {Translation} from '../translation';
 
-export const about: Translation<'about', 'ar'> = {};
+export const about: Translation<'about', 'ar'> = {
+  version: 'الإصدار {{version}}',
+  privacy: {
+    title: 'الخصوصية',
+    tracking: {
+      title: 'بلا تتبّع',
+      text: 'ليس في «ذاكر» تحليلات استخدام ولا إعلانات.',
+    },
+    device: {
+      title: 'على جهازك',
+      text: 'تبقى سجلاتك على هذا الجهاز وفي نسخك الاحتياطية وحدها، ما لم تفعّل المزامنة.',
+    },
+    sync: {
+      title: 'إذا فعّلت المزامنة',
+      text: 'يحفظ خادمنا معرّف الحساب ورمز الدخول اللذين تصدرهما Apple لهذا التطبيق، ومعرّفًا للجهاز، وأعدادك بتواريخها وأوقاتها، وأسماء العدّادات، وأهدافك، ومفضلتك، ولغتك، وأوقات التذكير. ولا يحفظ اسمك ولا بريدك الإلكتروني.',
+    },
+    deletion: {
+      title: 'حذف بياناتك',
+      text: 'خيار «حذف كل بياناتي» في الإعدادات يزيل سجلاتك من هذا الجهاز، ومن الخادم إن كنت تستخدم المزامنة.',
+    },
+  },
+  sources: {
+    title: 'مصادر النصوص',
+    review: {
+      title: 'المعاني والفضائل',
+      text: 'اختار الأذكارَ نموذجُ ذكاء اصطناعي، وكتب نطقها بالحروف اللاتينية ومعانيها وفضائلها من المصادر المذكورة، ولم يراجعها أحد من أهل العلم. وللفتوى ارجع إلى أهل العلم.',
+    },
+    hadith: {
+      title: 'الحديث',
+      text: 'النصوص وأحكام الألباني مأخوذة من fawazahmed0/hadith-api عن طريق HsnSaboor/hadith-api-toon بترخيص Unlicense. وأحاديث مسلم بترقيم محمد فؤاد عبد الباقي.',
+    },
+    quran: {
+      title: 'القرآن الكريم',
+      text: 'النص مأخوذ دون تغيير من مشروع «تنزيل»، إصدار Simple 1.1، بترخيص CC BY 3.0.',
+    },
+    tanzilNotice: 'إشعار حقوق «تنزيل»',
+    linkFailed: 'تعذّر فتح الرابط. افتح {{host}} في متصفحك.',
+  },
+  licences: {
+    title: 'تراخيص الخطوط والبرمجيات',
+    componentCount_zero: 'لا مكوّنات',
+    componentCount_one: 'مكوّن واحد',
+    componentCount_two: 'مكوّنان',
+    componentCount_few: '{{count}} مكوّنات',
+    componentCount_many: '{{count}} مكوّنًا',
+    componentCount_other: '{{count}} مكوّن',
+  },
+};

@@ -1,3 +1,50 @@
 import type {Translation} from '../translation';
 
-export const collection: Translation<'collection', 'ar'> = {};
+export const collection: Translation<'collection', 'ar'> = {
+  search: 'البحث في الأذكار',
+  searchPlaceholder: 'ابحث بكلمة أو معنى',
+  clearSearch: 'مسح البحث',
+  filters: {
+    all: 'الكل',
+    favourites: 'المفضلة',
+    general: 'أذكار عامة',
+    morning: 'الصباح',
+    evening: 'المساء',
+    after_prayer: 'بعد الصلاة',
+    sleep: 'قبل النوم',
+    forgiveness: 'الاستغفار',
+    salawat: 'الصلاة على النبي',
+    distress: 'عند الكرب',
+    daily_life: 'الحياة اليومية',
+  },
+  onlyAfterPrayer: {fajr: 'بعد صلاة الفجر', witr: 'بعد الوتر'},
+  repeatCount_zero: '{{count}} مرة',
+  repeatCount_one: 'مرة واحدة',
+  repeatCount_two: 'مرتان',
+  repeatCount_few: '{{count}} مرات',
+  repeatCount_many: '{{count}} مرة',
+  repeatCount_other: '{{count}} مرة',
+  favourite: 'في المفضلة',
+  count: 'ابدأ العدّ',
+  total: 'المجموع',
+  furtherOccasions: 'مواضع أخرى',
+  noMatch: {
+    title: 'لم نجد ذكرًا مطابقًا',
+    message: 'جرّب كلمة أقصر، أو كتابة أخرى، أو كلمة من المعنى.',
+    action: 'عرض كل الأذكار',
+  },
+  noFilterMatch: {
+    title: 'لا نتائج في «{{filter}}»',
+    message: 'جرّب كلمة أخرى، أو ابحث في الأذكار كلها.',
+    action: 'البحث في كل الأذكار',
+  },
+  noFavourites: {
+    title: 'لا أذكار في المفضلة بعد',
+    message: 'افتح ذكرًا واضغط على القلب ليظهر هنا.',
+    action: 'تصفّح الأذكار',
+  },
+  unknownDhikr: {
+    title: 'هذا الذكر غير موجود في هذا الإصدار',
+    message: 'حدّث «ذاكر» لقراءته. أعدادك محفوظة.',
+  },
+};

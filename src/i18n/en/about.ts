@@ -1,1 +1,44 @@
-export const about = {} as const;
+export const about = {
+  version: 'Version {{version}}',
+  privacy: {
+    title: 'Privacy',
+    tracking: {
+      title: 'No tracking',
+      text: 'Dhakir has no analytics and no advertising.',
+    },
+    device: {
+      title: 'On your device',
+      text: 'Your records stay on this device, and in any backups you make, unless you turn on sync.',
+    },
+    sync: {
+      title: 'If you turn on sync',
+      text: 'Our server stores the account identifier and sign-in token that Apple issues for Dhakir, a device identifier, your counts with their dates and times, counter names, goals, favourites, language and reminder times. It stores no name or email address.',
+    },
+    deletion: {
+      title: 'Deleting your data',
+      text: '“Delete all my data” in Settings removes your records from this device and, if you use sync, from the server.',
+    },
+  },
+  sources: {
+    title: 'Text sources',
+    review: {
+      title: 'Translations and virtues',
+      text: 'An AI model selected the dhikrs and wrote their transliterations, meanings and virtues from the cited sources. No scholar has reviewed them. For a ruling, ask a scholar.',
+    },
+    hadith: {
+      title: 'Hadith',
+      text: 'The Arabic text and al-Albani’s grades come from fawazahmed0/hadith-api, through HsnSaboor/hadith-api-toon (Unlicense). Muslim is cited in Abd al-Baqi’s numbering.',
+    },
+    quran: {
+      title: 'Qur’an',
+      text: 'The text is from the Tanzil Project, unchanged (Simple 1.1, CC BY 3.0).',
+    },
+    tanzilNotice: 'Tanzil copyright notice',
+    linkFailed: 'The link could not be opened. Visit {{host}} in your browser.',
+  },
+  licences: {
+    title: 'Font and software licences',
+    componentCount_one: '{{count}} component',
+    componentCount_other: '{{count}} components',
+  },
+} as const;

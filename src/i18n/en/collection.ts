@@ -1,1 +1,44 @@
-export const collection = {} as const;
+export const collection = {
+  search: 'Search the collection',
+  searchPlaceholder: 'Search by word or meaning',
+  clearSearch: 'Clear search',
+  filters: {
+    all: 'All',
+    favourites: 'Favourites',
+    general: 'General',
+    morning: 'Morning',
+    evening: 'Evening',
+    after_prayer: 'After prayer',
+    sleep: 'Before sleep',
+    forgiveness: 'Forgiveness',
+    salawat: 'Salawat',
+    distress: 'In hardship',
+    daily_life: 'Daily life',
+  },
+  onlyAfterPrayer: {fajr: 'After Fajr', witr: 'After Witr'},
+  repeatCount_one: 'Once',
+  repeatCount_other: '{{count}} times',
+  favourite: 'Favourite',
+  count: 'Count',
+  total: 'Total',
+  furtherOccasions: 'Other occasions',
+  noMatch: {
+    title: 'No dhikr found',
+    message: 'Try a shorter word, another spelling or a word from the meaning.',
+    action: 'Show all dhikrs',
+  },
+  noFilterMatch: {
+    title: 'No match in “{{filter}}”',
+    message: 'Try another word, or search the whole collection.',
+    action: 'Search all dhikrs',
+  },
+  noFavourites: {
+    title: 'No favourites yet',
+    message: 'Open a dhikr and tap the heart to keep it here.',
+    action: 'Browse the collection',
+  },
+  unknownDhikr: {
+    title: 'This dhikr is not in this version',
+    message: 'Update Dhakir to read it. Your counts are safe.',
+  },
+} as const;

@@ -1,3 +1,46 @@
 import type {Translation} from '../translation';
 
-export const about: Translation<'about', 'tr'> = {};
+export const about: Translation<'about', 'tr'> = {
+  version: 'Sürüm {{version}}',
+  privacy: {
+    title: 'Gizlilik',
+    tracking: {
+      title: 'Takip yok',
+      text: 'Zâkir’de kullanım analizi ve reklam yoktur.',
+    },
+    device: {
+      title: 'Cihazınızda',
+      text: 'Eşitlemeyi açmadığınız sürece kayıtlarınız yalnızca bu cihazda ve aldığınız yedeklerde kalır.',
+    },
+    sync: {
+      title: 'Eşitlemeyi açarsanız',
+      text: 'Sunucumuz Apple’ın Zâkir için verdiği hesap kimliğini ve oturum anahtarını, bir cihaz kimliğini, tarih ve saatleriyle sayımlarınızı, sayaç adlarını, hedeflerinizi, favorilerinizi, dilinizi ve hatırlatma saatlerinizi saklar. Adınızı ve e-posta adresinizi saklamaz.',
+    },
+    deletion: {
+      title: 'Verilerinizi silme',
+      text: 'Ayarlar’daki “Tüm verilerimi sil”, kayıtlarınızı bu cihazdan ve eşitleme kullanıyorsanız sunucudan siler.',
+    },
+  },
+  sources: {
+    title: 'Metin kaynakları',
+    review: {
+      title: 'Anlamlar ve faziletler',
+      text: 'Zikirleri bir yapay zekâ modeli seçmiş; okunuşlarını, anlamlarını ve faziletlerini belirtilen kaynaklardan yazmıştır. Bunlar bir âlim tarafından incelenmemiştir. Dinî hüküm için bir âlime danışın.',
+    },
+    hadith: {
+      title: 'Hadisler',
+      text: 'Arapça metinler ve Elbânî’nin değerlendirmeleri, HsnSaboor/hadith-api-toon aracılığıyla fawazahmed0/hadith-api kaynağından alınmıştır (Unlicense). Müslim için Abdülbâkî’nin numaralandırması kullanılır.',
+    },
+    quran: {
+      title: 'Kur’an',
+      text: 'Metin, Tanzil Projesi’nden değiştirilmeden alınmıştır (Simple 1.1, CC BY 3.0).',
+    },
+    tanzilNotice: 'Tanzil telif bildirimi',
+    linkFailed: 'Bağlantı açılamadı. Tarayıcınızda {{host}} adresine gidin.',
+  },
+  licences: {
+    title: 'Yazı tipi ve yazılım lisansları',
+    componentCount_one: '{{count}} bileşen',
+    componentCount_other: '{{count}} bileşen',
+  },
+};

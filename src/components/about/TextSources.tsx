@@ -1,0 +1,80 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import tanzilNotice from '../../assets/catalogue/tanzilNotice.json';
+import {useStores} from '../../contexts/StoresContext';
+import {useSubmission} from '../../hooks/useSubmission';
+import Banner from '../Banner';
+import Card from '../Card';
+import Icon from '../Icon';
+import ListGroup from '../ListGroup';
+import ListRow from '../ListRow';
+import Sheet from '../Sheet';
+import LegalText from './LegalText';
+
+const TANZIL_HOST = 'tanzil.net';
+
+const TOPICS = [
+  {topic: 'review', icon: 'translate'},
+  {topic: 'hadith', icon: 'bookshelf'},
+  {topic: 'quran', icon: 'book-open-variant'},
+] as const;
+
+const TextSources: React.FC = () => {
+  const {t} = useTranslation();
+  const {links} = useStores().dependencies;
+  const [isNoticeOpen, setIsNoticeOpen] = useState(false);
+  const {submit, hasFailed} = useSubmission(() => undefined);
+  return (
+    <>
+      <ListGroup title={t('about.sources.title')}>
+        {TOPICS.map(({topic, icon}) => (
+          <ListRow
+            key={topic}
+            icon={icon}
+            title={t(`about.sources.${topic}.title`)}
+            caption={t(`about.sources.${topic}.text`)}
+          />
+        ))}
+        <ListRow
+          icon="copyright"
+          title={t('about.sources.tanzilNotice')}
+          onPress={() => setIsNoticeOpen(true)}
+        />
+        <ListRow
+          role="link"
+          icon="web"
+          title={TANZIL_HOST}
+          accessory={
+            <Icon name="open-in-new" size={18} color="textSecondary" />
+          }
+          onPress={() => submit(() => links.openUrl(`https://${TANZIL_HOST}`))}
+        />
+      </ListGroup>
+      {hasFailed && (
+        <Banner
+          tone="error"
+          message={t('about.sources.linkFailed', {host: TANZIL_HOST})}
+        />
+      )}
+      {isNoticeOpen && (
+        <Sheet
+          title={t('about.sources.tanzilNotice')}
+          onClose={() => setIsNoticeOpen(false)}>
+          <Card style={styles.notice}>
+            {/* The notice has fixed line breaks, so it scrolls instead of wrapping. */}
+            <ScrollView horizontal>
+              <LegalText>{tanzilNotice}</LegalText>
+            </ScrollView>
+          </Card>
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {direction: 'ltr'},
+});
+
+export default TextSources;

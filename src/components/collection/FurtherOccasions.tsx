@@ -1,0 +1,36 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useTheme} from '../../contexts/ThemeContext';
+import {joinPhrases} from '../../i18n/formatDate';
+import type {Occasion} from '../../model/dhikr';
+import Card from '../Card';
+import OccasionEvidence from '../OccasionEvidence';
+import SectionTitle from '../SectionTitle';
+import {listOccasionLabels} from './occasionLabels';
+
+interface FurtherOccasionsProps {
+  occasions: Occasion[];
+}
+
+const FurtherOccasions: React.FC<FurtherOccasionsProps> = ({occasions}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  if (occasions.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle title={t('collection.furtherOccasions')} />
+      {occasions.map(occasion => (
+        <Card key={occasion.id}>
+          <OccasionEvidence
+            heading={joinPhrases(listOccasionLabels(occasion, t), language)}
+            occasion={occasion}
+          />
+        </Card>
+      ))}
+    </>
+  );
+};
+
+export default FurtherOccasions;

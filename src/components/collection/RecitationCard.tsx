@@ -1,0 +1,37 @@
+import React from 'react';
+import {StyleSheet} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {getTransliteration} from '../../i18n/titles';
+import type {Dhikr} from '../../model/dhikr';
+import {spacing} from '../../theme/spacing';
+import ArabicText from '../ArabicText';
+import Card from '../Card';
+import {isLongDhikr} from '../counter/DhikrReading';
+import VerseText from './VerseText';
+
+interface RecitationCardProps {
+  dhikr: Dhikr;
+}
+
+const RecitationCard: React.FC<RecitationCardProps> = ({dhikr}) => {
+  const {language} = useTheme();
+  const transliteration = getTransliteration(dhikr, language);
+  return (
+    <Card isTinted style={styles.card}>
+      <ArabicText selectable>{dhikr.arabic}</ArabicText>
+      {transliteration !== null && (
+        <VerseText
+          variant={isLongDhikr(dhikr) ? 'body' : 'bodyStrong'}
+          align="center">
+          {transliteration}
+        </VerseText>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.sm, paddingVertical: spacing.xl},
+});
+
+export default RecitationCard;
