@@ -1,0 +1,86 @@
+import {createDevice} from '../createDevice';
+import {launchApp, settle} from '../launchApp';
+import {countFreely} from '../userFlows';
+
+function launchWithUrl(url: string) {
+  const device = createDevice();
+  device.links.initialUrl = url;
+  return launchApp(device);
+}
+
+describe('a pressed notice', () => {
+  it('opens the counter in a running app', async () => {
+    const app = await launchApp();
+    await app.pressTestId('tab-settings');
+
+    await settle(app.device.notifier.pressNotice);
+    await settle();
+
+    expect(app.getByTestId('tap-area')).toBeOnTheScreen();
+  });
+
+  it('opens the counter at its count from a cold start', async () => {
+    const firstLaunch = await launchApp();
+    await countFreely(firstLaunch, 7);
+    firstLaunch.device.notifier.pressNoticeBeforeLaunch();
+
+    const app = await firstLaunch.relaunch();
+
+    expect(await app.findByTestId('count-value')).toHaveTextContent('7');
+  });
+});
+
+describe('a deep link', () => {
+  it('opens the general counter from a cold start', async () => {
+    const app = await launchWithUrl('dhakir://general-counter');
+
+    expect(await app.findByText('Free dhikr')).toBeOnTheScreen();
+  });
+
+  it('leaves Home beneath the screen that it opens', async () => {
+    const app = await launchApp();
+    await app.pressTestId('tab-settings');
+    await app.openLink('dhakir://general-counter');
+
+    await app.press('Back');
+
+    expect(app.getByTestId('home-total')).toBeOnTheScreen();
+  });
+
+  it.each(['dhakir://counter/subhanallah', 'dhakir://sequence/post-prayer'])(
+    'returns from the Live Activity to the count started at %s',
+    async url => {
+      const app = await launchApp();
+      await app.openLink(url);
+      await app.tap(4);
+      await app.press('Back');
+      const {content} = app.device.liveActivity.getLastCall();
+
+      await app.openLink(content?.url ?? '');
+
+      expect(content?.url).toBe(url);
+      expect(app.getByTestId('count-value')).toHaveTextContent('4');
+    },
+  );
+
+  it.each([
+    'dhakir://unknown',
+    'dhakir://counter/unknown',
+    'dhakir://sequence/',
+    'dhakir://',
+  ])('opens Home for %s', async url => {
+    const app = await launchApp();
+    await app.pressTestId('shortcut-general-counter');
+
+    await app.openLink(url);
+
+    expect(app.queryByTestId('tap-area')).toBeNull();
+    expect(app.getByTestId('home-total')).toBeOnTheScreen();
+  });
+
+  it('opens Home for an unknown link from a cold start', async () => {
+    const app = await launchWithUrl('dhakir://unknown');
+
+    expect(app.getByTestId('home-total')).toBeOnTheScreen();
+  });
+});
