@@ -1,5 +1,110 @@
-import React from 'react';
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import ConfirmationDialog from '../components/ConfirmationDialog';
+import AddEntrySheet from '../components/history/AddEntrySheet';
+import CounterGroupCard from '../components/history/CounterGroupCard';
+import DaySummaryCard from '../components/history/DaySummaryCard';
+import type {TitledEntry} from '../components/history/EntryRow';
+import RunCard from '../components/history/RunCard';
+import ScrollColumn from '../components/ScrollColumn';
+import SectionTitle from '../components/SectionTitle';
+import StackScreen from '../components/StackScreen';
+import TaskResult from '../components/TaskResult';
+import {useTheme} from '../contexts/ThemeContext';
+import {useDayEntries, useDeleteEntry} from '../hooks/useDayEntries';
+import {useToday} from '../hooks/useProgress';
+import {formatLongDate} from '../i18n/formatDate';
+import {getDayTitle} from '../i18n/historyTexts';
+import type {RootScreenProps} from '../navigation/routes';
 
-const DayDetailScreen: React.FC = () => null;
+const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
+  const {date} = route.params;
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const today = useToday();
+  const dayEntries = useDayEntries(date);
+  const deleteEntry = useDeleteEntry(date);
+  const [isAdding, setIsAdding] = useState(false);
+  const [entryToDelete, setEntryToDelete] = useState<TitledEntry>();
+
+  return (
+    <StackScreen
+      title={getDayTitle(date, today, t, language)}
+      footer={
+        <Button
+          title={t('history.entry.title')}
+          icon="plus"
+          onPress={() => setIsAdding(true)}
+        />
+      }>
+      <ScrollColumn>
+        <TaskResult task={dayEntries}>
+          {({day, counterGroups, runEntries}) => (
+            <>
+              <DaySummaryCard day={day} />
+              {day.total === 0 && (
+                <Card isTinted>
+                  <AppText role="heading" variant="bodyStrong">
+                    {t('history.day.emptyTitle')}
+                  </AppText>
+                  <AppText color="textSecondary">
+                    {t('history.day.emptyMessage')}
+                  </AppText>
+                </Card>
+              )}
+              {counterGroups.length > 0 && (
+                <SectionTitle title={t('history.day.counters')} />
+              )}
+              {counterGroups.map(group => (
+                <CounterGroupCard
+                  key={group.entries[0].parentId}
+                  group={group}
+                  onRequestDeletion={setEntryToDelete}
+                />
+              ))}
+              {runEntries.length > 0 && (
+                <SectionTitle title={t('history.day.runs')} />
+              )}
+              {runEntries.map(entry => (
+                <RunCard
+                  key={entry.parentId}
+                  entry={entry}
+                  onRequestDeletion={setEntryToDelete}
+                />
+              ))}
+            </>
+          )}
+        </TaskResult>
+      </ScrollColumn>
+      {isAdding && (
+        <AddEntrySheet
+          initialDate={date}
+          isDateFixed
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {entryToDelete && (
+        <ConfirmationDialog
+          icon="trash-can-outline"
+          isDestructive
+          title={t('history.deletion.title')}
+          message={t('history.deletion.message', {
+            value: entryToDelete.count,
+            title: entryToDelete.title,
+            date: formatLongDate(date, language),
+          })}
+          confirmTitle={t('history.deletion.confirm', {
+            value: entryToDelete.count,
+          })}
+          onConfirm={() => deleteEntry(entryToDelete.parentId)}
+          onClose={() => setEntryToDelete(undefined)}
+        />
+      )}
+    </StackScreen>
+  );
+};
 
 export default DayDetailScreen;

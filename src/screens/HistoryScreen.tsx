@@ -1,5 +1,64 @@
-import React from 'react';
+import {useNavigation} from '@react-navigation/native';
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import AddEntrySheet from '../components/history/AddEntrySheet';
+import HistoryList from '../components/history/HistoryList';
+import IconButton from '../components/IconButton';
+import ScrollColumn from '../components/ScrollColumn';
+import TabScreen from '../components/TabScreen';
+import TaskResult from '../components/TaskResult';
+import {useHistory} from '../hooks/useHistory';
+import {useToday} from '../hooks/useProgress';
 
-const HistoryScreen: React.FC = () => null;
+const HistoryScreen: React.FC = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const history = useHistory();
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <TabScreen
+      title={t('common.tabs.History')}
+      headerAction={
+        <IconButton
+          icon="plus"
+          color="primary"
+          label={t('history.entry.title')}
+          onPress={() => setIsAdding(true)}
+        />
+      }>
+      <TaskResult task={history}>
+        {content =>
+          content.overview ? (
+            <HistoryList {...content} overview={content.overview} />
+          ) : (
+            <ScrollColumn>
+              <EmptyState
+                icon="calendar-month-outline"
+                title={t('history.empty.title')}
+                message={t('history.empty.message')}
+                action={{
+                  title: t('history.empty.action'),
+                  onPress: () => navigation.navigate('GeneralCounter'),
+                }}
+              />
+              <Button
+                variant="plain"
+                icon="plus"
+                title={t('history.empty.addEntry')}
+                onPress={() => setIsAdding(true)}
+              />
+            </ScrollColumn>
+          )
+        }
+      </TaskResult>
+      {isAdding && (
+        <AddEntrySheet initialDate={today} onClose={() => setIsAdding(false)} />
+      )}
+    </TabScreen>
+  );
+};
 
 export default HistoryScreen;

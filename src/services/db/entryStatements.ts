@@ -1,15 +1,15 @@
 import type {CounterKey} from '../../model/counter';
+import {getTallyId} from '../../model/records';
 import type {Clock} from '../../platform/clock';
 import type {SqlStatement} from '../../platform/database';
 import {toLocalDate, toTimestamp, type LocalDate} from '../../utils/dates';
-import {buildTallyIncrement} from './countingStatements';
 import {buildTodayGoalWrite, CURRENT_GOAL_SQL} from './dayGoalStatements';
 import {buildLocalWrite, buildLocalWriteAssignments} from './recordStatements';
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
 
 export interface ManualEntry extends CounterKey {
-  /** A new UUID. */
+  /** A new UUID. Repeating a write with the same one adds nothing. */
   sessionId: string;
   deviceId: string;
   /** Today or earlier. */
@@ -35,12 +35,21 @@ export function buildManualEntryWrite(
   const lastTapAt = isToday
     ? now
     : toTimestamp(date, NOON_MINUTE_OF_DAY, clock);
+  const envelope = {updatedAt: now, deleted: false};
+  const tally = {
+    parentId: sessionId,
+    stepIndex: 0,
+    deviceId,
+    date,
+    dhikrId,
+    count,
+    lastTapAt,
+  };
   return [
     buildLocalWrite({
+      ...envelope,
       type: 'counterSession',
       id: sessionId,
-      updatedAt: now,
-      deleted: false,
       data: {
         dhikrId,
         label,
@@ -50,18 +59,12 @@ export function buildManualEntryWrite(
         deviceId,
       },
     }),
-    buildTallyIncrement(
-      {
-        parentId: sessionId,
-        stepIndex: 0,
-        deviceId,
-        date,
-        dhikrId,
-        count,
-        lastTapAt,
-      },
-      now,
-    ),
+    buildLocalWrite({
+      ...envelope,
+      type: 'tally',
+      id: getTallyId(tally),
+      data: tally,
+    }),
     isToday
       ? buildTodayGoalWrite(date, now)
       : {sql: PAST_GOAL_WRITE_SQL, params: [date, now]},

@@ -1,0 +1,150 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useSaveEntry} from '../../hooks/useDayEntries';
+import {useInputField} from '../../hooks/useInputField';
+import {useSubmission} from '../../hooks/useSubmission';
+import {getCounterTitle} from '../../i18n/titles';
+import type {CounterKey} from '../../model/counter';
+import {parseAmount, parseLabel} from '../../model/userInput';
+import type {LocalDate} from '../../utils/dates';
+import Banner from '../Banner';
+import Button from '../Button';
+import ListGroup from '../ListGroup';
+import ListRow from '../ListRow';
+import NumberField from '../NumberField';
+import Sheet from '../Sheet';
+import TextField from '../TextField';
+import CalendarCard from './CalendarCard';
+import CounterChoice, {FREE_DHIKR_KEY} from './CounterChoice';
+import DayChoice from './DayChoice';
+
+const COUNT_PRESETS = [33, 100, 500, 1000];
+const EARLIEST_ENTRY_DATE = '2000-01-01';
+const PAGE_TITLE_KEYS = {
+  form: 'history.entry.title',
+  day: 'history.entry.chooseDay',
+  counter: 'history.entry.chooseCounter',
+} as const;
+
+interface AddEntrySheetProps {
+  initialDate: LocalDate;
+  /** Hides the choice of day. */
+  isDateFixed?: boolean;
+  onClose: () => void;
+}
+
+/** Records a count that was made without the app. */
+const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
+  initialDate,
+  isDateFixed = false,
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const saveEntry = useSaveEntry();
+  const {submit, isPending, hasFailed} = useSubmission(onClose);
+  const countField = useInputField(parseAmount);
+  const labelField = useInputField(parseLabel);
+  const [page, setPage] = useState<keyof typeof PAGE_TITLE_KEYS>('form');
+  const [date, setDate] = useState(initialDate);
+  // Null stands for a new label, which `labelField` holds.
+  const [counterKey, setCounterKey] = useState<CounterKey | null>(
+    FREE_DHIKR_KEY,
+  );
+
+  const validateNewLabel = (): CounterKey | null => {
+    const label = labelField.validate();
+    return label.isValid ? {dhikrId: null, label: label.value} : null;
+  };
+  const submitEntry = (): void => {
+    const key = counterKey ?? validateNewLabel();
+    const count = countField.validate();
+    if (key && count.isValid) {
+      submit(() => saveEntry({...key, date, count: count.value}));
+    }
+  };
+  const showForm = (): void => setPage('form');
+
+  return (
+    <Sheet
+      title={t(PAGE_TITLE_KEYS[page])}
+      isDirty={countField.isDirty || labelField.isDirty}
+      onClose={page === 'form' ? onClose : showForm}>
+      {page === 'day' && (
+        <View style={styles.calendar}>
+          <CalendarCard
+            earliestDate={EARLIEST_ENTRY_DATE}
+            onSelectDate={selectedDate => {
+              setDate(selectedDate);
+              showForm();
+            }}
+          />
+        </View>
+      )}
+      {page === 'counter' && (
+        <CounterChoice
+          selectedKey={counterKey}
+          onSelect={selectedKey => {
+            setCounterKey(selectedKey);
+            showForm();
+          }}
+        />
+      )}
+      {page === 'form' && (
+        <>
+          {!isDateFixed && (
+            <DayChoice
+              date={date}
+              onSelectDate={setDate}
+              onOpenCalendar={() => setPage('day')}
+            />
+          )}
+          <ListGroup>
+            <ListRow
+              icon="book-open-variant"
+              title={
+                counterKey
+                  ? getCounterTitle(counterKey, t, language)
+                  : t('history.entry.newLabel')
+              }
+              caption={t('history.entry.chooseCounter')}
+              onPress={() => setPage('counter')}
+            />
+          </ListGroup>
+          {!counterKey && (
+            <TextField
+              autoFocus
+              label={t('counter.named.label')}
+              placeholder={t('counter.named.placeholder')}
+              onSubmitEditing={submitEntry}
+              {...labelField.fieldProps}
+            />
+          )}
+          <NumberField
+            label={t('history.entry.count')}
+            presets={COUNT_PRESETS}
+            onSubmitEditing={submitEntry}
+            {...countField.fieldProps}
+          />
+          {hasFailed && (
+            <Banner tone="error" message={t('common.errors.saveFailed')} />
+          )}
+          <Button
+            title={t('history.entry.save')}
+            isBusy={isPending}
+            onPress={submitEntry}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Fits six weeks, so that paging does not move the month buttons.
+  calendar: {minHeight: 372},
+});
+
+export default AddEntrySheet;

@@ -1,0 +1,122 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStores} from '../../contexts/StoresContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useMonthTotals} from '../../hooks/useHistory';
+import {useToday} from '../../hooks/useProgress';
+import {CALENDAR_NAMES} from '../../i18n/calendarNames';
+import {formatHijriMonths, formatMonth} from '../../i18n/historyTexts';
+import {spacing} from '../../theme/spacing';
+import {addDays, type LocalDate} from '../../utils/dates';
+import {
+  getFirstWeekday,
+  getMonthEnd,
+  getMonthStart,
+  listMonthWeeks,
+  listWeekdays,
+} from '../../utils/months';
+import AppText from '../AppText';
+import Card from '../Card';
+import IconButton from '../IconButton';
+import TaskResult from '../TaskResult';
+import CalendarDay from './CalendarDay';
+
+interface CalendarCardProps {
+  /** Paging stops at this date's month. */
+  earliestDate: LocalDate;
+  onSelectDate: (date: LocalDate) => void;
+}
+
+/** The heatmap of one month, starting on today's. */
+const CalendarCard: React.FC<CalendarCardProps> = ({
+  earliestDate,
+  onSelectDate,
+}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const firstWeekday = getFirstWeekday(
+    useStores().dependencies.deviceLocale.getRegion(),
+  );
+  const today = useToday();
+  // Undefined follows today, also into a new month.
+  const [pagedDate, setPagedDate] = useState<LocalDate>();
+  const monthStart = getMonthStart(pagedDate ?? today);
+  const monthEnd = getMonthEnd(monthStart);
+  const totals = useMonthTotals(monthStart);
+  const days = totals.status === 'loaded' ? totals.data : [];
+
+  const showMonth = (date: LocalDate): void =>
+    setPagedDate(date < getMonthStart(today) ? date : undefined);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-left"
+          label={t('history.calendar.previousMonth')}
+          disabled={monthStart <= earliestDate}
+          onPress={() => showMonth(addDays(monthStart, -1))}
+        />
+        <View accessible aria-live="polite" style={styles.fill}>
+          <AppText role="heading" variant="bodyStrong" align="center">
+            {formatMonth(monthStart, language)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" align="center">
+            {formatHijriMonths(monthStart, language)}
+          </AppText>
+        </View>
+        <IconButton
+          icon="chevron-right"
+          label={t('history.calendar.nextMonth')}
+          disabled={monthEnd >= today}
+          onPress={() => showMonth(addDays(monthEnd, 1))}
+        />
+      </View>
+      {totals.status === 'failed' ? (
+        <TaskResult task={totals} />
+      ) : (
+        <View>
+          <View aria-hidden testID="calendar-weekdays" style={styles.weekdays}>
+            {listWeekdays(firstWeekday).map(weekday => (
+              <View key={weekday} style={styles.fill}>
+                <AppText
+                  variant="small"
+                  color="textSecondary"
+                  align="center"
+                  isCompact>
+                  {CALENDAR_NAMES[language].weekdayInitials[weekday]}
+                </AppText>
+              </View>
+            ))}
+          </View>
+          {listMonthWeeks(monthStart, firstWeekday).map((week, weekIndex) => (
+            <View key={weekIndex} testID="calendar-week" style={styles.week}>
+              {week.map((date, columnIndex) => (
+                <View key={columnIndex} style={styles.fill}>
+                  {date && (
+                    <CalendarDay
+                      date={date}
+                      today={today}
+                      day={days.find(day => day.date === date)}
+                      onPress={() => onSelectDate(date)}
+                    />
+                  )}
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.sm, padding: spacing.sm, paddingVertical: spacing.md},
+  header: {flexDirection: 'row', alignItems: 'center'},
+  weekdays: {flexDirection: 'row', paddingBottom: spacing.xs},
+  week: {flexDirection: 'row'},
+  fill: {flex: 1},
+});
+
+export default CalendarCard;

@@ -1,0 +1,117 @@
+import React, {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useScreenQuery} from '../../hooks/useScreenQuery';
+import {getCounterTitle, getTransliteration} from '../../i18n/titles';
+import {CATALOGUE} from '../../model/catalogue';
+import type {CounterKey} from '../../model/counter';
+import type {Dhikr} from '../../model/dhikr';
+import {createDhikrSearch} from '../../model/dhikrSearch';
+import type {Language} from '../../model/language';
+import {loadLabels} from '../../services/db/entryRepository';
+import {spacing} from '../../theme/spacing';
+import {normalizeSearchText} from '../../utils/searchText';
+import AppText from '../AppText';
+import SearchField from '../collection/SearchField';
+import ListGroup from '../ListGroup';
+import ListRow from '../ListRow';
+import OptionRow from '../OptionRow';
+import TaskResult from '../TaskResult';
+
+export const FREE_DHIKR_KEY: CounterKey = {dhikrId: null, label: null};
+
+const OPENING_WORD_COUNT = 7;
+
+/** The first words of `dhikr`, by which its user recognizes it. */
+function getOpeningWords(dhikr: Dhikr, language: Language): string {
+  const words = (getTransliteration(dhikr, language) ?? dhikr.arabic).split(
+    /\s+/,
+  );
+  const opening = words.slice(0, OPENING_WORD_COUNT).join(' ');
+  return words.length > OPENING_WORD_COUNT ? `${opening}…` : opening;
+}
+
+interface CounterChoiceProps {
+  selectedKey: CounterKey | null;
+  /** Receives null when the user asks for a new label. */
+  onSelect: (key: CounterKey | null) => void;
+}
+
+/** A searchable list of the user's labels and the catalogue. */
+const CounterChoice: React.FC<CounterChoiceProps> = ({
+  selectedKey,
+  onSelect,
+}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  // A sheet that shrank with the results would move the search field.
+  const minHeight = useWindowDimensions().height;
+  const labelsQuery = useScreenQuery(loadLabels);
+  const searchDhikrs = useMemo(
+    () => createDhikrSearch(CATALOGUE, language),
+    [language],
+  );
+  const [query, setQuery] = useState('');
+  const dhikrs = searchDhikrs(query);
+
+  const matchesQuery = (key: CounterKey): boolean =>
+    normalizeSearchText(getCounterTitle(key, t, language)).includes(
+      normalizeSearchText(query),
+    );
+  const renderOption = (key: CounterKey, caption?: string): React.ReactNode => (
+    <OptionRow
+      key={key.dhikrId ?? key.label ?? ''}
+      title={getCounterTitle(key, t, language)}
+      caption={caption}
+      isSelected={
+        selectedKey?.dhikrId === key.dhikrId && selectedKey.label === key.label
+      }
+      onPress={() => onSelect(key)}
+    />
+  );
+  return (
+    <View style={[styles.choice, {minHeight}]}>
+      <SearchField query={query} onChangeQuery={setQuery} />
+      <TaskResult task={labelsQuery}>
+        {labels => (
+          <>
+            <ListGroup title={t('counter.named.title')}>
+              {[
+                FREE_DHIKR_KEY,
+                ...labels.map(label => ({dhikrId: null, label})),
+              ]
+                .filter(matchesQuery)
+                .map(key => renderOption(key))}
+              <ListRow
+                icon="plus"
+                title={t('history.entry.newLabel')}
+                onPress={() => onSelect(null)}
+              />
+            </ListGroup>
+            {dhikrs.length > 0 ? (
+              <ListGroup title={t('common.tabs.Collection')}>
+                {dhikrs.map(dhikr =>
+                  renderOption(
+                    {dhikrId: dhikr.id, label: null},
+                    getOpeningWords(dhikr, language),
+                  ),
+                )}
+              </ListGroup>
+            ) : (
+              <AppText color="textSecondary" align="center">
+                {t('history.entry.noResults')}
+              </AppText>
+            )}
+          </>
+        )}
+      </TaskResult>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  choice: {gap: spacing.md},
+});
+
+export default CounterChoice;

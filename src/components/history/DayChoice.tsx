@@ -1,0 +1,57 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useToday} from '../../hooks/useProgress';
+import {getDayTitle} from '../../i18n/historyTexts';
+import {spacing} from '../../theme/spacing';
+import {addDays, type LocalDate} from '../../utils/dates';
+import Chip from '../Chip';
+
+interface DayChoiceProps {
+  date: LocalDate;
+  onSelectDate: (date: LocalDate) => void;
+  onOpenCalendar: () => void;
+}
+
+const DayChoice: React.FC<DayChoiceProps> = ({
+  date,
+  onSelectDate,
+  onOpenCalendar,
+}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const today = useToday();
+  const recentDates = [today, addDays(today, -1)];
+  const isOtherDay = !recentDates.includes(date);
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('history.entry.day')}
+      style={styles.chips}>
+      {recentDates.map(recentDate => (
+        <Chip
+          key={recentDate}
+          title={getDayTitle(recentDate, today, t, language)}
+          isSelected={recentDate === date}
+          onPress={() => onSelectDate(recentDate)}
+        />
+      ))}
+      <Chip
+        title={
+          isOtherDay
+            ? getDayTitle(date, today, t, language)
+            : t('history.entry.otherDay')
+        }
+        isSelected={isOtherDay}
+        onPress={onOpenCalendar}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+});
+
+export default DayChoice;

@@ -1,0 +1,69 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/useLargeText';
+import {formatHijriDate, formatLongDate} from '../../i18n/formatDate';
+import {describeDayTotal} from '../../i18n/historyTexts';
+import {isGoalMet, type DailyTotal} from '../../model/progress';
+import {spacing} from '../../theme/spacing';
+import AppText from '../AppText';
+import BeadRing from '../BeadRing';
+import Card from '../Card';
+import RingNumber from '../RingNumber';
+import Tag from '../Tag';
+
+const RING_SIZE = 124;
+
+interface DaySummaryCardProps {
+  day: DailyTotal;
+}
+
+const DaySummaryCard: React.FC<DaySummaryCardProps> = ({day}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const isLargeText = useLargeText();
+  return (
+    <Card style={[styles.card, !isLargeText && styles.sideBySide]}>
+      <View
+        accessible
+        aria-label={describeDayTotal(day, t)}
+        style={styles.ring}>
+        <BeadRing size={RING_SIZE} count={day.total} target={day.goal}>
+          <RingNumber
+            testID="day-total"
+            value={day.total}
+            ringSize={RING_SIZE * 0.9}
+          />
+          <AppText
+            variant="small"
+            color="textSecondary"
+            allowFontScaling={false}>
+            {t('common.ofTotal', {total: day.goal})}
+          </AppText>
+        </BeadRing>
+      </View>
+      <View style={[styles.details, !isLargeText && styles.fill]}>
+        <View>
+          <AppText variant="bodyStrong">
+            {formatLongDate(day.date, language)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatHijriDate(day.date, language)}
+          </AppText>
+        </View>
+        {isGoalMet(day) && <Tag title={t('common.goalReached')} />}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.lg},
+  sideBySide: {flexDirection: 'row', alignItems: 'center'},
+  ring: {alignSelf: 'center'},
+  details: {alignItems: 'flex-start', gap: spacing.sm},
+  fill: {flex: 1},
+});
+
+export default DaySummaryCard;

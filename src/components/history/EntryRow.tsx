@@ -1,0 +1,83 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {formatNumber} from '../../i18n/formatNumber';
+import type {DayEntry} from '../../model/dayEntries';
+import {MIN_TOUCH_SIZE, spacing} from '../../theme/spacing';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+
+export interface TitledEntry extends DayEntry {
+  title: string;
+}
+
+interface EntryRowProps {
+  title: string;
+  caption?: string;
+  count: number;
+  /** Marks a row that is part of the count of the row above. */
+  isNested?: boolean;
+  deletion?: {entry: TitledEntry; onRequest: (entry: TitledEntry) => void};
+}
+
+/** Counts line up in one column, with or without a delete button beside them. */
+const EntryRow: React.FC<EntryRowProps> = ({
+  title,
+  caption,
+  count,
+  isNested = false,
+  deletion,
+}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const variant = isNested ? 'caption' : 'bodyStrong';
+  const color = isNested ? 'textSecondary' : 'text';
+  return (
+    <View style={styles.row}>
+      <View accessible style={styles.content}>
+        <View style={styles.texts}>
+          <AppText variant={variant} color={color}>
+            {title}
+          </AppText>
+          {caption !== undefined && (
+            <AppText variant="caption" color="primary">
+              {caption}
+            </AppText>
+          )}
+        </View>
+        <AppText variant={variant} color={color}>
+          {formatNumber(count, language)}
+        </AppText>
+      </View>
+      <View style={styles.action}>
+        {deletion && (
+          <IconButton
+            icon="trash-can-outline"
+            color="textSecondary"
+            label={t('history.deletion.label', {
+              title: deletion.entry.title,
+              value: count,
+            })}
+            onPress={() => deletion.onRequest(deletion.entry)}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  texts: {flex: 1},
+  action: {width: MIN_TOUCH_SIZE},
+});
+
+export default EntryRow;

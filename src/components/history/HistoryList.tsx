@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import React, {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import type {HistoryContent} from '../../hooks/useHistory';
+import {useToday} from '../../hooks/useProgress';
+import type {HistoryOverview} from '../../model/history';
+import {spacing} from '../../theme/spacing';
+import type {LocalDate} from '../../utils/dates';
+import Banner from '../Banner';
+import {columnStyle} from '../Column';
+import SectionTitle from '../SectionTitle';
+import CalendarCard from './CalendarCard';
+import DayRow from './DayRow';
+import InsightsCard from './InsightsCard';
+import RecentDaysChart from './RecentDaysChart';
+
+interface HistoryListProps extends HistoryContent {
+  overview: HistoryOverview;
+}
+
+/** The list of days, with the calendar, insights and chart as its header. */
+const HistoryList: React.FC<HistoryListProps> = ({
+  overview,
+  days,
+  hasPageFailed,
+  loadNextPage,
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const openDay = useCallback(
+    (date: LocalDate) => navigation.navigate('DayDetail', {date}),
+    [navigation],
+  );
+  return (
+    <FlatList
+      testID="history-list"
+      data={days}
+      keyExtractor={day => day.date}
+      renderItem={({item, index}) => (
+        <DayRow
+          day={item}
+          today={today}
+          isFirst={index === 0}
+          isLast={index === days.length - 1}
+          onSelectDate={openDay}
+        />
+      )}
+      onEndReached={loadNextPage}
+      contentContainerStyle={[columnStyle, styles.content]}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <CalendarCard
+            earliestDate={overview.firstDate}
+            onSelectDate={openDay}
+          />
+          <InsightsCard overview={overview} />
+          <RecentDaysChart days={overview.recentDays} />
+          {days.length > 0 && <SectionTitle title={t('history.days.title')} />}
+        </View>
+      }
+      ListFooterComponent={
+        hasPageFailed ? (
+          <View style={styles.footer}>
+            <Banner
+              tone="error"
+              message={t('common.errors.loadTitle')}
+              action={{title: t('common.tryAgain'), onPress: loadNextPage}}
+            />
+          </View>
+        ) : null
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.xl},
+  header: {gap: spacing.md, marginBottom: spacing.sm},
+  footer: {marginTop: spacing.md},
+});
+
+export default HistoryList;

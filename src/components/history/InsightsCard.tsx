@@ -1,0 +1,79 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/useLargeText';
+import {useProgress} from '../../hooks/useProgress';
+import {formatNumber} from '../../i18n/formatNumber';
+import {getDhikrName} from '../../i18n/historyTexts';
+import {
+  getDailyAverage,
+  RECENT_DAY_COUNT,
+  type HistoryOverview,
+} from '../../model/history';
+import {getStreak} from '../../model/progress';
+import {spacing} from '../../theme/spacing';
+import AppText from '../AppText';
+import Card from '../Card';
+
+const MIN_THREE_COLUMN_WIDTH = 375;
+
+interface InsightsCardProps {
+  overview: HistoryOverview;
+}
+
+const InsightsCard: React.FC<InsightsCardProps> = ({overview}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_THREE_COLUMN_WIDTH;
+  const gridColumnCount = isNarrow ? 2 : 3;
+  const columnCount = useLargeText() ? 1 : gridColumnCount;
+  const insights = [
+    ['currentStreak', getStreak(useProgress())],
+    ['bestStreak', overview.bestStreak],
+    ['monthGoalDays', overview.monthGoalDayCount],
+    ['weekAverage', getDailyAverage(overview, 7)],
+    ['monthAverage', getDailyAverage(overview, RECENT_DAY_COUNT)],
+    ['mostUsed', getDhikrName(overview.mostUsedDhikrId, t, language)],
+  ] as const;
+
+  return (
+    <Card style={styles.card}>
+      {insights.map(([name, value]) => {
+        const label = t(`history.insights.${name}`);
+        const isNumber = typeof value === 'number';
+        const text = isNumber ? formatNumber(value, language) : value;
+        return (
+          <View
+            key={name}
+            accessible
+            aria-label={`${label}: ${text}`}
+            style={[
+              styles.insight,
+              {width: `${Math.floor(100 / columnCount)}%`},
+            ]}>
+            <View style={styles.value}>
+              <AppText variant={isNumber ? 'title' : 'label'}>{text}</AppText>
+            </View>
+            <AppText variant="small" color="textSecondary">
+              {label}
+            </AppText>
+          </View>
+        );
+      })}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingEnd: spacing.xs,
+  },
+  insight: {paddingEnd: spacing.xs},
+  value: {minHeight: 34, justifyContent: 'center'},
+});
+
+export default InsightsCard;

@@ -1,0 +1,64 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../contexts/StoresContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {getDhikrName} from '../../i18n/historyTexts';
+import {getRunTitle} from '../../i18n/titles';
+import type {RunEntry} from '../../model/dayEntries';
+import {getRunStatus} from '../../model/sequence';
+import Button from '../Button';
+import EntryCard from './EntryCard';
+import EntryRow, {type TitledEntry} from './EntryRow';
+
+const COLLAPSED_STEP_COUNT = 3;
+
+interface RunCardProps {
+  entry: RunEntry;
+  onRequestDeletion: (entry: TitledEntry) => void;
+}
+
+const RunCard: React.FC<RunCardProps> = ({entry, onRequestDeletion}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const {clock} = useStores().dependencies;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const {run, steps, count} = entry;
+  const title = run ? getRunTitle(run, t) : t('sequence.unknownRoutine');
+  const status =
+    run && getRunStatus(run, [{lastTapAt: run.lastTapAt}], clock.now());
+  const visibleSteps = isExpanded
+    ? steps
+    : steps.slice(0, COLLAPSED_STEP_COUNT);
+  return (
+    <EntryCard>
+      <EntryRow
+        title={title}
+        caption={status && t(`history.day.statuses.${status}`)}
+        count={count}
+        deletion={{entry: {...entry, title}, onRequest: onRequestDeletion}}
+      />
+      {visibleSteps.map(step => (
+        <EntryRow
+          key={step.stepIndex}
+          isNested
+          title={getDhikrName(step.dhikrId, t, language)}
+          count={step.count}
+        />
+      ))}
+      {steps.length > COLLAPSED_STEP_COUNT && (
+        <Button
+          variant="plain"
+          title={t(
+            isExpanded
+              ? 'history.day.showFewerSteps'
+              : 'history.day.showAllSteps',
+          )}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </EntryCard>
+  );
+};
+
+export default RunCard;

@@ -1,0 +1,42 @@
+import type {DayRecords, DayRun, StepTotal} from '../../model/dayEntries';
+import type {Database} from '../../platform/database';
+import type {LocalDate} from '../../utils/dates';
+import {loadConsecutiveDays} from './historyRepository';
+import {listDataColumns} from './recordTables';
+
+/** Includes the tallies whose session or run is absent or deleted. */
+export async function loadDayRecords(
+  database: Database,
+  today: LocalDate,
+  date: LocalDate,
+): Promise<DayRecords> {
+  const [day] = await loadConsecutiveDays(database, today, date, date);
+  const stepTotals = await database.query<StepTotal>(
+    `SELECT parent_id AS parentId, step_index AS stepIndex,
+        tally.dhikr_id AS dhikrId, label, SUM(count) AS count
+      FROM tallies tally
+      LEFT JOIN counter_sessions session ON session.id = parent_id
+      WHERE date = ? AND tally.deleted = 0 AND tally.count > 0
+      GROUP BY parent_id, step_index
+      ORDER BY MAX(last_tap_at), MIN(tally.rowid)`,
+    [date],
+  );
+  const runs = await database.query<DayRun>(
+    `SELECT id, ${listDataColumns('sequenceRun')},
+        (SELECT MAX(last_tap_at) FROM tallies
+          WHERE parent_id = sequence_runs.id) AS lastTapAt
+      FROM sequence_runs
+      WHERE id IN (SELECT parent_id FROM tallies WHERE date = ?)`,
+    [date],
+  );
+  return {...day, stepTotals, runs};
+}
+
+/** Returns the labels of open and closed sessions, the newest first. */
+export async function loadLabels(database: Database): Promise<string[]> {
+  const rows = await database.query<{label: string}>(
+    `SELECT label FROM counter_sessions WHERE label IS NOT NULL AND deleted = 0
+      GROUP BY label ORDER BY MAX(started_at) DESC`,
+  );
+  return rows.map(row => row.label);
+}

@@ -1,0 +1,111 @@
+import {
+  getLongestStreak,
+  RECENT_DAY_COUNT,
+  type DaySummary,
+  type HistoryOverview,
+} from '../../model/history';
+import type {DailyTotal} from '../../model/progress';
+import {AFTER_PRAYER_ROUTINE_IDS} from '../../model/routines';
+import type {Database} from '../../platform/database';
+import {addDays, type LocalDate} from '../../utils/dates';
+import {getMonthStart} from '../../utils/months';
+import {COUNTED_DAYS_SQL} from './dailyTotalRepository';
+import {buildPastGoalSql, CURRENT_GOAL_SQL} from './dayGoalStatements';
+
+export const DAY_PAGE_SIZE = 20;
+
+/** Returns every day from `startDate` to `endDate`, also those without counts. */
+export function loadConsecutiveDays(
+  database: Database,
+  today: LocalDate,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<DailyTotal[]> {
+  return database.query<DailyTotal>(
+    `WITH RECURSIVE calendar (day) AS (
+        SELECT ?2
+        UNION ALL
+        SELECT date(day, '+1 day') FROM calendar WHERE day < ?3)
+      SELECT day AS date, COALESCE(total, 0) AS total,
+        CASE WHEN day = ?1 THEN ${CURRENT_GOAL_SQL}
+          ELSE ${buildPastGoalSql('day')} END AS goal
+      FROM calendar LEFT JOIN daily_totals ON daily_totals.date = day
+      ORDER BY day`,
+    [today, startDate, endDate],
+  );
+}
+
+const GOAL_DAYS_SQL = `${COUNTED_DAYS_SQL} WHERE date <= ?1 AND total >= goal`;
+
+// One text value loads much faster than a row per day or a window function.
+async function loadBestStreak(
+  database: Database,
+  today: LocalDate,
+): Promise<number> {
+  const [{dayNumbers}] = await database.query<{dayNumbers: string | null}>(
+    `SELECT GROUP_CONCAT(CAST(julianday(date) AS INTEGER)) AS dayNumbers
+      FROM ${GOAL_DAYS_SQL}`,
+    [today],
+  );
+  return getLongestStreak(dayNumbers?.split(',').map(Number) ?? []);
+}
+
+/** Reads the caches, not the tallies. Returns null before the first count. */
+export async function loadHistoryOverview(
+  database: Database,
+  today: LocalDate,
+): Promise<HistoryOverview | null> {
+  const [insights] = await database.query<
+    Omit<HistoryOverview, 'recentDays' | 'bestStreak'>
+  >(
+    `SELECT date AS firstDate,
+        (SELECT COUNT(*) FROM ${GOAL_DAYS_SQL} AND date >= ?2) AS monthGoalDayCount,
+        (SELECT dhikr_id FROM dhikr_totals WHERE dhikr_id != '' AND total > 0
+          ORDER BY total DESC, dhikr_id LIMIT 1) AS mostUsedDhikrId
+      FROM daily_totals WHERE total > 0 ORDER BY date LIMIT 1`,
+    [today, getMonthStart(today)],
+  );
+  if (!insights) {
+    return null;
+  }
+  const startDate = addDays(today, 1 - RECENT_DAY_COUNT);
+  const recentDays = await loadConsecutiveDays(
+    database,
+    today,
+    startDate,
+    today,
+  );
+  return {
+    ...insights,
+    recentDays,
+    bestStreak: await loadBestStreak(database, today),
+  };
+}
+
+const AFTER_PRAYER_IDS_SQL = `('${AFTER_PRAYER_ROUTINE_IDS.join("', '")}')`;
+
+/** Returns up to `limit` days with counts, descending from `endDate`. */
+export function loadDaySummaries(
+  database: Database,
+  today: LocalDate,
+  endDate: LocalDate,
+  limit = DAY_PAGE_SIZE,
+): Promise<DaySummary[]> {
+  return database.query<DaySummary>(
+    `SELECT day.date AS date, total, goal,
+        COUNT(DISTINCT CASE WHEN routine_id IN ${AFTER_PRAYER_IDS_SQL}
+          THEN run.id END) AS afterPrayerRunCount,
+        COUNT(DISTINCT CASE WHEN routine_id NOT IN ${AFTER_PRAYER_IDS_SQL}
+          THEN run.id END) AS otherRunCount,
+        COUNT(DISTINCT CASE WHEN run.id IS NULL
+          THEN COALESCE(tally.dhikr_id, ':' || label, '') END) AS counterCount
+      FROM (SELECT date, total, goal FROM ${COUNTED_DAYS_SQL}
+        WHERE date <= ?2 ORDER BY date DESC LIMIT ?3) day
+      CROSS JOIN tallies tally ON tally.date = day.date
+      LEFT JOIN sequence_runs run ON run.id = tally.parent_id
+      LEFT JOIN counter_sessions session ON session.id = tally.parent_id
+      WHERE tally.deleted = 0 AND tally.count > 0
+      GROUP BY day.date ORDER BY day.date DESC`,
+    [today, endDate, limit],
+  );
+}
