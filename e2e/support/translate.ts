@@ -1,5 +1,5 @@
-import {createInstance} from 'i18next';
-import {RESOURCES} from '../../src/i18n/resources';
+import {createI18n} from '../../src/i18n/createI18n';
+import type {Language} from '../../src/model/language';
 
 /** Looks up a dotted key, such as `home.title`; throws when it is missing. */
 export type Translate = (
@@ -7,16 +7,10 @@ export type Translate = (
   values?: Record<string, string | number>,
 ) => string;
 
-export function createTranslate(language: keyof typeof RESOURCES): Translate {
-  const i18n = createInstance({
-    lng: language,
-    resources: {[language]: {translation: RESOURCES[language]}},
-    initAsync: false,
-    interpolation: {escapeValue: false},
-    parseMissingKeyHandler: key => {
-      throw new Error(`Translation key "${key}" is missing in "${language}".`);
-    },
-  });
-  i18n.init();
+export function createTranslate(language: Language): Translate {
+  const i18n = createI18n(language);
+  i18n.options.parseMissingKeyHandler = key => {
+    throw new Error(`Translation key "${key}" is missing in "${language}".`);
+  };
   return i18n.t as Translate;
 }

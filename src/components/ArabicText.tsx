@@ -1,5 +1,10 @@
 import React from 'react';
-import {StyleSheet, Text, type TextProps} from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  type TextProps,
+} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
 import {useSettings} from '../hooks/useSettings';
 import {
@@ -16,24 +21,30 @@ interface ArabicTextProps extends TextProps {
   align?: 'start' | 'center';
 }
 
-function getReadingFontSize(text: string): number {
-  if (text.length <= 40) {
-    return text.length <= 22 ? 48 : 42;
+const REFERENCE_WINDOW_WIDTH = 390;
+
+function getReadingFontSize(text: string, windowWidth: number): number {
+  if (text.length > 40) {
+    return text.length <= 130 ? 30 : 25;
   }
-  return text.length <= 130 ? 30 : 25;
+  // A short phrase is large, and shrinks to keep one line on a narrow phone.
+  const widthScale = Math.min(1, windowWidth / REFERENCE_WINDOW_WIDTH);
+  return (text.length <= 22 ? 46 : 40) * widthScale;
 }
 
 /** A dhikr's text: right-to-left in every language, at the user's chosen size. */
 const ArabicText: React.FC<ArabicTextProps> = ({
   children,
-  fontSize = getReadingFontSize(children),
+  fontSize,
   align = 'center',
   style,
   ...textProps
 }) => {
   const {colors} = useTheme();
   const textSize = useSettings(state => state.device.arabicTextSize);
-  const scaledSize = Math.round(fontSize * ARABIC_TEXT_SCALES[textSize]);
+  const {width} = useWindowDimensions();
+  const baseSize = fontSize ?? getReadingFontSize(children, width);
+  const scaledSize = Math.round(baseSize * ARABIC_TEXT_SCALES[textSize]);
   return (
     <Text
       accessibilityLanguage="ar"

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
@@ -10,33 +10,26 @@ import BeadRing from '../BeadRing';
 import RingNumber from '../RingNumber';
 import AccessibleAction from './AccessibleAction';
 
-const MAX_RING_SIZE = 420;
+const MAX_RING_SIZE = 440;
+/** A smaller ring has room for one short line below its number. */
+const SMALL_RING_SIZE = 190;
 
 interface CountRingProps {
   count: number;
   target: number | null;
-  /** Leaves more of the screen to a long text. */
-  isSmall: boolean;
   /** Screen readers count by activating the ring. */
   onTap: () => void;
 }
 
-const CountRing: React.FC<CountRingProps> = ({
-  count,
-  target,
-  isSmall,
-  onTap,
-}) => {
+/** Takes the height that the text above it leaves, within limits. */
+const CountRing: React.FC<CountRingProps> = ({count, target, onTap}) => {
   const {t} = useTranslation();
   const {language} = useTheme();
   const {width, height} = useWindowDimensions();
-  const size = Math.round(
-    Math.min(
-      MAX_RING_SIZE,
-      width * 0.81,
-      height * (isSmall ? 0.19 : 0.44) - (isSmall ? 0 : 56),
-    ),
-  );
+  const maxSize = Math.min(MAX_RING_SIZE, width * 0.81);
+  const [size, setSize] = useState(maxSize);
+  const isSmall = size < SMALL_RING_SIZE;
+
   const roundLength = target ?? BEAD_COUNT;
   const {roundNumber, countInRound} = getRound(count, roundLength);
   const isLaterRound = target !== null && roundNumber > 1;
@@ -50,7 +43,8 @@ const CountRing: React.FC<CountRingProps> = ({
       aria-label={t('counter.count')}
       aria-valuetext={spokenValue}
       onActivate={onTap}
-      style={styles.ring}>
+      onLayout={event => setSize(Math.floor(event.nativeEvent.layout.height))}
+      style={[styles.ring, {flexBasis: height * 0.19, maxHeight: maxSize}]}>
       <BeadRing size={size} count={countInRound} target={roundLength}>
         <RingNumber testID="count-value" value={count} ringSize={size} />
         {isLaterRound && !isSmall && (
@@ -74,7 +68,7 @@ const CountRing: React.FC<CountRingProps> = ({
 };
 
 const styles = StyleSheet.create({
-  ring: {alignSelf: 'center'},
+  ring: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
 });
 
 export default CountRing;

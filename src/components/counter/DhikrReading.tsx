@@ -14,7 +14,7 @@ import OccasionEvidence from '../OccasionEvidence';
 import ScrollColumn from '../ScrollColumn';
 
 const SHORT_TEXT_LENGTH = 45;
-const FADE_HEIGHT = spacing.xl;
+const FADE_HEIGHT = spacing.lg;
 
 export function isLongDhikr(dhikr: Dhikr): boolean {
   return dhikr.arabic.length > SHORT_TEXT_LENGTH;
@@ -74,9 +74,8 @@ const DhikrReading: React.FC<DhikrReadingProps> = ({dhikr, occasion}) => {
 };
 
 const styles = StyleSheet.create({
-  reading: {flex: 1},
+  reading: {flexShrink: 1},
   content: {
-    justifyContent: 'center',
     gap: spacing.lg,
     paddingBottom: FADE_HEIGHT,
   },

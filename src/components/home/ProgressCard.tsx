@@ -27,7 +27,10 @@ const ProgressCard: React.FC<ProgressCardProps> = ({previousDays}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const isLargeText = useLargeText();
-  const ringSize = Math.min(190, Math.round(useWindowDimensions().width * 0.4));
+  const ringSize = Math.min(
+    190,
+    Math.round(useWindowDimensions().width * 0.56) - 62,
+  );
   const progress = useProgress();
   const {total, goal} = progress;
   const streak = getStreak(progress);

@@ -1,12 +1,9 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useStores} from '../../contexts/StoresContext';
 import {useFocusedStore} from '../../hooks/useFocusedStore';
 import {selectVisibleStep} from '../../stores/sequenceStore';
-import {spacing} from '../../theme/spacing';
-import CountRing from '../counter/CountRing';
+import CountingLayout from '../counter/CountingLayout';
 import DhikrReading from '../counter/DhikrReading';
-import TodayProgress from '../counter/TodayProgress';
 import StepIndicator from './StepIndicator';
 
 interface StepDisplayProps {
@@ -25,27 +22,15 @@ const StepDisplay: React.FC<StepDisplayProps> = ({onTap}) => {
   return (
     <>
       <StepIndicator sequence={state.sequence} step={step} />
-      <DhikrReading
-        key={step.stepIndex}
-        dhikr={step.dhikr}
-        occasion={isTasbih ? undefined : step.occasion}
-      />
-      <View style={isTasbih ? styles.count : styles.smallCount}>
-        <CountRing
-          count={step.count}
-          target={step.target}
-          isSmall={!isTasbih}
-          onTap={onTap}
+      <CountingLayout count={step.count} target={step.target} onTap={onTap}>
+        <DhikrReading
+          key={step.stepIndex}
+          dhikr={step.dhikr}
+          occasion={isTasbih ? undefined : step.occasion}
         />
-        {isTasbih && <TodayProgress />}
-      </View>
+      </CountingLayout>
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  count: {gap: spacing.lg, paddingBottom: spacing.md},
-  smallCount: {paddingBottom: spacing.xs},
-});
 
 export default StepDisplay;

@@ -31,7 +31,7 @@ export const common = {
     asr: 'Asr',
     maghrib: 'Maghrib',
     isha: 'Isha',
-    none: 'No prayer',
+    none: 'None',
   },
   inputErrors: {
     amountRequired: 'Enter a whole number from 1 to {{maxAmount}}.',

@@ -33,7 +33,7 @@ export const common: Translation<'common', 'tr'> = {
     asr: 'İkindi',
     maghrib: 'Akşam',
     isha: 'Yatsı',
-    none: 'Vakit seçme',
+    none: 'Hiçbiri',
   },
   inputErrors: {
     amountRequired: '1 ile {{maxAmount}} arasında bir tam sayı girin.',
