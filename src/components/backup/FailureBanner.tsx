@@ -22,7 +22,10 @@ const FailureBanner: React.FC<FailureBannerProps> = ({state}) => {
           rowNumber: failure.rowNumber,
           columnName: failure.columnName,
         })
-      : t(`backup.errors.${failure.code}`, {megabytes: MAX_FILE_MEGABYTES});
+      : t(`backup.errors.${failure.code}`, {
+          ...failure,
+          megabytes: MAX_FILE_MEGABYTES,
+        });
   return <Banner tone="error" message={message} />;
 };
 

@@ -57,6 +57,8 @@ export const backup = {
       'This file is not a Dhakir backup, so nothing was imported. Choose a file that Dhakir exported. If you edited it, save it as UTF-8 text.',
     newerVersion:
       'This backup comes from a newer version of Dhakir, so nothing was imported. Update the app, then try again.',
+    invalidField:
+      'The “{{fieldPath}}” part of this backup is missing or invalid, so nothing was imported. Choose another copy, or export it again.',
     invalidRecord:
       'Entry {{rowNumber}} of the {{tableName}} in this backup has an invalid “{{columnName}}”, so nothing was imported. Choose another copy, or export it again.',
     fileTooLarge:

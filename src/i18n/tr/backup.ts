@@ -21,7 +21,7 @@ export const backup: Translation<'backup', 'tr'> = {
   privacyNote:
     'Dosya şifrelenmez. Bu cihazın dışında, size özel bir yerde saklayın.',
   preview: {
-    title: 'Yedek içe aktarılsın mı?',
+    title: 'İçe aktarılsın mı?',
     exportedOn: 'Kayıt tarihi: {{date}}',
     confirm: 'İçe aktar',
     running: 'İçe aktarılıyor…',
@@ -59,6 +59,8 @@ export const backup: Translation<'backup', 'tr'> = {
       'Bu dosya bir Zâkir yedeği değil; hiçbir şey içe aktarılmadı. Zâkir’in dışa aktardığı bir dosya seçin. Dosyayı düzenlediyseniz UTF-8 metni olarak kaydedin.',
     newerVersion:
       'Bu yedek Zâkir’in daha yeni bir sürümüne ait; hiçbir şey içe aktarılmadı. Uygulamayı güncelleyip yeniden deneyin.',
+    invalidField:
+      'Yedeğin “{{fieldPath}}” bölümü eksik veya geçersiz; hiçbir şey içe aktarılmadı. Başka bir kopya seçin veya yedeği yeniden dışa aktarın.',
     invalidRecord:
       'Yedeğin {{tableName}} bölümündeki {{rowNumber}}. kaydın “{{columnName}}” değeri geçersiz; hiçbir şey içe aktarılmadı. Başka bir kopya seçin veya yedeği yeniden dışa aktarın.',
     fileTooLarge:

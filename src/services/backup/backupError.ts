@@ -14,6 +14,7 @@ export type BackupFailure =
         | 'previewFailed'
         | 'importFailed';
     }
+  | {code: 'invalidField'; fieldPath: string}
   | {
       code: 'invalidRecord';
       recordType: RecordType;

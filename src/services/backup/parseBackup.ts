@@ -44,11 +44,12 @@ function parseFile(content: unknown): BackupFile {
   if (header && header.version > FORMAT_VERSION) {
     throw new BackupError({code: 'newerVersion'});
   }
-  const {data: file} = backupFileSchema.safeParse(content);
-  if (!file) {
-    throw new BackupError({code: 'damagedFile'});
+  const result = backupFileSchema.safeParse(content);
+  if (!result.success) {
+    const fieldPath = result.error.issues[0].path.join('.');
+    throw new BackupError({code: 'invalidField', fieldPath});
   }
-  return file;
+  return result.data;
 }
 
 function parseRecord(
@@ -62,6 +63,10 @@ function parseRecord(
   );
   fields.deviceId =
     typeof fields.deviceId === 'number' ? deviceIds[fields.deviceId] : null;
+  if (typeof fields.label === 'string') {
+    // Counters are matched by label, and `parseLabel` stores the NFC form.
+    fields.label = fields.label.normalize('NFC');
+  }
   // The schema removes the envelope's fields from `data`.
   const result = syncedRecordSchema.safeParse({
     type,

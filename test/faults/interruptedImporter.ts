@@ -1,0 +1,27 @@
+// Imports the backup file argv[3] into the database argv[2], and sends itself
+// SIGKILL inside the transaction, after the insert of the tally with count 34.
+import {readFileSync} from 'node:fs';
+import {createSystemClock} from '../../src/platform/systemClock';
+import {parseBackup} from '../../src/services/backup/parseBackup';
+import {importBackup} from '../../src/stores/backupActions';
+import {createAppStores} from '../../src/stores/createAppStores';
+import {createDevice} from '../createDevice';
+
+async function importUntilKilled(databasePath: string, backupPath: string) {
+  const device = createDevice({databasePath});
+  const clock = createSystemClock(() => 'UTC');
+  const stores = await createAppStores({...device, clock});
+  const {connection} = device.database;
+  connection.function('kill_process', () =>
+    process.kill(process.pid, 'SIGKILL'),
+  );
+  connection.exec(`
+    CREATE TEMP TRIGGER kill_importer AFTER INSERT ON tallies
+    WHEN NEW.count = 34 BEGIN SELECT kill_process(); END`);
+  await importBackup(
+    stores,
+    await parseBackup(readFileSync(backupPath, 'utf8'), clock),
+  );
+}
+
+importUntilKilled(process.argv[2], process.argv[3]);
