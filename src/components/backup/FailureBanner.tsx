@@ -1,8 +1,27 @@
+import type {TFunction} from 'i18next';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import type {OperationState} from '../../hooks/useBackup';
+import type {BackupFailure} from '../../services/backup/backupError';
 import {MAX_FILE_MEGABYTES} from '../../services/backup/backupFormat';
 import Banner from '../Banner';
+
+function describeFailure(failure: BackupFailure, t: TFunction): string {
+  switch (failure.code) {
+    case 'invalidRecord':
+      return t('backup.errors.invalidRecord', {
+        tableName: t(`backup.recordTypes.${failure.recordType}`),
+        rowNumber: failure.rowNumber,
+        columnName: failure.columnName,
+      });
+    case 'invalidField':
+      return t('backup.errors.invalidField', {fieldPath: failure.fieldPath});
+    case 'fileTooLarge':
+      return t('backup.errors.fileTooLarge', {megabytes: MAX_FILE_MEGABYTES});
+    default:
+      return t(`backup.errors.${failure.code}`);
+  }
+}
 
 interface FailureBannerProps {
   state: OperationState;
@@ -11,22 +30,9 @@ interface FailureBannerProps {
 /** Names the cause of a failed operation; renders nothing in other states. */
 const FailureBanner: React.FC<FailureBannerProps> = ({state}) => {
   const {t} = useTranslation();
-  if (state.status !== 'failed') {
-    return null;
-  }
-  const {failure} = state;
-  const message =
-    failure.code === 'invalidRecord'
-      ? t('backup.errors.invalidRecord', {
-          tableName: t(`backup.recordTypes.${failure.recordType}`),
-          rowNumber: failure.rowNumber,
-          columnName: failure.columnName,
-        })
-      : t(`backup.errors.${failure.code}`, {
-          ...failure,
-          megabytes: MAX_FILE_MEGABYTES,
-        });
-  return <Banner tone="error" message={message} />;
+  return state.status === 'failed' ? (
+    <Banner tone="error" message={describeFailure(state.failure, t)} />
+  ) : null;
 };
 
 export default FailureBanner;
