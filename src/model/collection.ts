@@ -46,13 +46,14 @@ function isSafeCut(words: string[], wordCount: number): boolean {
 }
 
 /**
- * Returns the opening words of the Arabic text, about one line of whole words.
+ * Returns about one line of whole words from the first verse or sentence.
  * A surah starts after its basmala, which would fill every surah's row alike.
  */
 export function getArabicPreview({arabic, source}: Dhikr): string {
   const startsAtFirstVerse = /:1(-|$)/.test(source.number);
-  const words = arabic
-    .split(/\s+/)
+  const verses = arabic.split('\n');
+  const words = verses[0]
+    .split(' ')
     .slice(startsAtFirstVerse ? BASMALA_WORD_COUNT : 0);
   const joinWords = (count: number): string => words.slice(0, count).join(' ');
   const overflowIndex = words.findIndex(
@@ -63,7 +64,7 @@ export function getArabicPreview({arabic, source}: Dhikr): string {
   while (!isSafeCut(words, wordCount)) {
     wordCount += 1;
   }
-  return wordCount >= words.length
+  return wordCount >= words.length && verses.length === 1
     ? words.join(' ')
     : `${joinWords(wordCount).replace(TRAILING_PAUSE, '')}…`;
 }

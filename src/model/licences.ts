@@ -1,8 +1,9 @@
+import tanzilNotice from '../assets/catalogue/tanzilNotice.json';
 import components from '../assets/licences/components.json';
 import licenceTexts from '../assets/licences/licenceTexts.json';
 
 /** A font or a library that ships in the app. */
-export interface LicensedComponent {
+interface LicensedComponent {
   name: string;
   /** An SPDX identifier, and a key of licenceTexts.json. */
   licenceId: string;
@@ -23,4 +24,13 @@ export function listLicences(): Licence[] {
     text,
     components: components.filter(({licenceId}) => licenceId === id),
   }));
+}
+
+/** Returns the notice word for word, without comment markers or hard wrapping. */
+export function getTanzilNotice(): string {
+  return tanzilNotice
+    .replace(/^#[= ]*/gm, '')
+    .replace(/ *\n(?=[a-z])/g, ' ')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
 }

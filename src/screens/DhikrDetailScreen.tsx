@@ -5,7 +5,6 @@ import DhikrCounts from '../components/collection/DhikrCounts';
 import FurtherOccasions from '../components/collection/FurtherOccasions';
 import MeaningCard from '../components/collection/MeaningCard';
 import RecitationCard from '../components/collection/RecitationCard';
-import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import ScrollColumn from '../components/ScrollColumn';
 import StackScreen from '../components/StackScreen';
@@ -24,20 +23,8 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
   const {language} = useTheme();
   const {task, setFavourite} = useDhikrDetail(dhikrId);
   const dhikr = findDhikr(dhikrId);
-
-  // Synced records can carry the id of a dhikr from a later app version.
   if (!dhikr) {
-    return (
-      <StackScreen title={t('counter.unknownDhikr')}>
-        <ScrollColumn>
-          <EmptyState
-            icon="book-open-variant"
-            title={t('collection.unknownDhikr.title')}
-            message={t('collection.unknownDhikr.message')}
-          />
-        </ScrollColumn>
-      </StackScreen>
-    );
+    throw new Error(`dhikrId "${dhikrId}" is not in the catalogue`);
   }
 
   const isFavourite = task.status === 'loaded' && task.data.isFavourite;

@@ -1,9 +1,8 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
-import tanzilNotice from '../../assets/catalogue/tanzilNotice.json';
 import {useStores} from '../../contexts/StoresContext';
 import {useSubmission} from '../../hooks/useSubmission';
+import {getTanzilNotice} from '../../model/licences';
 import Banner from '../Banner';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -61,20 +60,13 @@ const TextSources: React.FC = () => {
         <Sheet
           title={t('about.sources.tanzilNotice')}
           onClose={() => setIsNoticeOpen(false)}>
-          <Card style={styles.notice}>
-            {/* The notice has fixed line breaks, so it scrolls instead of wrapping. */}
-            <ScrollView horizontal>
-              <LegalText>{tanzilNotice}</LegalText>
-            </ScrollView>
+          <Card>
+            <LegalText>{getTanzilNotice()}</LegalText>
           </Card>
         </Sheet>
       )}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  notice: {direction: 'ltr'},
-});
 
 export default TextSources;

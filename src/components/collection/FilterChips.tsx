@@ -1,12 +1,13 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {
   COLLECTION_FILTERS,
   type CollectionFilter,
 } from '../../model/collection';
 import {MAX_CONTENT_WIDTH, spacing} from '../../theme/spacing';
 import Chip from '../Chip';
+import Column from '../Column';
 
 interface FilterChipsProps {
   selectedFilter: CollectionFilter;
@@ -18,36 +19,40 @@ const FilterChips: React.FC<FilterChipsProps> = ({
   onSelect,
 }) => {
   const {t} = useTranslation();
+  const {width} = useWindowDimensions();
+  const chips = COLLECTION_FILTERS.map(filter => (
+    <Chip
+      key={filter}
+      title={t(`collection.filters.${filter}`)}
+      isSelected={filter === selectedFilter}
+      onPress={() => onSelect(filter)}
+    />
+  ));
+  // A scrolling row would be clipped at the column's edge on a tablet.
+  if (width > MAX_CONTENT_WIDTH) {
+    return (
+      <Column role="radiogroup" style={[styles.margins, styles.wrapped]}>
+        {chips}
+      </Column>
+    );
+  }
   return (
     <ScrollView
       horizontal
       role="radiogroup"
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
+      style={[styles.margins, styles.scrollView]}
       contentContainerStyle={styles.chips}>
-      {COLLECTION_FILTERS.map(filter => (
-        <Chip
-          key={filter}
-          title={t(`collection.filters.${filter}`)}
-          isSelected={filter === selectedFilter}
-          onPress={() => onSelect(filter)}
-        />
-      ))}
+      {chips}
     </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  scrollView: {
-    flexGrow: 0,
-    flexShrink: 0,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    marginTop: spacing.md,
-    marginBottom: spacing.sm,
-  },
+  margins: {marginTop: spacing.md, marginBottom: spacing.sm},
+  wrapped: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  scrollView: {flexGrow: 0, flexShrink: 0},
   chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
 });
 

@@ -43,8 +43,4 @@ export const collection: Translation<'collection', 'ar'> = {
     message: 'افتح ذكرًا واضغط على القلب ليظهر هنا.',
     action: 'تصفّح الأذكار',
   },
-  unknownDhikr: {
-    title: 'هذا الذكر غير موجود في هذا الإصدار',
-    message: 'حدّث «ذاكر» لقراءته. أعدادك محفوظة.',
-  },
 };

@@ -37,8 +37,4 @@ export const collection = {
     message: 'Open a dhikr and tap the heart to keep it here.',
     action: 'Browse the collection',
   },
-  unknownDhikr: {
-    title: 'This dhikr is not in this version',
-    message: 'Update Dhakir to read it. Your counts are safe.',
-  },
 } as const;

@@ -40,8 +40,4 @@ export const collection: Translation<'collection', 'tr'> = {
     message: 'Bir zikri açıp kalbe dokunduğunuzda burada görünür.',
     action: 'Zikirlere göz at',
   },
-  unknownDhikr: {
-    title: 'Bu zikir bu sürümde yok',
-    message: 'Okumak için Zâkir’i güncelleyin. Sayımlarınız güvende.',
-  },
 };
