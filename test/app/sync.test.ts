@@ -1,0 +1,164 @@
+import {SYNC_DEBOUNCE_MS} from '../../src/services/sync/syncScheduler';
+import {launchApp, type LaunchedApp} from '../launchApp';
+import {createSyncFixture, SUBJECT} from '../sync/support/syncClient';
+import {
+  deleteAllData,
+  launchSignedIn,
+  openSyncScreen,
+  setOnline,
+  signIn,
+} from '../sync/support/syncFlows';
+import {countFreely} from '../userFlows';
+
+function expectStatus(app: LaunchedApp, title: string) {
+  expect(app.getByTestId('sync-status')).toHaveTextContent(title);
+}
+
+/** Ends on the sync screen. */
+async function launchWithTaps(fixture = createSyncFixture()) {
+  const app = await launchSignedIn(fixture);
+  await app.press('Back');
+  await countFreely(app, 7);
+  await app.advanceTime(SYNC_DEBOUNCE_MS);
+  await openSyncScreen(app);
+  return {...fixture, fixture, app};
+}
+
+async function signOut(app: LaunchedApp) {
+  await app.press('Sign out');
+  await app.press('Sign out of this device');
+}
+
+describe('the sync row', () => {
+  it('is hidden in a build without a server', async () => {
+    const app = await launchApp();
+
+    await app.pressTestId('tab-settings');
+
+    expect(app.queryByTestId('sync-row')).toBeNull();
+  });
+
+  it('is hidden without Sign in with Apple', async () => {
+    const device = createSyncFixture().createServerDevice();
+    device.identityProvider.isSupported = false;
+    const app = await launchApp(device);
+
+    await app.pressTestId('tab-settings');
+
+    expect(app.queryByTestId('sync-row')).toBeNull();
+  });
+
+  it('shows the time of the last sync', async () => {
+    const app = await launchSignedIn(createSyncFixture());
+
+    await app.press('Back');
+
+    expect(app.getByText('Up to date · 13:00')).toBeOnTheScreen();
+  });
+});
+
+describe('the sync screen', () => {
+  it('says so when signing in fails', async () => {
+    const fixture = createSyncFixture();
+    fixture.server.isUnreachable = true;
+
+    const app = await launchSignedIn(fixture);
+
+    expect(app.getByText(/could not be signed in/)).toBeOnTheScreen();
+  });
+
+  it('turns sync off and on', async () => {
+    const app = await launchSignedIn(createSyncFixture());
+
+    await app.press('Sync this device', 'switch');
+    expectStatus(app, 'Off');
+    await app.press('Sync this device', 'switch');
+    expectStatus(app, 'Up to date');
+  });
+
+  it('does not read "Up to date" while the server is unreachable', async () => {
+    const {app, server} = await launchWithTaps();
+    server.isUnreachable = true;
+
+    await app.press('Sync now');
+
+    expectStatus(app, 'Not synced, trying again');
+  });
+
+  it('shows how many records failed', async () => {
+    const fixture = createSyncFixture();
+    fixture.server.limits.rejectedTypes = ['tally', 'dayGoal'];
+
+    const {app} = await launchWithTaps(fixture);
+
+    expectStatus(app, '2 records not synced');
+  });
+
+  it('offers a sign-in when the session has ended', async () => {
+    const {app, server, fixture} = await launchWithTaps();
+    server.isRefusingTokens = true;
+    await app.press('Sync now');
+    expectStatus(app, 'Sign in needed');
+
+    server.isRefusingTokens = false;
+    await signIn(app, fixture);
+
+    expectStatus(app, 'Up to date');
+  });
+
+  it("erases another account's history only after a confirmation", async () => {
+    const {app, fixture} = await launchWithTaps();
+    await signOut(app);
+    await signIn(app, fixture, 'second-user');
+    await app.press('Erase it from this device');
+    expect(app.device.database.selectValue('SELECT count FROM tallies')).toBe(
+      7,
+    );
+
+    await app.press('Erase and sign in');
+
+    expectStatus(app, 'Up to date');
+    expect(app.device.database.selectRows('SELECT * FROM tallies')).toEqual([]);
+  });
+
+  it('keeps the dialog open until the account is deleted', async () => {
+    const {app, server} = await launchWithTaps();
+    server.isUnreachable = true;
+    await app.press('Delete account');
+    await app.press('Delete my account');
+    expect(app.getByText(/could not be confirmed/)).toBeOnTheScreen();
+
+    server.isUnreachable = false;
+    await app.press('Delete my account');
+
+    expect(server.findAccount(SUBJECT)).toBeUndefined();
+    expectStatus(app, 'One history on all your devices');
+  });
+});
+
+describe('"Delete all my data"', () => {
+  it('deletes nothing when cancelled', async () => {
+    const {app, getServerTotal} = await launchWithTaps();
+    await app.press('Back');
+    await app.pressTestId('delete-data-row');
+
+    await app.press('Cancel');
+
+    expect(app.device.database.selectValue('SELECT count FROM tallies')).toBe(
+      7,
+    );
+    expect(getServerTotal()).toBe(7);
+  });
+
+  it("says that the server's copy remains until it is deleted", async () => {
+    const {app} = await launchWithTaps();
+    await app.press('Back');
+    await setOnline(app, false);
+
+    await deleteAllData(app);
+    expect(app.getByText(/has not been deleted yet/)).toBeOnTheScreen();
+
+    await setOnline(app, true);
+    expect(app.queryByText(/has not been deleted yet/)).toBeNull();
+  });
+});

@@ -1,0 +1,283 @@
+import {randomUUID} from 'node:crypto';
+import {getTallyId, type SyncedRecord} from '../../src/model/records';
+import {createSystemClock} from '../../src/platform/systemClock';
+import {createApiClient} from '../../src/services/api/apiClient';
+import {createMemoryServer} from './support/memoryServer';
+import {startRealServer} from './support/realServer';
+import type {TestServer} from './support/testServer';
+
+const clock = createSystemClock(() => 'UTC');
+const SESSION_ID = randomUUID();
+
+function createFavourite(
+  id: string,
+  updatedAt = 1000,
+  createdAt = 1,
+): SyncedRecord {
+  return {type: 'favourite', id, updatedAt, deleted: false, data: {createdAt}};
+}
+
+function createFavourites(count: number) {
+  return Array.from({length: count}, (_, index) =>
+    createFavourite(`id-${index}`),
+  );
+}
+
+function createSession(label: string): SyncedRecord {
+  return {
+    type: 'counterSession',
+    id: SESSION_ID,
+    updatedAt: 1000,
+    deleted: false,
+    data: {
+      dhikrId: null,
+      label,
+      target: null,
+      status: 'open',
+      startedAt: 1,
+      deviceId: 'a',
+    },
+  };
+}
+
+function createTally(
+  deviceId: string,
+  count: number,
+  updatedAt = 1000,
+): SyncedRecord {
+  const data = {
+    parentId: SESSION_ID,
+    stepIndex: 0,
+    deviceId,
+    date: '2027-01-10',
+    dhikrId: null,
+    count,
+    lastTapAt: 1,
+  };
+  return {type: 'tally', id: getTallyId(data), updatedAt, deleted: false, data};
+}
+
+describe.each([
+  [
+    'in-memory',
+    async () => ({...createMemoryServer(clock), stop: () => undefined}),
+  ],
+  ['real', startRealServer],
+])('the %s server', (_name, startServer) => {
+  let server: TestServer & {stop: () => unknown};
+  beforeAll(async () => {
+    server = await startServer();
+  });
+  afterAll(() => server?.stop());
+
+  async function signIn(subject: string = randomUUID()) {
+    const api = createApiClient(server.httpClient, clock);
+    const {identityToken, authorizationCode, nonce} =
+      await server.createCredential(subject);
+    const response = await api.signIn({
+      identityToken,
+      authorizationCode,
+      nonce,
+    });
+    const {accessToken, dataEpoch} = response;
+    return {
+      ...response,
+      api,
+      subject,
+      push: (records: SyncedRecord[]) =>
+        api.push(accessToken, {dataEpoch, records}),
+      pull: (since = 0) => api.pull(accessToken, {since, dataEpoch}),
+      deleteData: (requestedAt: number) =>
+        api.deleteData(accessToken, {requestedAt}),
+      refresh: (refreshToken: string) => api.refreshTokens({refreshToken}),
+    };
+  }
+
+  it('gives one subject one random userId', async () => {
+    const first = await signIn();
+    const second = await signIn(first.subject);
+
+    expect(second.userId).toBe(first.userId);
+    expect(first.userId).not.toContain(first.subject);
+  });
+
+  it("keeps each device's tally, and a label unchanged", async () => {
+    const user = await signIn();
+    const records = [
+      createSession(`'); DROP TABLE records; <b>سبحان</b> 📿`),
+      createTally('a', 5),
+      createTally('b', 3),
+    ];
+
+    await user.push(records);
+
+    expect((await user.pull()).records).toEqual(records);
+  });
+
+  it('returns only what changed since the cursor', async () => {
+    const user = await signIn();
+    await user.push([createTally('a', 5), createTally('b', 3)]);
+    const {cursor} = await user.pull();
+
+    await user.push([createTally('a', 6, 2000)]);
+
+    expect((await user.pull(cursor)).records).toEqual([
+      createTally('a', 6, 2000),
+    ]);
+  });
+
+  it.each([999, 1000])(
+    'answers updatedAt %i with its copy from 1000',
+    async updatedAt => {
+      const user = await signIn();
+      await user.push([createFavourite('a')]);
+
+      const result = await user.push([createFavourite('a', updatedAt, 2)]);
+
+      expect(result.conflictRecords).toEqual([createFavourite('a')]);
+    },
+  );
+
+  it('keeps a tombstone', async () => {
+    const user = await signIn();
+    const tombstone = {...createFavourite('a'), deleted: true};
+
+    await user.push([tombstone]);
+
+    expect((await user.pull()).records).toEqual([tombstone]);
+  });
+
+  it('rejects an invalid record and stores the others', async () => {
+    const user = await signIn();
+    const invalid = createTally('a', -1);
+
+    const result = await user.push([invalid, createFavourite('a')]);
+
+    expect(result.rejectedRecords).toEqual([{type: 'tally', id: invalid.id}]);
+    expect((await user.pull()).records).toEqual([createFavourite('a')]);
+  });
+
+  it('pages by 1,000 records', async () => {
+    const user = await signIn();
+    await user.push(createFavourites(1000));
+    await user.push([createFavourite('last')]);
+
+    const page = await user.pull();
+
+    expect([page.records.length, page.hasMore]).toEqual([1000, true]);
+    expect(await user.pull(page.cursor)).toMatchObject({
+      records: [createFavourite('last')],
+      hasMore: false,
+    });
+  });
+
+  it('answers 1,001 records with 413', async () => {
+    const user = await signIn();
+
+    await expect(user.push(createFavourites(1001))).rejects.toMatchObject({
+      status: 413,
+    });
+  });
+
+  it("does not show one user another's records", async () => {
+    const [owner, other] = [await signIn(), await signIn()];
+
+    await owner.push([createFavourite('a')]);
+
+    expect((await other.pull()).records).toEqual([]);
+  });
+
+  it('answers an unknown access token with 401', async () => {
+    const {api, dataEpoch} = await signIn();
+
+    await expect(
+      api.pull('unknown', {since: 0, dataEpoch}),
+    ).rejects.toMatchObject({status: 401});
+  });
+
+  it('accepts a refresh token until its successor is used', async () => {
+    const user = await signIn();
+    await user.refresh(user.refreshToken);
+    const successor = await user.refresh(user.refreshToken);
+
+    await user.refresh(successor.refreshToken);
+
+    await expect(user.refresh(user.refreshToken)).rejects.toMatchObject({
+      status: 401,
+    });
+  });
+
+  it('refuses a refresh token after sign-out', async () => {
+    const {api, refresh, refreshToken} = await signIn();
+
+    await api.signOut({refreshToken});
+
+    await expect(refresh(refreshToken)).rejects.toMatchObject({status: 401});
+  });
+
+  it('answers the old epoch with 409 after a deletion', async () => {
+    const user = await signIn();
+
+    await user.deleteData(5000);
+
+    const mismatch = {status: 409, body: {deletedBefore: 5000}};
+    await expect(user.pull()).rejects.toMatchObject(mismatch);
+    await expect(user.push([createFavourite('a')])).rejects.toMatchObject(
+      mismatch,
+    );
+  });
+
+  it('keeps only what changed after the cutoff, and its parent', async () => {
+    const user = await signIn();
+    const keptRecords = [createSession('Kept'), createTally('a', 5, 6000)];
+    await user.push([
+      ...keptRecords,
+      createTally('b', 3),
+      createFavourite('a'),
+    ]);
+
+    await user.deleteData(5000);
+
+    const {pull} = await signIn(user.subject);
+    expect((await pull()).records).toEqual(keptRecords);
+  });
+
+  it('limits the cutoff to its own time, and removes what it had by then', async () => {
+    const user = await signIn();
+    const futureTime = clock.now() + 3_600_000;
+    await user.push([createFavourite('a', futureTime + 1)]);
+
+    await user.deleteData(futureTime);
+
+    const {pull, deletedBefore} = await signIn(user.subject);
+    expect(deletedBefore).toBeLessThan(futureTime);
+    expect((await pull()).records).toEqual([]);
+  });
+
+  it.each([4000, 5000])(
+    'ignores a deletion at %i after one at 5000',
+    async requestedAt => {
+      const {subject, deleteData} = await signIn();
+      await deleteData(5000);
+      const user = await signIn(subject);
+      await user.push([createFavourite('a')]);
+
+      await user.deleteData(requestedAt);
+
+      expect((await user.pull()).records).toEqual([createFavourite('a')]);
+    },
+  );
+
+  it('ends every session when the account is deleted', async () => {
+    const first = await signIn();
+    const second = await signIn(first.subject);
+
+    await first.api.deleteAccount(first.accessToken);
+
+    await expect(second.pull()).rejects.toMatchObject({status: 401});
+    await expect(second.refresh(second.refreshToken)).rejects.toMatchObject({
+      status: 401,
+    });
+    expect((await signIn(first.subject)).userId).not.toBe(first.userId);
+  });
+});

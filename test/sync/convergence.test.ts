@@ -1,0 +1,236 @@
+import fc from 'fast-check';
+import {STEP_ADVANCE_DELAY_MS} from '../../src/model/sequence';
+import {
+  buildEntryDeletion,
+  buildManualEntryWrite,
+} from '../../src/services/db/entryStatements';
+import {HOUR_MS, toLocalDate} from '../../src/utils/dates';
+import {flushPromises} from '../flushPromises';
+import {
+  createSyncFixture,
+  createTestClock,
+  type SyncClient,
+} from './support/syncClient';
+
+const PARAMETERS = {seed: 20270110, numRuns: 60};
+const DHIKR_IDS = ['subhanallah', 'astaghfirullah'];
+
+function createStepsArbitrary<Action extends string>(actions: Action[]) {
+  const step = fc.record({
+    action: fc.constantFrom(...actions),
+    clientIndex: fc.nat(2),
+    amount: fc.integer({min: 1, max: 12}),
+  });
+  return fc.array(step, {minLength: 20, maxLength: 60});
+}
+
+type Fixture = ReturnType<typeof createSyncFixture>;
+
+async function openCounter(client: SyncClient, amount: number) {
+  const key = {dhikrId: DHIKR_IDS[amount % 2], label: null};
+  await client.counterStore.getState().open(key);
+  return client.counterStore.getState();
+}
+
+/** Drops the response to request number `amount % 3` of one sync. */
+async function syncWithDroppedResponse(
+  {server}: Fixture,
+  client: SyncClient,
+  amount: number,
+) {
+  let requestIndex = 0;
+  server.isResponseDropped = () => requestIndex++ === amount % 3;
+  await client.sync();
+  server.isResponseDropped = () => false;
+}
+
+async function expectConvergence(clients: SyncClient[]) {
+  for (let round = 0; round < 3; round++) {
+    for (const client of clients) {
+      await client.setOnline(true);
+      await client.sync();
+    }
+  }
+  for (const client of clients) {
+    expect(client.getStatus()).toBe('upToDate');
+    expect(client.device.reportedErrors).toEqual([]);
+    expect(await client.listRecords()).toEqual(await clients[0].listRecords());
+    expect(client.getTotal()).toBe(clients[0].getTotal());
+  }
+}
+
+async function listTallies(client: SyncClient) {
+  const records = await client.listRecords();
+  return records.filter(record => record.type === 'tally');
+}
+
+describe('three devices with their own clocks', () => {
+  /** Each action returns the number of taps that it added or removed. */
+  function createActions(fixture: Fixture) {
+    const entries: {sessionId: string; date: string; count: number}[] = [];
+    return {
+      tap: async (client: SyncClient, amount: number) => {
+        await openCounter(client, amount);
+        await client.tap(amount);
+        return amount;
+      },
+      undo: async (client: SyncClient, amount: number) => {
+        const {counter, undo} = await openCounter(client, amount);
+        undo();
+        return counter.undoableTally ? -1 : 0;
+      },
+      reset: async (client: SyncClient, amount: number) =>
+        (await openCounter(client, amount)).reset(),
+      countRoutine: async (client: SyncClient, amount: number) => {
+        const {open, tap, skipStep} = client.sequenceStore.getState();
+        await open('morning');
+        let tapCount = 0;
+        for (let index = 0; index < amount; index++) {
+          if (index % 3 === 1) {
+            skipStep();
+          } else if (tap() !== null) {
+            tapCount++;
+          }
+          await client.device.clock.advance(STEP_ADVANCE_DELAY_MS);
+        }
+        return tapCount;
+      },
+      addEntry: async (
+        {device, deviceId, saveEdit}: SyncClient,
+        count: number,
+      ) => {
+        const date = toLocalDate(
+          device.clock.now() - count * 6 * HOUR_MS,
+          device.clock,
+        );
+        const entry = {sessionId: device.generateId(), date, count};
+        entries.push(entry);
+        await saveEdit(
+          buildManualEntryWrite(
+            {...entry, deviceId, dhikrId: null, label: null},
+            device.clock,
+          ),
+        );
+        return count;
+      },
+      deleteEntry: async (client: SyncClient) => {
+        const parentIds = (await listTallies(client)).map(
+          tally => tally.data.parentId,
+        );
+        const index = entries.findIndex(entry =>
+          parentIds.includes(entry.sessionId),
+        );
+        if (index === -1) {
+          return 0;
+        }
+        const [{sessionId, date, count}] = entries.splice(index, 1);
+        await client.saveEdit(
+          buildEntryDeletion(sessionId, date, client.device.clock.now()),
+        );
+        return -count;
+      },
+      setGoal: (client: SyncClient, amount: number) => client.setGoal(amount),
+      setFavourite: (client: SyncClient, amount: number) =>
+        client.setFavourite(DHIKR_IDS[amount % 2], amount > 5),
+      jumpClock: async ({device: {clock}}: SyncClient, amount: number) =>
+        clock.setTime(clock.now() + (amount - 6) * 7 * HOUR_MS),
+      setOnline: (client: SyncClient, amount: number) =>
+        client.setOnline(amount > 5),
+      sync: (client: SyncClient) => client.sync(),
+      dropResponse: (client: SyncClient, amount: number) =>
+        syncWithDroppedResponse(fixture, client, amount),
+    };
+  }
+
+  type Action = keyof ReturnType<typeof createActions>;
+  const actionNames = Object.keys(
+    createActions(createSyncFixture()),
+  ) as Action[];
+
+  it('converge and lose no tap', () =>
+    fc.assert(
+      fc.asyncProperty(createStepsArbitrary(actionNames), async steps => {
+        const fixture = createSyncFixture();
+        const actions = createActions(fixture);
+        const clients = await Promise.all(
+          [0, 1, 2].map(() => fixture.addSignedInClient(createTestClock())),
+        );
+        let expectedTotal = 0;
+        for (const {action, clientIndex, amount} of steps) {
+          expectedTotal +=
+            (await actions[action](clients[clientIndex], amount)) ?? 0;
+          await flushPromises();
+        }
+
+        await expectConvergence(clients);
+
+        expect(clients[0].getTotal()).toBe(expectedTotal);
+      }),
+      PARAMETERS,
+    ));
+});
+
+describe('three devices that also delete all data', () => {
+  const stepsArbitrary = createStepsArbitrary([
+    'tap',
+    'tap',
+    'tap',
+    'reset',
+    'setOnline',
+    'sync',
+    'sync',
+    'dropResponse',
+    'deleteAll',
+  ]);
+
+  it('restore nothing deleted and lose nothing counted afterwards', () =>
+    fc.assert(
+      fc.asyncProperty(stepsArbitrary, async steps => {
+        const fixture = createSyncFixture();
+        const clients = await Promise.all(
+          [0, 1, 2].map(() => fixture.addSignedInClient()),
+        );
+        // By id, the count of each tally that was tapped since the last
+        // deletion; one that spans the deletion is kept whole.
+        let expectedCounts: Record<string, number> = {};
+        let laterTapCount = 0;
+
+        for (const {action, clientIndex, amount} of steps) {
+          const client = clients[clientIndex];
+          fixture.skipTime((amount * HOUR_MS) / 4);
+          if (action === 'tap') {
+            await openCounter(client, amount);
+            await client.tap(amount);
+            laterTapCount += amount;
+            for (const {id, data} of await listTallies(client)) {
+              if (data.lastTapAt === fixture.clock.now()) {
+                expectedCounts[id] = data.count;
+              }
+            }
+          } else if (action === 'reset') {
+            (await openCounter(client, amount)).reset();
+          } else if (action === 'setOnline') {
+            await client.setOnline(amount > 5);
+          } else if (action === 'sync') {
+            await client.sync();
+          } else if (action === 'dropResponse') {
+            await syncWithDroppedResponse(fixture, client, amount);
+          } else {
+            await client.deleteAllData();
+            expectedCounts = {};
+            laterTapCount = 0;
+          }
+          await flushPromises();
+        }
+
+        await expectConvergence(clients);
+
+        const tallies = await listTallies(clients[0]);
+        expect(
+          Object.fromEntries(tallies.map(({id, data}) => [id, data.count])),
+        ).toEqual(expectedCounts);
+        expect(clients[0].getTotal()).toBeGreaterThanOrEqual(laterTapCount);
+      }),
+      PARAMETERS,
+    ));
+});

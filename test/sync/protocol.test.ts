@@ -1,0 +1,262 @@
+import {
+  createDeviceWithHistory,
+  createHistory,
+} from '../../benchmarks/histories';
+import type {SyncedRecord} from '../../src/model/records';
+import {HOUR_MS} from '../../src/utils/dates';
+import {flushPromises} from '../flushPromises';
+import {
+  createSyncFixture,
+  createTestClock,
+  startClient,
+  SUBJECT,
+} from './support/syncClient';
+
+async function createPair() {
+  const fixture = createSyncFixture();
+  const first = await fixture.addSignedInClient();
+  const second = await fixture.addSignedInClient();
+  fixture.server.takeRoutes();
+  return {...fixture, first, second};
+}
+
+describe('merging', () => {
+  it('keeps the later of two goals', async () => {
+    const {first, second, skipTime} = await createPair();
+    await first.setGoal(200);
+    skipTime();
+    await second.setGoal(300);
+
+    await second.sync();
+    await first.sync();
+
+    expect(first.settingsStore.getState().dailyGoal).toBe(300);
+  });
+
+  it("takes the server's copy on a tie", async () => {
+    const {first, second} = await createPair();
+    await first.setGoal(200);
+    await second.setGoal(300);
+
+    await first.sync();
+    await second.sync();
+
+    expect(second.settingsStore.getState().dailyGoal).toBe(200);
+  });
+
+  it('lets a device whose clock is behind change what it pulled', async () => {
+    const {first, addSignedInClient} = await createPair();
+    await first.setGoal(200);
+    await first.sync();
+    const slowClock = createTestClock();
+    slowClock.setTime(slowClock.now() - HOUR_MS);
+    const slowClient = await addSignedInClient(slowClock);
+
+    await slowClient.setGoal(300);
+    await slowClient.sync();
+    await first.sync();
+
+    expect(first.settingsStore.getState().dailyGoal).toBe(300);
+  });
+
+  it('uploads taps that were made while a push was in flight', async () => {
+    const {first, server, clock, getServerTotal} = await createPair();
+    await first.tap(3);
+    server.delayMs = 100;
+    first.sync();
+    await flushPromises();
+
+    await first.tap(2);
+    await clock.advance(10_000);
+
+    expect(getServerTotal()).toBe(5);
+    expect(first.getStatus()).toBe('upToDate');
+  });
+
+  it('shows pulled taps in an open counter without losing its own', async () => {
+    const {first, second, server, clock} = await createPair();
+    await second.tap(10);
+    await second.sync();
+    server.delayMs = 100;
+    first.sync();
+    await flushPromises();
+
+    await first.tap(4);
+    await clock.advance(200);
+
+    expect(first.counterStore.getState().counter.count).toBe(14);
+  });
+
+  it('does not double taps whose acknowledgement was lost', async () => {
+    const {first, server, getServerTotal} = await createPair();
+    await first.tap(3);
+    server.isResponseDropped = () => true;
+    await first.sync();
+
+    server.isResponseDropped = () => false;
+    await first.sync();
+
+    expect([first.getTotal(), getServerTotal()]).toEqual([3, 3]);
+  });
+
+  it('purges a deleted record on every device once the server has it', async () => {
+    const {first, second, server} = await createPair();
+    await first.setFavourite('subhanallah', true);
+    await first.sync();
+    await second.sync();
+
+    await first.setFavourite('subhanallah', false);
+    await first.sync();
+    await second.sync();
+
+    expect(await first.listRecords()).toEqual([]);
+    expect(await second.listRecords()).toEqual([]);
+    expect(server.findAccount(SUBJECT)?.listRecords()).toMatchObject([
+      {deleted: true},
+    ]);
+  });
+
+  it('skips records that this release cannot read', async () => {
+    const {first, second, server} = await createPair();
+    const envelope = {updatedAt: 1, deleted: false, data: {value: 1}};
+    for (const type of ['bookmark', 'setting']) {
+      const record = {...envelope, type, id: 'unknown'} as SyncedRecord;
+      server.findAccount(SUBJECT)?.storeRecord(record, 1);
+    }
+    await first.tap(3);
+    await first.sync();
+
+    await second.sync();
+
+    expect([second.getTotal(), second.getStatus()]).toEqual([3, 'upToDate']);
+  });
+
+  it("does not reload the screens for the echo of the device's own push", async () => {
+    const {first} = await createPair();
+    await first.tap(3);
+    const {revision} = first.dataStore.getState();
+
+    await first.sync();
+
+    expect(first.dataStore.getState().revision).toBe(revision);
+  });
+
+  it("stores a pulled goal as today's goal on the server", async () => {
+    const {first, second, server, skipTime} = await createPair();
+    await first.tap(3);
+    skipTime();
+    await second.setGoal(300);
+    await second.sync();
+
+    await first.sync();
+
+    expect(server.findAccount(SUBJECT)?.listRecords()).toContainEqual(
+      expect.objectContaining({type: 'dayGoal', data: {goal: 300}}),
+    );
+  });
+});
+
+describe('batches', () => {
+  async function startUploader() {
+    const fixture = createSyncFixture();
+    const {server, clock} = fixture;
+    const device = await createDeviceWithHistory(createHistory(70), {
+      clock,
+      httpClient: server.httpClient,
+    });
+    return {...fixture, uploader: await startClient(server, device)};
+  }
+
+  it('moves a history of several pages', async () => {
+    const {uploader, addSignedInClient} = await startUploader();
+    await uploader.signIn();
+
+    const downloader = await addSignedInClient();
+
+    const records = await downloader.listRecords();
+    expect(records.length).toBeGreaterThan(2000);
+    expect(records).toEqual(await uploader.listRecords());
+  });
+
+  it('halves the batch after a 413', async () => {
+    const {uploader, server, getServerTotal} = await startUploader();
+    server.limits.maxBatchSize = 300;
+
+    await uploader.signIn();
+
+    const sizes = server.requests.flatMap(
+      ({input}) => input.records?.length ?? [],
+    );
+    expect(sizes.slice(0, 4)).toEqual([1000, 500, 250, 250]);
+    expect(getServerTotal()).toBe(uploader.getTotal());
+  });
+
+  it('pulls a page again when its write failed', async () => {
+    const {first, second} = await createPair();
+    await first.tap(3);
+    await first.sync();
+    second.device.database.failingWriteCount = 1;
+    await second.sync();
+    expect(second.getStatus()).toBe('retrying');
+
+    await second.sync();
+
+    expect(second.getTotal()).toBe(3);
+  });
+
+  it('continues from its cursor after a relaunch', async () => {
+    const {first, server} = await createPair();
+    await first.tap(3);
+    await first.sync();
+    server.takeRoutes();
+
+    await first.relaunch();
+
+    expect(server.requests.map(({input}) => input.since)).toEqual([3]);
+  });
+});
+
+describe('a rejected record', () => {
+  async function rejectFavourite() {
+    const pair = await createPair();
+    pair.server.limits.rejectedTypes = ['favourite'];
+    await pair.first.setFavourite('subhanallah', true);
+    await pair.first.tap(3);
+    await pair.first.sync();
+    pair.server.limits.rejectedTypes = [];
+    return pair;
+  }
+
+  it('is counted as failed and does not block the others', async () => {
+    const {first, getServerTotal} = await rejectFavourite();
+
+    expect(first.getStatus()).toBe('recordsFailed');
+    expect(first.getSyncState().failedRecordCount).toBe(1);
+    expect(getServerTotal()).toBe(3);
+  });
+
+  it('is skipped by automatic syncs', async () => {
+    const {first} = await rejectFavourite();
+
+    const relaunched = await first.relaunch();
+
+    expect(relaunched.getStatus()).toBe('recordsFailed');
+  });
+
+  it('is sent again on "Sync now"', async () => {
+    const {first} = await rejectFavourite();
+
+    await first.sync();
+
+    expect(first.getStatus()).toBe('upToDate');
+  });
+
+  it('is sent again after its next change', async () => {
+    const {first, clock} = await rejectFavourite();
+
+    await first.setFavourite('subhanallah', false);
+    await clock.advance(5000);
+
+    expect(first.getStatus()).toBe('upToDate');
+  });
+});

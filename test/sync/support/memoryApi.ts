@@ -1,0 +1,148 @@
+import {randomUUID} from 'node:crypto';
+import type {SyncedRecord} from '../../../src/model/records';
+import type {Clock} from '../../../src/platform/clock';
+import {
+  createMemoryAccount,
+  PAGE_SIZE,
+  type MemoryAccount,
+} from './memoryAccounts';
+
+export interface MemoryRequest {
+  /** For example "POST /sync/push". */
+  route: string;
+  accessToken: string;
+  /** The body and the query. */
+  input: {
+    identityToken: string;
+    refreshToken: string;
+    dataEpoch: string;
+    records: SyncedRecord[];
+    since: number;
+    requestedAt: number;
+  };
+}
+
+export interface MemoryResponse {
+  status: number;
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+interface RefreshToken {
+  userId: string;
+  sessionId: string;
+  predecessor?: string;
+}
+
+export function createErrorResponse(
+  status: number,
+  code: string,
+  details = {},
+) {
+  return {status, body: {code, message: code, ...details}};
+}
+
+/** The routes of the in-memory server. An identity token is its subject. */
+export function createMemoryApi(clock: Clock) {
+  const accounts = new Map<string, MemoryAccount>();
+  const accessTokens = new Map<string, string>();
+  const refreshTokens = new Map<string, RefreshToken>();
+  const limits = {maxBatchSize: PAGE_SIZE, rejectedTypes: [] as string[]};
+
+  const findAccount = (subject: string) =>
+    [...accounts.values()].find(account => account.subject === subject);
+
+  function issueTokens(stored: RefreshToken) {
+    const tokens = {accessToken: randomUUID(), refreshToken: randomUUID()};
+    accessTokens.set(tokens.accessToken, stored.userId);
+    refreshTokens.set(tokens.refreshToken, stored);
+    return tokens;
+  }
+
+  function signIn(subject: string) {
+    const account = findAccount(subject) ?? createMemoryAccount(subject);
+    const {userId, dataEpoch, deletedBefore} = account;
+    accounts.set(userId, account);
+    const tokens = issueTokens({userId, sessionId: randomUUID()});
+    return {status: 200, body: {userId, dataEpoch, deletedBefore, ...tokens}};
+  }
+
+  function revokeTokens(refreshToken: string, keepsSuccessors: boolean) {
+    const sessionId = refreshTokens.get(refreshToken)?.sessionId;
+    refreshTokens.forEach((stored, token) => {
+      const isKept =
+        keepsSuccessors && [token, stored.predecessor].includes(refreshToken);
+      if (stored.sessionId === sessionId && !isKept) {
+        refreshTokens.delete(token);
+      }
+    });
+  }
+
+  function refreshSession(refreshToken: string) {
+    const stored = refreshTokens.get(refreshToken);
+    if (!stored || !accounts.has(stored.userId)) {
+      return createErrorResponse(401, 'invalid_refresh_token');
+    }
+    revokeTokens(refreshToken, true);
+    return {
+      status: 200,
+      body: issueTokens({...stored, predecessor: refreshToken}),
+    };
+  }
+
+  function handleAuthorized({route, accessToken, input}: MemoryRequest) {
+    const userId = accessTokens.get(accessToken);
+    const account = accounts.get(userId ?? '');
+    if (userId && route === 'DELETE /me') {
+      accounts.delete(userId);
+      return {status: 204};
+    }
+    if (!account) {
+      return createErrorResponse(401, 'invalid_access_token');
+    }
+    if (route === 'DELETE /me/data') {
+      account.deleteRecords(input.requestedAt, clock.now());
+      return {status: 204};
+    }
+    const {dataEpoch, deletedBefore} = account;
+    if (input.dataEpoch !== dataEpoch) {
+      return createErrorResponse(409, 'epoch_mismatch', {
+        dataEpoch,
+        deletedBefore,
+      });
+    }
+    if (route === 'GET /sync/pull') {
+      return {status: 200, body: account.pullRecords(input.since)};
+    }
+    if (input.records.length > limits.maxBatchSize) {
+      return createErrorResponse(413, 'payload_too_large');
+    }
+    const body = account.pushRecords(
+      input.records,
+      clock.now(),
+      limits.rejectedTypes,
+    );
+    return {status: 200, body};
+  }
+
+  return {
+    limits,
+    findAccount,
+    expireAccessTokens: () => accessTokens.clear(),
+    countRefreshTokens: () => refreshTokens.size,
+
+    handleRequest: (request: MemoryRequest): MemoryResponse => {
+      switch (request.route) {
+        case 'POST /auth/apple':
+          return signIn(request.input.identityToken);
+        case 'POST /auth/refresh':
+          return refreshSession(request.input.refreshToken);
+        case 'POST /auth/sign-out':
+          revokeTokens(request.input.refreshToken, false);
+          return {status: 204};
+        default:
+          return handleAuthorized(request);
+      }
+    },
+  };
+}
