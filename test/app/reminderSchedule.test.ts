@@ -154,3 +154,21 @@ describe('counting', () => {
     expect(app.device.reportedErrors).toContain(error);
   });
 });
+
+describe('after "Delete all my data"', () => {
+  it('no notice, widget total or Live Activity returns', async () => {
+    const {app, notifier} = await launchWithReminders();
+    const {liveActivity, widgetStore} = app.device;
+    await countFreely(app, 5);
+    await app.pressTestId('tab-settings');
+
+    await app.press('Delete all my data');
+    await app.press('Delete everything');
+    await app.advanceTime(1000);
+    await app.returnAt('2027-01-10T13:01:00+03:00');
+
+    expect(notifier.notices).toEqual([]);
+    expect(widgetStore.snapshot?.entries[0].total).toBe(0);
+    expect(liveActivity.getLastCall()).toEqual({method: 'end', content: null});
+  });
+});

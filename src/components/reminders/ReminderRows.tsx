@@ -6,6 +6,9 @@ import ListRow from '../ListRow';
 import SwitchRow from '../SwitchRow';
 import TimesSheet from './TimesSheet';
 
+/** More times than this go beneath the row's title instead of beside it. */
+const MAX_INLINE_TIME_COUNT = 2;
+
 const ReminderRows: React.FC = () => {
   const {t} = useTranslation();
   const runAction = useRunAction();
@@ -16,6 +19,7 @@ const ReminderRows: React.FC = () => {
     enabledTimes.length > 0
       ? enabledTimes.map(formatTime).join(t('reminders.times.separator'))
       : t('reminders.times.none');
+  const isInline = enabledTimes.length <= MAX_INLINE_TIME_COUNT;
 
   return (
     <>
@@ -29,7 +33,8 @@ const ReminderRows: React.FC = () => {
       <ListRow
         icon="clock-outline"
         title={t('reminders.times.row')}
-        value={timesText}
+        value={isInline ? timesText : undefined}
+        caption={isInline ? undefined : timesText}
         onPress={() => setIsSheetOpen(true)}
       />
       <SwitchRow

@@ -10,83 +10,85 @@ import {
 import type {WidgetEntry, WidgetSnapshot} from '../../model/widgetSnapshot';
 import {addDays} from '../../utils/dates';
 
-/** The fields of an entry that do not depend on its total. */
-type EntryBase = Pick<
-  WidgetEntry,
-  'date' | 'goal' | 'streak' | 'goalText' | 'streakText'
->;
+const COUNT_PLACEHOLDER = '%d';
 
-function buildEntry(
-  {date, goal, streak, goalText, streakText}: EntryBase,
-  total: number,
+type TotalToSnapshot = (total: number) => WidgetSnapshot;
+
+/** Translates the texts of one day, and returns its entry for any total. */
+function prepareEntry(
+  {date, goal, streak}: Pick<WidgetEntry, 'date' | 'goal' | 'streak'>,
   t: TFunction,
   language: Language,
-): WidgetEntry {
-  const totalText = formatNumber(total, language);
-  const statusText = isGoalMet({total, goal})
-    ? t('common.goalReached')
-    : t('common.remaining', {value: getRemainingCount({total, goal})});
-  return {
-    date,
-    total,
-    goal,
-    streak,
-    progress: Math.min(1, total / goal),
-    totalText,
-    goalText,
-    statusText,
-    streakText,
-    accessibilityLabel: `${totalText} ${goalText}. ${statusText}. ${streakText}`,
+): (total: number) => WidgetEntry {
+  const goalText = t('common.ofTotal', {total: goal});
+  const streakText =
+    streak > 0 ? t('common.streak', {count: streak}) : t('common.noStreak');
+  const goalReachedText = t('common.goalReached');
+  const remainingTemplate = t('common.remaining', {value: COUNT_PLACEHOLDER});
+
+  return total => {
+    const totalText = formatNumber(total, language);
+    const statusText = isGoalMet({total, goal})
+      ? goalReachedText
+      : remainingTemplate.replace(
+          COUNT_PLACEHOLDER,
+          formatNumber(getRemainingCount({total, goal}), language),
+        );
+    return {
+      date,
+      total,
+      goal,
+      streak,
+      progress: Math.min(1, total / goal),
+      totalText,
+      goalText,
+      statusText,
+      streakText,
+      accessibilityLabel: `${totalText} ${goalText}. ${statusText}. ${streakText}`,
+    };
   };
 }
 
-/** Has entries for today, tomorrow and every later day, all with a total of 0. */
-function buildEmptySnapshot(
+/** The entries are for today, tomorrow and every later day. */
+function prepareSnapshot(
   progress: Progress,
   t: TFunction,
   language: Language,
-): WidgetSnapshot {
+): TotalToSnapshot {
   const {date, goal} = progress;
   const todayStreak = getStreak(progress);
   // A streak lasts through the day after its last goal day.
   const streaks = [todayStreak, isGoalMet(progress) ? todayStreak : 0, 0];
-  return {
+  const [buildTodayEntry, ...laterBuilders] = streaks.map((streak, dayOffset) =>
+    prepareEntry({date: addDays(date, dayOffset), goal, streak}, t, language),
+  );
+  const laterEntries = laterBuilders.map(buildEntry => buildEntry(0));
+  const counterButtonTitle = t('home.generalCounter');
+
+  return total => ({
     isRightToLeft: isRightToLeft(language),
-    counterButtonTitle: t('home.generalCounter'),
-    entries: streaks.map((streak, dayOffset) => {
-      const base: EntryBase = {
-        date: addDays(date, dayOffset),
-        goal,
-        streak,
-        goalText: t('common.ofTotal', {total: goal}),
-        streakText:
-          streak > 0
-            ? t('common.streak', {count: streak})
-            : t('common.noStreak'),
-      };
-      return buildEntry(base, 0, t, language);
-    }),
-  };
+    counterButtonTitle,
+    entries: [buildTodayEntry(total), ...laterEntries],
+  });
 }
 
-/** The builder runs after every tap, so it caches what a tap leaves unchanged. */
+/**
+ * The builder runs after every tap, and one `t` call costs about as much as
+ * storing the tap, so it translates only when more than the total has changed.
+ */
 export function createSnapshotBuilder(
   i18nInstance: i18n,
 ): (progress: Progress, language: Language) => WidgetSnapshot {
-  let cache: {key: string; snapshot: WidgetSnapshot} | undefined;
+  let cache: {key: string; buildSnapshot: TotalToSnapshot} | undefined;
 
   return (progress, language) => {
-    const t = i18nInstance.getFixedT(language);
     const {date, goal, previousStreak, total} = progress;
     const isMet = isGoalMet(progress);
     const key = [language, date, goal, previousStreak, isMet].join();
     if (cache?.key !== key) {
-      cache = {key, snapshot: buildEmptySnapshot(progress, t, language)};
+      const t = i18nInstance.getFixedT(language);
+      cache = {key, buildSnapshot: prepareSnapshot(progress, t, language)};
     }
-    const [todayEntry, ...laterEntries] = cache.snapshot.entries;
-    return {
-      ...cache.snapshot,
-      entries: [buildEntry(todayEntry, total, t, language), ...laterEntries],
-    };
+    return cache.buildSnapshot(total);
   };
 }
