@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import AddEntrySheet from '../components/history/AddEntrySheet';
@@ -11,6 +12,7 @@ import TabScreen from '../components/TabScreen';
 import TaskResult from '../components/TaskResult';
 import {useHistory} from '../hooks/useHistory';
 import {useToday} from '../hooks/useProgress';
+import {spacing} from '../theme/spacing';
 
 const HistoryScreen: React.FC = () => {
   const {t} = useTranslation();
@@ -46,6 +48,7 @@ const HistoryScreen: React.FC = () => {
               />
               <Button
                 variant="plain"
+                style={styles.addButton}
                 icon="plus"
                 title={t('history.empty.addEntry')}
                 onPress={() => setIsAdding(true)}
@@ -60,5 +63,10 @@ const HistoryScreen: React.FC = () => {
     </TabScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  // Overlaps the empty state's padding, so that both fit a small phone.
+  addButton: {marginTop: -spacing.xxl},
+});
 
 export default HistoryScreen;

@@ -80,6 +80,16 @@ export const scenes: Scene[] = [
   },
   {name: 'history-day', sample: true, run: page => openDay(page, '2026-03-10')},
   {
+    name: 'history-day-runs',
+    sample: true,
+    run: async (page, t) => {
+      await openDay(page, '2026-03-10');
+      await page
+        .getByText(t('history.day.runs'))
+        .evaluate(element => element.scrollIntoView());
+    },
+  },
+  {
     name: 'history-day-empty',
     sample: true,
     run: async (page, t) => {

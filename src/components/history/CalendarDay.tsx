@@ -35,7 +35,7 @@ const CalendarDay: React.FC<CalendarDayProps> = ({
   const dayNumber = (
     <AppText
       variant="small"
-      fontSize={13}
+      fontSize={language === 'ar' ? 15 : 13}
       color={text}
       align="center"
       isCompact>

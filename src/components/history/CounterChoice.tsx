@@ -24,7 +24,11 @@ export const FREE_DHIKR_KEY: CounterKey = {dhikrId: null, label: null};
 const OPENING_WORD_COUNT = 7;
 
 /** The first words of `dhikr`, by which its user recognizes it. */
-function getOpeningWords(dhikr: Dhikr, language: Language): string {
+function getOpeningWords(dhikr: Dhikr, language: Language): string | undefined {
+  // Only the dhikr font has the Qur'an's marks, and the title names the passage.
+  if (language === 'ar' && dhikr.source.collection === 'quran') {
+    return undefined;
+  }
   const words = (getTransliteration(dhikr, language) ?? dhikr.arabic).split(
     /\s+/,
   );

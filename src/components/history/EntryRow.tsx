@@ -2,6 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/useLargeText';
 import {formatNumber} from '../../i18n/formatNumber';
 import type {DayEntry} from '../../model/dayEntries';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme/spacing';
@@ -31,12 +32,15 @@ const EntryRow: React.FC<EntryRowProps> = ({
 }) => {
   const {t} = useTranslation();
   const {language} = useTheme();
+  const isLargeText = useLargeText();
   const variant = isNested ? 'caption' : 'bodyStrong';
   const color = isNested ? 'textSecondary' : 'text';
   return (
     <View style={styles.row}>
-      <View accessible style={styles.content}>
-        <View style={styles.texts}>
+      <View
+        accessible
+        style={[styles.content, !isLargeText && styles.sideBySide]}>
+        <View style={!isLargeText && styles.texts}>
           <AppText variant={variant} color={color}>
             {title}
           </AppText>
@@ -69,13 +73,8 @@ const EntryRow: React.FC<EntryRowProps> = ({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.xs,
-  },
+  content: {flex: 1, paddingVertical: spacing.xs},
+  sideBySide: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   texts: {flex: 1},
   action: {width: MIN_TOUCH_SIZE},
 });

@@ -7,7 +7,7 @@ export const history: Translation<'history', 'tr'> = {
     message:
       'Zikir çektikçe günleriniz, serileriniz ve toplamlarınız burada birikir.',
     action: 'Saymaya başla',
-    addEntry: 'Tesbihle saydıklarınızı ekleyin',
+    addEntry: 'Tesbihle çekileni ekle',
   },
   spoken: {
     day: '{{date}}, {{status}}',

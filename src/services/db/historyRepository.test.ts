@@ -1,0 +1,256 @@
+import fc from 'fast-check';
+import {createDevice} from '../../../test/createDevice';
+import {deriveDayEntries} from '../../model/dayEntries';
+import {getDailyAverage} from '../../model/history';
+import {getStreak} from '../../model/progress';
+import {addDays, listDatesEndingOn} from '../../utils/dates';
+import {loadProgress} from './dailyTotalRepository';
+import {buildTodayGoalWrite} from './dayGoalStatements';
+import {loadDayRecords} from './entryRepository';
+import {buildEntryDeletion, buildManualEntryWrite} from './entryStatements';
+import {loadDaySummaries, loadHistoryOverview} from './historyRepository';
+import {migrateDatabase} from './migrateDatabase';
+import {buildSettingWrite} from './settingsRepository';
+
+const START_DATE = '2026-12-10';
+const DHIKR_IDS = ['alhamdulillah', 'astaghfirullah', 'subhanallah'];
+
+const actionArbitrary = fc.oneof(
+  {
+    weight: 6,
+    arbitrary: fc.record({
+      kind: fc.constant('add' as const),
+      dayAge: fc.constantFrom(0, 0, 0, 0, 1, 2, 9),
+      dhikrId: fc.constantFrom(null, ...DHIKR_IDS),
+      count: fc.constantFrom(1, 49, 50, 100, 200),
+    }),
+  },
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      kind: fc.constant('advance' as const),
+      dayCount: fc.constantFrom(1, 1, 1, 1, 1, 2, 8),
+    }),
+  },
+  {
+    weight: 1,
+    arbitrary: fc.record({
+      kind: fc.constant('setGoal' as const),
+      goal: fc.constantFrom(1, 50, 100, 300),
+    }),
+  },
+  {
+    weight: 1,
+    arbitrary: fc.record({
+      kind: fc.constant('delete' as const),
+      index: fc.nat(),
+    }),
+  },
+);
+type Action = typeof actionArbitrary extends fc.Arbitrary<infer Value>
+  ? Value
+  : never;
+
+/** Applies `actions` to SQLite and to plain lists. */
+async function replayActions(actions: Action[]) {
+  const {database, clock, generateId} = createDevice({
+    time: `${START_DATE}T13:00:00+03:00`,
+  });
+  await migrateDatabase(database);
+  const entries: {
+    sessionId: string;
+    date: string;
+    dhikrId: string | null;
+    count: number;
+  }[] = [];
+  const storedGoals: Record<string, number> = {};
+  let today = START_DATE;
+  let goal = 100;
+
+  const sumEntries = (isMatch: (entry: (typeof entries)[number]) => boolean) =>
+    entries.filter(isMatch).reduce((sum, entry) => sum + entry.count, 0);
+  const getTotal = (date: string) => sumEntries(entry => entry.date === date);
+  const findStoredGoal = (date: string): number | undefined =>
+    storedGoals[
+      Object.keys(storedGoals)
+        .filter(key => key <= date)
+        .sort()
+        .pop() ?? ''
+    ];
+
+  for (const action of actions) {
+    if (action.kind === 'advance') {
+      today = addDays(today, action.dayCount);
+      clock.setTime(`${today}T13:00:00+03:00`);
+    } else if (action.kind === 'setGoal') {
+      goal = action.goal;
+      await database.executeBatch([
+        buildSettingWrite('dailyGoal', goal, clock.now()),
+        buildTodayGoalWrite(today, clock.now()),
+      ]);
+    } else if (action.kind === 'add') {
+      const {dhikrId, count} = action;
+      const entry = {
+        sessionId: generateId(),
+        date: addDays(today, -action.dayAge),
+        dhikrId,
+        count,
+      };
+      entries.push(entry);
+      if (findStoredGoal(entry.date) === undefined) {
+        storedGoals[entry.date] = goal;
+      }
+      await database.executeBatch(
+        buildManualEntryWrite(
+          {...entry, label: null, deviceId: 'phone'},
+          clock,
+        ),
+      );
+    } else if (entries.length > 0) {
+      const [{sessionId, date}] = entries.splice(
+        action.index % entries.length,
+        1,
+      );
+      await database.executeBatch(
+        buildEntryDeletion(sessionId, date, clock.now()),
+      );
+    }
+    if (getTotal(today) > 0) {
+      storedGoals[today] = goal;
+    }
+  }
+
+  const days = listDatesEndingOn(today, 400).map(date => ({
+    date,
+    total: getTotal(date),
+    goal: date === today ? goal : findStoredGoal(date) ?? goal,
+  }));
+  const dhikrTotals = DHIKR_IDS.map(id =>
+    sumEntries(entry => entry.dhikrId === id),
+  );
+  return {database, today, days, dhikrTotals};
+}
+
+function assertForRandomHistories(
+  assertHistory: (
+    history: Awaited<ReturnType<typeof replayActions>>,
+  ) => Promise<void>,
+) {
+  const actionsArbitrary = fc.array(actionArbitrary, {
+    maxLength: 100,
+    size: 'max',
+  });
+  return fc.assert(
+    fc.asyncProperty(actionsArbitrary, async actions =>
+      assertHistory(await replayActions(actions)),
+    ),
+    {seed: 20270110, numRuns: 60},
+  );
+}
+
+describe('History, against a naive recount of random histories', () => {
+  it('lists each counted day with its total and its goal', () =>
+    assertForRandomHistories(async ({database, today, days}) => {
+      const summaries = await loadDaySummaries(
+        database,
+        today,
+        today,
+        days.length,
+      );
+
+      expect(summaries).toMatchObject(
+        days.filter(day => day.total > 0).reverse(),
+      );
+    }));
+
+  it('has entries that add up to each day', () =>
+    assertForRandomHistories(async ({database, today, days}) => {
+      for (const day of days.slice(-10)) {
+        const records = await loadDayRecords(database, today, day.date);
+        const {counterGroups} = deriveDayEntries(records);
+
+        expect(records).toMatchObject(day);
+        expect(counterGroups.reduce((sum, group) => sum + group.count, 0)).toBe(
+          day.total,
+        );
+      }
+    }));
+
+  it('finds the streaks and the goal days of the month', () =>
+    assertForRandomHistories(async ({database, today, days}) => {
+      const marks = days
+        .map(day => (day.total >= day.goal ? 'x' : '-'))
+        .join('');
+      const overview = await loadHistoryOverview(database, today);
+
+      expect({
+        currentStreak: getStreak(await loadProgress(database, today)),
+        bestStreak: overview?.bestStreak ?? 0,
+        monthGoalDayCount: overview?.monthGoalDayCount ?? 0,
+      }).toEqual({
+        currentStreak: marks.replace(/-$/, '').split('-').pop()?.length,
+        bestStreak: Math.max(...marks.split('-').map(streak => streak.length)),
+        monthGoalDayCount: marks
+          .slice(-Number(today.slice(8)))
+          .replace(/-/g, '').length,
+      });
+    }));
+
+  it.each([7, 30])('averages %i days, none before the first record', dayCount =>
+    assertForRandomHistories(async ({database, today, days}) => {
+      const firstIndex = days.findIndex(day => day.total > 0);
+      const averagedDays = days.slice(firstIndex).slice(-dayCount);
+      const sum = averagedDays.reduce((total, day) => total + day.total, 0);
+      const overview = await loadHistoryOverview(database, today);
+
+      expect(overview && getDailyAverage(overview, dayCount)).toBe(
+        firstIndex < 0 ? null : Math.round(sum / averagedDays.length),
+      );
+    }),
+  );
+
+  it('finds the most used dhikr', () =>
+    assertForRandomHistories(async ({database, today, dhikrTotals}) => {
+      const greatestTotal = Math.max(...dhikrTotals);
+      const overview = await loadHistoryOverview(database, today);
+
+      expect(overview?.mostUsedDhikrId ?? null).toBe(
+        greatestTotal > 0
+          ? DHIKR_IDS[dhikrTotals.indexOf(greatestTotal)]
+          : null,
+      );
+    }));
+});
+
+describe('query plans', () => {
+  it.each([
+    ['the overview', loadHistoryOverview],
+    ['a page of days', loadDaySummaries],
+    ['a day', loadDayRecords],
+  ])(
+    'loads %s without scanning tallies, sessions or runs',
+    async (_name, loadData) => {
+      const {database, today} = await replayActions([
+        {kind: 'add', dayAge: 0, dhikrId: null, count: 1},
+      ]);
+      const runQuery = database.query;
+      const querySpy = jest.spyOn(database, 'query');
+
+      await loadData(database, today, today);
+
+      const plans = await Promise.all(
+        querySpy.mock.calls.map(([sql, params]) =>
+          runQuery<{detail: string}>(`EXPLAIN QUERY PLAN ${sql}`, params),
+        ),
+      );
+      expect(
+        plans
+          .flat()
+          .map(step => step.detail)
+          .join('\n'),
+      ).not.toMatch(
+        /SCAN (tall|session|counter_sessions|run|sequence_runs)|AUTOMATIC/,
+      );
+    },
+  );
+});

@@ -1,0 +1,157 @@
+import type {SyncedRecord} from '../../src/model/records';
+import {
+  createRunRecords,
+  createSessionRecords,
+  launchHistory,
+} from '../historyRecords';
+import {completeSequence, countFreely} from '../userFlows';
+
+const TODAY = '2027-01-10';
+const YESTERDAY = '2027-01-09';
+
+async function launchDay(date: string, records: SyncedRecord[]) {
+  const app = await launchHistory(records);
+  await app.pressTestId(`day-row-${date}`);
+  return app;
+}
+
+describe('day detail', () => {
+  it('shows the total, the goal and the Hijri date', async () => {
+    const app = await launchDay(TODAY, createSessionRecords(TODAY, 40));
+
+    expect(app.getByLabelText('40 of 100')).toBeOnTheScreen();
+    expect(app.getByText('2 Sha‘ban 1448')).toBeOnTheScreen();
+  });
+
+  it('opens for a day without counts', async () => {
+    const app = await launchHistory(createSessionRecords(TODAY, 40));
+
+    await app.press(/^Friday 8 January/);
+
+    expect(app.getByText('Nothing recorded on this day')).toBeOnTheScreen();
+  });
+
+  it('sums the sessions of one label', async () => {
+    const app = await launchDay(TODAY, [
+      ...createSessionRecords(TODAY, 40, {label: 'Beads'}),
+      ...createSessionRecords(TODAY, 2, {label: 'Beads'}),
+      ...createSessionRecords(TODAY, 7),
+    ]);
+
+    expect(app.getByText('Beads')).toBeOnTheScreen();
+    expect(app.getByText('42')).toBeOnTheScreen();
+  });
+
+  it('lists the steps of a run under it', async () => {
+    const app = await launchDay(TODAY, createRunRecords(TODAY, [33, 33, 34]));
+
+    for (const text of [
+      'After Fajr',
+      'Completed',
+      'Subhanallah',
+      'Alhamdulillah',
+      '34',
+    ]) {
+      expect(app.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it('shows the later steps of a long run on request', async () => {
+    const app = await launchDay(
+      TODAY,
+      createRunRecords(TODAY, [3, 3, 3, 77], {routineId: 'morning'}),
+    );
+    expect(app.queryByText('77')).toBeNull();
+
+    await app.press('Show all steps');
+
+    expect(app.getByText('77')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [TODAY, 'In progress'],
+    [YESTERDAY, 'Not finished'],
+  ])('calls an unfinished run of %s "%s"', async (date, statusText) => {
+    const app = await launchDay(
+      date,
+      createRunRecords(date, [20], {status: 'inProgress', completedAt: null}),
+    );
+
+    expect(app.getByText(statusText)).toBeOnTheScreen();
+  });
+
+  it('shows tallies whose session or run has not arrived', async () => {
+    const records = [
+      ...createRunRecords(TODAY, [33, 33, 34]),
+      ...createSessionRecords(TODAY, 7),
+    ];
+
+    const app = await launchDay(
+      TODAY,
+      records.filter(record => record.type === 'tally'),
+    );
+
+    expect(app.getByTestId('day-total')).toHaveTextContent('107');
+    expect(app.getByLabelText('Delete Routine, 100')).toBeOnTheScreen();
+    expect(app.getByLabelText('Delete Free dhikr, 7')).toBeOnTheScreen();
+  });
+});
+
+describe('deleting an entry', () => {
+  it('names its count, and keeps it on cancel', async () => {
+    const app = await launchDay(
+      YESTERDAY,
+      createSessionRecords(YESTERDAY, 1500),
+    );
+
+    await app.press('Delete Free dhikr, 1,500');
+    expect(
+      app.getByText(
+        /removes 1,500 of “Free dhikr” from Saturday 9 January 2027/,
+      ),
+    ).toBeOnTheScreen();
+    await app.press('Cancel');
+
+    expect(app.getByTestId('day-total')).toHaveTextContent('1,500');
+  });
+
+  it('keeps the other sessions of the same dhikr', async () => {
+    const app = await launchDay(TODAY, [
+      ...createSessionRecords(TODAY, 33),
+      ...createSessionRecords(TODAY, 5000),
+    ]);
+
+    await app.press('Delete Free dhikr, 5,000');
+    await app.press('Delete 5,000');
+
+    expect(app.getByTestId('day-total')).toHaveTextContent('33');
+  });
+
+  it('returns History to its empty state after the only run', async () => {
+    const app = await launchHistory();
+    await completeSequence(app);
+    await app.pressTestId('tab-history');
+    await app.pressTestId(`day-row-${TODAY}`);
+
+    await app.press(/^Delete After/);
+    await app.press('Delete 100');
+    await app.press('Back');
+
+    expect(app.getByText('No remembrance recorded yet')).toBeOnTheScreen();
+  });
+
+  it('lets an open counter continue from what is left', async () => {
+    const app = await launchHistory();
+    await countFreely(app, 12);
+    await app.pressTestId('tab-history');
+    await app.pressTestId(`day-row-${TODAY}`);
+    await app.press('Delete Free dhikr, 12');
+    await app.press('Delete 12');
+    await app.press('Back');
+
+    await app.openLink('dhakir://general-counter');
+    await app.tap(2);
+
+    expect(app.getByTestId('count-value')).toHaveTextContent('2');
+  });
+});

@@ -1,0 +1,157 @@
+import {fireEvent} from '@testing-library/react-native';
+import {createSessionRecords, launchHistory} from '../historyRecords';
+import {settle, type LaunchedApp} from '../launchApp';
+import {setDailyGoal} from '../userFlows';
+
+const TODAY = '2027-01-10';
+
+async function saveCount(app: LaunchedApp, countText: string) {
+  await app.typeText('How many', countText);
+  await app.press('Add');
+}
+
+async function launchCounterChoice(
+  ...parameters: Parameters<typeof launchHistory>
+) {
+  const app = await launchHistory(...parameters);
+  await app.press('Add a count');
+  await app.press(/Choose a dhikr/);
+  return app;
+}
+
+describe('a manual entry', () => {
+  it('adds 500 counted on beads to yesterday and repairs the streak', async () => {
+    const app = await launchHistory(
+      ['2027-01-07', '2027-01-08', TODAY].flatMap(date =>
+        createSessionRecords(date, 100),
+      ),
+    );
+    expect(app.getByLabelText('Current streak: 1')).toBeOnTheScreen();
+
+    await app.press(/^Saturday 9 January/);
+    await app.press('Add a count');
+    await saveCount(app, '500');
+    await app.press('Back');
+
+    expect(app.getByLabelText('Current streak: 4')).toBeOnTheScreen();
+    expect(
+      app.getByLabelText('Yesterday, 500 of 100, goal reached'),
+    ).toBeOnTheScreen();
+  });
+
+  it('reaches Home when it is for today', async () => {
+    const app = await launchHistory();
+
+    await app.press('Add what you counted on beads');
+    await saveCount(app, '٣٣');
+    await app.pressTestId('tab-home');
+
+    expect(app.getByTestId('home-total')).toHaveTextContent('33');
+  });
+
+  it("keeps yesterday's goal on a fresh install after a goal change", async () => {
+    const app = await launchHistory();
+    await app.press('Add a count');
+    await app.press('Yesterday', 'radio');
+    await saveCount(app, '150');
+
+    await setDailyGoal(app, '300');
+    await app.pressTestId('tab-history');
+
+    expect(
+      app.getByLabelText('Yesterday, 150 of 100, goal reached'),
+    ).toBeOnTheScreen();
+  });
+
+  it('goes to a month before the first record', async () => {
+    const app = await launchHistory();
+    await app.press('Add a count');
+
+    await app.press('Another day', 'radio');
+    await app.press('Previous month');
+    await app.press(/^Tuesday 15 December/);
+    await saveCount(app, '70');
+
+    expect(app.getByLabelText('Tue 15 Dec 2026, 70 of 100')).toBeOnTheScreen();
+  });
+
+  it('takes a dhikr that was found by search', async () => {
+    const app = await launchCounterChoice();
+
+    await settle(() =>
+      fireEvent.changeText(app.getByRole('searchbox'), 'HAWLA treasure'),
+    );
+    await app.press(/^A treasure of Paradise/, 'radio');
+    await saveCount(app, '10');
+    await app.pressTestId(`day-row-${TODAY}`);
+
+    expect(
+      app.getByLabelText('Delete A treasure of Paradise, 10'),
+    ).toBeOnTheScreen();
+  });
+
+  it('takes the label of a closed counter', async () => {
+    const app = await launchCounterChoice(
+      createSessionRecords('2027-01-01', 1, {label: 'Beads'}),
+    );
+
+    await app.press('Beads', 'radio');
+    await saveCount(app, '10');
+    await app.pressTestId(`day-row-${TODAY}`);
+
+    expect(app.getByLabelText('Delete Beads, 10')).toBeOnTheScreen();
+  });
+
+  it('takes a new label as plain text', async () => {
+    const app = await launchCounterChoice();
+
+    await app.press('New name');
+    await app.typeText('Name', "  Mum's {{value}} $t(common.back) ");
+    await saveCount(app, '10');
+    await app.pressTestId(`day-row-${TODAY}`);
+
+    expect(
+      app.getByLabelText("Delete Mum's {{value}} $t(common.back), 10"),
+    ).toBeOnTheScreen();
+  });
+
+  it('needs a name for a new label', async () => {
+    const app = await launchCounterChoice();
+
+    await app.press('New name');
+    await saveCount(app, '10');
+
+    expect(
+      app.getByText('Enter a name of up to 60 characters.'),
+    ).toBeOnTheScreen();
+  });
+
+  it.each(['', '0', '1.5', '100001'])(
+    'refuses the count "%s" and names the rule',
+    async countText => {
+      const app = await launchHistory();
+      await app.press('Add a count');
+
+      await saveCount(app, countText);
+
+      expect(app.getByText(/from 1 to 100,000/)).toBeOnTheScreen();
+      expect(app.device.database.selectRows('SELECT * FROM tallies')).toEqual(
+        [],
+      );
+    },
+  );
+
+  it('stays in the form after a failed save, and is stored once', async () => {
+    const app = await launchHistory();
+    await app.press('Add a count');
+    app.device.database.failingWriteCount = 1;
+    await saveCount(app, '500');
+    expect(app.getByText(/could not be saved/)).toBeOnTheScreen();
+
+    await app.press('Add');
+
+    expect(
+      app.getByLabelText('Today, 500 of 100, goal reached'),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,115 @@
+import {randomUUID} from 'node:crypto';
+import {
+  getTallyId,
+  type CounterSession,
+  type SequenceRun,
+  type SyncedRecord,
+  type Tally,
+} from '../src/model/records';
+import {migrateDatabase} from '../src/services/db/migrateDatabase';
+import {buildMerge} from '../src/services/db/recordStatements';
+import {createDevice, type DeviceOptions} from './createDevice';
+import {launchApp} from './launchApp';
+
+// These records come from another device, at 09:00 UTC of their date.
+const DEVICE_ID = 'tablet';
+const ENVELOPE = {updatedAt: 1, deleted: false};
+
+function getTimestamp(date: string) {
+  return Date.parse(`${date}T09:00:00Z`);
+}
+
+export function createTallyRecord(
+  parentId: string,
+  date: string,
+  count: number,
+  fields: Partial<Tally> = {},
+): SyncedRecord {
+  const data = {
+    parentId,
+    date,
+    count,
+    stepIndex: 0,
+    deviceId: DEVICE_ID,
+    dhikrId: null,
+    lastTapAt: getTimestamp(date),
+    ...fields,
+  };
+  return {...ENVELOPE, type: 'tally', id: getTallyId(data), data};
+}
+
+/** A closed session and its one tally. */
+export function createSessionRecords(
+  date: string,
+  count: number,
+  {id = randomUUID(), dhikrId = null, ...fields}: Partial<CounterSession> = {},
+): SyncedRecord[] {
+  const data = {
+    dhikrId,
+    label: null,
+    target: null,
+    status: 'closed' as const,
+    startedAt: getTimestamp(date),
+    deviceId: DEVICE_ID,
+    ...fields,
+  };
+  return [
+    {...ENVELOPE, type: 'counterSession', id, data},
+    createTallyRecord(id, date, count, {dhikrId}),
+  ];
+}
+
+/** A completed run after Fajr, and a tally for each of `stepCounts`. */
+export function createRunRecords(
+  date: string,
+  stepCounts: number[],
+  {id = randomUUID(), ...fields}: Partial<SequenceRun> = {},
+): SyncedRecord[] {
+  const dhikrIds = [
+    'subhanallah',
+    'alhamdulillah',
+    'allahu-akbar',
+    'astaghfirullah',
+  ];
+  const data = {
+    routineId: 'post-prayer',
+    prayer: 'fajr' as const,
+    status: 'completed' as const,
+    startedAt: getTimestamp(date),
+    completedAt: getTimestamp(date),
+    deviceId: DEVICE_ID,
+    ...fields,
+  };
+  return [
+    {...ENVELOPE, type: 'sequenceRun', id, data},
+    ...stepCounts.map((count, stepIndex) =>
+      createTallyRecord(id, date, count, {
+        stepIndex,
+        dhikrId: dhikrIds[stepIndex],
+      }),
+    ),
+  ];
+}
+
+export function createGoalRecord(date: string, goal: number): SyncedRecord {
+  return {...ENVELOPE, type: 'dayGoal', id: date, data: {goal}};
+}
+
+export async function createSyncedDevice(
+  records: SyncedRecord[],
+  options?: DeviceOptions,
+) {
+  const device = createDevice(options);
+  await migrateDatabase(device.database);
+  await device.database.executeBatch(buildMerge(records, 'server'));
+  return device;
+}
+
+export async function launchHistory(
+  records: SyncedRecord[] = [],
+  options?: DeviceOptions,
+) {
+  const app = await launchApp(await createSyncedDevice(records, options));
+  await app.pressTestId('tab-history');
+  return app;
+}
