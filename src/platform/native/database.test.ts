@@ -20,11 +20,21 @@ function installNativeModule() {
     }
   }
 
+  // As in the patched native code, no statement runs after the first failure.
+  function executeBatch({executes}, onSuccess) {
+    let result;
+    onSuccess(
+      executes.map(request => {
+        result = result?.type === 'error' ? result : execute(request);
+        return result;
+      }),
+    );
+  }
+
   NativeModules.SQLite = {
     open: jest.fn((_options, onSuccess) => onSuccess()),
     delete: (_options, onSuccess) => onSuccess(),
-    backgroundExecuteSqlBatch: ({executes}, onSuccess) =>
-      onSuccess(executes.map(execute)),
+    backgroundExecuteSqlBatch: jest.fn(executeBatch),
   };
 }
 
@@ -42,6 +52,10 @@ function createInsert(count: number) {
   return {sql: 'INSERT INTO tally VALUES (?)', params: [count]};
 }
 
+function failNativeCall(_options, _onSuccess, onError) {
+  onError('database not open');
+}
+
 beforeEach(installNativeModule);
 
 afterEach(() => {
@@ -57,10 +71,11 @@ describe('openDatabase', () => {
     expect(NativeModules.SQLite.open.mock.calls[0][0].dblocation).toBe('libs');
   });
 
-  it('rejects when the open fails', async () => {
-    NativeModules.SQLite.open = (_options, _onSuccess, onError) => onError();
+  it('rejects when the open fails, and can be retried', async () => {
+    NativeModules.SQLite.open.mockImplementationOnce(failNativeCall);
 
     await expect(openDatabase(clock)).rejects.toThrow('Could not open');
+    await expect(openWithTable()).resolves.toBeDefined();
   });
 
   it('times out when the open never calls back, and can be retried', async () => {
@@ -91,6 +106,64 @@ describe('openDatabase', () => {
 
     await expect(batch).rejects.toThrow('UNIQUE constraint failed');
     expect(await database.query('SELECT count FROM tally')).toEqual([]);
+  });
+
+  it('reports a full disk, after which SQLite rolls back by itself', async () => {
+    const database = await openWithTable();
+    await database.query('PRAGMA max_page_count = 4');
+
+    const batch = database.executeBatch([
+      createInsert(1),
+      {sql: 'INSERT INTO tally VALUES (zeroblob(100000))'},
+      createInsert(2),
+    ]);
+
+    await expect(batch).rejects.toThrow('database or disk is full');
+    await database.executeBatch([createInsert(3)]);
+    expect(await database.query('SELECT * FROM tally')).toEqual([{count: 3}]);
+  });
+
+  it('rolls back after a COMMIT that leaves the transaction open', async () => {
+    const database = await openWithTable();
+    await database.executeBatch([
+      {
+        sql: `CREATE TABLE child (
+          count REFERENCES tally (count) DEFERRABLE INITIALLY DEFERRED)`,
+      },
+    ]);
+
+    const batch = database.executeBatch([
+      createInsert(1),
+      {sql: 'INSERT INTO child VALUES (2)'},
+    ]);
+
+    await expect(batch).rejects.toThrow('FOREIGN KEY constraint failed');
+    await database.executeBatch([createInsert(3)]);
+    expect(await database.query('SELECT * FROM tally')).toEqual([{count: 3}]);
+  });
+
+  it('recovers from a transaction that was left open', async () => {
+    const database = await openWithTable();
+    await database.query('BEGIN');
+
+    const batch = database.executeBatch([createInsert(1)]);
+
+    await expect(batch).rejects.toThrow('within a transaction');
+    await database.executeBatch([createInsert(3)]);
+    expect(await database.query('SELECT * FROM tally')).toEqual([{count: 3}]);
+  });
+
+  it.each([
+    ['query', database => database.query('SELECT * FROM tally')],
+    ['batch', database => database.executeBatch([createInsert(1)])],
+  ])('rejects a %s that the native module refuses', async (_name, request) => {
+    const database = await openWithTable();
+    NativeModules.SQLite.backgroundExecuteSqlBatch.mockImplementationOnce(
+      failNativeCall,
+    );
+
+    await expect(request(database)).rejects.toThrow('database not open');
+    expect(await database.query('SELECT * FROM tally')).toEqual([]);
   });
 
   it('rejects a failed query and runs the next one', async () => {
