@@ -57,7 +57,7 @@ describe('12. Delete all data', () => {
 
     await app.pressTestId('tab-history');
     expect(app.getByText(EMPTY_HISTORY_TITLE)).toBeOnTheScreen();
-    expect(other.getByText(EMPTY_HISTORY_TITLE)).toBeOnTheScreen();
+    expect(other.queryByText(EMPTY_HISTORY_TITLE)).not.toBeNull();
   });
 
   it('works without an account, and keeps the catalogue', async () => {

@@ -60,7 +60,10 @@ function createTally(
 describe.each([
   [
     'in-memory',
-    async () => ({...createMemoryServer(clock), stop: () => undefined}),
+    async () => ({
+      ...createMemoryServer(clock),
+      stop: async (): Promise<void> => undefined,
+    }),
   ],
   ['real', startRealServer],
 ])('the %s server', (_name, startServer) => {

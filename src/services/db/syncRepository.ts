@@ -27,9 +27,9 @@ export async function loadPendingRecords(
 ): Promise<SyncedRecord[]> {
   const records: SyncedRecord[] = [];
   for (const type of RECORD_TYPES) {
-    const clauseSql = `WHERE ${buildStatusCondition('pending')} LIMIT ?`;
-    const params = [limit - records.length];
-    records.push(...(await selectRecords(database, type, clauseSql, params)));
+    const clauseSql = `WHERE ${buildStatusCondition('pending')}
+      LIMIT ${limit - records.length}`;
+    records.push(...(await selectRecords(database, type, clauseSql)));
   }
   return records;
 }

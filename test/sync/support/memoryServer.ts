@@ -32,7 +32,7 @@ export function createMemoryServer(clock: Clock) {
     if (server.isUnreachable) {
       throw new Error('Simulated network failure');
     }
-    const response = server.isRefusingTokens
+    const response: MemoryResponse = server.isRefusingTokens
       ? createErrorResponse(401, 'invalid_access_token')
       : server.forcedResponse ?? handleRequest(request);
     const data = JSON.stringify(response.body) ?? '';
