@@ -41,7 +41,8 @@ export interface SequenceState extends Reloadable {
   /** Returns null when the tap is ignored. */
   tap(): HapticCue | null;
   undo(): void;
-  skipStep(): void;
+  /** Returns null when no step can be skipped. */
+  skipStep(): HapticCue | null;
   setPrayer(prayer: PrayerChoice): void;
   /** Stores the status of idle runs; the open sequence then starts afresh. */
   expireIdleRuns(): void;
@@ -118,6 +119,10 @@ export function createSequenceStore(
       set({heldStepIndex: null});
     }
 
+    function getStepEndCue(): HapticCue {
+      return get().sequence.currentStep ? 'step' : 'completion';
+    }
+
     function choosePrayer(routineId: RoutineId): PrayerChoice {
       const now = clock.now();
       const {completedPrayers} = deriveDailyPractice(records, now, clock);
@@ -132,12 +137,15 @@ export function createSequenceStore(
       canUndo: false,
 
       load: async database => {
-        // A completed run keeps its summary, also past midnight.
-        if (get().sequence.run?.status === 'inProgress') {
-          await loadRecords(database);
-          showSequence(get().sequence);
-          get().expireIdleRuns();
+        if (get().sequence.run?.status !== 'inProgress') {
+          // `sequence` keeps a completed run's summary, also past midnight.
+          // Stale records would let `expireIdleRuns` rewrite a deleted run.
+          records = EMPTY_RECORDS;
+          return;
         }
+        await loadRecords(database);
+        showSequence(get().sequence);
+        get().expireIdleRuns();
       },
 
       open: (routineId, requestedPrayer) =>
@@ -174,10 +182,9 @@ export function createSequenceStore(
         commitChanges([
           createTap(context, {parentId, stepIndex, dhikrId: dhikr.id}),
         ]);
-        if (!isLastTapOfStep) {
-          return getMilestone(count + 1, target) ?? 'tap';
-        }
-        return get().sequence.currentStep ? 'step' : 'completion';
+        return isLastTapOfStep
+          ? getStepEndCue()
+          : getMilestone(count + 1, target) ?? 'tap';
       },
 
       undo: () => {
@@ -191,13 +198,12 @@ export function createSequenceStore(
       skipStep: () => {
         const {currentStep, routineId} = get().sequence;
         const isHeld = get().heldStepIndex !== null;
-        if (currentStep && !isHeld && allowsSkipping(routineId)) {
-          const step = {
-            runId: ensureRun().id,
-            stepIndex: currentStep.stepIndex,
-          };
-          commitChanges([{kind: 'skipStep', step}]);
+        if (!currentStep || isHeld || !allowsSkipping(routineId)) {
+          return null;
         }
+        const step = {runId: ensureRun().id, stepIndex: currentStep.stepIndex};
+        commitChanges([{kind: 'skipStep', step}]);
+        return getStepEndCue();
       },
 
       setPrayer: prayer => {
@@ -211,8 +217,13 @@ export function createSequenceStore(
 
       expireIdleRuns: () => {
         const changes = abandonIdleRuns(records, deviceId, clock.now());
-        if (changes.length > 0) {
-          commitChanges(changes);
+        if (changes.length === 0) {
+          return;
+        }
+        const {routineId, run} = get().sequence;
+        commitChanges(changes);
+        if (run && !get().sequence.run) {
+          get().setPrayer(choosePrayer(routineId));
         }
       },
     };

@@ -1,3 +1,4 @@
+import {AccessibilityInfo} from 'react-native';
 import {findDhikr, findOccasion} from '../../src/model/catalogue';
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';
@@ -43,6 +44,18 @@ describe('a routine', () => {
 
     expect(app.getByText('Step 2/15')).toBeOnTheScreen();
     expect(app.device.database.selectRows('SELECT * FROM tallies')).toEqual([]);
+  });
+
+  it('announces the step that follows a skipped one', async () => {
+    const {dhikr} = findOccasion('al-falaq-morning-evening');
+    const app = await openMorningRoutine();
+    const announce = jest
+      .spyOn(AccessibilityInfo, 'announceForAccessibility')
+      .mockClear();
+
+    await app.press('Skip');
+
+    expect(announce.mock.calls).toEqual([[dhikr.titles.en]]);
   });
 
   it('returns to a skipped step on undo', async () => {

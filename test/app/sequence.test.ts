@@ -1,6 +1,7 @@
 import {HOUR_MS} from '../../src/utils/dates';
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';
+import {deleteAllData} from '../sync/support/syncFlows';
 import {completeSequence, countSteps} from '../userFlows';
 
 async function openSequence(device = createDevice()) {
@@ -120,6 +121,30 @@ describe('two idle hours', () => {
     await app.advanceTime(2 * HOUR_MS);
 
     expect(app.getByTestId('count-value')).toHaveTextContent('0');
+  });
+
+  it('preselect the prayer again on the open screen', async () => {
+    const app = await openSequence();
+    await app.tap(20);
+
+    await app.returnAt('2027-01-10T18:00:00+03:00');
+
+    expect(app.getByRole('button', {name: 'After Maghrib'})).toBeOnTheScreen();
+  });
+
+  it('do not restore a run that "Delete all my data" removed', async () => {
+    const app = await launchApp();
+    await app.press(/^Morning adhkar/);
+    await app.tap(1);
+    await app.press('Back');
+    await completeSequence(app);
+    await deleteAllData(app);
+
+    await app.returnAt(app.device.clock.now() + 2 * HOUR_MS);
+
+    expect(
+      app.device.database.selectRows('SELECT * FROM sequence_runs'),
+    ).toEqual([]);
   });
 });
 

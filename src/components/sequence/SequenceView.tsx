@@ -72,7 +72,7 @@ const SequenceView: React.FC = () => {
             <ControlButton
               icon="skip-next-outline"
               title={t('sequence.skip')}
-              onPress={skipStep}
+              onPress={() => playCue(skipStep(), getAnnouncement)}
             />
           )}
         </ControlBar>
