@@ -1,4 +1,4 @@
-import React, {useMemo} from 'react';
+import React, {useMemo, useState} from 'react';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -20,14 +20,19 @@ const StartedApp: React.FC = () => {
   const {i18n, dependencies} = useStores();
   const language = useSettings(state => state.language);
   const appearance = useSettings(state => state.device.appearance);
+  const [hasRenderFailed, setHasRenderFailed] = useState(false);
+  const handleRenderError = (error: unknown): void => {
+    dependencies.reportError(error);
+    setHasRenderFailed(true);
+  };
   return (
     <AppFrame i18nInstance={i18n} language={language} appearance={appearance}>
       <ErrorBoundary
-        onError={dependencies.reportError}
+        onError={handleRenderError}
         renderFallback={recover => (
           <RecoveryScreen failure="render" onRecover={recover} />
         )}>
-        <RootNavigator />
+        <RootNavigator shouldOpenInitialUrl={!hasRenderFailed} />
       </ErrorBoundary>
       <SaveFailureBanner />
     </AppFrame>

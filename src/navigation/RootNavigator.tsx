@@ -20,11 +20,18 @@ import {useDeepLinks} from './useDeepLinks';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const RootNavigator: React.FC = () => {
+interface RootNavigatorProps {
+  /** The system reports the URL that launched the app on every request. */
+  shouldOpenInitialUrl: boolean;
+}
+
+const RootNavigator: React.FC<RootNavigatorProps> = ({
+  shouldOpenInitialUrl,
+}) => {
   const {colors, colorScheme, direction} = useTheme();
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
-  useDeepLinks(navigation, isReady);
+  useDeepLinks(navigation, isReady, shouldOpenInitialUrl);
 
   const theme = useMemo<Theme>(
     () => ({

@@ -4,28 +4,52 @@ import {useStores} from '../contexts/StoresContext';
 import {parseDeepLink, type DeepLink} from '../model/deepLink';
 import type {RootStackParamList} from './routes';
 
+type Navigation = NavigationContainerRef<RootStackParamList>;
+
 interface LinkedRoute {
   name: keyof RootStackParamList;
-  params?: object;
+  params?: Record<string, string>;
 }
 
-function listRoutesAboveTabs(link: DeepLink): LinkedRoute[] {
+function findRouteAboveTabs(link: DeepLink): LinkedRoute | undefined {
   switch (link.screen) {
     case 'home':
-      return [];
+      return undefined;
     case 'generalCounter':
-      return [{name: 'GeneralCounter'}];
+      return {name: 'GeneralCounter'};
     case 'counter':
-      return [{name: 'Counter', params: {dhikrId: link.dhikrId}}];
+      return {name: 'Counter', params: {dhikrId: link.dhikrId}};
     case 'sequence':
-      return [{name: 'Sequence', params: {routineId: link.routineId}}];
+      return {name: 'Sequence', params: {routineId: link.routineId}};
+  }
+}
+
+function isCurrentRoute(navigation: Navigation, route: LinkedRoute): boolean {
+  const currentRoute = navigation.getCurrentRoute();
+  const currentParams: Record<string, unknown> = {...currentRoute?.params};
+  return (
+    currentRoute?.name === route.name &&
+    Object.entries(route.params ?? {}).every(
+      ([name, value]) => currentParams[name] === value,
+    )
+  );
+}
+
+/** An open screen stays as it is, with its sheet or its eyes-closed mode. */
+function openLink(navigation: Navigation, link: DeepLink): void {
+  const route = findRouteAboveTabs(link);
+  if (!route) {
+    navigation.resetRoot({routes: [{name: 'Tabs'}]});
+  } else if (!isCurrentRoute(navigation, route)) {
+    navigation.resetRoot({routes: [{name: 'Tabs'}, route]});
   }
 }
 
 /** Opens links and pressed notices above Home, once `navigation` is ready. */
 export function useDeepLinks(
-  navigation: NavigationContainerRef<RootStackParamList>,
+  navigation: Navigation,
   isReady: boolean,
+  shouldOpenInitialUrl: boolean,
 ): void {
   const {links, notifier, reportError} = useStores().dependencies;
 
@@ -33,24 +57,22 @@ export function useDeepLinks(
     if (!isReady) {
       return undefined;
     }
-    const openLink = (link: DeepLink): void =>
-      navigation.resetRoot({
-        routes: [{name: 'Tabs'}, ...listRoutesAboveTabs(link)],
-      });
     const openUrl = (url: string | null): void => {
       if (url !== null) {
-        openLink(parseDeepLink(url));
+        openLink(navigation, parseDeepLink(url));
       }
     };
 
-    links.getInitialUrl().then(openUrl).catch(reportError);
+    if (shouldOpenInitialUrl) {
+      links.getInitialUrl().then(openUrl).catch(reportError);
+    }
     const removeUrlListener = links.addUrlListener(openUrl);
     const removePressListener = notifier.addPressListener(() =>
-      openLink({screen: 'generalCounter'}),
+      openLink(navigation, {screen: 'generalCounter'}),
     );
     return () => {
       removeUrlListener();
       removePressListener();
     };
-  }, [navigation, isReady, links, notifier, reportError]);
+  }, [navigation, isReady, shouldOpenInitialUrl, links, notifier, reportError]);
 }

@@ -64,6 +64,58 @@ describe('a deep link', () => {
   );
 
   it.each([
+    'dhakir://general-counter',
+    'dhakir://counter/subhanallah',
+    'dhakir://sequence/post-prayer',
+  ])('keeps the screen of %s when it is already open', async url => {
+    const app = await launchWithUrl(url);
+    const tapArea = await app.findByTestId('tap-area');
+
+    await app.openLink(url);
+
+    expect(app.getByTestId('tap-area') === tapArea).toBe(true);
+  });
+
+  it('replaces the open counter of another dhikr', async () => {
+    const app = await launchApp();
+    await app.openLink('dhakir://counter/subhanallah');
+    await app.tap(4);
+
+    await app.openLink('dhakir://counter/alhamdulillah');
+
+    expect(app.getByTestId('count-value')).toHaveTextContent('0');
+  });
+
+  it('closes an open sheet', async () => {
+    const app = await launchApp();
+    await app.pressTestId('tab-settings');
+    await app.press(/^Daily goal/);
+
+    await app.openLink('dhakir://general-counter');
+
+    expect(
+      app.queryByText('Dhikr each day', {includeHiddenElements: true}),
+    ).toBeNull();
+  });
+
+  it('is not opened again after a render error', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const device = createDevice();
+    device.links.initialUrl = 'dhakir://general-counter';
+    device.keepAwake.activate = () => {
+      throw new Error('Simulated render failure');
+    };
+    const app = await launchApp(device);
+    await app.findByText('Something went wrong');
+
+    await app.press('Return to Home');
+    await settle();
+
+    expect(app.getByTestId('home-total')).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+
+  it.each([
     'dhakir://unknown',
     'dhakir://counter/unknown',
     'dhakir://sequence/',
