@@ -64,3 +64,44 @@ it('ignores a touch that the system cancels', async () => {
 
   expect(count).toBe(0);
 });
+
+describe('on a text that scrolls', () => {
+  /** Sends `handlerNames` to the text; touches bubble to the tap area. */
+  async function countTextEvents(handlerNames) {
+    const app = await launchApp();
+    await app.openLink('dhakir://counter/last-two-verses-of-al-baqara');
+    for (const handlerName of handlerNames) {
+      const event = {...createTouchEvent(), stopPropagation: jest.fn()};
+      await settle(() => {
+        app.getByTestId('dhikr-reading').props[handlerName]?.(event);
+        if (event.stopPropagation.mock.calls.length === 0) {
+          app.getByTestId('tap-area').props[handlerName]?.(event);
+        }
+      });
+    }
+    return app.device.database.selectValue('SELECT TOTAL(count) FROM tallies');
+  }
+
+  const TAP = ['onTouchStart', 'onTouchEnd'];
+  const SHORT_DRAG = ['onTouchStart', 'onScrollBeginDrag', 'onTouchEnd'];
+
+  it('ignores a drag shorter than the tap distance', async () => {
+    expect(await countTextEvents(SHORT_DRAG)).toBe(0);
+  });
+
+  it('counts the tap after a drag', async () => {
+    expect(await countTextEvents([...SHORT_DRAG, ...TAP])).toBe(1);
+  });
+
+  it('ignores only the touch that stops a fling', async () => {
+    const events = ['onMomentumScrollBegin', ...TAP, ...TAP];
+
+    expect(await countTextEvents(events)).toBe(1);
+  });
+
+  it('counts a tap after a fling has ended', async () => {
+    const events = ['onMomentumScrollBegin', 'onMomentumScrollEnd', ...TAP];
+
+    expect(await countTextEvents(events)).toBe(1);
+  });
+});

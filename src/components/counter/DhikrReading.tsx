@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useScrollTouchFilter} from '../../hooks/useScrollTouchFilter';
 import {getTransliteration} from '../../i18n/titles';
 import type {Dhikr, Occasion} from '../../model/dhikr';
 import {spacing} from '../../theme/spacing';
@@ -30,12 +31,15 @@ interface DhikrReadingProps {
 const DhikrReading: React.FC<DhikrReadingProps> = ({dhikr, occasion}) => {
   const {t} = useTranslation();
   const {colors, language} = useTheme();
+  const scrollTouchHandlers = useScrollTouchFilter();
   const transliteration = getTransliteration(dhikr, language);
   return (
     <Entrance style={styles.reading}>
       <ScrollColumn
+        testID="dhikr-reading"
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={styles.content}
+        {...scrollTouchHandlers}>
         <View style={styles.texts}>
           <ArabicText>{dhikr.arabic}</ArabicText>
           {transliteration !== null && (
