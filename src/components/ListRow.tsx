@@ -75,7 +75,10 @@ const ListRow: React.FC<ListRowProps> = ({
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row} testID={controlProps.testID}>
+        <View
+          accessible={!accessory}
+          style={styles.row}
+          testID={controlProps.testID}>
           {content}
         </View>
       )}

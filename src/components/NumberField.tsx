@@ -1,4 +1,5 @@
 import React from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
 import {formatNumber} from '../i18n/formatNumber';
@@ -15,11 +16,18 @@ interface NumberFieldProps extends TextFieldProps {
 }
 
 const NumberField: React.FC<NumberFieldProps> = ({presets, ...fieldProps}) => {
+  const {t} = useTranslation();
   const {language} = useTheme();
   const amount = parseAmount(fieldProps.value);
   return (
     <View style={styles.field}>
-      <TextField inputMode="numeric" selectTextOnFocus {...fieldProps} />
+      <TextField
+        inputMode="numeric"
+        selectTextOnFocus
+        // Without a label, iOS shows an English "Done" above the number pad.
+        inputAccessoryViewButtonLabel={t('common.done')}
+        {...fieldProps}
+      />
       <View role="radiogroup" style={styles.presets}>
         {presets.map(preset => (
           <Chip

@@ -1,7 +1,13 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type Role,
+  type ViewProps,
+} from 'react-native';
 import AppText from '../components/AppText';
 import Icon, {type IconName} from '../components/Icon';
 import Touchable from '../components/Touchable';
@@ -22,6 +28,11 @@ const TAB_ICONS: Record<
   Settings: {selected: 'cog', idle: 'cog-outline'},
 };
 
+// iOS has no trait for a tab: VoiceOver reads the buttons of a tab bar as tabs.
+const TAB_ROLE: Role = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_LIST_ROLE: ViewProps['accessibilityRole'] =
+  Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 const TabBar: React.FC<BottomTabBarProps> = ({state, navigation, insets}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -32,7 +43,7 @@ const TabBar: React.FC<BottomTabBarProps> = ({state, navigation, insets}) => {
   };
   return (
     <View style={[styles.bar, barStyle]}>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={TAB_LIST_ROLE} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
           const isSelected = index === state.index;
@@ -50,7 +61,7 @@ const TabBar: React.FC<BottomTabBarProps> = ({state, navigation, insets}) => {
             <Touchable
               key={route.key}
               testID={`tab-${name.toLowerCase()}`}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={selectTab}
               style={styles.tab}>

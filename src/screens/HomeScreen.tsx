@@ -27,7 +27,10 @@ const HomeScreen: React.FC = () => {
       <View
         style={{height: statusBarHeight, backgroundColor: colors.headerTop}}
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* It also captures the goal sheet's presses while the keyboard is up. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
         <HomeHeader />
         <Column>
           <ProgressCard

@@ -16,7 +16,7 @@ const AccessibleAction: React.FC<AccessibleActionProps> = ({
   <View
     accessible
     role="button"
-    accessibilityActions={[{name: 'activate'}]}
+    accessibilityActions={[{name: 'activate', label: viewProps['aria-label']}]}
     onAccessibilityAction={onActivate}
     onAccessibilityTap={onActivate}
     {...viewProps}
