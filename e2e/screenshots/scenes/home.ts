@@ -24,7 +24,9 @@ export const scenes: Scene[] = [
     query: {link: 'dhakir://general-counter'},
     run: async (page, t) => {
       await page.getByTestId('tap-area').click({clickCount: 170});
-      await page.getByRole('button', {name: t('common.back')}).click();
+      await page
+        .getByRole('button', {name: t('common.back'), exact: true})
+        .click();
       await page.getByText(t('common.goalReached')).waitFor();
     },
   },

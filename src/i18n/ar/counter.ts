@@ -1,7 +1,7 @@
 import type {Translation} from '../translation';
 
 export const counter: Translation<'counter', 'ar'> = {
-  freeDhikr: 'ذكر حر',
+  freeDhikr: 'ذِكر مطلق',
   unknownDhikr: 'ذكر آخر',
   count: 'عُدّ',
   tapHint: 'انقر في أي مكان للعدّ',
@@ -13,7 +13,7 @@ export const counter: Translation<'counter', 'ar'> = {
   counters: 'العدّادات',
   menu: 'خيارات أخرى',
   finish: 'إنهاء',
-  finishCaption: 'يُغلق هذا العدّ ويبقى في سجلك.',
+  finishCaption: 'يُنهي هذا العدّ ويحفظه في سجلك.',
   targetSheet: {
     title: 'الهدف',
     label: 'العدد في كل دورة',
@@ -34,7 +34,7 @@ export const counter: Translation<'counter', 'ar'> = {
   },
   eyesClosed: {
     title: 'العدّ دون نظر',
-    caption: 'شاشة سوداء تعدّ بالاهتزاز وحده.',
+    caption: 'تُظلم الشاشة وتشعر باهتزاز مع كل نقرة.',
     exitHint: 'اضغط مطولًا للخروج',
     exit: 'الخروج من العدّ دون نظر',
   },

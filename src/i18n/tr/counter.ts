@@ -13,7 +13,7 @@ export const counter: Translation<'counter', 'tr'> = {
   counters: 'Sayaçlar',
   menu: 'Diğer seçenekler',
   finish: 'Bitir',
-  finishCaption: 'Bu sayımı kapatır. Geçmişinizde kalır.',
+  finishCaption: 'Sayımı bitirir ve geçmişinizde saklar.',
   targetSheet: {
     title: 'Hedef',
     label: 'Bir turdaki sayı',
@@ -29,12 +29,12 @@ export const counter: Translation<'counter', 'tr'> = {
     add: 'Yeni sayaç',
     label: 'Ad',
     placeholder: 'Örneğin Salavat',
-    hint: 'Her ad kendi sayısını tutar.',
+    hint: 'Her sayaç kaldığı yerden devam eder.',
     start: 'Saymaya başla',
   },
   eyesClosed: {
     title: 'Gözler kapalı',
-    caption: 'Yalnızca titreşimle sayan siyah ekran.',
+    caption: 'Ekran kararır, sayımı titreşimle izlersiniz.',
     exitHint: 'Çıkmak için basılı tutun',
     exit: 'Gözler kapalı modundan çık',
   },

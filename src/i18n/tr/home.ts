@@ -2,7 +2,7 @@ import type {Translation} from '../translation';
 
 export const home: Translation<'home', 'tr'> = {
   greeting: 'Selamün aleyküm',
-  remainingCaption: 'bugünkü hedefinize',
+  remainingCaption: 'bugünkü hedef için',
   goalReachedCaption: 'Allah kabul etsin',
   week_one: 'Son 7 günün {{count}} gününde hedefe ulaşıldı',
   week_other: 'Son 7 günün {{count}} gününde hedefe ulaşıldı',
