@@ -16,7 +16,7 @@ const NOTICE: ScheduledNotice = {
   body: '60 kaldı',
   channelName: 'Reminders',
 };
-const PRESSED = {notification: {data: {notice: JSON.stringify(NOTICE)}}};
+const NOTICE_DETAIL = {notification: {data: {notice: JSON.stringify(NOTICE)}}};
 
 const mockNotifee = jest.mocked(notifee);
 
@@ -35,7 +35,7 @@ function setUpNotifier(authorizationStatus = AuthorizationStatus.AUTHORIZED) {
 
 function emitBackgroundEvent(type: EventType) {
   const [handleEvent] = mockNotifee.onBackgroundEvent.mock.calls[0];
-  return handleEvent({type, detail: PRESSED});
+  return handleEvent({type, detail: NOTICE_DETAIL});
 }
 
 async function waitForInitialNotification() {
@@ -60,6 +60,25 @@ describe('scheduling', () => {
 
     expect(await notifier.listPendingNotices()).toEqual([NOTICE]);
   });
+
+  it.each([
+    ['android', 1],
+    ['ios', 0],
+  ])(
+    'on %s, reschedules a notice of an earlier launch %i time(s)',
+    async (platform, expectedCount) => {
+      jest.replaceProperty(Platform, 'OS', platform);
+      mockNotifee.getTriggerNotifications.mockResolvedValue([NOTICE_DETAIL]);
+      const notifier = setUpNotifier();
+
+      await notifier.listPendingNotices();
+      await notifier.listPendingNotices();
+
+      expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(
+        expectedCount,
+      );
+    },
+  );
 
   it('skips a notice whose time has passed', async () => {
     await setUpNotifier().schedule({...NOTICE, fireAt: NOW});
@@ -109,7 +128,7 @@ describe('presses', () => {
   });
 
   it('reports the initial notification as a press', async () => {
-    mockNotifee.getInitialNotification.mockResolvedValue(PRESSED);
+    mockNotifee.getInitialNotification.mockResolvedValue(NOTICE_DETAIL);
     const listener = jest.fn();
 
     setUpNotifier().addPressListener(listener);
@@ -119,7 +138,7 @@ describe('presses', () => {
   });
 
   it('reports a press once when it is also the initial notification', async () => {
-    mockNotifee.getInitialNotification.mockResolvedValue(PRESSED);
+    mockNotifee.getInitialNotification.mockResolvedValue(NOTICE_DETAIL);
     const listener = jest.fn();
 
     setUpNotifier().addPressListener(listener);

@@ -57,7 +57,7 @@ async function createTriggerNotification(
   );
 }
 
-async function listPendingNotices(): Promise<ScheduledNotice[]> {
+async function listStoredNotices(): Promise<ScheduledNotice[]> {
   const pending = await notifee.getTriggerNotifications();
   return pending.flatMap(({notification}) => {
     const json = getNoticeJson(notification);
@@ -117,6 +117,8 @@ export function createNotifier({
   reportError,
 }: NotifierDependencies): Notifier {
   const isAndroid = Platform.OS === 'android';
+  // A force stop cancels Android's alarms, while Notifee still lists them.
+  let shouldRestoreAlarms = isAndroid;
 
   async function getPermission(): Promise<NotificationPermission> {
     const {authorizationStatus} = await notifee.getNotificationSettings();
@@ -133,15 +135,28 @@ export function createNotifier({
     return isUndetermined ? 'undetermined' : 'denied';
   }
 
+  async function scheduleNotice(notice: ScheduledNotice): Promise<void> {
+    const isGranted = (await getPermission()) === 'granted';
+    // Notifee throws on a timestamp that is not in the future.
+    if (isGranted && notice.fireAt > clock.now()) {
+      await createTriggerNotification(notice);
+    }
+  }
+
+  async function listPendingNotices(): Promise<ScheduledNotice[]> {
+    const notices = await listStoredNotices();
+    if (shouldRestoreAlarms) {
+      shouldRestoreAlarms = false;
+      await Promise.all(
+        notices.map(notice => scheduleNotice(notice).catch(reportError)),
+      );
+    }
+    return notices;
+  }
+
   return {
     pendingLimit: isAndroid ? ANDROID_PENDING_LIMIT : IOS_PENDING_LIMIT,
-    schedule: async notice => {
-      const isGranted = (await getPermission()) === 'granted';
-      // Notifee throws on a timestamp that is not in the future.
-      if (isGranted && notice.fireAt > clock.now()) {
-        await createTriggerNotification(notice);
-      }
-    },
+    schedule: scheduleNotice,
     cancel: id => notifee.cancelTriggerNotification(id),
     cancelAll: () => notifee.cancelAllNotifications(),
     permission: getPermission,
