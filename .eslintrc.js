@@ -90,6 +90,13 @@ const COLOR_LITERALS = [
   `JSXAttribute[name.name=/(color|fill|stroke)$/i] > Literal[value=${COLOR_NAME}]`,
 ].map(selector => ({selector, message: 'Define colours in src/theme.'}));
 
+// The `lib` of tsconfig.json excludes the other APIs that Hermes lacks.
+const INTL_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'Locale',
+  'RelativeTimeFormat',
+].map(property => ({object: 'Intl', property, message: 'Hermes lacks it.'}));
+
 const TEST_FILES = ['*.test.{ts,tsx}', '*.spec.ts', 'test/**'];
 
 module.exports = {
@@ -142,6 +149,11 @@ module.exports = {
       files: ['App.tsx', 'src/**'],
       excludedFiles: ['src/theme/**', ...TEST_FILES],
       rules: {'no-restricted-syntax': ['error', ...COLOR_LITERALS]},
+    },
+    {
+      files: ['App.tsx', 'src/**'],
+      excludedFiles: TEST_FILES,
+      rules: {'no-restricted-properties': ['error', ...INTL_MISSING_IN_HERMES]},
     },
     {
       files: ['src/model/**', 'src/utils/**'],
