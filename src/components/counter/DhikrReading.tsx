@@ -1,9 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useScrollTouchFilter} from '../../hooks/useScrollTouchFilter';
 import {getTransliteration} from '../../i18n/titles';
 import type {Dhikr, Occasion} from '../../model/dhikr';
 import {spacing} from '../../theme/spacing';
@@ -12,10 +10,9 @@ import ArabicText from '../ArabicText';
 import Card from '../Card';
 import Entrance from '../Entrance';
 import OccasionEvidence from '../OccasionEvidence';
-import ScrollColumn from '../ScrollColumn';
+import ReadingScrollView from './ReadingScrollView';
 
 const SHORT_TEXT_LENGTH = 45;
-const FADE_HEIGHT = spacing.lg;
 
 export function isLongDhikr(dhikr: Dhikr): boolean {
   return dhikr.arabic.length > SHORT_TEXT_LENGTH;
@@ -30,16 +27,11 @@ interface DhikrReadingProps {
 /** The text that the user recites. It scrolls when it outgrows its space. */
 const DhikrReading: React.FC<DhikrReadingProps> = ({dhikr, occasion}) => {
   const {t} = useTranslation();
-  const {colors, language} = useTheme();
-  const scrollTouchHandlers = useScrollTouchFilter();
+  const {language} = useTheme();
   const transliteration = getTransliteration(dhikr, language);
   return (
     <Entrance style={styles.reading}>
-      <ScrollColumn
-        testID="dhikr-reading"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-        {...scrollTouchHandlers}>
+      <ReadingScrollView>
         <View style={styles.texts}>
           <ArabicText>{dhikr.arabic}</ArabicText>
           {transliteration !== null && (
@@ -61,30 +53,14 @@ const DhikrReading: React.FC<DhikrReadingProps> = ({dhikr, occasion}) => {
             />
           </Card>
         )}
-      </ScrollColumn>
-      <View aria-hidden style={styles.fade}>
-        <Svg width="100%" height={FADE_HEIGHT}>
-          <Defs>
-            <LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
-              <Stop offset="1" stopColor={colors.background} stopOpacity={1} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height={FADE_HEIGHT} fill="url(#fade)" />
-        </Svg>
-      </View>
+      </ReadingScrollView>
     </Entrance>
   );
 };
 
 const styles = StyleSheet.create({
   reading: {flexShrink: 1},
-  content: {
-    gap: spacing.lg,
-    paddingBottom: FADE_HEIGHT,
-  },
   texts: {gap: spacing.sm, paddingHorizontal: spacing.xs},
-  fade: {position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none'},
 });
 
 export default React.memo(DhikrReading);
