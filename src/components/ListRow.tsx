@@ -47,7 +47,8 @@ const ListRow: React.FC<ListRowProps> = ({
   );
   const content = (
     <>
-      {icon && (
+      {/* Large text needs the icon's width to keep long words whole. */}
+      {icon && !isLargeText && (
         <IconBadge
           name={icon}
           color={isDestructive ? 'danger' : 'primary'}

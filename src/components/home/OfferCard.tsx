@@ -1,6 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useLargeText} from '../../hooks/useLargeText';
 import {spacing} from '../../theme/spacing';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -20,10 +21,11 @@ const OfferCard: React.FC<OfferCardProps> = ({
   children,
 }) => {
   const {t} = useTranslation();
+  const isLargeText = useLargeText();
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.texts}>
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
+        <View style={[styles.texts, !isLargeText && styles.fill]}>
           <AppText role="heading" variant="bodyStrong">
             {title}
           </AppText>
@@ -36,7 +38,7 @@ const OfferCard: React.FC<OfferCardProps> = ({
           label={t('common.dismiss')}
           color="textSecondary"
           onPress={onDismiss}
-          style={styles.dismiss}
+          style={[styles.dismiss, isLargeText && styles.stackedDismiss]}
         />
       </View>
       {children}
@@ -47,8 +49,11 @@ const OfferCard: React.FC<OfferCardProps> = ({
 const styles = StyleSheet.create({
   card: {gap: spacing.md},
   header: {flexDirection: 'row', alignItems: 'flex-start'},
-  texts: {flex: 1, gap: 2},
+  stackedHeader: {flexDirection: 'column-reverse'},
+  texts: {gap: 2},
+  fill: {flex: 1},
   dismiss: {marginTop: -10, marginEnd: -10},
+  stackedDismiss: {alignSelf: 'flex-end'},
 });
 
 export default OfferCard;

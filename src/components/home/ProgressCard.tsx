@@ -19,6 +19,8 @@ import Icon from '../Icon';
 import RingNumber from '../RingNumber';
 import WeekDots from './WeekDots';
 
+const MAX_RING_SIZE = 190;
+
 interface ProgressCardProps {
   previousDays: DailyTotal[];
 }
@@ -27,10 +29,10 @@ const ProgressCard: React.FC<ProgressCardProps> = ({previousDays}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const isLargeText = useLargeText();
-  const ringSize = Math.min(
-    190,
-    Math.round(useWindowDimensions().width * 0.56) - 62,
-  );
+  const {width} = useWindowDimensions();
+  const ringSize = isLargeText
+    ? MAX_RING_SIZE
+    : Math.min(MAX_RING_SIZE, Math.round(width * 0.56) - 62);
   const progress = useProgress();
   const {total, goal} = progress;
   const streak = getStreak(progress);
