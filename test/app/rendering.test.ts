@@ -20,7 +20,7 @@ async function visitEveryTab() {
 
 it('re-renders only the count and the daily total on a counter tap', async () => {
   const app = await visitEveryTab();
-  await app.press(/^Collection$/);
+  await app.pressTestId('shortcut-collection');
   await app.pressTestId('dhikr-row-subhanallah');
   await app.press('Count');
   await app.tap();
