@@ -73,6 +73,15 @@ describe('planNotices', () => {
     expect(plan.map(({id}) => id)).toEqual(['inactivity14', 'inactivity30']);
   });
 
+  it('counts idle days from now when the last tap is dated in the future', () => {
+    const [first] = createPlan({
+      inactivityOn: true,
+      lastActiveAt: NOW + 365 * DAY_MS,
+    });
+
+    expect(first.fireAt).toBe(NOW + 3 * DAY_MS);
+  });
+
   it.each([
     ['2027-03-26T23:30:15+01:00', '2027-03-29T23:30:15+02:00'],
     ['2027-10-29T03:10:00+02:00', '2027-11-01T03:10:00+01:00'],

@@ -43,18 +43,22 @@ function addCalendarDays(
   return toTimestamp(date, minuteOfDay, timeZone) + (timestamp % MINUTE_MS);
 }
 
-function planInactivityNotices({
-  now,
-  timeZone,
-  progress: {lastActiveAt},
-  inactivityOn,
-}: ReminderPlanInput): PlannedNotice[] {
-  if (!inactivityOn || lastActiveAt === null) {
+/**
+ * Returns `now`, the last launch, when there is no tap or a wrong clock dated
+ * the last one in the future.
+ */
+function getIdleStart({now, progress}: ReminderPlanInput): number {
+  return Math.min(progress.lastActiveAt ?? now, now);
+}
+
+function planInactivityNotices(input: ReminderPlanInput): PlannedNotice[] {
+  const {now, timeZone, progress, inactivityOn} = input;
+  if (!inactivityOn || progress.lastActiveAt === null) {
     return [];
   }
   return INACTIVITY_DAY_COUNTS.map((dayCount): PlannedNotice => {
     const kind = `inactivity${dayCount}` as const;
-    const fireAt = addCalendarDays(lastActiveAt, dayCount, timeZone);
+    const fireAt = addCalendarDays(getIdleStart(input), dayCount, timeZone);
     return {id: kind, kind, fireAt};
   }).filter(({fireAt}) => fireAt > now);
 }
@@ -80,10 +84,12 @@ function planDailyNotices(
   input: ReminderPlanInput,
   maxNoticeCount: number,
 ): PlannedNotice[] {
-  const {now, timeZone, progress} = input;
-  // Plans are made only while the app runs, so `now` is the last launch.
-  const idleSince = Math.min(progress.lastActiveAt ?? now, now);
-  const cutoff = addCalendarDays(idleSince, MAX_IDLE_DAY_COUNT, timeZone);
+  const {now, timeZone} = input;
+  const cutoff = addCalendarDays(
+    getIdleStart(input),
+    MAX_IDLE_DAY_COUNT,
+    timeZone,
+  );
   const lastDate = toLocalDate(cutoff, timeZone);
 
   const notices: PlannedNotice[] = [];
