@@ -1,6 +1,9 @@
-import {CATALOGUE} from './catalogue';
+import {CATALOGUE, findDhikr} from './catalogue';
+import {filterCollection} from './collection';
+import type {Category} from './dhikr';
 import {createDhikrSearch} from './dhikrSearch';
 import {LANGUAGES, type Language} from './language';
+import {DHIKR_KEYWORDS} from './searchKeywords';
 
 function searchIds(query: string, language: Language = 'en') {
   return createDhikrSearch(CATALOGUE, language)(query).map(({id}) => id);
@@ -25,6 +28,49 @@ describe('createDhikrSearch', () => {
     ['mosque leaving', 'leaving-the-mosque'],
   ])('ranks first for "%s" the dhikr %s', (query, expectedId) => {
     expect(searchIds(query)[0]).toBe(expectedId);
+  });
+
+  it.each<[string, Language, string]>([
+    ['takbir', 'en', 'allahu-akbar'],
+    ['durood', 'en', 'salawat-ibrahimiyya'],
+    ['dua for sickness', 'en', 'refuge-from-pain'],
+    ['2:255', 'en', 'ayat-al-kursi'],
+    ['Bukhari 6405', 'en', 'subhanallahi-wa-bihamdihi'],
+    ['şifa', 'tr', 'refuge-from-pain'],
+    ['yemek duası', 'tr', 'after-eating'],
+    ['المعوذتين', 'ar', 'an-nas-after-prayer'],
+    ['دعاء ذي النون', 'ar', 'dua-of-yunus'],
+  ])('finds for "%s" in %s the dhikr %s', (query, language, expectedId) => {
+    expect(searchIds(query, language)).toContain(expectedId);
+  });
+
+  it.each<[string, Language, Category]>([
+    ['sleep', 'en', 'sleep'],
+    ['morning adhkar', 'en', 'morning'],
+    ['istighfar', 'en', 'forgiveness'],
+    ['namaz tesbihatı', 'tr', 'after_prayer'],
+    ['أذكار المساء', 'ar', 'evening'],
+  ])('finds for "%s" in %s the category %s', (query, language, category) => {
+    const expectedIds = filterCollection(CATALOGUE, category, []).map(
+      ({dhikr}) => dhikr.id,
+    );
+
+    expect(searchIds(query, language)).toEqual(
+      expect.arrayContaining(expectedIds),
+    );
+  });
+
+  it('matches a query of only stop words as text', () => {
+    const ids = searchIds('dua');
+
+    expect(ids).toContain('dua-of-yunus');
+    expect(ids).not.toContain('subhanallah');
+  });
+
+  it('has keywords only for ids of the catalogue', () => {
+    expect(Object.keys(DHIKR_KEYWORDS).filter(id => !findDhikr(id))).toEqual(
+      [],
+    );
   });
 
   it('ranks a title match above an earlier match in the meaning', () => {

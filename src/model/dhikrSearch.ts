@@ -3,11 +3,18 @@ import {
   normalizeSearchText,
   reduceToConsonants,
 } from '../utils/searchText';
-import type {Dhikr} from './dhikr';
+import {listOccasions, type Dhikr} from './dhikr';
 import type {Language} from './language';
+import {
+  CATEGORY_KEYWORDS,
+  DHIKR_KEYWORDS,
+  SOURCE_KEYWORDS,
+  STOP_WORDS,
+} from './searchKeywords';
 
 /** With fewer consonants, unrelated words match by chance. */
 const MIN_CONSONANT_COUNT = 5;
+const NORMALIZED_STOP_WORDS = normalizeSearchText(STOP_WORDS).split(' ');
 
 interface IndexEntry {
   dhikr: Dhikr;
@@ -16,12 +23,21 @@ interface IndexEntry {
 }
 
 function createIndexEntry(dhikr: Dhikr, language: Language): IndexEntry {
+  const occasions = listOccasions(dhikr);
   const fieldTexts = [
     [dhikr.titles[language]],
     [dhikr.arabic, dhikr.transliteration, dhikr.turkishTransliteration],
     // An id spells the customary name, such as "sayyid-al-istighfar".
-    [dhikr.id, ...Object.values(dhikr.titles)],
+    [dhikr.id, ...Object.values(dhikr.titles), DHIKR_KEYWORDS[dhikr.id] ?? ''],
+    occasions.flatMap(({categories}) =>
+      categories.map(category => CATEGORY_KEYWORDS[category]),
+    ),
     [dhikr.translations[language]],
+    occasions
+      .flatMap(({source, supportingSources}) => [source, ...supportingSources])
+      .map(
+        ({collection, number}) => `${SOURCE_KEYWORDS[collection]} ${number}`,
+      ),
   ];
   return {
     dhikr,
@@ -31,15 +47,17 @@ function createIndexEntry(dhikr: Dhikr, language: Language): IndexEntry {
 
 function searchIndex(index: IndexEntry[], phrase: string): Dhikr[] {
   const matchesPhrase = createPhraseMatcher(phrase);
-  const words = phrase.split(' ');
+  const words = phrase
+    .split(' ')
+    .filter(word => !NORMALIZED_STOP_WORDS.includes(word));
   const getRank = ({fields}: IndexEntry): number => {
     const fieldIndex = fields.findIndex(matchesPhrase);
     if (fieldIndex >= 0) {
       return fieldIndex;
     }
-    const hasEveryWord = words.every(word =>
-      fields.some(field => field.includes(word)),
-    );
+    const hasEveryWord =
+      words.length > 0 &&
+      words.every(word => fields.some(field => field.includes(word)));
     return hasEveryWord ? fields.length : Infinity;
   };
   return index
