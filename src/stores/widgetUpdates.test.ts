@@ -103,4 +103,18 @@ describe('the widget snapshot', () => {
 
     expect(reloadWidgets).toHaveBeenCalledTimes(1);
   });
+
+  it('reloads at once after a write that ends in the background', async () => {
+    const {tapCounter, widgetStore, clock, setLifecycleState} =
+      await startWidgets();
+    widgetStore.writeSnapshot = () =>
+      new Promise(resolve => clock.startTimer(resolve, 50));
+    await tapCounter(1);
+    await setLifecycleState('background');
+    const reloadWidgets = jest.spyOn(widgetStore, 'reloadWidgets');
+
+    await clock.advance(50);
+
+    expect(reloadWidgets).toHaveBeenCalledTimes(1);
+  });
 });

@@ -4,7 +4,6 @@ import {createSerialTask} from '../utils/serialTask';
 import {createThrottle} from '../utils/throttle';
 import type {CoreStores} from './createCoreStores';
 
-/** Shorter than the ten seconds for which iOS lets the app run when hidden. */
 const RELOAD_INTERVAL_MS = 5000;
 
 /** Writes the widget snapshot on every change, and throttles widget reloads. */
@@ -15,16 +14,24 @@ export function startWidgetUpdates({
   settingsStore,
 }: CoreStores): Unsubscribe {
   const buildSnapshot = createSnapshotBuilder(i18n);
+  let isInBackground = false;
   const reloadThrottle = createThrottle(
     () => widgetStore.reloadWidgets().catch(reportError),
     RELOAD_INTERVAL_MS,
     clock,
   );
+  // iOS can suspend the app before the throttle's timer runs.
+  const flushInBackground = (): void => {
+    if (isInBackground) {
+      reloadThrottle.flush();
+    }
+  };
   const writeSnapshot = createSerialTask(async () => {
     const {progress} = progressStore.getState();
     const {language} = settingsStore.getState();
     await widgetStore.writeSnapshot(buildSnapshot(progress, language));
     reloadThrottle.request();
+    flushInBackground();
   }, reportError);
 
   const stopFunctions = [
@@ -35,9 +42,8 @@ export function startWidgetUpdates({
       }
     }),
     appLifecycle.addListener(state => {
-      if (state === 'background') {
-        reloadThrottle.flush();
-      }
+      isInBackground = state === 'background';
+      flushInBackground();
     }),
     reloadThrottle.cancel,
   ];
