@@ -32,7 +32,6 @@ const ReminderOffer: React.FC = () => {
       <Button
         title={t('reminders.turnOn')}
         variant="secondary"
-        icon="bell-outline"
         onPress={() =>
           runAction(setSwitches({remindersOn: true, inactivityOn: true}))
         }

@@ -18,11 +18,11 @@ export const reminders: Translation<'reminders', 'ar'> = {
     add: 'إضافة وقت',
     edit: 'تغيير الوقت',
     editTime: 'تغيير الوقت {{time}}',
-    switch: 'التذكير عند {{time}}',
+    switch: 'تذكير الساعة {{time}}',
     picker: 'الوقت',
     remove: 'إزالة هذا الوقت',
     duplicate: 'لديك تذكير في هذا الوقت. اختر وقتًا آخر.',
-    limitReached: 'الحد الأقصى لعدد الأوقات {{maxCount}}.',
+    limitReached: 'يمكنك ضبط {{maxCount}} أوقات على الأكثر.',
   },
   turnOn: 'تفعيل التذكير',
   offer: {

@@ -14,7 +14,7 @@ export const backup = {
     start: 'Choose a backup file',
     running: 'Checking the file…',
     succeeded:
-      'Your backup is imported. Reminders are switched on separately, in Settings.',
+      'Your backup is imported. You can turn on reminders in Settings.',
   },
   privacyNote:
     'The file is not encrypted. Keep it somewhere private, away from this device.',

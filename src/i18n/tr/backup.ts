@@ -16,7 +16,7 @@ export const backup: Translation<'backup', 'tr'> = {
     start: 'Yedek dosyası seç',
     running: 'Dosya inceleniyor…',
     succeeded:
-      'Yedeğiniz içe aktarıldı. Hatırlatmalar Ayarlar’dan ayrıca açılır.',
+      'Yedeğiniz içe aktarıldı. Hatırlatmaları Ayarlar’dan açabilirsiniz.',
   },
   privacyNote:
     'Dosya şifrelenmez. Bu cihazın dışında, size özel bir yerde saklayın.',

@@ -2,10 +2,10 @@ import type {Translation} from '../translation';
 
 export const reminders: Translation<'reminders', 'tr'> = {
   daily: 'Günlük hatırlatma',
-  inactivity: 'Ara verdiğimde',
+  inactivity: 'Ara verince',
   inactivityCaption: '3, 7, 14 ve 30. günde',
   permissionDenied:
-    'Zâkir’in bildirimleri kapalı olduğu için hatırlatmalar size ulaşamıyor. Saymaya her zamanki gibi devam edebilirsiniz.',
+    'Bildirimler kapalı olduğu için Zâkir hatırlatma gönderemiyor. Saymaya devam edebilirsiniz.',
   openSystemSettings: 'Sistem ayarlarını aç',
   times: {
     row: 'Saatler',
@@ -13,7 +13,7 @@ export const reminders: Translation<'reminders', 'tr'> = {
     separator: ', ',
     title: 'Hatırlatma saatleri',
     hint: 'Hedefinize ulaştığınızda o günün hatırlatmaları durur.',
-    empty: 'Hedefiniz tamamlanmadığında hatırlatmamız için bir saat ekleyin.',
+    empty: 'Hedefiniz eksik kaldığında hatırlatmamız için bir saat ekleyin.',
     remindersOff: 'Günlük hatırlatma kapalı; bu saatlerde bildirim gelmez.',
     add: 'Saat ekle',
     edit: 'Saati değiştir',
@@ -26,9 +26,9 @@ export const reminders: Translation<'reminders', 'tr'> = {
   },
   turnOn: 'Hatırlatmaları aç',
   offer: {
-    title: 'Hatırlatmamızı ister misiniz?',
+    title: 'Hatırlatalım mı?',
     message:
-      'Hedefiniz tamamlanmadığında veya birkaç gün ara verdiğinizde nazikçe hatırlatırız. Saatleri Ayarlar’dan seçebilirsiniz.',
+      'Hedefiniz eksik kalırsa veya birkaç gün ara verirseniz nazikçe hatırlatırız. Saatleri Ayarlar’dan seçebilirsiniz.',
   },
   channelName: 'Hatırlatmalar',
   notices: {
@@ -51,7 +51,7 @@ export const reminders: Translation<'reminders', 'tr'> = {
     },
     inactivity30: {
       title: 'Her zaman bekleriz',
-      body: 'Siz yeniden sayana kadar hatırlatmalara ara veriyoruz.',
+      body: 'Siz dönene kadar hatırlatmalara ara veriyoruz.',
     },
   },
   activityTarget: '/ {{target}}',
