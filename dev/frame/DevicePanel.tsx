@@ -58,7 +58,7 @@ const LiveActivitySection: React.FC<Props> = ({deviceStore}) => {
           </small>
         </>
       ) : (
-        <small>None. Open a counter to start one.</small>
+        <small>None. Tap a counter to start one.</small>
       )}
     </section>
   );

@@ -32,11 +32,13 @@ async function addEveryTime(page: Page, t: Translate): Promise<void> {
   await page.getByText(t('reminders.times.hint')).waitFor();
 }
 
-/** Edits the state that the preview keeps for the operating system. */
+/**
+ * Sets the state that the preview keeps for the operating system. A running
+ * app would overwrite it, so the script runs before the next launch.
+ */
 async function denyPermission(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    const device = JSON.parse(localStorage.getItem('device') ?? '');
-    device.state.permission = 'denied';
+  await page.addInitScript(() => {
+    const device = {state: {permission: 'denied'}};
     localStorage.setItem('device', JSON.stringify(device));
   });
   await page.reload();
