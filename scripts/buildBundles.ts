@@ -53,6 +53,7 @@ function buildBundle(platform: 'ios' | 'android'): string {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
