@@ -10,6 +10,7 @@ import Column, {columnStyle} from '../components/Column';
 import TabScreen from '../components/TabScreen';
 import TaskResult from '../components/TaskResult';
 import {useCollection} from '../hooks/useCollection';
+import {findDhikr} from '../model/catalogue';
 import type {CollectionFilter, CollectionItem} from '../model/collection';
 import {spacing} from '../theme/spacing';
 
@@ -37,7 +38,7 @@ const CollectionScreen: React.FC = () => {
       <CollectionEmptyState
         filter={filter}
         hasFavourites={
-          favourites.status === 'loaded' && favourites.data.length > 0
+          favourites.status === 'loaded' && favourites.data.some(findDhikr)
         }
         onClearQuery={() => setQuery('')}
         onClearFilter={clearFilter}

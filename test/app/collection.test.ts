@@ -1,6 +1,7 @@
 import {fireEvent} from '@testing-library/react-native';
 import {findDhikr} from '../../src/model/catalogue';
 import {createDevice} from '../createDevice';
+import {createSyncedDevice} from '../historyRecords';
 import {launchApp, settle, type LaunchedApp} from '../launchApp';
 import {completeSequence} from '../userFlows';
 
@@ -78,6 +79,24 @@ describe('search', () => {
 describe('favourites', () => {
   it('explains how to add the first one', async () => {
     const app = await openCollection();
+
+    await app.press('Favourites', 'radio');
+
+    expect(app.getByText('No favourites yet')).toBeOnTheScreen();
+  });
+
+  it('ignores a favourite from a later release', async () => {
+    const app = await openCollection(
+      await createSyncedDevice([
+        {
+          type: 'favourite',
+          id: 'later-dhikr',
+          updatedAt: 1,
+          deleted: false,
+          data: {createdAt: 1},
+        },
+      ]),
+    );
 
     await app.press('Favourites', 'radio');
 

@@ -3,6 +3,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/useLargeText';
 import {getArabicPreview, type CollectionItem} from '../../model/collection';
 import {spacing} from '../../theme/spacing';
 import AppText from '../AppText';
@@ -18,6 +19,7 @@ const DhikrRow: React.FC<CollectionItem> = ({
   const {t} = useTranslation();
   const {language} = useTheme();
   const navigation = useNavigation();
+  const isLargeText = useLargeText();
   const title = dhikr.titles[language];
   const labelParts = [
     title,
@@ -34,7 +36,9 @@ const DhikrRow: React.FC<CollectionItem> = ({
         {getArabicPreview(dhikr)}
       </ArabicText>
       <View style={styles.details}>
-        <AppText variant="bodyStrong" style={styles.title}>
+        <AppText
+          variant="bodyStrong"
+          style={isLargeText ? styles.fullWidthTitle : styles.title}>
           {title}
         </AppText>
         {repeatCount !== null && (
@@ -50,8 +54,14 @@ const DhikrRow: React.FC<CollectionItem> = ({
 
 const styles = StyleSheet.create({
   card: {paddingTop: spacing.sm, paddingBottom: spacing.md},
-  details: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   title: {flex: 1},
+  fullWidthTitle: {width: '100%'},
 });
 
 export default React.memo(DhikrRow);
