@@ -4,7 +4,7 @@ import {
   createSessionRecords,
   launchHistory,
 } from '../historyRecords';
-import {completeSequence, countFreely} from '../userFlows';
+import {completeSequence, countFreely, countSteps} from '../userFlows';
 
 const TODAY = '2027-01-10';
 const YESTERDAY = '2027-01-09';
@@ -80,6 +80,16 @@ describe('day detail', () => {
     expect(app.getByText(statusText)).toBeOnTheScreen();
   });
 
+  it('shows a dhikr and a routine of a later release', async () => {
+    const app = await launchDay(TODAY, [
+      ...createSessionRecords(TODAY, 7, {dhikrId: 'later-dhikr'}),
+      ...createRunRecords(TODAY, [3], {routineId: 'later-routine'}),
+    ]);
+
+    expect(app.getByLabelText(/^Delete .+, 7$/)).toBeOnTheScreen();
+    expect(app.getByLabelText('Delete Routine, 3')).toBeOnTheScreen();
+  });
+
   it('shows tallies whose session or run has not arrived', async () => {
     const records = [
       ...createRunRecords(TODAY, [33, 33, 34]),
@@ -138,6 +148,23 @@ describe('deleting an entry', () => {
     await app.press('Back');
 
     expect(app.getByText('No remembrance recorded yet')).toBeOnTheScreen();
+  });
+
+  it('lets an unfinished sequence start again from its first step', async () => {
+    const app = await launchHistory();
+    await app.pressTestId('tab-home');
+    await app.pressTestId('shortcut-after-prayer');
+    await countSteps(app, [33, 5]);
+    await app.press('Back');
+    await app.pressTestId('tab-history');
+    await app.pressTestId(`day-row-${TODAY}`);
+    await app.press(/^Delete After/);
+    await app.press('Delete 38');
+    await app.press('Back');
+
+    await completeSequence(app);
+
+    expect(app.getByTestId('home-total')).toHaveTextContent('100');
   });
 
   it('lets an open counter continue from what is left', async () => {

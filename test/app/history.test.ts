@@ -1,4 +1,5 @@
 import {fireEvent, within} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {listDatesEndingOn} from '../../src/utils/dates';
 import {
   createGoalRecord,
@@ -73,6 +74,16 @@ describe('the calendar', () => {
       app.getByLabelText('Thursday 31 December 2026, 7 of 100'),
     ).toBeOnTheScreen();
     expect(app.getByRole('button', {name: 'Previous month'})).toBeDisabled();
+  });
+
+  it('announces the month after paging', async () => {
+    const app = await launchHistory(createDays({'2026-12-31': 7}));
+
+    await app.press('Previous month');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'December 2026',
+    );
   });
 
   it('follows today into a new month', async () => {
@@ -192,6 +203,14 @@ describe('the list of days', () => {
     expect(
       app.getByLabelText('Yesterday, 60 of 50, goal reached'),
     ).toBeOnTheScreen();
+  });
+
+  it('retitles today’s row at midnight', async () => {
+    const app = await launchWithDays(1);
+
+    await app.advanceTime(12 * 60 * 60 * 1000);
+
+    expect(app.getByLabelText('Yesterday, 1 of 100')).toBeOnTheScreen();
   });
 
   it('loads by page until the first record', async () => {

@@ -75,6 +75,29 @@ describe('a manual entry', () => {
     expect(app.getByLabelText('Tue 15 Dec 2026, 70 of 100')).toBeOnTheScreen();
   });
 
+  it('reopens the calendar on the month of the chosen day', async () => {
+    const app = await launchHistory();
+    await app.press('Add a count');
+    await app.press('Another day', 'radio');
+    await app.press('Previous month');
+    await app.press(/^Tuesday 15 December/);
+
+    await app.press('Tue 15 Dec 2026', 'radio');
+
+    expect(app.getByText('December 2026')).toBeOnTheScreen();
+  });
+
+  it('offers a search without a match as the new label', async () => {
+    const app = await launchCounterChoice();
+    await settle(() =>
+      fireEvent.changeText(app.getByRole('searchbox'), 'Ya Latif'),
+    );
+
+    await app.press('New name');
+
+    expect(app.getByLabelText('Name')).toHaveDisplayValue('Ya Latif');
+  });
+
   it('takes a dhikr that was found by search', async () => {
     const app = await launchCounterChoice();
 

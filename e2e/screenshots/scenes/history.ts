@@ -68,6 +68,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'history-insights',
+    sample: true,
+    run: async (page, t) => {
+      await openHistory(page);
+      await page
+        .getByLabel(t('history.insights.currentStreak'))
+        .last()
+        .evaluate(element => element.scrollIntoView());
+    },
+  },
+  {
     name: 'history-days',
     sample: true,
     run: async (page, t) => {

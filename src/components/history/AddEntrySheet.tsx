@@ -76,6 +76,7 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
         <View style={styles.calendar}>
           <CalendarCard
             earliestDate={EARLIEST_ENTRY_DATE}
+            initialDate={date}
             onSelectDate={selectedDate => {
               setDate(selectedDate);
               showForm();
@@ -88,6 +89,13 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
           selectedKey={counterKey}
           onSelect={selectedKey => {
             setCounterKey(selectedKey);
+            showForm();
+          }}
+          onRequestNewLabel={query => {
+            if (query !== '') {
+              labelField.fieldProps.onChangeText(query);
+            }
+            setCounterKey(null);
             showForm();
           }}
         />

@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useStores} from '../../contexts/StoresContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useMonthTotals} from '../../hooks/useHistory';
@@ -25,12 +25,15 @@ import CalendarDay from './CalendarDay';
 interface CalendarCardProps {
   /** Paging stops at this date's month. */
   earliestDate: LocalDate;
+  /** Its month is shown first; the default is today. */
+  initialDate?: LocalDate;
   onSelectDate: (date: LocalDate) => void;
 }
 
-/** The heatmap of one month, starting on today's. */
+/** The heatmap of one month. */
 const CalendarCard: React.FC<CalendarCardProps> = ({
   earliestDate,
+  initialDate,
   onSelectDate,
 }) => {
   const {t} = useTranslation();
@@ -40,14 +43,16 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
   );
   const today = useToday();
   // Undefined follows today, also into a new month.
-  const [pagedDate, setPagedDate] = useState<LocalDate>();
+  const [pagedDate, setPagedDate] = useState(initialDate);
   const monthStart = getMonthStart(pagedDate ?? today);
   const monthEnd = getMonthEnd(monthStart);
   const totals = useMonthTotals(monthStart);
   const days = totals.status === 'loaded' ? totals.data : [];
 
-  const showMonth = (date: LocalDate): void =>
+  const showMonth = (date: LocalDate): void => {
     setPagedDate(date < getMonthStart(today) ? date : undefined);
+    AccessibilityInfo.announceForAccessibility(formatMonth(date, language));
+  };
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -57,7 +62,7 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
           disabled={monthStart <= earliestDate}
           onPress={() => showMonth(addDays(monthStart, -1))}
         />
-        <View accessible aria-live="polite" style={styles.fill}>
+        <View style={styles.fill}>
           <AppText role="heading" variant="bodyStrong" align="center">
             {formatMonth(monthStart, language)}
           </AppText>

@@ -38,14 +38,16 @@ function getOpeningWords(dhikr: Dhikr, language: Language): string | undefined {
 
 interface CounterChoiceProps {
   selectedKey: CounterKey | null;
-  /** Receives null when the user asks for a new label. */
-  onSelect: (key: CounterKey | null) => void;
+  onSelect: (key: CounterKey) => void;
+  /** Receives the search text, as a suggestion for the label. */
+  onRequestNewLabel: (query: string) => void;
 }
 
 /** A searchable list of the user's labels and the catalogue. */
 const CounterChoice: React.FC<CounterChoiceProps> = ({
   selectedKey,
   onSelect,
+  onRequestNewLabel,
 }) => {
   const {t} = useTranslation();
   const {language} = useTheme();
@@ -90,7 +92,7 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
               <ListRow
                 icon="plus"
                 title={t('history.entry.newLabel')}
-                onPress={() => onSelect(null)}
+                onPress={() => onRequestNewLabel(query)}
               />
             </ListGroup>
             {dhikrs.length > 0 ? (

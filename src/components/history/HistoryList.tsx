@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
-import React, {useCallback} from 'react';
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import React, {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {HistoryContent} from '../../hooks/useHistory';
 import {useToday} from '../../hooks/useProgress';
-import type {HistoryOverview} from '../../model/history';
+import type {DaySummary, HistoryOverview} from '../../model/history';
 import {spacing} from '../../theme/spacing';
 import type {LocalDate} from '../../utils/dates';
 import Banner from '../Banner';
@@ -29,12 +29,15 @@ const HistoryList: React.FC<HistoryListProps> = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const listRef = useRef<FlatList<DaySummary>>(null);
+  useScrollToTop(listRef);
   const openDay = useCallback(
     (date: LocalDate) => navigation.navigate('DayDetail', {date}),
     [navigation],
   );
   return (
     <FlatList
+      ref={listRef}
       testID="history-list"
       data={days}
       keyExtractor={day => day.date}

@@ -7,7 +7,7 @@ export const history: Translation<'history', 'tr'> = {
     message:
       'Zikir çektikçe günleriniz, serileriniz ve toplamlarınız burada birikir.',
     action: 'Saymaya başla',
-    addEntry: 'Tesbihle çekileni ekle',
+    addEntry: 'Tesbihle çekilen zikri ekle',
   },
   spoken: {
     day: '{{date}}, {{status}}',
@@ -39,7 +39,7 @@ export const history: Translation<'history', 'tr'> = {
     otherRunCount_one: '{{count}} vird',
     otherRunCount_other: '{{count}} vird',
     counterCount_one: '{{count}} zikir',
-    counterCount_other: '{{count}} zikir',
+    counterCount_other: '{{count}} farklı zikir',
     totalOfGoal: '{{value}} / {{goal}}',
   },
   day: {

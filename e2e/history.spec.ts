@@ -1,0 +1,46 @@
+import type {Page} from '@playwright/test';
+import {expect, test} from './support/fixtures';
+
+const OPTIONS = {sample: true, time: '2026-03-12T17:45:00Z'};
+/** On the fourth page of the sample history. */
+const OLD_DAY_TEST_ID = 'day-row-2026-01-05';
+
+async function scrollToOldDay(page: Page) {
+  await page.getByTestId('tab-history').click();
+  await page.getByTestId('history-list').hover();
+  const row = page.getByTestId(OLD_DAY_TEST_ID);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(row).toBeAttached({timeout: 100});
+  }).toPass({intervals: [50]});
+  await row.evaluate(element => element.scrollIntoView({block: 'center'}));
+  return row;
+}
+
+test('keeps the scroll offset after an entry on an old day', async ({
+  openApp,
+}) => {
+  const page = await openApp(OPTIONS);
+  const row = await scrollToOldDay(page);
+  const previousText = await row.innerText();
+
+  await row.click();
+  await page.getByRole('button', {name: 'Add a count'}).last().click();
+  await page.getByRole('radio', {name: '1,000'}).click();
+  await page.getByRole('button', {name: 'Add', exact: true}).click();
+  await page.getByRole('button', {name: 'Back'}).click();
+
+  await expect(row).not.toHaveText(previousText, {useInnerText: true});
+  await expect(row).toBeInViewport();
+});
+
+test('scrolls to the calendar when its tab is pressed again', async ({
+  openApp,
+}) => {
+  const page = await openApp(OPTIONS);
+  await scrollToOldDay(page);
+
+  await page.getByTestId('tab-history').click();
+
+  await expect(page.getByText('March 2026', {exact: true})).toBeInViewport();
+});
