@@ -1,20 +1,17 @@
 import type {i18n} from 'i18next';
 import React from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ThemeProvider, useTheme} from '../contexts/ThemeContext';
 import type {Language} from '../model/language';
 import type {Appearance} from '../model/settings';
 
 const RootView: React.FC<React.PropsWithChildren> = ({children}) => {
-  const {colors, colorScheme, direction} = useTheme();
+  const {colors, direction} = useTheme();
   return (
     <View
       testID="app-root"
       style={[styles.root, {direction, backgroundColor: colors.background}]}>
-      <StatusBar
-        barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
-      />
       {children}
     </View>
   );

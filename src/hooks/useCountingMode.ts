@@ -36,7 +36,10 @@ export function useCountingMode(): CountingMode {
     }
   });
   useEffect(() => {
-    navigation.setOptions({gestureEnabled: !isEyesClosed});
+    navigation.setOptions({
+      gestureEnabled: !isEyesClosed,
+      statusBarHidden: isEyesClosed,
+    });
   }, [navigation, isEyesClosed]);
 
   const playCue: CountingMode['playCue'] = (cue, getAnnouncement) => {

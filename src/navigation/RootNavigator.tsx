@@ -1,7 +1,9 @@
 import {
   DefaultTheme,
+  getFocusedRouteNameFromRoute,
   NavigationContainer,
   useNavigationContainerRef,
+  type Route,
   type Theme,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
@@ -19,6 +21,12 @@ import TabNavigator from './TabNavigator';
 import {useDeepLinks} from './useDeepLinks';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Home has a dark header in both themes. */
+function isHomeRoute(route: Route<string>): boolean {
+  const tabName = getFocusedRouteNameFromRoute(route) ?? 'Home';
+  return route.name === 'Tabs' && tabName === 'Home';
+}
 
 interface RootNavigatorProps {
   /** The system reports the URL that launched the app on every request. */
@@ -47,9 +55,14 @@ const RootNavigator: React.FC<RootNavigatorProps> = ({
       theme={theme}
       direction={direction}
       onReady={() => setIsReady(true)}>
-      {/* A full-screen back gesture would cancel taps that slide a little. */}
       <Stack.Navigator
-        screenOptions={{headerShown: false, fullScreenGestureEnabled: false}}>
+        screenOptions={({route}) => ({
+          headerShown: false,
+          // A full-screen back gesture would cancel taps that slide a little.
+          fullScreenGestureEnabled: false,
+          statusBarStyle:
+            colorScheme === 'dark' || isHomeRoute(route) ? 'light' : 'dark',
+        })}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Counter" component={CounterScreen} />
         <Stack.Screen name="GeneralCounter" component={CounterScreen} />

@@ -1,6 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
 import React from 'react';
-import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Column from '../components/Column';
 import GoalCard from '../components/home/GoalCard';
@@ -18,12 +17,10 @@ import {spacing} from '../theme/spacing';
 
 const HomeScreen: React.FC = () => {
   const {colors} = useTheme();
-  const isFocused = useIsFocused();
   const statusBarHeight = useSafeAreaInsets().top;
   const home = useHome();
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <View
         style={{height: statusBarHeight, backgroundColor: colors.headerTop}}
       />
@@ -52,9 +49,9 @@ const HomeScreen: React.FC = () => {
                   completedPrayers={completedPrayers}
                   suggestedPrayer={suggestedPrayer}
                 />
+                <ReminderOffer />
                 {lastUsedCounter && <LastUsedCard counter={lastUsedCounter} />}
                 <RoutineList offers={routineOffers} />
-                <ReminderOffer />
               </>
             )}
           </TaskResult>

@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StatusBar, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../contexts/ThemeContext';
 import {spacing} from '../../theme/spacing';
@@ -26,7 +26,6 @@ const EyesClosedView: React.FC<EyesClosedViewProps> = ({onTap, onExit}) => {
   const marginTop = useSafeAreaInsets().top + spacing.sm;
   return (
     <View style={[styles.fill, {backgroundColor: colors.eyesClosedBackground}]}>
-      <StatusBar hidden />
       <TapArea onTap={onTap}>
         <AccessibleAction
           aria-label={t('counter.eyesClosed.exit')}
