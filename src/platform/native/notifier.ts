@@ -41,7 +41,17 @@ async function createTriggerNotification(
       title: notice.title,
       body: notice.body,
       data: {notice: JSON.stringify(notice)},
-      ios: {sound: 'default'},
+      ios: {
+        sound: 'default',
+        // A reminder must not interrupt a user who is already in the app.
+        foregroundPresentationOptions: {
+          badge: false,
+          banner: false,
+          list: false,
+          sound: false,
+          alert: false,
+        },
+      },
       android: {
         channelId: CHANNEL_ID,
         smallIcon: 'ic_notification',
