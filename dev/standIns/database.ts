@@ -8,6 +8,18 @@ import type {
 /** localStorage is written synchronously and holds about 12,000 rows. */
 type DatabaseLocation = 'localStorage' | 'memory';
 
+const SLOW_READ_DELAY_MS = 5000;
+
+/** The address's fragment switches these on and off without a reload. */
+async function simulateReadFault(): Promise<void> {
+  if (parent.location.hash === '#failing-reads') {
+    throw new Error('Simulated read failure');
+  }
+  if (parent.location.hash === '#slow-reads') {
+    await new Promise(resolve => setTimeout(resolve, SLOW_READ_DELAY_MS));
+  }
+}
+
 async function openDatabase(location: DatabaseLocation): Promise<Database> {
   const {oo1} = await initializeSqlite();
   const connection =
@@ -18,8 +30,10 @@ async function openDatabase(location: DatabaseLocation): Promise<Database> {
     connection.selectObjects(sql, params.length > 0 ? params : undefined);
 
   return {
-    query: async <Row>(sql: string, params?: SqlValue[]) =>
-      runStatement(sql, params) as Row[],
+    query: async <Row>(sql: string, params?: SqlValue[]) => {
+      await simulateReadFault();
+      return runStatement(sql, params) as Row[];
+    },
     executeBatch: async statements =>
       connection.transaction(() =>
         statements.forEach(({sql, params}) => runStatement(sql, params)),

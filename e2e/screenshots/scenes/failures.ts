@@ -10,7 +10,36 @@ function failStorageWrites(page: Page): Promise<void> {
   });
 }
 
+function createReadScenes(screenName: string, testId: string): Scene[] {
+  const openScreen = async (page: Page, hash: string): Promise<void> => {
+    await page.getByTestId('home-total').waitFor();
+    await page.evaluate(value => (location.hash = value), hash);
+    await page.getByTestId(testId).click();
+  };
+  return [
+    {
+      name: `loading-${screenName}`,
+      sample: true,
+      run: async (page, t) => {
+        await openScreen(page, '#slow-reads');
+        await page.getByLabel(t('common.loading')).waitFor();
+      },
+    },
+    {
+      name: `failure-load-${screenName}`,
+      sample: true,
+      run: async (page, t) => {
+        await openScreen(page, '#failing-reads');
+        await page.getByText(t('common.errors.loadTitle')).waitFor();
+      },
+    },
+  ];
+}
+
 export const scenes: Scene[] = [
+  ...createReadScenes('counter', 'shortcut-general-counter'),
+  ...createReadScenes('collection', 'tab-collection'),
+  ...createReadScenes('history', 'tab-history'),
   {
     name: 'failure-unsaved-taps',
     query: {link: 'dhakir://general-counter'},
