@@ -15,17 +15,19 @@ interface CitationRowProps {
 
 const CitationRow: React.FC<CitationRowProps> = ({citation}) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {language, direction} = useTheme();
   const {collection, number, grade, gradedBy} = citation;
+  // Without the space, "2:285-286" is reordered in right-to-left text.
+  const numberText = localizeDigits(
+    direction === 'rtl' ? number.replace(':', ': ') : number,
+    language,
+  );
   return (
     <View accessible style={styles.row}>
       <Icon name="book-open-variant" size={18} color="primary" />
       <View style={styles.texts}>
         <AppText variant="caption" color="textSecondary">
-          {`${t(`sources.collections.${collection}`)} ${localizeDigits(
-            number,
-            language,
-          )}`}
+          {`${t(`sources.collections.${collection}`)} ${numberText}`}
         </AppText>
         {gradedBy !== null && (
           <AppText variant="small" color="textSecondary">

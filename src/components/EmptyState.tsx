@@ -1,10 +1,12 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../theme/spacing';
 import AppText from './AppText';
 import BeadRing from './BeadRing';
 import Button from './Button';
 import Icon, {type IconName} from './Icon';
+
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -19,28 +21,32 @@ const EmptyState: React.FC<EmptyStateProps> = ({
   title,
   message,
   action,
-}) => (
-  <View style={styles.container}>
-    <BeadRing size={124} count={1} target={15}>
-      <Icon name={icon} size={38} color="primary" />
-    </BeadRing>
-    <View style={styles.texts}>
-      <AppText role="heading" variant="heading" align="center">
-        {title}
-      </AppText>
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
+}) => {
+  const isShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const ringSize = isShort ? 84 : 124;
+  return (
+    <View style={[styles.container, isShort && styles.short]}>
+      <BeadRing size={ringSize} count={1} target={15}>
+        <Icon name={icon} size={Math.round(ringSize * 0.3)} color="primary" />
+      </BeadRing>
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </View>
+      {action && (
+        <Button
+          title={action.title}
+          onPress={action.onPress}
+          style={styles.button}
+        />
+      )}
     </View>
-    {action && (
-      <Button
-        title={action.title}
-        onPress={action.onPress}
-        style={styles.button}
-      />
-    )}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   container: {
@@ -51,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  short: {gap: spacing.md, paddingVertical: spacing.sm},
   texts: {gap: spacing.sm, maxWidth: 340},
   button: {minWidth: 200},
 });

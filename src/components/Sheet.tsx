@@ -48,7 +48,9 @@ const Sheet: React.FC<SheetProps> = ({
             onPress={onClose}
           />
         </View>
+        {/* Each page of a sheet has its own title and starts at its top. */}
         <ScrollView
+          key={title}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.content, {paddingBottom}]}>

@@ -19,7 +19,7 @@ it.each([
 
 it.each([
   [true, '00:05'],
-  [false, '12:05 AM'],
+  [false, '12:05\u00a0AM'],
 ])('writes a time when uses24HourClock is %s', (uses24HourClock, expected) => {
   expect(formatTimeOfDay(5, 'en', uses24HourClock)).toBe(expected);
 });

@@ -48,7 +48,7 @@ export function formatTimeOfDay(
   const dayPeriod = CALENDAR_NAMES[language].dayPeriods[hour < 12 ? 0 : 1];
   const text = uses24HourClock
     ? `${String(hour).padStart(2, '0')}:${minute}`
-    : `${hour % 12 || 12}:${minute} ${dayPeriod}`;
+    : `${hour % 12 || 12}:${minute}\u00a0${dayPeriod}`;
   return localizeDigits(text, language);
 }
 

@@ -94,6 +94,16 @@ describe('a routine', () => {
     );
   });
 
+  it('is not called complete when every step was skipped', async () => {
+    const app = await openMorningRoutine();
+
+    for (let stepNumber = 1; stepNumber <= 15; stepNumber++) {
+      await app.press('Skip');
+    }
+
+    expect(app.getByText('Every step was skipped')).toBeOnTheScreen();
+  });
+
   it.each([
     ['06:00', 'Morning adhkar'],
     ['17:00', 'Evening adhkar'],

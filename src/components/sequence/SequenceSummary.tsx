@@ -31,6 +31,7 @@ const SequenceSummary: React.FC = () => {
     useStores().sequenceStore,
     state => state.sequence,
   );
+  const hasCount = sequence.count > 0;
   const returnHome = (): void =>
     navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
 
@@ -42,16 +43,27 @@ const SequenceSummary: React.FC = () => {
         testID="sequence-summary"
         contentContainerStyle={styles.content}>
         <Entrance style={styles.result}>
-          <BeadRing size={RING_SIZE} count={BEAD_COUNT} target={BEAD_COUNT}>
-            <Icon name="check-circle" size={26} color="primary" />
+          <BeadRing
+            size={RING_SIZE}
+            count={hasCount ? BEAD_COUNT : 0}
+            target={BEAD_COUNT}>
+            {hasCount && <Icon name="check-circle" size={26} color="primary" />}
             <RingNumber value={sequence.count} ringSize={RING_SIZE} />
           </BeadRing>
           <View>
             <AppText role="heading" variant="title" align="center">
-              {t('sequence.summary.title')}
+              {t(
+                hasCount
+                  ? 'sequence.summary.title'
+                  : 'sequence.summary.skippedTitle',
+              )}
             </AppText>
             <AppText color="textSecondary" align="center">
-              {t('sequence.summary.message')}
+              {t(
+                hasCount
+                  ? 'sequence.summary.message'
+                  : 'sequence.summary.skippedMessage',
+              )}
             </AppText>
           </View>
         </Entrance>

@@ -31,5 +31,10 @@ export const sequence: Translation<'sequence', 'ar'> = {
   lastStep: 'الخطوة الأخيرة',
   skip: 'تخطٍّ',
   skipped: 'تم تخطيه',
-  summary: {title: 'أتممت الذكر', message: 'تقبّل الله منك'},
+  summary: {
+    title: 'أتممت الذكر',
+    message: 'تقبّل الله منك',
+    skippedTitle: 'تخطّيت جميع الخطوات',
+    skippedMessage: 'يمكنك البدء من جديد متى شئت',
+  },
 };

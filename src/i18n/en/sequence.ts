@@ -30,5 +30,10 @@ export const sequence = {
   lastStep: 'Last step',
   skip: 'Skip',
   skipped: 'Skipped',
-  summary: {title: 'Completed', message: 'May Allah accept it'},
+  summary: {
+    title: 'Completed',
+    message: 'May Allah accept it',
+    skippedTitle: 'Every step was skipped',
+    skippedMessage: 'You can begin again whenever you like',
+  },
 } as const;

@@ -31,5 +31,10 @@ export const sequence: Translation<'sequence', 'tr'> = {
   lastStep: 'Son adım',
   skip: 'Atla',
   skipped: 'Atlandı',
-  summary: {title: 'Tamamlandı', message: 'Allah kabul etsin'},
+  summary: {
+    title: 'Tamamlandı',
+    message: 'Allah kabul etsin',
+    skippedTitle: 'Bütün adımlar atlandı',
+    skippedMessage: 'Dilediğiniz zaman yeniden başlayabilirsiniz',
+  },
 };

@@ -8,10 +8,9 @@ import type {CounterSession, Tally} from '../../model/records';
 import type {Database} from '../../platform/database';
 import {listDataColumns} from './recordTables';
 
-// Android binds a null SELECT parameter as empty text, so '' stands for null.
 const OPEN_SESSIONS_SQL = `
   counter_sessions WHERE status = 'open' AND deleted = 0
-    AND COALESCE(dhikr_id, '') = ? AND COALESCE(label, '') = ?`;
+    AND dhikr_id IS ? AND label IS ?`;
 
 /** Undo reaches back through this many counted days of an opened counter. */
 const UNDOABLE_TALLY_LIMIT = 30;
@@ -25,7 +24,7 @@ export async function loadCounterRecords(
   key: CounterKey,
   deviceId: string,
 ): Promise<CountingRecords> {
-  const params = [key.dhikrId ?? '', key.label ?? ''];
+  const params = [key.dhikrId, key.label];
   const rows = await database.query<CounterSession & {count: number}>(
     `SELECT id, ${listDataColumns('counterSession')},
         (SELECT COALESCE(SUM(count), 0) FROM tallies
