@@ -8,7 +8,7 @@ import type {
 /** localStorage is written synchronously and holds about 12,000 rows. */
 type DatabaseLocation = 'localStorage' | 'memory';
 
-const SLOW_READ_DELAY_MS = 5000;
+const SLOW_READ_DELAY_MS = 30_000;
 
 /** The address's fragment switches these on and off without a reload. */
 async function simulateReadFault(): Promise<void> {

@@ -1,9 +1,12 @@
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import type {Page} from '@playwright/test';
+import {LANGUAGES} from '../../src/model/language';
 import {test, VIEWPORTS} from '../support/fixtures';
 import {createTranslate} from '../support/translate';
 import type {Scene} from './scene';
+
+type Viewport = (typeof VIEWPORTS)[390];
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY =
@@ -39,43 +42,47 @@ const scenes = readdirSync(SCENE_DIRECTORY)
   .flatMap((name): Scene[] => require(path.join(SCENE_DIRECTORY, name)).scenes)
   .filter(scene => isSelected('SCENES', scene.name));
 
-const variants = (['en', 'tr', 'ar'] as const)
-  .flatMap(language =>
-    (['light', 'dark'] as const).flatMap(colorScheme =>
-      Object.values(VIEWPORTS).map(viewport => ({
-        language,
-        colorScheme,
-        viewport,
-      })),
-    ),
-  )
-  .filter(
-    ({language, colorScheme, viewport}) =>
-      isSelected('LANGUAGES', language) &&
-      isSelected('THEMES', colorScheme) &&
-      isSelected('WIDTHS', viewport.width),
-  );
+const languages = LANGUAGES.filter(code => isSelected('LANGUAGES', code));
+const colorSchemes = (['light', 'dark'] as const).filter(name =>
+  isSelected('THEMES', name),
+);
+const viewports = [VIEWPORTS[390], VIEWPORTS[320], VIEWPORTS[820]].filter(
+  ({width}) => isSelected('WIDTHS', width),
+);
 
+async function resizeWindow(page: Page, {insets, ...size}: Viewport) {
+  await page.setViewportSize(size);
+  await page.evaluate(([top, bottom]) => {
+    document.body.style.setProperty('--inset-top', `${top}px`);
+    document.body.style.setProperty('--inset-bottom', `${bottom}px`);
+  }, insets.split(','));
+}
+
+// Launching takes most of the time, so one launch serves every theme and width.
 for (const {name, run, ...sceneOptions} of scenes) {
-  for (const variant of variants) {
-    const {language, colorScheme, viewport} = variant;
-    const title = [name, language, colorScheme, viewport.width].join('.');
-    test(title, async ({openApp}) => {
+  for (const language of languages) {
+    test(`${name}.${language}`, async ({openApp}) => {
       const page = await openApp({
         time: DEFAULT_TIME,
         deviceScaleFactor: Number(process.env.SCALE ?? 1),
         ...sceneOptions,
-        ...variant,
+        language,
+        viewport: viewports[0],
         query: {
           ...sceneOptions.query,
           fontScale: process.env.FONT_SCALE ?? '1',
         },
       });
       await run(page, createTranslate(language));
-      await captureStableImage(
-        page,
-        path.join(OUTPUT_DIRECTORY, `${title}.png`),
-      );
+
+      for (const viewport of viewports) {
+        await resizeWindow(page, viewport);
+        for (const colorScheme of colorSchemes) {
+          await page.emulateMedia({colorScheme});
+          const fileName = `${name}.${language}.${colorScheme}.${viewport.width}.png`;
+          await captureStableImage(page, path.join(OUTPUT_DIRECTORY, fileName));
+        }
+      }
     });
   }
 }
