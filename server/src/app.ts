@@ -2,6 +2,7 @@ import compression from 'compression';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import type {Knex} from 'knex';
+import {constants} from 'node:zlib';
 import type {Logger} from 'pino';
 import {createAccountRouter} from './account/router.js';
 import {createAccountService} from './account/service.js';
@@ -83,7 +84,13 @@ export function createApp({
       },
     }),
   );
-  app.use(compression());
+  // The fastest levels take a third of the default's time, for 10% more bytes.
+  app.use(
+    compression({
+      level: constants.Z_BEST_SPEED,
+      brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}},
+    }),
+  );
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();

@@ -116,3 +116,8 @@ export const syncedRecordSchema = z.discriminatedUnion('type', [
 
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
 export type RecordType = SyncedRecord['type'];
+
+/** An `id` is unique only within its `type`. */
+export function getRecordKey({type, id}: {type: string; id: string}): string {
+  return `${type}/${id}`;
+}

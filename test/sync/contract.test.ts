@@ -1,61 +1,18 @@
 import {randomUUID} from 'node:crypto';
-import {getTallyId, type SyncedRecord} from '../../src/model/records';
+import type {SyncedRecord} from '../../src/model/records';
 import {createSystemClock} from '../../src/platform/systemClock';
 import {createApiClient} from '../../src/services/api/apiClient';
+import {
+  createFavourite,
+  createFavourites,
+  createSession,
+  createTally,
+} from './support/createRecords';
 import {createMemoryServer} from './support/memoryServer';
 import {startRealServer} from './support/realServer';
 import type {TestServer} from './support/testServer';
 
 const clock = createSystemClock(() => 'UTC');
-const SESSION_ID = randomUUID();
-
-function createFavourite(
-  id: string,
-  updatedAt = 1000,
-  createdAt = 1,
-): SyncedRecord {
-  return {type: 'favourite', id, updatedAt, deleted: false, data: {createdAt}};
-}
-
-function createFavourites(count: number) {
-  return Array.from({length: count}, (_, index) =>
-    createFavourite(`id-${index}`),
-  );
-}
-
-function createSession(label: string): SyncedRecord {
-  return {
-    type: 'counterSession',
-    id: SESSION_ID,
-    updatedAt: 1000,
-    deleted: false,
-    data: {
-      dhikrId: null,
-      label,
-      target: null,
-      status: 'open',
-      startedAt: 1,
-      deviceId: 'a',
-    },
-  };
-}
-
-function createTally(
-  deviceId: string,
-  count: number,
-  updatedAt = 1000,
-): SyncedRecord {
-  const data = {
-    parentId: SESSION_ID,
-    stepIndex: 0,
-    deviceId,
-    date: '2027-01-10',
-    dhikrId: null,
-    count,
-    lastTapAt: 1,
-  };
-  return {type: 'tally', id: getTallyId(data), updatedAt, deleted: false, data};
-}
 
 describe.each([
   [
@@ -127,6 +84,33 @@ describe.each([
     expect((await user.pull(cursor)).records).toEqual([
       createTally('a', 6, 2000),
     ]);
+  });
+
+  it('answers a push with the cursors before and after it', async () => {
+    const user = await signIn();
+    await user.push([createFavourite('a')]);
+    const {cursor: pulledCursor} = await user.pull();
+
+    const {previousCursor, cursor} = await user.push([
+      createFavourite('b'),
+      createFavourite('a'),
+      createFavourite('invalid id'),
+    ]);
+    await user.push([createFavourite('c')]);
+
+    expect([previousCursor, cursor]).toEqual([pulledCursor, pulledCursor + 2]);
+    expect((await user.pull(cursor)).records).toEqual([createFavourite('c')]);
+  });
+
+  it('rejects a session id that the app could not read', async () => {
+    const user = await signIn();
+    const id = '12345678-1234-0234-0234-123456789012';
+
+    const result = await user.push([
+      {...createSession('a'), id} as SyncedRecord,
+    ]);
+
+    expect(result.rejectedRecords).toEqual([{type: 'counterSession', id}]);
   });
 
   it.each([999, 1000])(

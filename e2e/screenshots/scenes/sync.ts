@@ -22,6 +22,8 @@ async function stubApi(
         deletedBefore: 0,
       },
       '/api/sync/push': {
+        previousCursor: 0,
+        cursor: 0,
         conflictRecords: [],
         rejectedRecords:
           records.length < 1000 ? records.slice(0, rejectedRecordCount) : [],

@@ -32,7 +32,7 @@ const versionFields = {updatedAt: timestampSchema, deleted: z.boolean()};
 const counterSessionRecordSchema = z
   .object({
     type: z.literal('counterSession'),
-    id: z.guid(),
+    id: z.uuid(),
     ...versionFields,
     data: z.strictObject({
       dhikrId: slugSchema.nullable(),
@@ -48,7 +48,7 @@ const counterSessionRecordSchema = z
 const sequenceRunRecordSchema = z
   .object({
     type: z.literal('sequenceRun'),
-    id: z.guid(),
+    id: z.uuid(),
     ...versionFields,
     data: z.strictObject({
       routineId: slugSchema,
@@ -67,7 +67,7 @@ const tallyRecordSchema = z
     id: z.string().meta({description: 'parentId:stepIndex:deviceId:date'}),
     ...versionFields,
     data: z.strictObject({
-      parentId: z.guid(),
+      parentId: z.uuid(),
       stepIndex: z.int().min(0).max(999),
       deviceId: deviceIdSchema,
       date: z.iso.date(),
@@ -106,25 +106,24 @@ const favouriteRecordSchema = z
 
 const settingFields = {type: z.literal('setting'), ...versionFields};
 
-const settingRecordSchema = z
-  .discriminatedUnion('id', [
-    z.object({
-      ...settingFields,
-      id: z.literal('dailyGoal'),
-      data: z.strictObject({value: goalSchema}),
-    }),
-    z.object({
-      ...settingFields,
-      id: z.literal('reminderTimes'),
-      data: z.strictObject({value: reminderTimesSchema}),
-    }),
-    z.object({
-      ...settingFields,
-      id: z.literal('language'),
-      data: z.strictObject({value: z.enum(['en', 'tr', 'ar'])}),
-    }),
-  ])
-  .meta({id: 'SettingRecord'});
+// It has no OpenAPI id, because a discriminator cannot map to another union.
+const settingRecordSchema = z.discriminatedUnion('id', [
+  z.object({
+    ...settingFields,
+    id: z.literal('dailyGoal'),
+    data: z.strictObject({value: goalSchema}),
+  }),
+  z.object({
+    ...settingFields,
+    id: z.literal('reminderTimes'),
+    data: z.strictObject({value: reminderTimesSchema}),
+  }),
+  z.object({
+    ...settingFields,
+    id: z.literal('language'),
+    data: z.strictObject({value: z.enum(['en', 'tr', 'ar'])}),
+  }),
+]);
 
 export const syncRecordSchema = z
   .discriminatedUnion('type', [

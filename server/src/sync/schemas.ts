@@ -51,6 +51,13 @@ export const pushResponseSchema = z
         'The stored copy of each record whose updatedAt was not later than the stored one.',
     }),
     rejectedRecords: z.array(rejectedRecordSchema),
+    previousCursor: nonNegativeIntegerSchema.meta({
+      description: "The account's revision before this push.",
+    }),
+    cursor: nonNegativeIntegerSchema.meta({
+      description:
+        'The revision after this push. A device whose cursor equals previousCursor can adopt it, and so skips its own records in the next pull.',
+    }),
   })
   .meta({id: 'PushResponse'});
 

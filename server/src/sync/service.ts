@@ -51,7 +51,12 @@ export function createSyncService(store: SyncStore, clock: Clock): SyncService {
         receivedAt: clock.now(),
       });
       assertEpochMatches(result, dataEpoch);
-      return {conflictRecords: result.conflictRecords, rejectedRecords};
+      return {
+        conflictRecords: result.conflictRecords,
+        rejectedRecords,
+        previousCursor: result.previousRevision,
+        cursor: result.previousRevision + validRecords.length,
+      };
     },
 
     async pullRecords(userId, {since, dataEpoch}): Promise<PullResponse> {

@@ -13,6 +13,8 @@ interface Batch {
 interface UpsertResult extends EpochState {
   /** The stored copy of each record that was not later than it. */
   conflictRecords: SyncRecord[];
+  /** The batch has the revisions after this one, one for each record. */
+  previousRevision: number;
 }
 
 interface ChangeQuery {
@@ -75,7 +77,7 @@ const UPSERT_RECORDS_SQL = `
     SELECT coalesce(json_agg(${RECORD_JSON_SQL}), '[]')
     FROM stored
     WHERE revision <= previous_revision
-  ) AS "conflictRecords"
+  ) AS "conflictRecords", previous_revision AS "previousRevision"
   FROM locked_user`;
 
 // The epoch and the records come from one snapshot.

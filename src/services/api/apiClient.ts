@@ -19,13 +19,14 @@ type DeletionQuery = paths['/me/data']['delete']['parameters']['query'];
 
 export type SignInResponse = Schemas['SignInResponse'];
 export type TokenPair = Schemas['TokenPair'];
+export type PullResponse = Schemas['PullResponse'];
 export type EpochState = Pick<
   Schemas['EpochMismatchError'],
   'dataEpoch' | 'deletedBefore'
 >;
 
 export interface PushResult
-  extends Pick<Schemas['PushResponse'], 'conflictRecords'> {
+  extends Omit<Schemas['PushResponse'], 'rejectedRecords'> {
   rejectedRecords: Pick<Schemas['RejectedRecord'], 'type' | 'id'>[];
 }
 
@@ -35,7 +36,7 @@ export interface ApiClient {
   refreshTokens(body: Schemas['RefreshTokenRequest']): Promise<TokenPair>;
   signOut(body: Schemas['RefreshTokenRequest']): Promise<unknown>;
   push(accessToken: string, body: Schemas['PushRequest']): Promise<PushResult>;
-  pull(accessToken: string, query: PullQuery): Promise<Schemas['PullResponse']>;
+  pull(accessToken: string, query: PullQuery): Promise<PullResponse>;
   deleteData(accessToken: string, query: DeletionQuery): Promise<unknown>;
   deleteAccount(accessToken: string): Promise<unknown>;
 }

@@ -11,6 +11,8 @@ const recordListSchema = z
     items.flatMap(item => syncedRecordSchema.safeParse(item).data ?? []),
   );
 
+const cursorSchema = z.int().min(0);
+
 export const epochStateSchema = z.object({
   dataEpoch: z.string(),
   deletedBefore: z.int().min(0),
@@ -31,11 +33,13 @@ export const pushResponseSchema = z.object({
   conflictRecords: recordListSchema,
   // `code` is not read, so that the server can add codes.
   rejectedRecords: z.array(z.object({type: z.string(), id: z.string()})),
+  previousCursor: cursorSchema,
+  cursor: cursorSchema,
 });
 
 export const pullResponseSchema = z.object({
   records: recordListSchema,
-  cursor: z.int().min(0),
+  cursor: cursorSchema,
   hasMore: z.boolean(),
 });
 

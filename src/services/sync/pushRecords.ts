@@ -1,18 +1,18 @@
-import type {SyncedRecord} from '../../model/records';
+import {getRecordKey, type SyncedRecord} from '../../model/records';
 import {hasStatus} from '../api/apiError';
 import {loadPendingRecords} from '../db/syncRepository';
 import {buildAcknowledgement, buildServerMerge} from '../db/syncStatements';
-import {getRecordKey, runGuardedTask, type SyncRun} from './syncRun';
+import {runGuardedTask, type SyncRun} from './syncRun';
 
 /** A valid record is under 1 kB as JSON, so a batch is also under 1 MB. */
 const MAX_BATCH_SIZE = 1000;
 
 async function pushBatch(run: SyncRun, records: SyncedRecord[]): Promise<void> {
-  const {userId, dataEpoch} = run.account;
-  const {conflictRecords, rejectedRecords} = await run.session.callAuthorized(
-    userId,
-    accessToken => run.api.push(accessToken, {dataEpoch, records}),
-  );
+  const {account, api, session, cursorStorage} = run;
+  const {conflictRecords, rejectedRecords, previousCursor, cursor} =
+    await session.callAuthorized(account.userId, accessToken =>
+      api.push(accessToken, {dataEpoch: account.dataEpoch, records}),
+    );
   const rejectedKeys = new Set(rejectedRecords.map(getRecordKey));
   const isRejected = (record: SyncedRecord): boolean =>
     rejectedKeys.has(getRecordKey(record));
@@ -25,8 +25,10 @@ async function pushBatch(run: SyncRun, records: SyncedRecord[]): Promise<void> {
     ]),
   );
   run.needsReload ||= conflictRecords.length > 0;
-  for (const record of acceptedRecords) {
-    run.pushedVersions.set(getRecordKey(record), record.updatedAt);
+  // No other device has written since the last pull, so the next one would
+  // return only this batch.
+  if ((await cursorStorage.loadCursor(account)) === previousCursor) {
+    await cursorStorage.saveCursor(account, cursor);
   }
 }
 

@@ -1,4 +1,3 @@
-import type {SyncedRecord} from '../../model/records';
 import type {SyncAccount, SyncMetadata} from '../../model/syncAccount';
 import type {Clock} from '../../platform/clock';
 import type {Database} from '../../platform/database';
@@ -23,21 +22,11 @@ export interface SyncServices {
 /** One exchange of records with one epoch of one account. */
 export interface SyncRun extends SyncServices {
   account: SyncAccount;
-  /** The `updatedAt` of each record that this run pushed, by `getRecordKey`. */
-  pushedVersions: Map<string, number>;
   /** Set when the run changes records that screens show. */
   needsReload: boolean;
 }
 
 export class RunCancelledError extends Error {}
-
-export function getRecordKey({type, id}: {type: string; id: string}): string {
-  return `${type}/${id}`;
-}
-
-export function isEcho(run: SyncRun, record: SyncedRecord): boolean {
-  return run.pushedVersions.get(getRecordKey(record)) === record.updatedAt;
-}
 
 /**
  * Runs a database task, unless a deletion, a sign-out or the switch has ended

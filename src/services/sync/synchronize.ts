@@ -90,12 +90,7 @@ export async function synchronize(services: SyncServices): Promise<void> {
     if (userId in pendingDeletions) {
       await sendDeletion(services, userId, pendingDeletions[userId]);
     }
-    const run: SyncRun = {
-      ...services,
-      account,
-      pushedVersions: new Map(),
-      needsReload: false,
-    };
+    const run: SyncRun = {...services, account, needsReload: false};
     if (!services.isSyncOn() || (await exchangeRecords(run))) {
       return;
     }

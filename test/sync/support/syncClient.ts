@@ -1,14 +1,11 @@
+import {getRecordKey} from '../../../src/model/records';
 import {getSyncStatus} from '../../../src/model/syncStatus';
+import {loadAllRecords} from '../../../src/services/db/backupRepository';
 import {buildFavouriteWrite} from '../../../src/services/db/collectionRepository';
-import {selectRecords} from '../../../src/services/db/recordRepository';
-import {RECORD_TYPES} from '../../../src/services/db/recordTables';
-import {
-  createAppStores,
-  startAppStores,
-} from '../../../src/stores/createAppStores';
 import {createDevice, type Device} from '../../createDevice';
 import {createFakeClock, type FakeClock} from '../../fakes/clock';
 import {flushPromises} from '../../flushPromises';
+import {startStores} from '../../startStores';
 import {createMemoryServer} from './memoryServer';
 import type {TestServer} from './testServer';
 
@@ -20,9 +17,7 @@ export function createTestClock() {
 
 /** Runs the app's real stores on `device`, without any screen. */
 export async function startClient(server: TestServer, device: Device) {
-  const stores = await createAppStores(device);
-  const stop = startAppStores(stores);
-  await flushPromises();
+  const stores = await startStores(device);
   const getSyncState = () => stores.syncStore.getState();
   const runAction = async (action: () => unknown) => {
     await action();
@@ -31,8 +26,6 @@ export async function startClient(server: TestServer, device: Device) {
 
   return {
     ...stores,
-    device,
-    stop,
     getSyncState,
     getStatus: () =>
       getSyncStatus(
@@ -44,14 +37,10 @@ export async function startClient(server: TestServer, device: Device) {
       device.database.selectValue(
         'SELECT COALESCE(SUM(total), 0) FROM daily_totals',
       ) as number,
-    listRecords: async () => {
-      const recordLists = await Promise.all(
-        RECORD_TYPES.map(type =>
-          selectRecords(device.database, type, 'ORDER BY id'),
-        ),
-      );
-      return recordLists.flat();
-    },
+    listRecords: async () =>
+      (await loadAllRecords(device.database)).sort((first, second) =>
+        getRecordKey(first) < getRecordKey(second) ? -1 : 1,
+      ),
 
     signIn: async (subject = SUBJECT) => {
       device.identityProvider.credential = await server.createCredential(
@@ -81,7 +70,7 @@ export async function startClient(server: TestServer, device: Device) {
         }
       }),
     relaunch: () => {
-      stop();
+      stores.stop();
       return startClient(server, device);
     },
   };

@@ -1,0 +1,67 @@
+import {
+  createDeviceWithHistory,
+  createHistory,
+} from '../../benchmarks/histories';
+import {createSyncFixture, startClient} from './support/syncClient';
+
+async function startUploader() {
+  const fixture = createSyncFixture();
+  const {server, clock} = fixture;
+  const device = await createDeviceWithHistory(createHistory(70), {
+    clock,
+    httpClient: server.httpClient,
+  });
+  return {...fixture, uploader: await startClient(server, device)};
+}
+
+it('moves a history of several pages', async () => {
+  const {uploader, addSignedInClient} = await startUploader();
+  await uploader.signIn();
+
+  const downloader = await addSignedInClient();
+
+  const records = await downloader.listRecords();
+  expect(records.length).toBeGreaterThan(2000);
+  expect(records).toEqual(await uploader.listRecords());
+});
+
+it('does not download its own upload', async () => {
+  const {uploader, server} = await startUploader();
+
+  await uploader.signIn();
+
+  const cursors = server.requests.flatMap(({input}) => input.since ?? []);
+  expect(cursors).toEqual([(await uploader.listRecords()).length]);
+});
+
+it('shows the stored pages when a later one fails, and then resumes', async () => {
+  const {uploader, addClient, server} = await startUploader();
+  await uploader.signIn();
+  const downloader = await addClient();
+  const {revision} = downloader.dataStore.getState();
+  let pullCount = 0;
+  server.isResponseDropped = route =>
+    route === 'GET /sync/pull' && ++pullCount >= 2;
+  await downloader.signIn();
+  expect(downloader.dataStore.getState().revision).toBeGreaterThan(revision);
+  server.isResponseDropped = () => false;
+  server.takeRoutes();
+
+  await downloader.sync();
+
+  expect(server.requests[0].input.since).toBeGreaterThanOrEqual(1000);
+  expect(downloader.getTotal()).toBe(uploader.getTotal());
+});
+
+it('halves the batch after a 413', async () => {
+  const {uploader, server, getServerTotal} = await startUploader();
+  server.limits.maxBatchSize = 300;
+
+  await uploader.signIn();
+
+  const sizes = server.requests.flatMap(
+    ({input}) => input.records?.length ?? [],
+  );
+  expect(sizes.slice(0, 4)).toEqual([1000, 500, 250, 250]);
+  expect(getServerTotal()).toBe(uploader.getTotal());
+});
