@@ -13,7 +13,8 @@ const SyncScreen: React.FC = () => {
   const needsChoice = useSync(state => state.pendingSignIn !== null);
   return (
     <StackScreen title={t('sync.title')}>
-      <ScrollColumn>
+      {/* The key resets the scroll offset, so the question starts in view. */}
+      <ScrollColumn key={String(needsChoice)}>
         {needsChoice ? <HistoryChoiceCard /> : <SyncStatusCard />}
         <AccountGroups />
         <Banner icon="shield-lock-outline" message={t('sync.privacy')} />

@@ -51,7 +51,7 @@ export const sync: Translation<'sync', 'tr'> = {
   otherAccount: {
     title: 'Bu farklı bir hesap',
     message:
-      'Bu cihazdaki geçmiş, daha önce kullandığınız hesaba ait. Bu geçmiş ne olsun?',
+      'Bu cihazdaki geçmiş, daha önce kullandığınız hesaba ait. Ne yapmak istersiniz?',
     merge: 'Bu hesapla birleştir',
     erase: 'Bu cihazdan sil',
     eraseTitle: 'Bu cihazdaki geçmiş silinsin mi?',
@@ -64,7 +64,7 @@ export const sync: Translation<'sync', 'tr'> = {
     title: 'Çıkış yapılsın mı?',
     message:
       'Bu cihaz artık eşitlenmez. Hiçbir şey silinmez: geçmişiniz burada, eşitlenenler de hesabınızda kalır.',
-    confirm: 'Bu cihazda çıkış yap',
+    confirm: 'Bu cihazdan çıkış yap',
   },
   deleteAccount: {
     action: 'Hesabı sil',
