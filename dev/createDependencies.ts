@@ -3,7 +3,7 @@ import {version} from '../package.json';
 import type {AppDependencies} from '../src/platform/dependencies';
 import {createSystemClock} from '../src/platform/systemClock';
 import type {DeviceStore} from './deviceStore';
-import type {SyncStorage} from './memoryStorage';
+import type {WebStorage} from './memoryStorage';
 import {createAppLifecycle} from './standIns/appLifecycle';
 import {connectivity} from './standIns/connectivity';
 import {createDatabaseOpener} from './standIns/database';
@@ -24,7 +24,7 @@ const API_PATH = '/api';
 interface PreviewEnvironment {
   query: URLSearchParams;
   isSample: boolean;
-  storage: SyncStorage;
+  storage: WebStorage;
   deviceStore: DeviceStore;
 }
 

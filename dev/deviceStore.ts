@@ -6,7 +6,7 @@ import type {WidgetSnapshot} from '../src/model/widgetSnapshot';
 import type {NotificationPermission} from '../src/platform/notifier';
 import type {Unsubscribe} from '../src/platform/subscription';
 import {addDomListener} from './addDomListener';
-import type {SyncStorage} from './memoryStorage';
+import type {WebStorage} from './memoryStorage';
 
 /** What a phone's operating system holds for the app, also across launches. */
 interface DeviceState {
@@ -25,7 +25,7 @@ export interface DeviceStore extends StoreApi<DeviceState> {
   addEventListener(event: DeviceEvent, listener: () => void): Unsubscribe;
 }
 
-export function createDeviceStore(storage: SyncStorage): DeviceStore {
+export function createDeviceStore(storage: WebStorage): DeviceStore {
   const events = new EventTarget();
   const store = createStore<DeviceState>()(
     persist(

@@ -1,6 +1,6 @@
-export type SyncStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
+export type WebStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 
-export function createMemoryStorage(): SyncStorage {
+export function createMemoryStorage(): WebStorage {
   const items = new Map<string, string>();
   return {
     getItem: key => items.get(key) ?? null,

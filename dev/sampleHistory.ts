@@ -26,7 +26,7 @@ function planDay(dayAge: number): SampleDay {
 }
 
 /** Today's sample taps follow a fixed timetable, part of which is still ahead. */
-function limitTimestamps(record: SyncedRecord, now: number): SyncedRecord {
+function clampTimestamps(record: SyncedRecord, now: number): SyncedRecord {
   const updatedAt = Math.min(record.updatedAt, now);
   return record.type === 'tally'
     ? {...record, updatedAt, data: {...record.data, lastTapAt: updatedAt}}
@@ -50,7 +50,7 @@ export async function seedSampleHistory({
   });
   await database.executeBatch([
     ...buildMerge(
-      records.map(record => limitTimestamps(record, now)),
+      records.map(record => clampTimestamps(record, now)),
       'backup',
     ),
     buildSettingWrite('dailyGoal', 500, now),

@@ -1,8 +1,8 @@
 import type {KeyValueStorage} from '../../src/platform/keyValueStorage';
-import type {SyncStorage} from '../memoryStorage';
+import type {WebStorage} from '../memoryStorage';
 
 export function createKeyValueStorage(
-  storage: SyncStorage,
+  storage: WebStorage,
   namespace: string,
 ): KeyValueStorage {
   return {

@@ -1,6 +1,7 @@
-import React, {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {radius, spacing} from '../theme/spacing';
 import AppText from './AppText';
 import Icon, {type IconName} from './Icon';
@@ -24,11 +25,7 @@ const Banner: React.FC<BannerProps> = ({
   const accentColor = isError ? 'danger' : 'primary';
   const backgroundColor = isError ? colors.dangerSurface : colors.surfaceTinted;
 
-  useEffect(() => {
-    if (isError) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [isError, message]);
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <View style={[styles.banner, {backgroundColor}]}>

@@ -4,7 +4,8 @@ import {useTheme} from '../contexts/ThemeContext';
 import {useLargeText} from '../hooks/useLargeText';
 import {spacing} from '../theme/spacing';
 import AppText from './AppText';
-import Icon, {type IconName} from './Icon';
+import DisclosureIcon from './DisclosureIcon';
+import type {IconName} from './Icon';
 import IconBadge from './IconBadge';
 import Touchable, {type TouchableProps} from './Touchable';
 
@@ -30,9 +31,7 @@ const ListRow: React.FC<ListRowProps> = ({
   value,
   isDestructive = false,
   onPress,
-  accessory = onPress && (
-    <Icon name="chevron-right" size={20} color="textSecondary" />
-  ),
+  accessory = onPress && <DisclosureIcon />,
   ...controlProps
 }) => {
   const {colors} = useTheme();

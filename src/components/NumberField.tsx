@@ -6,6 +6,7 @@ import {formatNumber} from '../i18n/formatNumber';
 import {parseAmount} from '../model/userInput';
 import {spacing} from '../theme/spacing';
 import Chip from './Chip';
+import ChipGroup from './ChipGroup';
 import TextField, {type TextFieldProps} from './TextField';
 
 interface NumberFieldProps extends TextFieldProps {
@@ -28,7 +29,7 @@ const NumberField: React.FC<NumberFieldProps> = ({presets, ...fieldProps}) => {
         inputAccessoryViewButtonLabel={t('common.done')}
         {...fieldProps}
       />
-      <View role="radiogroup" style={styles.presets}>
+      <ChipGroup>
         {presets.map(preset => (
           <Chip
             key={preset}
@@ -39,14 +40,13 @@ const NumberField: React.FC<NumberFieldProps> = ({presets, ...fieldProps}) => {
             }
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   field: {gap: spacing.md},
-  presets: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });
 
 export default NumberField;

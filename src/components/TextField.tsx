@@ -1,11 +1,7 @@
-import React, {useEffect, useState} from 'react';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import React, {useState} from 'react';
+import {StyleSheet, View, type TextInputProps} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {radius, spacing} from '../theme/spacing';
 import AppText from './AppText';
 import AppTextInput from './AppTextInput';
@@ -29,11 +25,7 @@ const TextField: React.FC<TextFieldProps> = ({
   const borderColor = errorMessage ? colors.danger : idleBorderColor;
   const caption = errorMessage ?? hint;
 
-  useEffect(() => {
-    if (errorMessage) {
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-    }
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>

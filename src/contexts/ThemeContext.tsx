@@ -4,7 +4,7 @@ import {isRightToLeft, type Language} from '../model/language';
 import type {Appearance} from '../model/settings';
 import {DARK_COLORS, LIGHT_COLORS, type Colors} from '../theme/colors';
 
-export interface Theme {
+interface Theme {
   colorScheme: 'light' | 'dark';
   colors: Colors;
   language: Language;

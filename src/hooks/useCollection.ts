@@ -1,13 +1,10 @@
-import {useMemo} from 'react';
-import {useTheme} from '../contexts/ThemeContext';
-import {CATALOGUE} from '../model/catalogue';
 import {
   filterCollection,
   type CollectionFilter,
   type CollectionItem,
 } from '../model/collection';
-import {createDhikrSearch} from '../model/dhikrSearch';
 import {loadFavouriteIds} from '../services/db/collectionRepository';
+import {useDhikrSearch} from './useDhikrSearch';
 import {useScreenQuery} from './useScreenQuery';
 import type {ScreenTask} from './useScreenTask';
 
@@ -21,15 +18,11 @@ export function useCollection(
   query: string,
   filter: CollectionFilter,
 ): Collection {
-  const {language} = useTheme();
   const favourites = useScreenQuery(loadFavouriteIds);
-  const searchDhikrs = useMemo(
-    () => createDhikrSearch(CATALOGUE, language),
-    [language],
-  );
+  const dhikrs = useDhikrSearch(query);
   const favouriteIds = favourites.status === 'loaded' ? favourites.data : [];
   return {
-    items: filterCollection(searchDhikrs(query), filter, favouriteIds),
+    items: filterCollection(dhikrs, filter, favouriteIds),
     favourites,
   };
 }

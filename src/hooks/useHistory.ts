@@ -36,7 +36,7 @@ export function useHistory(): ScreenTask<HistoryContent> {
   // A reload reads as many days as were listed, which keeps the scroll offset.
   const dayLimit = useRef(DAY_PAGE_SIZE);
   const [extendedList, setExtendedList] = useState<ExtendedList>();
-  const pageLoad = useSubmission(() => undefined);
+  const pageLoad = useSubmission();
   const query = useScreenQuery(
     useCallback(
       async (database: Database) => ({

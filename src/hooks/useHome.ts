@@ -29,7 +29,7 @@ export interface RoutineOffer {
   isSuggested: boolean;
 }
 
-export interface HomeContent {
+interface HomeContent {
   previousDays: DailyTotal[];
   completedPrayers: Prayer[];
   suggestedPrayer: PrayerChoice;

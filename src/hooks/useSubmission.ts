@@ -9,7 +9,7 @@ interface Submission {
 }
 
 /** Tracks the save of a form or dialog, which stays open when it fails. */
-export function useSubmission(onSuccess: () => void): Submission {
+export function useSubmission(onSuccess?: () => void): Submission {
   const {reportError} = useStores().dependencies;
   const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
   // A second press can arrive before the pending status has rendered.
@@ -24,7 +24,7 @@ export function useSubmission(onSuccess: () => void): Submission {
     try {
       await action();
       setStatus('idle');
-      onSuccess();
+      onSuccess?.();
     } catch (error) {
       reportError(error);
       setStatus('failed');

@@ -1,6 +1,7 @@
 import type {Language} from '../model/language';
 import {getWeekday, splitDate, type LocalDate} from '../utils/dates';
 import {toHijriDate} from '../utils/hijri';
+import {getMonthEnd} from '../utils/months';
 import {CALENDAR_NAMES} from './calendarNames';
 import {localizeDigits} from './formatNumber';
 
@@ -35,6 +36,32 @@ export function formatHijriDate(date: LocalDate, language: Language): string {
   const {year, month, day} = toHijriDate(date);
   const monthName = CALENDAR_NAMES[language].hijriMonths[month - 1];
   return localizeDigits(`${day} ${monthName} ${year}`, language);
+}
+
+/** For example "January 2027". */
+export function formatMonth(date: LocalDate, language: Language): string {
+  const {year, month} = splitDate(date);
+  return localizeDigits(
+    `${CALENDAR_NAMES[language].months[month - 1]} ${year}`,
+    language,
+  );
+}
+
+/** The Hijri months that a month spans, for example "Rajab – Sha‘ban 1448". */
+export function formatHijriMonths(
+  monthStart: LocalDate,
+  language: Language,
+): string {
+  const {hijriMonths} = CALENDAR_NAMES[language];
+  const first = toHijriDate(monthStart);
+  const last = toHijriDate(getMonthEnd(monthStart));
+  const firstYear = first.year === last.year ? '' : ` ${first.year}`;
+  const lastText = `${hijriMonths[last.month - 1]} ${last.year}`;
+  const text =
+    first.month === last.month
+      ? lastText
+      : `${hijriMonths[first.month - 1]}${firstYear} – ${lastText}`;
+  return localizeDigits(text, language);
 }
 
 /** For example "20:30" or "8:30 PM". */

@@ -5,6 +5,9 @@ import type {Dhikr} from '../model/dhikr';
 import type {Language} from '../model/language';
 import type {SequenceRun} from '../model/records';
 import {isAfterPrayerRoutine, isRoutineId} from '../model/routines';
+import {addDays, splitDate, type LocalDate} from '../utils/dates';
+import {formatShortDate} from './formatDate';
+import {localizeDigits} from './formatNumber';
 
 /** Returns the user's label, else the dhikr's title, else "Free dhikr". */
 export function getCounterTitle(
@@ -52,4 +55,39 @@ export function getStepTitle(dhikr: Dhikr, language: Language): string {
   return phrase !== null && phrase.length <= MAX_PHRASE_LENGTH
     ? phrase
     : dhikr.titles[language];
+}
+
+/** The short name of `dhikrId`, which can be null or from a later release. */
+export function getDhikrName(
+  dhikrId: string | null,
+  t: TFunction,
+  language: Language,
+): string {
+  const dhikr = findDhikr(dhikrId);
+  return dhikr
+    ? getStepTitle(dhikr, language)
+    : getCounterTitle({dhikrId, label: null}, t, language);
+}
+
+/** "Today", "Yesterday" or a short date, with the year unless it is today's. */
+export function getDayTitle(
+  date: LocalDate,
+  today: LocalDate,
+  t: TFunction,
+  language: Language,
+): string {
+  if (date === today) {
+    return t('common.today');
+  }
+  if (date === addDays(today, -1)) {
+    return t('common.yesterday');
+  }
+  const shortDate = formatShortDate(date, language);
+  const {year} = splitDate(date);
+  return year === splitDate(today).year
+    ? shortDate
+    : t('history.dateWithYear', {
+        date: shortDate,
+        year: localizeDigits(String(year), language),
+      });
 }

@@ -22,10 +22,6 @@ export interface Backup {
   records: SyncedRecord[];
 }
 
-export function getRecordKey({type, id}: SyncedRecord): string {
-  return `${type}/${id}`;
-}
-
 /**
  * Returns the entries of `preferences` that an import applies. They have no
  * `updatedAt`, so they replace only the defaults in `deviceSettings`.

@@ -1,7 +1,7 @@
 export const BEAD_COUNT = 33;
 const MAX_BEAD_COUNT = 34;
 
-export interface BeadProgress {
+interface BeadProgress {
   beadCount: number;
   /** Fractional while the current bead fills; from 0 to `beadCount`. */
   filledBeadCount: number;

@@ -7,7 +7,8 @@ import {type Dhikr, listOccasions, type Occasion} from './dhikr';
  */
 export const CATALOGUE = dhikrs as readonly Dhikr[];
 
-export function findDhikr(id: string): Dhikr | undefined {
+/** A null `id`, which a general counter has, matches no dhikr. */
+export function findDhikr(id: string | null): Dhikr | undefined {
   return CATALOGUE.find(dhikr => dhikr.id === id);
 }
 

@@ -14,6 +14,8 @@ export interface CounterKey {
   label: string | null;
 }
 
+export const FREE_DHIKR_KEY: CounterKey = {dhikrId: null, label: null};
+
 export interface Counter extends CounterKey {
   /** Two offline devices can each have started one. */
   openSessions: CounterSession[];
@@ -24,7 +26,7 @@ export interface Counter extends CounterKey {
   undoableTally: Tally | undefined;
 }
 
-export type Milestone = 'step' | 'completion';
+type Milestone = 'step' | 'completion';
 
 const FULL_TASBIH_COUNT = 100;
 
@@ -43,7 +45,7 @@ export function deriveCounter(
     openSessions.some(session => session.id === tally.parentId),
   );
   const activeSession = maxBy(openSessions, session => session.startedAt);
-  const dhikr = key.dhikrId === null ? undefined : findDhikr(key.dhikrId);
+  const dhikr = findDhikr(key.dhikrId);
   return {
     dhikrId: key.dhikrId,
     label: key.label,
@@ -57,7 +59,7 @@ export function deriveCounter(
   };
 }
 
-export interface Round {
+interface Round {
   /** Starts at 1. */
   roundNumber: number;
   /** From 1 to the round's length; 0 only before the first tap. */

@@ -10,7 +10,7 @@ import {
 import {listRunTallies} from './sequence';
 
 /** The prayers and routines whose run was completed today, on any device. */
-export interface DailyPractice {
+interface DailyPractice {
   completedPrayers: Prayer[];
   completedRoutineIds: DailyRoutineId[];
 }

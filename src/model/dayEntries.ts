@@ -1,4 +1,4 @@
-import {sumBy} from '../utils/arrays';
+import {groupBy, sumBy} from '../utils/arrays';
 import type {CounterKey} from './counter';
 import type {DailyTotal} from './progress';
 import type {SequenceRun} from './records';
@@ -42,18 +42,6 @@ export interface CounterGroup extends CounterKey {
 export interface DayEntries {
   counterGroups: CounterGroup[];
   runEntries: RunEntry[];
-}
-
-function groupBy<Item>(
-  items: Item[],
-  getKey: (item: Item) => string,
-): Item[][] {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
-  }
-  return [...groups.values()];
 }
 
 function sumCounts(steps: StepTotal[]): number {

@@ -66,7 +66,6 @@ export const dhikrSchema = narrationSchema.extend({
   furtherOccasions: z.array(occasionSchema),
 });
 
-export type LocalizedText = z.infer<typeof localizedTextSchema>;
 export type Category = z.infer<typeof categorySchema>;
 export type Citation = z.infer<typeof citationSchema>;
 export type Occasion = z.infer<typeof occasionSchema>;
@@ -84,4 +83,10 @@ export function listOccasions(dhikr: Dhikr): Occasion[] {
     supportingSources: dhikr.supportingSources,
   };
   return [ownOccasion, ...dhikr.furtherOccasions];
+}
+
+const MAX_SHORT_TEXT_LENGTH = 45;
+
+export function isLongDhikr(dhikr: Dhikr): boolean {
+  return dhikr.arabic.length > MAX_SHORT_TEXT_LENGTH;
 }

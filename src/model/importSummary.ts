@@ -1,12 +1,7 @@
 import {sumBy} from '../utils/arrays';
 import type {LocalDate} from '../utils/dates';
-import {
-  getRecordKey,
-  selectPreferenceChanges,
-  type Backup,
-  type Preferences,
-} from './backup';
-import type {SyncedRecord} from './records';
+import {selectPreferenceChanges, type Backup, type Preferences} from './backup';
+import {getRecordKey, type SyncedRecord} from './records';
 import type {DeviceSettings, SyncedSettings} from './settings';
 
 export type SettingName = keyof SyncedSettings | keyof Preferences;

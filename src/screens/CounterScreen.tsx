@@ -4,6 +4,7 @@ import StackScreen from '../components/StackScreen';
 import TaskResult from '../components/TaskResult';
 import {useStores} from '../contexts/StoresContext';
 import {useScreenTask} from '../hooks/useScreenTask';
+import {FREE_DHIKR_KEY} from '../model/counter';
 import type {RootScreenProps} from '../navigation/routes';
 
 /** Serves both the Counter and the General Counter routes. */
@@ -11,10 +12,7 @@ const CounterScreen: React.FC<
   RootScreenProps<'Counter' | 'GeneralCounter'>
 > = ({route: {params}}) => {
   const {open} = useStores().counterStore.getState();
-  const key = useMemo(
-    () => params && {dhikrId: null, label: null, ...params},
-    [params],
-  );
+  const key = useMemo(() => params && {...FREE_DHIKR_KEY, ...params}, [params]);
   const opening = useScreenTask(useCallback(() => open(key), [open, key]));
   return opening.status === 'loaded' ? (
     <CounterView />

@@ -17,7 +17,7 @@ import {useTheme} from '../contexts/ThemeContext';
 import {useDayEntries, useDeleteEntry} from '../hooks/useDayEntries';
 import {useToday} from '../hooks/useProgress';
 import {formatLongDate} from '../i18n/formatDate';
-import {getDayTitle} from '../i18n/historyTexts';
+import {getDayTitle} from '../i18n/titles';
 import type {RootScreenProps} from '../navigation/routes';
 
 const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {

@@ -1,6 +1,7 @@
 import {createStore, type StoreApi} from 'zustand';
 import {
   deriveCounter,
+  FREE_DHIKR_KEY,
   getMilestone,
   type Counter,
   type CounterKey,
@@ -95,7 +96,7 @@ export function createCounterStore(
     }
 
     return {
-      counter: deriveCounter({dhikrId: null, label: null}, records, deviceId),
+      counter: deriveCounter(FREE_DHIKR_KEY, records, deviceId),
 
       load: database => loadCounter(database, get().counter),
 

@@ -39,12 +39,12 @@ export async function createCoreStores(
   ]);
 
   const dataStore = createDataStore();
-  const countWrite = (): void =>
+  const incrementWriteCount = (): void =>
     dataStore.setState(({writeCount}) => ({writeCount: writeCount + 1}));
   const databaseQueue = createDatabaseQueue(database, clock, {
     onWriteSuccess: () => {
       dataStore.setState({hasUnsavedChanges: false});
-      countWrite();
+      incrementWriteCount();
     },
     onWriteFailure: error => {
       dataStore.setState({hasUnsavedChanges: true});
@@ -65,7 +65,7 @@ export async function createCoreStores(
     },
     saveEdit: async statements => {
       await databaseQueue.runTask(() => database.executeBatch(statements));
-      countWrite();
+      incrementWriteCount();
       await context.reloadData();
     },
     reloadData: () =>

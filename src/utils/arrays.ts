@@ -25,3 +25,16 @@ export function splitIntoChunks<Item>(
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/** Returns the groups in the order of their first items. */
+export function groupBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[][] {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    groups.set(key, [...(groups.get(key) ?? []), item]);
+  }
+  return [...groups.values()];
+}

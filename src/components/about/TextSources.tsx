@@ -23,7 +23,7 @@ const TextSources: React.FC = () => {
   const {t} = useTranslation();
   const {links} = useStores().dependencies;
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
-  const {submit, hasFailed} = useSubmission(() => undefined);
+  const {submit, hasFailed} = useSubmission();
   return (
     <>
       <ListGroup title={t('about.sources.title')}>

@@ -1,5 +1,5 @@
-import React, {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import React from 'react';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import Banner from '../Banner';
 
 interface SuccessBannerProps {
@@ -7,9 +7,7 @@ interface SuccessBannerProps {
 }
 
 const SuccessBanner: React.FC<SuccessBannerProps> = ({message}) => {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return <Banner icon="check-circle-outline" message={message} />;
 };
 

@@ -2,13 +2,13 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {listOccasionLabels} from '../../i18n/descriptions';
 import {listOccasions, type Dhikr} from '../../model/dhikr';
 import {spacing} from '../../theme/spacing';
 import AppText from '../AppText';
 import Card from '../Card';
 import OccasionEvidence from '../OccasionEvidence';
 import Tag from '../Tag';
-import {listOccasionLabels} from './occasionLabels';
 import VerseText from './VerseText';
 
 interface MeaningCardProps {

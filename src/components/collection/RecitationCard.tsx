@@ -2,11 +2,10 @@ import React from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getTransliteration} from '../../i18n/titles';
-import type {Dhikr} from '../../model/dhikr';
+import {isLongDhikr, type Dhikr} from '../../model/dhikr';
 import {spacing} from '../../theme/spacing';
 import ArabicText from '../ArabicText';
 import Card from '../Card';
-import {isLongDhikr} from '../counter/DhikrReading';
 import VerseText from './VerseText';
 
 interface RecitationCardProps {

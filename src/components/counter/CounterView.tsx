@@ -82,10 +82,7 @@ const CounterView: React.FC = () => {
         </ControlBar>
       }>
       <TapArea onTap={countTap}>
-        <CounterDisplay
-          dhikr={dhikrId === null ? undefined : findDhikr(dhikrId)}
-          onTap={countTap}
-        />
+        <CounterDisplay dhikr={findDhikr(dhikrId)} onTap={countTap} />
       </TapArea>
       {overlayName && (
         <CounterOverlay

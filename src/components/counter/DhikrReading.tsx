@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getTransliteration} from '../../i18n/titles';
-import type {Dhikr, Occasion} from '../../model/dhikr';
+import {isLongDhikr, type Dhikr, type Occasion} from '../../model/dhikr';
 import {spacing} from '../../theme/spacing';
 import AppText from '../AppText';
 import ArabicText from '../ArabicText';
@@ -11,12 +11,6 @@ import Card from '../Card';
 import Entrance from '../Entrance';
 import OccasionEvidence from '../OccasionEvidence';
 import ReadingScrollView from './ReadingScrollView';
-
-const SHORT_TEXT_LENGTH = 45;
-
-export function isLongDhikr(dhikr: Dhikr): boolean {
-  return dhikr.arabic.length > SHORT_TEXT_LENGTH;
-}
 
 interface DhikrReadingProps {
   dhikr: Dhikr;

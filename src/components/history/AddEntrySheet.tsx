@@ -6,7 +6,7 @@ import {useSaveEntry} from '../../hooks/useDayEntries';
 import {useInputField} from '../../hooks/useInputField';
 import {useSubmission} from '../../hooks/useSubmission';
 import {getCounterTitle} from '../../i18n/titles';
-import type {CounterKey} from '../../model/counter';
+import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter';
 import {parseAmount, parseLabel} from '../../model/userInput';
 import type {LocalDate} from '../../utils/dates';
 import Banner from '../Banner';
@@ -17,7 +17,7 @@ import NumberField from '../NumberField';
 import Sheet from '../Sheet';
 import TextField from '../TextField';
 import CalendarCard from './CalendarCard';
-import CounterChoice, {FREE_DHIKR_KEY} from './CounterChoice';
+import CounterChoice from './CounterChoice';
 import DayChoice from './DayChoice';
 
 const COUNT_PRESETS = [33, 100, 500, 1000];

@@ -6,7 +6,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useMonthTotals} from '../../hooks/useHistory';
 import {useToday} from '../../hooks/useProgress';
 import {CALENDAR_NAMES} from '../../i18n/calendarNames';
-import {formatHijriMonths, formatMonth} from '../../i18n/historyTexts';
+import {formatHijriMonths, formatMonth} from '../../i18n/formatDate';
 import {spacing} from '../../theme/spacing';
 import {addDays, type LocalDate} from '../../utils/dates';
 import {

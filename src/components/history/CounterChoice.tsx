@@ -1,14 +1,12 @@
-import React, {useMemo, useState} from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useDhikrSearch} from '../../hooks/useDhikrSearch';
 import {useScreenQuery} from '../../hooks/useScreenQuery';
-import {getCounterTitle, getTransliteration} from '../../i18n/titles';
-import {CATALOGUE} from '../../model/catalogue';
-import type {CounterKey} from '../../model/counter';
-import type {Dhikr} from '../../model/dhikr';
-import {createDhikrSearch} from '../../model/dhikrSearch';
-import type {Language} from '../../model/language';
+import {getOpeningWords} from '../../i18n/descriptions';
+import {getCounterTitle} from '../../i18n/titles';
+import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter';
 import {loadLabels} from '../../services/db/entryRepository';
 import {spacing} from '../../theme/spacing';
 import {normalizeSearchText} from '../../utils/searchText';
@@ -18,23 +16,6 @@ import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
 import OptionRow from '../OptionRow';
 import TaskResult from '../TaskResult';
-
-export const FREE_DHIKR_KEY: CounterKey = {dhikrId: null, label: null};
-
-const OPENING_WORD_COUNT = 7;
-
-/** The first words of `dhikr`, by which its user recognizes it. */
-function getOpeningWords(dhikr: Dhikr, language: Language): string | undefined {
-  // Only the dhikr font has the Qur'an's marks, and the title names the passage.
-  if (language === 'ar' && dhikr.source.collection === 'quran') {
-    return undefined;
-  }
-  const words = (getTransliteration(dhikr, language) ?? dhikr.arabic).split(
-    /\s+/,
-  );
-  const opening = words.slice(0, OPENING_WORD_COUNT).join(' ');
-  return words.length > OPENING_WORD_COUNT ? `${opening}…` : opening;
-}
 
 interface CounterChoiceProps {
   selectedKey: CounterKey | null;
@@ -54,12 +35,8 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
   // A sheet that shrank with the results would move the search field.
   const minHeight = useWindowDimensions().height;
   const labelsQuery = useScreenQuery(loadLabels);
-  const searchDhikrs = useMemo(
-    () => createDhikrSearch(CATALOGUE, language),
-    [language],
-  );
   const [query, setQuery] = useState('');
-  const dhikrs = searchDhikrs(query);
+  const dhikrs = useDhikrSearch(query);
 
   const matchesQuery = (key: CounterKey): boolean =>
     normalizeSearchText(getCounterTitle(key, t, language)).includes(

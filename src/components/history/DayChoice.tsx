@@ -1,12 +1,11 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useToday} from '../../hooks/useProgress';
-import {getDayTitle} from '../../i18n/historyTexts';
-import {spacing} from '../../theme/spacing';
+import {getDayTitle} from '../../i18n/titles';
 import {addDays, type LocalDate} from '../../utils/dates';
 import Chip from '../Chip';
+import ChipGroup from '../ChipGroup';
 
 interface DayChoiceProps {
   date: LocalDate;
@@ -25,10 +24,7 @@ const DayChoice: React.FC<DayChoiceProps> = ({
   const recentDates = [today, addDays(today, -1)];
   const isOtherDay = !recentDates.includes(date);
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('history.entry.day')}
-      style={styles.chips}>
+    <ChipGroup aria-label={t('history.entry.day')}>
       {recentDates.map(recentDate => (
         <Chip
           key={recentDate}
@@ -46,12 +42,8 @@ const DayChoice: React.FC<DayChoiceProps> = ({
         isSelected={isOtherDay}
         onPress={onOpenCalendar}
       />
-    </View>
+    </ChipGroup>
   );
 };
-
-const styles = StyleSheet.create({
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-});
 
 export default DayChoice;

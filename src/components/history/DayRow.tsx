@@ -3,14 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useLargeText} from '../../hooks/useLargeText';
+import {describeDayTotal} from '../../i18n/descriptions';
 import {joinPhrases} from '../../i18n/formatDate';
-import {describeDayTotal, getDayTitle} from '../../i18n/historyTexts';
+import {getDayTitle} from '../../i18n/titles';
 import type {DaySummary} from '../../model/history';
 import {isGoalMet} from '../../model/progress';
 import {radius, spacing} from '../../theme/spacing';
 import type {LocalDate} from '../../utils/dates';
 import AppText from '../AppText';
-import Icon from '../Icon';
+import DisclosureIcon from '../DisclosureIcon';
 import Touchable from '../Touchable';
 
 const COUNT_NAMES = [
@@ -78,7 +79,7 @@ const DayRow: React.FC<DayRowProps> = ({
           {isLargeText && total}
         </View>
         {!isLargeText && total}
-        <Icon name="chevron-right" size={20} color="textSecondary" />
+        <DisclosureIcon />
       </Touchable>
     </View>
   );

@@ -5,7 +5,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useLargeText} from '../../hooks/useLargeText';
 import {useProgress} from '../../hooks/useProgress';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getDhikrName} from '../../i18n/historyTexts';
+import {getDhikrName} from '../../i18n/titles';
 import {
   getDailyAverage,
   RECENT_DAY_COUNT,

@@ -12,7 +12,7 @@ import {spacing} from '../../theme/spacing';
 import AppText from '../AppText';
 import ArabicText from '../ArabicText';
 import Card from '../Card';
-import Icon from '../Icon';
+import DisclosureIcon from '../DisclosureIcon';
 
 interface LastUsedCardProps {
   counter: Counter;
@@ -24,7 +24,7 @@ const LastUsedCard: React.FC<LastUsedCardProps> = ({counter}) => {
   const navigation = useNavigation();
   const isLargeText = useLargeText();
   const {dhikrId, label, count, target} = counter;
-  const dhikr = dhikrId === null ? undefined : findDhikr(dhikrId);
+  const dhikr = findDhikr(dhikrId);
 
   const getCaption = (): string => {
     if (count === 0) {
@@ -61,7 +61,7 @@ const LastUsedCard: React.FC<LastUsedCardProps> = ({counter}) => {
           {dhikr.arabic}
         </ArabicText>
       )}
-      <Icon name="chevron-right" size={20} color="textSecondary" />
+      <DisclosureIcon />
     </Card>
   );
 };

@@ -3,7 +3,8 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RoutineOffer} from '../../hooks/useHome';
 import type {DailyRoutineId} from '../../model/routines';
-import Icon, {type IconName} from '../Icon';
+import DisclosureIcon from '../DisclosureIcon';
+import type {IconName} from '../Icon';
 import IconBadge from '../IconBadge';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
@@ -45,7 +46,7 @@ const RoutineRow: React.FC<RoutineOffer> = ({
   ) : (
     <>
       {isSuggested && <Tag title={t('home.routines.now')} />}
-      <Icon name="chevron-right" size={20} color="textSecondary" />
+      <DisclosureIcon />
     </>
   );
   return (

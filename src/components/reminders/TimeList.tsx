@@ -25,7 +25,7 @@ const TimeList: React.FC<TimeListProps> = ({onEdit}) => {
   const reminders = useReminders();
   const {times, isPermissionDenied, setSwitches, setTimeEnabled} = reminders;
   // The app's failure banner would be hidden behind the sheet.
-  const {submit, hasFailed} = useSubmission(() => undefined);
+  const {submit, hasFailed} = useSubmission();
   const suggestedTime = suggestReminderTime(times);
 
   return (

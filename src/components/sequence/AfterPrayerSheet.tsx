@@ -13,6 +13,7 @@ import {
 import type {RootScreenProps} from '../../navigation/routes';
 import {spacing} from '../../theme/spacing';
 import Chip from '../Chip';
+import ChipGroup from '../ChipGroup';
 import ListGroup from '../ListGroup';
 import OptionRow from '../OptionRow';
 import SectionTitle from '../SectionTitle';
@@ -47,7 +48,7 @@ const AfterPrayerSheet: React.FC<AfterPrayerSheetProps> = ({onClose}) => {
     <Sheet title={t('sequence.options.title')} onClose={onClose}>
       <View style={styles.section}>
         <SectionTitle title={t('sequence.options.prayer')} />
-        <View role="radiogroup" style={styles.prayers}>
+        <ChipGroup>
           {PRAYER_CHOICES.map(prayer => (
             <Chip
               key={prayer}
@@ -56,7 +57,7 @@ const AfterPrayerSheet: React.FC<AfterPrayerSheetProps> = ({onClose}) => {
               onPress={() => choosePrayer(prayer)}
             />
           ))}
-        </View>
+        </ChipGroup>
       </View>
       <ListGroup title={t('sequence.options.form')}>
         {AFTER_PRAYER_ROUTINE_IDS.map(routineId => (
@@ -75,7 +76,6 @@ const AfterPrayerSheet: React.FC<AfterPrayerSheetProps> = ({onClose}) => {
 
 const styles = StyleSheet.create({
   section: {gap: spacing.sm},
-  prayers: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });
 
 export default AfterPrayerSheet;

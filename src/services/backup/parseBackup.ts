@@ -1,5 +1,6 @@
-import {getRecordKey, type Backup} from '../../model/backup';
+import type {Backup} from '../../model/backup';
 import {
+  getRecordKey,
   getTallyId,
   syncedRecordSchema,
   type RecordType,

@@ -49,7 +49,7 @@ export async function loadCounterRecords(
   return {...EMPTY_RECORDS, sessions, tallies, unlistedCounts};
 }
 
-export interface GeneralCounterSummary {
+interface GeneralCounterSummary {
   label: string | null;
   count: number;
 }

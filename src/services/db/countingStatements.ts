@@ -22,7 +22,7 @@ const REMOVE_TAP_SQL = `
   WHERE id = ? AND count > 0`;
 
 /** Adds `tally.count` to the stored tally, creating it if needed. */
-export function buildTallyIncrement(tally: Tally, now: number): SqlStatement {
+function buildTallyIncrement(tally: Tally, now: number): SqlStatement {
   return {
     sql: ADD_TAPS_SQL,
     params: [

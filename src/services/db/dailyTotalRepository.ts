@@ -1,7 +1,7 @@
 import type {DailyTotal, Progress} from '../../model/progress';
 import type {Database} from '../../platform/database';
 import {addDays, countDaysBetween, type LocalDate} from '../../utils/dates';
-import {buildPastGoalSql, CURRENT_GOAL_SQL} from './dayGoalStatements';
+import {buildDayGoalSql, CURRENT_GOAL_SQL} from './dayGoalStatements';
 
 /**
  * Subquery of the days that have counts, as `date`, `total` and `goal`. The
@@ -9,8 +9,7 @@ import {buildPastGoalSql, CURRENT_GOAL_SQL} from './dayGoalStatements';
  */
 export const COUNTED_DAYS_SQL = `(
   SELECT date, total,
-    CASE WHEN date = ?1 THEN ${CURRENT_GOAL_SQL}
-      ELSE ${buildPastGoalSql('date')} END AS goal
+    ${buildDayGoalSql('date')} AS goal
   FROM daily_totals WHERE total > 0)`;
 
 /** Returns the days with counts from `startDate` to `endDate`, ascending. */
@@ -23,6 +22,26 @@ export function loadDailyTotals(
   return database.query<DailyTotal>(
     `SELECT date, total, goal FROM ${COUNTED_DAYS_SQL}
       WHERE date BETWEEN ?2 AND ?3 ORDER BY date`,
+    [today, startDate, endDate],
+  );
+}
+
+/** Returns every day from `startDate` to `endDate`, also those without counts. */
+export function loadConsecutiveDays(
+  database: Database,
+  today: LocalDate,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<DailyTotal[]> {
+  return database.query<DailyTotal>(
+    `WITH RECURSIVE calendar (day) AS (
+        SELECT ?2
+        UNION ALL
+        SELECT date(day, '+1 day') FROM calendar WHERE day < ?3)
+      SELECT day AS date, COALESCE(total, 0) AS total,
+        ${buildDayGoalSql('day')} AS goal
+      FROM calendar LEFT JOIN daily_totals ON daily_totals.date = day
+      ORDER BY day`,
     [today, startDate, endDate],
   );
 }

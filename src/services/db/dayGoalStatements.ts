@@ -10,14 +10,15 @@ export const CURRENT_GOAL_SQL = `COALESCE(
   ${DEFAULT_DAILY_GOAL})`;
 
 /**
- * SQL expression of the goal of the past day `dateSql`: its own, else the
- * nearest earlier one, else the setting.
+ * SQL expression of the goal of the day `dateSql`. Today, which the query binds
+ * as `?1`, has the setting. Another day has its own goal, else the nearest
+ * earlier one, else the setting.
  */
-export function buildPastGoalSql(dateSql: string): string {
-  return `COALESCE(
+export function buildDayGoalSql(dateSql: string): string {
+  return `CASE WHEN ${dateSql} = ?1 THEN ${CURRENT_GOAL_SQL} ELSE COALESCE(
     (SELECT goal FROM day_goals WHERE id <= ${dateSql} AND deleted = 0
       ORDER BY id DESC LIMIT 1),
-    ${CURRENT_GOAL_SQL})`;
+    ${CURRENT_GOAL_SQL}) END`;
 }
 
 const TODAY_GOAL_WRITE_SQL = `

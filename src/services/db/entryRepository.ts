@@ -1,7 +1,7 @@
 import type {DayRecords, DayRun, StepTotal} from '../../model/dayEntries';
 import type {Database} from '../../platform/database';
 import type {LocalDate} from '../../utils/dates';
-import {loadConsecutiveDays} from './historyRepository';
+import {loadConsecutiveDays} from './dailyTotalRepository';
 import {listDataColumns} from './recordTables';
 
 /** Includes the tallies whose session or run is absent or deleted. */

@@ -4,36 +4,13 @@ import {
   type DaySummary,
   type HistoryOverview,
 } from '../../model/history';
-import type {DailyTotal} from '../../model/progress';
 import {AFTER_PRAYER_ROUTINE_IDS} from '../../model/routines';
 import type {Database} from '../../platform/database';
 import {addDays, type LocalDate} from '../../utils/dates';
 import {getMonthStart} from '../../utils/months';
-import {COUNTED_DAYS_SQL} from './dailyTotalRepository';
-import {buildPastGoalSql, CURRENT_GOAL_SQL} from './dayGoalStatements';
+import {COUNTED_DAYS_SQL, loadConsecutiveDays} from './dailyTotalRepository';
 
 export const DAY_PAGE_SIZE = 20;
-
-/** Returns every day from `startDate` to `endDate`, also those without counts. */
-export function loadConsecutiveDays(
-  database: Database,
-  today: LocalDate,
-  startDate: LocalDate,
-  endDate: LocalDate,
-): Promise<DailyTotal[]> {
-  return database.query<DailyTotal>(
-    `WITH RECURSIVE calendar (day) AS (
-        SELECT ?2
-        UNION ALL
-        SELECT date(day, '+1 day') FROM calendar WHERE day < ?3)
-      SELECT day AS date, COALESCE(total, 0) AS total,
-        CASE WHEN day = ?1 THEN ${CURRENT_GOAL_SQL}
-          ELSE ${buildPastGoalSql('day')} END AS goal
-      FROM calendar LEFT JOIN daily_totals ON daily_totals.date = day
-      ORDER BY day`,
-    [today, startDate, endDate],
-  );
-}
 
 const GOAL_DAYS_SQL = `${COUNTED_DAYS_SQL} WHERE date <= ?1 AND total >= goal`;
 
