@@ -17,6 +17,10 @@ import {
 import {FakeTimePicker} from './fakes/timePicker';
 import {createFakeWidgetStore} from './fakes/widgetStore';
 
+/** The local date on which a device's clock starts by default. */
+export const TODAY = '2027-01-10';
+export const YESTERDAY = '2027-01-09';
+
 export interface DeviceOptions {
   /** ISO 8601. The default is Sunday 10 January 2027, 13:00 in Istanbul. */
   time?: string;
@@ -29,9 +33,9 @@ export interface DeviceOptions {
   httpClient?: AxiosInstance;
 }
 
-/** Returns `AppDependencies` made of fakes. It outlives an app, like a phone. */
+/** Returns `AppDependencies` made of fakes, whose state persists across launches. */
 export function createDevice({
-  time = '2027-01-10T13:00:00+03:00',
+  time = `${TODAY}T13:00:00+03:00`,
   timeZone = 'Europe/Istanbul',
   clock = createFakeClock(time, timeZone),
   languageTags = ['en-GB'],

@@ -9,7 +9,6 @@ import {
 import {migrateDatabase} from '../src/services/db/migrateDatabase';
 import {buildMerge} from '../src/services/db/recordStatements';
 import {createDevice, type DeviceOptions} from './createDevice';
-import {launchApp} from './launchApp';
 
 // These records come from another device, at 09:00 UTC of their date.
 const DEVICE_ID = 'tablet';
@@ -103,13 +102,4 @@ export async function createSyncedDevice(
   await migrateDatabase(device.database);
   await device.database.executeBatch(buildMerge(records, 'server'));
   return device;
-}
-
-export async function launchHistory(
-  records: SyncedRecord[] = [],
-  options?: DeviceOptions,
-) {
-  const app = await launchApp(await createSyncedDevice(records, options));
-  await app.pressTestId('tab-history');
-  return app;
 }

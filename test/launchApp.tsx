@@ -23,8 +23,8 @@ export function createTouchEvent(identifier = 0, pageX = 200, pageY = 400) {
 
 /** Renders the whole app on `device`, with helpers that act as its user. */
 export async function launchApp(device: Device = createDevice()) {
-  // The app's own timers run on the device's clock. This holds back those of
-  // lists and navigators, which would fire between the steps of a test.
+  // The app's own timers run on the device's clock. Fake timers keep those of
+  // lists and navigators from firing between the steps of a test.
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });

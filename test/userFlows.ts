@@ -1,7 +1,13 @@
 import {STEP_ADVANCE_DELAY_MS} from '../src/model/sequence';
-import type {LaunchedApp} from './launchApp';
+import {launchApp, type LaunchedApp} from './launchApp';
 
-// These flows use the English interface, and start and end on the tabs.
+export async function launchGeneralCounter() {
+  const app = await launchApp();
+  await app.pressTestId('shortcut-general-counter');
+  return app;
+}
+
+// The flows below use the English interface, and start and end on the tabs.
 
 export async function countFreely(app: LaunchedApp, tapCount: number) {
   await app.pressTestId('tab-home');

@@ -1,6 +1,7 @@
+import {createTallyRecord} from '../../test/historyRecords';
 import {preferencesSchema} from './backup';
 import {summarizeImport} from './importSummary';
-import {getTallyId, type SyncedRecord} from './records';
+import type {SyncedRecord} from './records';
 import {deviceSettingsSchema} from './settings';
 
 const DEFAULT_SETTINGS = deviceSettingsSchema.parse({});
@@ -10,16 +11,7 @@ function createTally(
   count: number,
   updatedAt: number,
 ): SyncedRecord {
-  const data = {
-    parentId: 'session',
-    stepIndex: 0,
-    deviceId: 'phone',
-    date,
-    dhikrId: null,
-    count,
-    lastTapAt: 0,
-  };
-  return {type: 'tally', id: getTallyId(data), updatedAt, deleted: false, data};
+  return {...createTallyRecord('session', date, count), updatedAt};
 }
 
 function createFavourite(updatedAt: number, deleted: boolean): SyncedRecord {

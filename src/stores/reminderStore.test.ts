@@ -108,7 +108,7 @@ describe('reminder reconciliation', () => {
       await startWithReminders();
     const {schedule} = notifier;
     notifier.schedule = async notice => {
-      await new Promise<void>(resolve => clock.startTimer(resolve, 300));
+      await clock.createDelay(300);
       await schedule(notice);
     };
 

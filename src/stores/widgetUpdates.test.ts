@@ -85,7 +85,7 @@ describe('the widget snapshot', () => {
     const writtenTotals: number[] = [];
     widgetStore.writeSnapshot = ({entries}) => {
       writtenTotals.push(entries[0].total);
-      return new Promise(resolve => clock.startTimer(resolve, 50));
+      return clock.createDelay(50);
     };
 
     await tapCounter(5);
@@ -107,8 +107,7 @@ describe('the widget snapshot', () => {
   it('reloads at once after a write that ends in the background', async () => {
     const {tapCounter, widgetStore, clock, setLifecycleState} =
       await startWidgets();
-    widgetStore.writeSnapshot = () =>
-      new Promise(resolve => clock.startTimer(resolve, 50));
+    widgetStore.writeSnapshot = () => clock.createDelay(50);
     await tapCounter(1);
     await setLifecycleState('background');
     const reloadWidgets = jest.spyOn(widgetStore, 'reloadWidgets');

@@ -1,6 +1,6 @@
 import {RECORD_TABLES} from '../../src/services/db/recordTables';
 import {launchApp} from '../launchApp';
-import {countSteps} from '../userFlows';
+import {countSteps, launchGeneralCounter} from '../userFlows';
 
 describe('1. First launch', () => {
   it('shows 0 of 100 on Home', async () => {
@@ -31,8 +31,7 @@ describe('1. First launch', () => {
 
 describe('2. Counting and resuming', () => {
   it('finds 12 taps on Home and in the counter after a kill', async () => {
-    const firstLaunch = await launchApp();
-    await firstLaunch.pressTestId('shortcut-general-counter');
+    const firstLaunch = await launchGeneralCounter();
     await firstLaunch.tap(12);
 
     const app = await firstLaunch.relaunch();
@@ -45,8 +44,7 @@ describe('2. Counting and resuming', () => {
 
 describe('3. Undo floor', () => {
   it('stays at 0 after two undos from 1', async () => {
-    const app = await launchApp();
-    await app.pressTestId('shortcut-general-counter');
+    const app = await launchGeneralCounter();
     await app.tap();
 
     await app.pressTestId('undo-button');

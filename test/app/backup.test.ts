@@ -12,7 +12,7 @@ import {createPickedFile} from '../fakes/fileAccess';
 import {launchApp, type LaunchedApp} from '../launchApp';
 import {completeSequence, countFreely, setDailyGoal} from '../userFlows';
 
-async function launchOnBackup() {
+async function launchBackup() {
   const app = await launchApp();
   await openBackup(app);
   return app;
@@ -25,7 +25,7 @@ function getStoredTotal(app: LaunchedApp) {
 }
 
 describe('moving to a new phone', () => {
-  async function exportOldPhone() {
+  async function exportFromSourceDevice() {
     const app = await launchApp();
     await setDailyGoal(app, '500');
     await app.press('Haptics', 'switch');
@@ -39,8 +39,8 @@ describe('moving to a new phone', () => {
   }
 
   it('carries every record', async () => {
-    const {text, records} = await exportOldPhone();
-    const app = await launchOnBackup();
+    const {text, records} = await exportFromSourceDevice();
+    const app = await launchBackup();
 
     await importFile(app, text);
 
@@ -49,8 +49,8 @@ describe('moving to a new phone', () => {
   });
 
   it('shows the imported counts and preferences without a restart', async () => {
-    const {text} = await exportOldPhone();
-    const app = await launchOnBackup();
+    const {text} = await exportFromSourceDevice();
+    const app = await launchBackup();
 
     await importFile(app, text);
     await app.press('Back');
@@ -61,7 +61,7 @@ describe('moving to a new phone', () => {
   });
 
   it('keeps what the new phone has already counted', async () => {
-    const {text} = await exportOldPhone();
+    const {text} = await exportFromSourceDevice();
     const app = await launchApp();
     await countFreely(app, 5);
     await openBackup(app);
@@ -75,8 +75,8 @@ describe('moving to a new phone', () => {
   });
 
   it('finds nothing new in a second import', async () => {
-    const {text} = await exportOldPhone();
-    const app = await launchOnBackup();
+    const {text} = await exportFromSourceDevice();
+    const app = await launchBackup();
     await importFile(app, text);
 
     await chooseFile(app, text);
@@ -89,7 +89,7 @@ describe('moving to a new phone', () => {
 
 describe('export', () => {
   it('names the file after the local date and confirms the save', async () => {
-    const app = await launchOnBackup();
+    const app = await launchBackup();
 
     await exportFile(app);
 
@@ -123,7 +123,7 @@ describe('export', () => {
   });
 
   it('shows no message when the dialog is cancelled', async () => {
-    const app = await launchOnBackup();
+    const app = await launchBackup();
     app.device.fileAccess.saveResult = 'cancelled';
 
     await runOperation(app, 'Export a backup');
@@ -132,7 +132,7 @@ describe('export', () => {
   });
 
   it('reports a failed save', async () => {
-    const app = await launchOnBackup();
+    const app = await launchBackup();
     app.device.fileAccess.saveResult = 'failed';
 
     await runOperation(app, 'Export a backup');
@@ -141,7 +141,7 @@ describe('export', () => {
   });
 
   it('runs once when pressed twice', async () => {
-    const app = await launchOnBackup();
+    const app = await launchBackup();
     const button = app.getByRole('button', {name: 'Export a backup'});
 
     fireEvent.press(button);
@@ -154,7 +154,7 @@ describe('export', () => {
 
 describe('import', () => {
   it('restores the stored version 1 backup', async () => {
-    const app = await launchOnBackup();
+    const app = await launchBackup();
 
     await importFile(app, VERSION_1_BACKUP);
 
@@ -172,7 +172,7 @@ describe('import', () => {
   });
 
   it('shows what it will add, and writes nothing before confirmation', async () => {
-    const app = await launchOnBackup();
+    const app = await launchBackup();
 
     await chooseFile(app, VERSION_1_BACKUP);
 
@@ -198,7 +198,7 @@ describe('import', () => {
   });
 
   it('shows that it is working, and stays open until it ends', async () => {
-    const app = await launchOnBackup();
+    const app = await launchBackup();
     await chooseFile(app, VERSION_1_BACKUP);
     app.device.database.writeDelayMs = 5000;
 
@@ -209,7 +209,7 @@ describe('import', () => {
   });
 
   it('changes nothing when a write fails halfway', async () => {
-    const app = await launchOnBackup();
+    const app = await launchBackup();
     app.device.database.connection.exec(`
       CREATE TRIGGER fail_last_tally BEFORE INSERT ON tallies
       WHEN NEW.count = 34 BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
@@ -225,7 +225,7 @@ describe('import', () => {
   });
 
   it('can be retried after a failed write', async () => {
-    const app = await launchOnBackup();
+    const app = await launchBackup();
     app.device.database.failingWriteCount = 1;
     await importFile(app, VERSION_1_BACKUP);
 
@@ -235,7 +235,7 @@ describe('import', () => {
   });
 
   it('shows no message when the dialog is cancelled', async () => {
-    const app = await launchOnBackup();
+    const app = await launchBackup();
 
     await runOperation(app, 'Choose a backup file');
 
@@ -286,7 +286,7 @@ describe('a refused file', () => {
   ])(
     'names the cause and changes nothing when it %s',
     async (_, file, message) => {
-      const app = await launchOnBackup();
+      const app = await launchBackup();
       app.device.fileAccess.pickedFile = file;
 
       await runOperation(app, 'Choose a backup file');

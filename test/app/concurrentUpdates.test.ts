@@ -3,7 +3,7 @@ import {createDevice, type Device} from '../createDevice';
 import {flushPromises} from '../flushPromises';
 import {startStores} from '../startStores';
 
-const SETTLE_DURATION_MS = 10_000;
+const DRAIN_DURATION_MS = 10_000;
 const ACTIONS = [
   'tap',
   'tap',
@@ -24,7 +24,7 @@ function delayNativeCalls(device: Device, delayMs: number) {
     for (const name of methodNames) {
       const method = Reflect.get(target, name);
       Reflect.set(target, name, async (...args: unknown[]) => {
-        await new Promise<void>(resolve => clock.startTimer(resolve, delayMs));
+        await clock.createDelay(delayMs);
         return method(...args);
       });
     }
@@ -83,11 +83,11 @@ async function runActions(steps: [Action, number][], delayMs: number) {
     await flushPromises();
     await device.clock.advance(pauseMs);
   }
-  await device.clock.advance(SETTLE_DURATION_MS);
+  await device.clock.advance(DRAIN_DURATION_MS);
   return {device, expected};
 }
 
-it('settles on the current count after any actions with slow native calls', () =>
+it('converges on the current count after any actions with slow native calls', () =>
   fc.assert(
     fc.asyncProperty(
       fc.array(

@@ -1,15 +1,9 @@
 import {fireEvent} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {launchApp, settle} from '../launchApp';
-import {countFreely} from '../userFlows';
+import {countFreely, launchGeneralCounter} from '../userFlows';
 
-async function openGeneralCounter() {
-  const app = await launchApp();
-  await app.pressTestId('shortcut-general-counter');
-  return app;
-}
-
-async function openDhikrCounter() {
+async function launchDhikrCounter() {
   const app = await launchApp();
   await app.openLink('dhakir://counter/subhanallah');
   return app;
@@ -30,7 +24,7 @@ async function enterTarget(app, text) {
 
 describe('opening', () => {
   it('creates no session', async () => {
-    const app = await openDhikrCounter();
+    const app = await launchDhikrCounter();
 
     expect(
       app.device.database.selectRows('SELECT * FROM counter_sessions'),
@@ -38,7 +32,7 @@ describe('opening', () => {
   });
 
   it('keeps the screen awake during a pause', async () => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
 
     await app.advanceTime(120_000);
 
@@ -46,7 +40,7 @@ describe('opening', () => {
   });
 
   it('lets the screen sleep again after leaving', async () => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
 
     await app.press('Back');
 
@@ -54,7 +48,7 @@ describe('opening', () => {
   });
 
   it('resumes the last-used dhikr from Home', async () => {
-    const app = await openDhikrCounter();
+    const app = await launchDhikrCounter();
     await app.tap(40);
     await app.press('Back');
 
@@ -66,7 +60,7 @@ describe('opening', () => {
 
 describe('reset', () => {
   it('says that the day keeps the taps', async () => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
     await app.tap(20);
 
     await app.press('Reset');
@@ -77,7 +71,7 @@ describe('reset', () => {
   });
 
   it('changes nothing when it is cancelled', async () => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
     await app.tap(20);
 
     await app.press('Reset');
@@ -87,7 +81,7 @@ describe('reset', () => {
   });
 
   it('reads 1 on the counter and 21 on Home after 20, reset, 1 and a relaunch', async () => {
-    const firstLaunch = await openGeneralCounter();
+    const firstLaunch = await launchGeneralCounter();
     await firstLaunch.tap(20);
     await resetCounter(firstLaunch);
     await firstLaunch.tap();
@@ -100,7 +94,7 @@ describe('reset', () => {
   });
 
   it('keeps the target', async () => {
-    const app = await openDhikrCounter();
+    const app = await launchDhikrCounter();
     await enterTarget(app, '7');
     await app.tap(3);
 
@@ -112,7 +106,7 @@ describe('reset', () => {
 
 describe('finish', () => {
   it('closes the session and keeps its taps in the day', async () => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
     await app.tap(9);
 
     await app.press('More options');
@@ -126,7 +120,7 @@ describe('finish', () => {
 
 describe('undo', () => {
   it('removes one tap and adds none', async () => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
     await app.tap(5);
 
     await app.pressTestId('undo-button');
@@ -149,7 +143,7 @@ describe('undo', () => {
 
 describe('target', () => {
   it('continues into a second round', async () => {
-    const app = await openDhikrCounter();
+    const app = await launchDhikrCounter();
     await enterTarget(app, '33');
 
     await app.tap(34);
@@ -159,7 +153,7 @@ describe('target', () => {
   });
 
   it('is removed by an empty field', async () => {
-    const app = await openDhikrCounter();
+    const app = await launchDhikrCounter();
 
     await enterTarget(app, '');
 
@@ -167,7 +161,7 @@ describe('target', () => {
   });
 
   it('names the rule and stores nothing when it is out of range', async () => {
-    const app = await openDhikrCounter();
+    const app = await launchDhikrCounter();
 
     await enterTarget(app, '100001');
 
@@ -180,7 +174,7 @@ describe('target', () => {
   });
 
   it('is not offered by the general counter', async () => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
 
     expect(app.queryByRole('button', {name: 'Target'})).toBeNull();
   });
@@ -188,7 +182,7 @@ describe('target', () => {
 
 describe('feedback', () => {
   it('makes taps 33, 66 and 100 feel different from tap 32', async () => {
-    const app = await openDhikrCounter();
+    const app = await launchDhikrCounter();
 
     await app.tap(100);
 
@@ -202,7 +196,7 @@ describe('feedback', () => {
   });
 
   it('plays no cue when haptics are off', async () => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
     await app.press('Haptics', 'switch');
 
     await app.tap(33);
@@ -211,7 +205,7 @@ describe('feedback', () => {
   });
 
   it('counts a VoiceOver activation', async () => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
 
     await settle(() =>
       fireEvent(app.getByRole('button', {name: 'Count'}), 'accessibilityTap'),
@@ -223,7 +217,7 @@ describe('feedback', () => {
   });
 
   it('announces milestones only', async () => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
     const announce = jest
       .spyOn(AccessibilityInfo, 'announceForAccessibility')
       .mockClear();

@@ -7,7 +7,7 @@ function getDailyTotals(app) {
   return Object.fromEntries(rows.map(({date, total}) => [date, total]));
 }
 
-async function meetGoalAt(app, times) {
+async function countToGoalAt(app, times) {
   for (const time of times) {
     await app.returnAt(time);
     await countFreely(app, 100);
@@ -56,9 +56,9 @@ describe('midnight', () => {
 });
 
 describe('a flight from Istanbul to New York', () => {
-  async function landInNewYork() {
+  async function launchAfterZoneChange() {
     const app = await launchApp();
-    await meetGoalAt(app, [
+    await countToGoalAt(app, [
       '2027-01-10T13:00:00+03:00',
       '2027-01-11T09:00:00+03:00',
     ]);
@@ -69,13 +69,13 @@ describe('a flight from Istanbul to New York', () => {
   }
 
   it('leaves the streak unchanged', async () => {
-    const app = await landInNewYork();
+    const app = await launchAfterZoneChange();
 
     expect(app.getByText('2-day streak')).toBeOnTheScreen();
   });
 
   it('dates new taps in New York, and moves no earlier tap', async () => {
-    const app = await landInNewYork();
+    const app = await launchAfterZoneChange();
 
     await countFreely(app, 7);
 
@@ -104,7 +104,7 @@ describe('the streak', () => {
   ])('counts a %s day once', async (_, times) => {
     const app = await launchApp(createDevice({timeZone: 'America/New_York'}));
 
-    await meetGoalAt(app, times);
+    await countToGoalAt(app, times);
 
     expect(app.getByText('3-day streak')).toBeOnTheScreen();
   });
@@ -129,7 +129,7 @@ describe('the streak', () => {
 
   it('keeps past days when the goal rises', async () => {
     const app = await launchApp();
-    await meetGoalAt(app, [
+    await countToGoalAt(app, [
       '2027-01-10T13:00:00+03:00',
       '2027-01-11T13:00:00+03:00',
     ]);

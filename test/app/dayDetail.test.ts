@@ -1,13 +1,8 @@
 import type {SyncedRecord} from '../../src/model/records';
-import {
-  createRunRecords,
-  createSessionRecords,
-  launchHistory,
-} from '../historyRecords';
+import {TODAY, YESTERDAY} from '../createDevice';
+import {launchHistory} from '../historyFlows';
+import {createRunRecords, createSessionRecords} from '../historyRecords';
 import {completeSequence, countFreely, countSteps} from '../userFlows';
-
-const TODAY = '2027-01-10';
-const YESTERDAY = '2027-01-09';
 
 async function launchDay(date: string, records: SyncedRecord[]) {
   const app = await launchHistory(records);

@@ -1,6 +1,6 @@
 import {createDevice} from '../createDevice';
 import {launchApp, settle} from '../launchApp';
-import {countFreely} from '../userFlows';
+import {countFreely, launchGeneralCounter} from '../userFlows';
 
 function launchWithUrl(url: string) {
   const device = createDevice();
@@ -121,8 +121,7 @@ describe('a deep link', () => {
     'dhakir://sequence/',
     'dhakir://',
   ])('opens Home for %s', async url => {
-    const app = await launchApp();
-    await app.pressTestId('shortcut-general-counter');
+    const app = await launchGeneralCounter();
 
     await app.openLink(url);
 

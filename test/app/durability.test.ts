@@ -1,15 +1,9 @@
 import {WRITE_RETRY_DELAY_MS} from '../../src/services/db/databaseQueue';
 import {createDevice} from '../createDevice';
 import {launchApp, settle} from '../launchApp';
-import {countFreely} from '../userFlows';
+import {countFreely, launchGeneralCounter} from '../userFlows';
 
 const UNSAVED_MESSAGE = /not saved yet/;
-
-async function openCounter() {
-  const app = await launchApp();
-  await app.pressTestId('shortcut-general-counter');
-  return app;
-}
 
 function getStoredTotals({device: {database}}) {
   return [
@@ -21,7 +15,7 @@ function getStoredTotals({device: {database}}) {
 
 describe('a slow database', () => {
   it('stores exactly 1,000 of 1,000 taps', async () => {
-    const app = await openCounter();
+    const app = await launchGeneralCounter();
     app.device.database.writeDelayMs = 130;
 
     for (let burst = 0; burst < 100; burst++) {
@@ -34,7 +28,7 @@ describe('a slow database', () => {
   });
 
   it('does not delay the count on screen', async () => {
-    const app = await openCounter();
+    const app = await launchGeneralCounter();
     app.device.database.writeDelayMs = 5000;
 
     await app.tap(3);
@@ -45,7 +39,7 @@ describe('a slow database', () => {
 
 describe('a failed write', () => {
   it('shows that the taps are not saved yet', async () => {
-    const app = await openCounter();
+    const app = await launchGeneralCounter();
     app.device.database.failingWriteCount = 1;
 
     await app.tap(4);
@@ -53,8 +47,8 @@ describe('a failed write', () => {
     expect(app.getByText(UNSAVED_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('is retried, and the message goes', async () => {
-    const app = await openCounter();
+  it('is retried, and the message is removed', async () => {
+    const app = await launchGeneralCounter();
     app.device.database.failingWriteCount = 1;
     await app.tap(4);
 

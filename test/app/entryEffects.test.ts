@@ -1,9 +1,9 @@
 import type {SyncedRecord} from '../../src/model/records';
-import {createSessionRecords, launchHistory} from '../historyRecords';
+import {TODAY} from '../createDevice';
+import {launchHistory, saveCount} from '../historyFlows';
+import {createSessionRecords} from '../historyRecords';
 import type {LaunchedApp} from '../launchApp';
 import {pressReminderSwitch} from '../reminderFlows';
-
-const TODAY = '2027-01-10';
 
 async function launchWithReminders(records: SyncedRecord[] = []) {
   const app = await launchHistory(records);
@@ -15,8 +15,7 @@ async function launchWithReminders(records: SyncedRecord[] = []) {
 async function addEntry(app: LaunchedApp, dayTitle: string, countText: string) {
   await app.press('Add a count');
   await app.press(dayTitle, 'radio');
-  await app.typeText('How many', countText);
-  await app.press('Add');
+  await saveCount(app, countText);
 }
 
 async function deleteEntry(app: LaunchedApp, date: string, countText: string) {

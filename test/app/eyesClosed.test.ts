@@ -1,16 +1,16 @@
 import {fireEvent} from '@testing-library/react-native';
 import {launchApp, settle} from '../launchApp';
-import {countSteps} from '../userFlows';
+import {countSteps, launchGeneralCounter} from '../userFlows';
 
-async function closeEyesOnCounter(app) {
-  await app.pressTestId('shortcut-general-counter');
+async function launchEyesClosedCounter() {
+  const app = await launchGeneralCounter();
   await app.press('More options');
   await app.press(/^Eyes closed/);
   return app;
 }
 
 it('removes every control but counting and the exit', async () => {
-  const app = await closeEyesOnCounter(await launchApp());
+  const app = await launchEyesClosedCounter();
 
   const labels = app
     .getAllByRole('button')
@@ -20,7 +20,7 @@ it('removes every control but counting and the exit', async () => {
 });
 
 it('stays on after a short press on the exit', async () => {
-  const app = await closeEyesOnCounter(await launchApp());
+  const app = await launchEyesClosedCounter();
 
   await settle(() => fireEvent.press(app.getByText('Hold to leave')));
 
@@ -28,7 +28,7 @@ it('stays on after a short press on the exit', async () => {
 });
 
 it('leaves on a hold, with every tap counted', async () => {
-  const app = await closeEyesOnCounter(await launchApp());
+  const app = await launchEyesClosedCounter();
   await app.tap(12);
 
   await settle(() => fireEvent(app.getByText('Hold to leave'), 'longPress'));
@@ -37,7 +37,7 @@ it('leaves on a hold, with every tap counted', async () => {
 });
 
 it('leaves on a screen reader activation', async () => {
-  const app = await closeEyesOnCounter(await launchApp());
+  const app = await launchEyesClosedCounter();
 
   await settle(() =>
     fireEvent(app.getByLabelText('Leave eyes-closed mode'), 'accessibilityTap'),
@@ -46,8 +46,8 @@ it('leaves on a screen reader activation', async () => {
   expect(app.getByTestId('undo-button')).toBeOnTheScreen();
 });
 
-it('gives way to a link', async () => {
-  const app = await closeEyesOnCounter(await launchApp());
+it('closes when a link opens', async () => {
+  const app = await launchEyesClosedCounter();
 
   await app.openLink('dhakir://home');
 

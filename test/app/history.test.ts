@@ -1,17 +1,15 @@
 import {fireEvent, within} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {listDatesEndingOn} from '../../src/utils/dates';
+import {TODAY, YESTERDAY} from '../createDevice';
+import {launchHistory} from '../historyFlows';
 import {
   createGoalRecord,
   createRunRecords,
   createSessionRecords,
-  launchHistory,
 } from '../historyRecords';
 import {settle, type LaunchedApp} from '../launchApp';
 import {countFreely, setDailyGoal} from '../userFlows';
-
-const TODAY = '2027-01-10';
-const YESTERDAY = '2027-01-09';
 
 function createDays(totals: Record<string, number>) {
   return Object.entries(totals).flatMap(([date, total]) =>

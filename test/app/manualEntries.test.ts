@@ -1,14 +1,9 @@
 import {fireEvent} from '@testing-library/react-native';
-import {createSessionRecords, launchHistory} from '../historyRecords';
-import {settle, type LaunchedApp} from '../launchApp';
+import {TODAY} from '../createDevice';
+import {launchHistory, saveCount} from '../historyFlows';
+import {createSessionRecords} from '../historyRecords';
+import {settle} from '../launchApp';
 import {setDailyGoal} from '../userFlows';
-
-const TODAY = '2027-01-10';
-
-async function saveCount(app: LaunchedApp, countText: string) {
-  await app.typeText('How many', countText);
-  await app.press('Add');
-}
 
 async function launchCounterChoice(
   ...parameters: Parameters<typeof launchHistory>

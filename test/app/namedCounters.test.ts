@@ -1,10 +1,4 @@
-import {launchApp} from '../launchApp';
-
-async function openGeneralCounter() {
-  const app = await launchApp();
-  await app.pressTestId('shortcut-general-counter');
-  return app;
-}
+import {launchGeneralCounter} from '../userFlows';
 
 async function startCounter(app, label) {
   await app.press('Counters');
@@ -21,7 +15,7 @@ function getCountsByLabel(app) {
 }
 
 it('resumes each counter at its own count', async () => {
-  const app = await openGeneralCounter();
+  const app = await launchGeneralCounter();
   await startCounter(app, 'Salawat');
   await app.tap(7);
   await startCounter(app, 'Istighfar');
@@ -34,7 +28,7 @@ it('resumes each counter at its own count', async () => {
 });
 
 it('never relabels earlier taps', async () => {
-  const app = await openGeneralCounter();
+  const app = await launchGeneralCounter();
   await app.tap(5);
 
   await startCounter(app, 'Salawat');
@@ -47,7 +41,7 @@ it('never relabels earlier taps', async () => {
 });
 
 it('reopens the counter that was used last', async () => {
-  const firstLaunch = await openGeneralCounter();
+  const firstLaunch = await launchGeneralCounter();
   await firstLaunch.tap(5);
   await firstLaunch.advanceTime(1000);
   await startCounter(firstLaunch, 'Salawat');
@@ -59,7 +53,7 @@ it('reopens the counter that was used last', async () => {
 });
 
 it('resumes a counter whose name is typed again', async () => {
-  const app = await openGeneralCounter();
+  const app = await launchGeneralCounter();
   await startCounter(app, 'Ya Latif');
   await app.tap(4);
 
@@ -71,7 +65,7 @@ it('resumes a counter whose name is typed again', async () => {
 it.each(["'); DROP TABLE tallies; --", '<b>{{count}}</b>', '📿'.repeat(60)])(
   'stores the name %s unchanged',
   async label => {
-    const app = await openGeneralCounter();
+    const app = await launchGeneralCounter();
 
     await startCounter(app, label);
     await app.tap();
@@ -81,7 +75,7 @@ it.each(["'); DROP TABLE tallies; --", '<b>{{count}}</b>', '📿'.repeat(60)])(
 );
 
 it('refuses a name of 61 characters with its rule', async () => {
-  const app = await openGeneralCounter();
+  const app = await launchGeneralCounter();
 
   await startCounter(app, 'a'.repeat(61));
 

@@ -5,6 +5,7 @@ import {
   openTimesSheet,
   pressReminderSwitch,
 } from '../reminderFlows';
+import {deleteAllData} from '../sync/support/syncFlows';
 import {chooseLanguage, countFreely, setDailyGoal} from '../userFlows';
 
 const TODAY_NOTICE = '2027-01-10-20:00';
@@ -160,10 +161,7 @@ describe('after "Delete all my data"', () => {
     const {app, notifier} = await launchWithReminders();
     const {liveActivity, widgetStore} = app.device;
     await countFreely(app, 5);
-    await app.pressTestId('tab-settings');
-
-    await app.press('Delete all my data');
-    await app.press('Delete everything');
+    await deleteAllData(app);
     await app.advanceTime(1000);
     await app.returnAt('2027-01-10T13:01:00+03:00');
 

@@ -10,7 +10,7 @@ import {countFreely, setDailyGoal} from '../userFlows';
 const OFFER_TITLE = 'Would you like a reminder?';
 const BANNER_TEXT = /^Notifications are turned off/;
 
-function getMasterSwitch(app: LaunchedApp) {
+function getDailySwitch(app: LaunchedApp) {
   return app.getByRole('switch', {name: 'Daily reminders'});
 }
 
@@ -36,7 +36,7 @@ describe('notification permission', () => {
     await pressReminderSwitch(app, 'Daily reminders');
 
     expect(app.device.notifier.permissionRequestCount).toBe(1);
-    expect(getMasterSwitch(app)).toBeChecked();
+    expect(getDailySwitch(app)).toBeChecked();
   });
 
   it('shows the banner and leaves the switch off when refused', async () => {
@@ -46,7 +46,7 @@ describe('notification permission', () => {
     await pressReminderSwitch(app, 'Daily reminders');
 
     expect(app.getByText(BANNER_TEXT)).toBeOnTheScreen();
-    expect(getMasterSwitch(app)).not.toBeChecked();
+    expect(getDailySwitch(app)).not.toBeChecked();
   });
 
   it('applies a refused switch once the system settings allow it', async () => {
@@ -58,7 +58,7 @@ describe('notification permission', () => {
     await app.returnAt('2027-01-10T13:01:00+03:00');
 
     expect(app.queryByText(BANNER_TEXT)).toBeNull();
-    expect(getMasterSwitch(app)).toBeChecked();
+    expect(getDailySwitch(app)).toBeChecked();
     expect(listTodayTimes(app)).toEqual(['20:00']);
   });
 
@@ -70,7 +70,7 @@ describe('notification permission', () => {
     const app = await firstLaunch.relaunch();
     await app.pressTestId('tab-settings');
 
-    expect(getMasterSwitch(app)).not.toBeChecked();
+    expect(getDailySwitch(app)).not.toBeChecked();
   });
 });
 
@@ -160,7 +160,7 @@ describe('reminder times', () => {
     expect(app.getByText(/^Add a time to be reminded/)).toBeOnTheScreen();
   });
 
-  it('silences only the time whose switch is off', async () => {
+  it('cancels only the notices of the time whose switch is off', async () => {
     const app = await launchWithTimesSheet();
     await addReminderTime(app, '15:30');
 
@@ -209,7 +209,7 @@ describe('reminder times', () => {
     expect(app.getByLabelText('Time')).toHaveDisplayValue('15:30');
   });
 
-  it('turns the master switch on from the sheet', async () => {
+  it('turns the daily switch on from the sheet', async () => {
     const app = await launchApp();
     await openTimesSheet(app);
 
@@ -218,7 +218,7 @@ describe('reminder times', () => {
     expect(listTodayTimes(app)).toEqual(['20:00']);
   });
 
-  it('cancels every daily notice when the master switch turns off', async () => {
+  it('cancels every daily notice when the daily switch turns off', async () => {
     const app = await launchApp();
     await pressReminderSwitch(app, 'Daily reminders');
 

@@ -59,7 +59,7 @@ describe('the daily goal', () => {
 });
 
 describe('the goal card', () => {
-  it('sets the chosen goal and goes', async () => {
+  it('sets the chosen goal and is removed', async () => {
     const app = await launchApp();
 
     await app.press(/^500/);
@@ -85,7 +85,7 @@ describe('the language', () => {
     expect(app.getByText('Assalamu alaikum')).toBeOnTheScreen();
   });
 
-  it('outlasts a relaunch', async () => {
+  it('persists across a relaunch', async () => {
     const firstLaunch = await launchApp();
     await chooseLanguage(firstLaunch, 'Türkçe');
 

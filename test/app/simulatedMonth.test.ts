@@ -5,8 +5,8 @@ import {flushPromises} from '../flushPromises';
 import {launchApp} from '../launchApp';
 import {createSyncFixture, startClient} from '../sync/support/syncClient';
 
-// Each test practises from 1 to 30 March 2027 through the real stores, then
-// reads History. The expected figures follow from these sums of the narrations.
+// Each test counts from 1 to 30 March 2027 through the real stores, then reads
+// History. The expected totals derive from these sums of the step targets.
 const FIVE_SEQUENCES = 5 * (33 + 33 + 34);
 const MORNING_ROUTINE = 7 * 3 + 6 * 1 + 2 * 100;
 const SLEEP_ROUTINE = 3 * 3 + 10 * 1 + (33 + 33 + 34);
@@ -37,7 +37,7 @@ async function completeRoutine({sequenceStore, device}, routineId, prayer?) {
   await flushPromises();
 }
 
-async function prayDays(client, firstDay, lastDay, utcOffset?) {
+async function completeDailySequences(client, firstDay, lastDay, utcOffset?) {
   for (let day = firstDay; day <= lastDay; day++) {
     for (const [prayer, time] of Object.entries(PRAYER_TIMES)) {
       await setTime(client, day, time, utcOffset);
@@ -79,7 +79,7 @@ async function expectHistory(client, expectedInsights) {
 it('adds up five sequences a day', async () => {
   const {client} = await startMonth();
 
-  await prayDays(client, 1, 30);
+  await completeDailySequences(client, 1, 30);
 
   expect(listDailyTotals(client.device)).toEqual(
     repeatTotal(FIVE_SEQUENCES, 30),
@@ -97,7 +97,7 @@ it('adds the morning and sleep routines to each day', async () => {
   for (let day = 1; day <= 30; day++) {
     await setTime(client, day, '06:00');
     await completeRoutine(client, 'morning');
-    await prayDays(client, day, day);
+    await completeDailySequences(client, day, day);
     await completeRoutine(client, 'sleep');
   }
 
@@ -109,8 +109,8 @@ it('adds the morning and sleep routines to each day', async () => {
 it('keeps the best streak through a missed week', async () => {
   const {client} = await startMonth();
 
-  await prayDays(client, 1, 14);
-  await prayDays(client, 22, 30);
+  await completeDailySequences(client, 1, 14);
+  await completeDailySequences(client, 22, 30);
 
   await expectHistory(client, [
     'Current streak: 9',
@@ -123,11 +123,11 @@ it('keeps the best streak through a missed week', async () => {
 it('judges each day by the goal that it had', async () => {
   const {client} = await startMonth();
 
-  await prayDays(client, 1, 11);
+  await completeDailySequences(client, 1, 11);
   await client.setGoal(600);
-  await prayDays(client, 12, 25);
+  await completeDailySequences(client, 12, 25);
   await client.setGoal(400);
-  await prayDays(client, 26, 30);
+  await completeDailySequences(client, 26, 30);
 
   // A change applies to the day on which it is made: the 11th and the 25th.
   await expectHistory(client, [
@@ -140,10 +140,10 @@ it('judges each day by the goal that it had', async () => {
 it('moves no tap across a flight and a clock change', async () => {
   const {client} = await startMonth();
 
-  await prayDays(client, 1, 10);
+  await completeDailySequences(client, 1, 10);
   client.device.clock.setTimeZone('America/New_York');
-  await prayDays(client, 11, 13, '-05:00');
-  await prayDays(client, 14, 30, '-04:00');
+  await completeDailySequences(client, 11, 13, '-05:00');
+  await completeDailySequences(client, 14, 30, '-04:00');
 
   expect(listDailyTotals(client.device)).toEqual(
     repeatTotal(FIVE_SEQUENCES, 30),
@@ -154,13 +154,13 @@ it('moves no tap across a flight and a clock change', async () => {
 it('shares the month with a second device that also counts offline', async () => {
   const {fixture, client} = await startMonth();
   await client.signIn();
-  await prayDays(client, 1, 20);
+  await completeDailySequences(client, 1, 20);
   await client.sync();
   const tablet = await fixture.addSignedInClient();
 
   await tablet.setOnline(false);
   for (let day = 21; day <= 30; day++) {
-    await prayDays(client, day, day);
+    await completeDailySequences(client, day, day);
     await tablet.tap(70);
   }
   await tablet.setOnline(true);
@@ -179,9 +179,9 @@ it('shares the month with a second device that also counts offline', async () =>
 it('shows the whole month in a language chosen halfway', async () => {
   const {client} = await startMonth();
 
-  await prayDays(client, 1, 15);
+  await completeDailySequences(client, 1, 15);
   await client.settingsStore.getState().saveSetting('language', 'ar');
-  await prayDays(client, 16, 30);
+  await completeDailySequences(client, 16, 30);
 
   await expectHistory(client, [
     `${client.i18n.t('history.insights.currentStreak')}: ٣٠`,
@@ -191,7 +191,7 @@ it('shows the whole month in a language chosen halfway', async () => {
 
 it('continues the streak on a new phone after a restore', async () => {
   const {fixture, client} = await startMonth();
-  await prayDays(client, 1, 18);
+  await completeDailySequences(client, 1, 18);
   client.stop();
   const oldApp = await launchApp(client.device);
   await openBackup(oldApp);
@@ -203,7 +203,7 @@ it('continues the streak on a new phone after a restore', async () => {
   await importFile(newApp, backupText);
   newApp.unmount();
   const newPhone = await startClient(fixture.server, newApp.device);
-  await prayDays(newPhone, 19, 30);
+  await completeDailySequences(newPhone, 19, 30);
 
   expect(listDailyTotals(newPhone.device)).toEqual(
     repeatTotal(FIVE_SEQUENCES, 30),

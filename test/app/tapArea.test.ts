@@ -1,9 +1,9 @@
 import {createTouchEvent, launchApp, settle} from '../launchApp';
+import {launchGeneralCounter} from '../userFlows';
 
 /** Sends `[handlerName, identifier, pageX]` events and returns the count. */
 async function countTouches(events) {
-  const app = await launchApp();
-  await app.pressTestId('shortcut-general-counter');
+  const app = await launchGeneralCounter();
   for (const [handlerName, identifier, pageX] of events) {
     await settle(() =>
       app
@@ -25,7 +25,7 @@ it('counts two overlapping fingers as two', async () => {
   expect(count).toBe(2);
 });
 
-it('counts a tap while another finger rests on the glass', async () => {
+it('counts a tap while another finger stays down', async () => {
   const count = await countTouches([
     ['onTouchStart', 0, 100],
     ['onTouchStart', 1, 300],

@@ -11,16 +11,22 @@ export function createFakeClock(initialTime: string, initialTimeZone: string) {
   let timeZone = initialTimeZone;
   const timers = new Set<Timer>();
 
+  function startTimer(callback: () => void, delayMs: number) {
+    const timer = {dueAt: time + delayMs, callback};
+    timers.add(timer);
+    return () => {
+      timers.delete(timer);
+    };
+  }
+
   return {
     now: () => time,
     getUtcOffset: createUtcOffsetReader(() => timeZone),
-    startTimer: (callback: () => void, delayMs: number) => {
-      const timer = {dueAt: time + delayMs, callback};
-      timers.add(timer);
-      return () => {
-        timers.delete(timer);
-      };
-    },
+    startTimer,
+
+    /** Resolves when `advance` has moved the clock by `delayMs`. */
+    createDelay: (delayMs: number) =>
+      new Promise<void>(resolve => startTimer(resolve, delayMs)),
 
     /** Runs each timer that falls due, in order, and its promise callbacks. */
     advance: async (durationMs: number) => {

@@ -1,9 +1,9 @@
 import type {SqlStatement, SqlValue} from '../../src/platform/database';
-import type {Clock} from '../../src/platform/clock';
 import {openSqliteDatabase} from '../sqliteDatabase';
+import type {FakeClock} from './clock';
 
 /** Real SQLite with switches for slow and failing access. */
-export function createFakeDatabase(clock: Clock, filePath?: string) {
+export function createFakeDatabase(clock: FakeClock, filePath?: string) {
   const sqlite = openSqliteDatabase(filePath);
   const database = {
     connection: sqlite.connection,
@@ -20,9 +20,7 @@ export function createFakeDatabase(clock: Clock, filePath?: string) {
     },
     executeBatch: async (statements: SqlStatement[]) => {
       if (database.writeDelayMs > 0) {
-        await new Promise<void>(resolve =>
-          clock.startTimer(resolve, database.writeDelayMs),
-        );
+        await clock.createDelay(database.writeDelayMs);
       }
       if (database.failingWriteCount > 0) {
         database.failingWriteCount -= 1;

@@ -3,16 +3,13 @@ import type {WidgetSnapshot} from '../../src/model/widgetSnapshot';
 export function createFakeWidgetStore() {
   const widgetStore = {
     snapshot: null as WidgetSnapshot | null,
-    reloadCount: 0,
     writeSnapshot: async (snapshot: WidgetSnapshot) => {
       widgetStore.snapshot = snapshot;
     },
     clearSnapshot: async () => {
       widgetStore.snapshot = null;
     },
-    reloadWidgets: async () => {
-      widgetStore.reloadCount += 1;
-    },
+    reloadWidgets: async () => undefined,
   };
   return widgetStore;
 }

@@ -27,7 +27,7 @@ async function runAndKillWriter(databasePath, writeCount) {
   let output = '';
   writer.stdout.on('data', chunk => {
     output += chunk;
-    // The writer keeps going until the signal arrives, anywhere in a write.
+    // The writer continues until SIGKILL arrives, at any point of a write.
     if (output.split('\n').length > writeCount) {
       writer.kill('SIGKILL');
     }

@@ -1,5 +1,6 @@
 import notifee, {AuthorizationStatus, EventType} from '@notifee/react-native';
 import {Platform} from 'react-native';
+import {createFakeStorage} from '../../../test/fakes/storage';
 import type {ScheduledNotice} from '../../model/notice';
 import {createNotifier} from './notifier';
 
@@ -21,14 +22,10 @@ const NOTICE_DETAIL = {notification: {data: {notice: JSON.stringify(NOTICE)}}};
 const mockNotifee = jest.mocked(notifee);
 
 function setUpNotifier(authorizationStatus = AuthorizationStatus.AUTHORIZED) {
-  const items = new Map();
   mockNotifee.getNotificationSettings.mockResolvedValue({authorizationStatus});
   return createNotifier({
     clock: {now: () => NOW},
-    keyValueStorage: {
-      getItem: async key => items.get(key) ?? null,
-      setItem: async (key, value) => items.set(key, value),
-    },
+    keyValueStorage: createFakeStorage(),
     reportError: jest.fn(),
   });
 }
