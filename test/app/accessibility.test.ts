@@ -1,0 +1,223 @@
+import {isHiddenFromAccessibility} from '@testing-library/react-native';
+import {readdirSync} from 'node:fs';
+import path from 'node:path';
+import {chooseFile, openBackup, VERSION_1_BACKUP} from '../backupFlows';
+import {createDevice, TODAY} from '../createDevice';
+import {launchHistory} from '../historyFlows';
+import {createRunRecords, createSessionRecords} from '../historyRecords';
+import {launchApp, type LaunchedApp} from '../launchApp';
+import {createSyncFixture} from '../sync/support/syncClient';
+import {launchSignedIn} from '../sync/support/syncFlows';
+import {countSteps} from '../userFlows';
+
+type HostElement = LaunchedApp['root'];
+/** The name of a button to press, or a flow to run. */
+type Step = string | RegExp | ((app: LaunchedApp) => Promise<unknown>);
+
+const CONTROL_ROLES = ['button', 'link', 'radio', 'switch', 'tab'];
+const CHECKABLE_ROLES = ['radio', 'switch'];
+
+function isPressable({props}: HostElement) {
+  return Boolean(props.onClick ?? props.onPress ?? props.onAccessibilityTap);
+}
+
+/** Leaves out hidden text, such as an icon's glyph. */
+function getSpokenText(node: HostElement | string): string {
+  if (typeof node === 'string') {
+    return node;
+  }
+  return isHiddenFromAccessibility(node)
+    ? ''
+    : node.props['aria-label'] ??
+        node.props.accessibilityLabel ??
+        node.children.map(getSpokenText).join('');
+}
+
+/** A screen reader focuses an accessible element, and nothing inside it. */
+function findAccessibleAncestor({parent}: HostElement): HostElement | null {
+  return !parent || (typeof parent.type === 'string' && parent.props.accessible)
+    ? parent
+    : findAccessibleAncestor(parent);
+}
+
+function listControls(app: LaunchedApp) {
+  return app.UNSAFE_root.findAll(
+    element =>
+      typeof element.type === 'string' &&
+      (isPressable(element) || element.type === 'TextInput') &&
+      // An enclosing `AccessibleAction` replaces it for screen readers.
+      !findAccessibleAncestor(element)?.props.onAccessibilityTap &&
+      !isHiddenFromAccessibility(element),
+  ).map(element => ({
+    isInput: element.type === 'TextInput',
+    isFocusable:
+      element.props.accessible !== false && !findAccessibleAncestor(element),
+    role: element.props.role ?? element.props.accessibilityRole,
+    name: getSpokenText(element).trim(),
+    isChecked: element.props.accessibilityState?.checked,
+  }));
+}
+
+function expectAccessibleControls(app: LaunchedApp) {
+  const controls = listControls(app);
+  expect(controls).not.toEqual([]);
+  expect({
+    withoutFocus: controls.filter(({isFocusable}) => !isFocusable),
+    withoutName: controls.filter(({name}) => name === ''),
+    withoutRole: controls.filter(
+      ({isInput, role}) => !isInput && !CONTROL_ROLES.includes(role),
+    ),
+    withoutState: controls.filter(
+      ({role, isChecked}) =>
+        CHECKABLE_ROLES.includes(role) && isChecked === undefined,
+    ),
+  }).toEqual({
+    withoutFocus: [],
+    withoutName: [],
+    withoutRole: [],
+    withoutState: [],
+  });
+}
+
+function launchWithRecords() {
+  return launchHistory([
+    ...createRunRecords(TODAY, [3, 3, 3, 7], {routineId: 'morning'}),
+    ...createSessionRecords(TODAY, 40, {dhikrId: 'subhanallah'}),
+  ]);
+}
+
+function launchWithUnreadableDatabase() {
+  const device = createDevice();
+  device.database.isReadFailing = true;
+  return launchApp(device);
+}
+
+const pressTestId = (testId: string) => (app: LaunchedApp) =>
+  app.pressTestId(testId);
+const openLink = (route: string) => (app: LaunchedApp) =>
+  app.openLink(`dhakir://${route}`);
+
+/** Each visit checks the controls after the launch and after every step. */
+const VISITS: [string, () => Promise<LaunchedApp>, Step[]][] = [
+  [
+    'AboutScreen',
+    launchApp,
+    [
+      pressTestId('tab-settings'),
+      'About Dhakir',
+      'Tanzil copyright notice',
+      'Close',
+      /^SIL Open Font License/,
+    ],
+  ],
+  [
+    'BackupScreen',
+    launchApp,
+    [openBackup, app => chooseFile(app, VERSION_1_BACKUP)],
+  ],
+  [
+    'CollectionScreen',
+    launchApp,
+    [
+      pressTestId('tab-collection'),
+      app => app.typeText('Search the collection', 'xyzzy'),
+    ],
+  ],
+  [
+    'CounterScreen',
+    launchApp,
+    [
+      openLink('counter/subhanallah'),
+      app => app.tap(),
+      'Target',
+      'Close',
+      'Reset',
+      'Cancel',
+      openLink('general-counter'),
+      'Counters',
+      'New counter',
+      'Close',
+      'More options',
+      /^Eyes closed/,
+    ],
+  ],
+  [
+    'DayDetailScreen',
+    launchWithRecords,
+    [pressTestId(`day-row-${TODAY}`), /^Delete Morning/],
+  ],
+  [
+    'DhikrDetailScreen',
+    launchApp,
+    [pressTestId('tab-collection'), pressTestId('dhikr-row-subhanallah')],
+  ],
+  [
+    'HistoryScreen',
+    launchHistory,
+    [
+      'Add a count',
+      app => app.press('Another day', 'radio'),
+      'Close',
+      /Choose a dhikr/,
+      'New name',
+    ],
+  ],
+  [
+    'HomeScreen',
+    launchWithRecords,
+    [pressTestId('tab-home'), 'Choose my own number'],
+  ],
+  ['RecoveryScreen', launchWithUnreadableDatabase, []],
+  [
+    'SequenceScreen',
+    launchApp,
+    [
+      openLink('sequence/morning'),
+      openLink('sequence/post-prayer'),
+      'After Dhuhr',
+      'Close',
+      app => countSteps(app, [33, 33, 34]),
+    ],
+  ],
+  [
+    'SettingsScreen',
+    launchApp,
+    [
+      pressTestId('tab-settings'),
+      /^Language/,
+      'Close',
+      'Delete all my data',
+      'Cancel',
+      /^Times/,
+      'Change 20:00',
+    ],
+  ],
+  [
+    'SyncScreen',
+    () => launchSignedIn(createSyncFixture()),
+    ['Delete account', 'Cancel', 'Sign out', 'Sign out of this device'],
+  ],
+];
+
+it.each(VISITS)(
+  'gives every control of %s a role, a name and a state',
+  async (_screenName, launch, steps) => {
+    const app = await launch();
+    expectAccessibleControls(app);
+
+    for (const step of steps) {
+      await (typeof step === 'function' ? step(app) : app.press(step));
+      expectAccessibleControls(app);
+    }
+  },
+);
+
+it('visits every screen', () => {
+  const screenNames = readdirSync(
+    path.join(__dirname, '../../src/screens'),
+  ).map(fileName => path.parse(fileName).name);
+
+  expect(new Set(VISITS.map(([screenName]) => screenName))).toEqual(
+    new Set(screenNames),
+  );
+});
