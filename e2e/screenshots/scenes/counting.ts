@@ -22,7 +22,7 @@ function createCounterScene(
   };
 }
 
-function pressButton(key: string): Scene['run'] {
+function createButtonPress(key: string): Scene['run'] {
   return (page, t) => page.getByRole('button', {name: t(key)}).click();
 }
 
@@ -40,46 +40,46 @@ export const scenes: Scene[] = [
     'counter-menu',
     DHIKR_LINK,
     5,
-    pressButton('counter.menu'),
+    createButtonPress('counter.menu'),
   ),
   createCounterScene(
     'counter-target',
     DHIKR_LINK,
     5,
-    pressButton('counter.target'),
+    createButtonPress('counter.target'),
   ),
   createCounterScene(
     'counter-reset',
     DHIKR_LINK,
     5,
-    pressButton('counter.reset'),
+    createButtonPress('counter.reset'),
   ),
   createCounterScene('general-counter', 'general-counter', 21),
   createCounterScene(
     'general-counter-list',
     'general-counter',
     21,
-    pressButton('counter.counters'),
+    createButtonPress('counter.counters'),
   ),
   createCounterScene(
     'general-counter-name-error',
     'general-counter',
     1,
     async (page, t) => {
-      await pressButton('counter.counters')(page, t);
-      await pressButton('counter.named.add')(page, t);
-      await pressButton('counter.named.start')(page, t);
+      await createButtonPress('counter.counters')(page, t);
+      await createButtonPress('counter.named.add')(page, t);
+      await createButtonPress('counter.named.start')(page, t);
     },
   ),
   createCounterScene('sequence', 'sequence/post-prayer', 21),
   createCounterScene('sequence-options', 'sequence/post-prayer', 1, (page, t) =>
-    pressButton('sequence.afterPrayer.maghrib')(page, t),
+    createButtonPress('sequence.afterPrayer.maghrib')(page, t),
   ),
   createCounterScene(
     'sequence-eyes-closed',
     'sequence/post-prayer',
     1,
-    pressButton('counter.eyesClosed.title'),
+    createButtonPress('counter.eyesClosed.title'),
   ),
   createCounterScene(
     'sequence-summary',

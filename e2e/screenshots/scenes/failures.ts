@@ -10,7 +10,11 @@ function failStorageWrites(page: Page): Promise<void> {
   });
 }
 
-function createReadScenes(screenName: string, testId: string): Scene[] {
+function createReadScenes(
+  screenName: string,
+  testId: string,
+  run?: Scene['run'],
+): Scene[] {
   const openScreen = async (page: Page, hash: string): Promise<void> => {
     await page.getByTestId('home-total').waitFor();
     await page.evaluate(value => (location.hash = value), hash);
@@ -22,6 +26,7 @@ function createReadScenes(screenName: string, testId: string): Scene[] {
       sample: true,
       run: async (page, t) => {
         await openScreen(page, '#slow-reads');
+        await run?.(page, t);
         await page.getByLabel(t('common.loading')).waitFor();
       },
     },
@@ -30,6 +35,7 @@ function createReadScenes(screenName: string, testId: string): Scene[] {
       sample: true,
       run: async (page, t) => {
         await openScreen(page, '#failing-reads');
+        await run?.(page, t);
         await page.getByText(t('common.errors.loadTitle')).waitFor();
       },
     },
@@ -38,7 +44,10 @@ function createReadScenes(screenName: string, testId: string): Scene[] {
 
 export const scenes: Scene[] = [
   ...createReadScenes('counter', 'shortcut-general-counter'),
-  ...createReadScenes('collection', 'tab-collection'),
+  // The catalogue is bundled, so only the favourites need a read.
+  ...createReadScenes('collection', 'tab-collection', (page, t) =>
+    page.getByRole('radio', {name: t('collection.filters.favourites')}).click(),
+  ),
   ...createReadScenes('history', 'tab-history'),
   {
     name: 'failure-unsaved-taps',

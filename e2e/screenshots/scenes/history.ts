@@ -1,13 +1,10 @@
 import type {Page} from '@playwright/test';
+import {pressButton} from '../../support/pressButton';
 import type {Translate} from '../../support/translate';
 import type {Scene} from '../scene';
 
 const LONG_LABEL =
   'Salawat for my mother, every Friday between Asr and Maghrib';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', {name}).last().click();
-}
 
 function openHistory(page: Page): Promise<void> {
   return page.getByTestId('tab-history').click();

@@ -1,10 +1,7 @@
 import type {Page} from '@playwright/test';
+import {pressButton} from '../../support/pressButton';
 import type {Translate} from '../../support/translate';
 import type {Scene} from '../scene';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', {name}).last().click();
-}
 
 async function turnOnReminders(page: Page, t: Translate): Promise<void> {
   await page.getByTestId('tab-settings').click();

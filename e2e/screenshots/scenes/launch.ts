@@ -1,8 +1,0 @@
-import type {Scene} from '../scene';
-
-export const scenes: Scene[] = [
-  {
-    name: 'first-launch',
-    run: page => page.getByTestId('tab-home').waitFor(),
-  },
-];
