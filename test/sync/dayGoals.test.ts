@@ -1,3 +1,4 @@
+import {buildManualEntryWrite} from '../../src/services/db/entryStatements';
 import {HOUR_MS} from '../../src/utils/dates';
 import {
   createSyncFixture,
@@ -49,5 +50,54 @@ describe('the day goals of a first sign-in', () => {
 
     expect(await listDayGoals(first)).toEqual([]);
     expect(await listDayGoals(second)).toEqual([]);
+  });
+});
+
+describe('a manual entry for a past day', () => {
+  function addEntry({device, deviceId, saveEdit}: SyncClient, date: string) {
+    const sessionId = device.generateId();
+    const entry = {
+      sessionId,
+      deviceId,
+      date,
+      dhikrId: null,
+      label: null,
+      count: 10,
+    };
+    return saveEdit(buildManualEntryWrite(entry, device.clock));
+  }
+
+  it("keeps that day's goal, which the device has not pulled yet", async () => {
+    const {addSignedInClient, skipTime} = createSyncFixture();
+    const first = await addSignedInClient();
+    const second = await addSignedInClient();
+    await first.setGoal(10);
+    await first.tap(10);
+    await first.sync();
+    skipTime(24 * HOUR_MS);
+
+    await addEntry(second, '2027-01-10');
+    await second.sync();
+    await first.sync();
+
+    expect(await listDayGoals(first)).toEqual([10]);
+  });
+
+  it('stays in the streak when a device with another goal signs in', async () => {
+    const {addSignedInClient, addClient, skipTime} = createSyncFixture();
+    const first = await addSignedInClient();
+    const second = await addClient();
+    await first.setGoal(10);
+    await first.tap(10);
+    skipTime(24 * HOUR_MS);
+    await second.tap(1);
+    skipTime(24 * HOUR_MS);
+    await addEntry(first, '2027-01-11');
+    await first.sync();
+
+    await second.signIn();
+    await first.sync();
+
+    expect(first.progressStore.getState().progress.previousStreak).toBe(2);
   });
 });

@@ -65,13 +65,14 @@ describe('buildManualEntryWrite', () => {
     },
   );
 
-  it('stores no goal for a past day that has an earlier one', async () => {
+  it('stores the nearest earlier goal for a past day', async () => {
     const {database} = await writeEntry(YESTERDAY, [
       createGoalRecord('2027-01-01', 300),
     ]);
 
     expect(database.selectRows('SELECT id, goal FROM day_goals')).toEqual([
       {id: '2027-01-01', goal: 300},
+      {id: YESTERDAY, goal: 300},
     ]);
   });
 

@@ -3,7 +3,7 @@ import {getTallyId} from '../../model/records';
 import type {Clock} from '../../platform/clock';
 import type {SqlStatement} from '../../platform/database';
 import {toLocalDate, toTimestamp, type LocalDate} from '../../utils/dates';
-import {buildTodayGoalWrite, CURRENT_GOAL_SQL} from './dayGoalStatements';
+import {buildPastGoalSql, buildTodayGoalWrite} from './dayGoalStatements';
 import {buildLocalWrite, buildLocalWriteAssignments} from './recordStatements';
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
@@ -17,13 +17,12 @@ export interface ManualEntry extends CounterKey {
   count: number;
 }
 
-// Without a goal on or before its date, a day would follow the setting.
+// Stores the goal that the day inherits, so that later changes leave it alone.
+// With `updated_at` 0 it loses to a goal that another device stored for the day.
 const PAST_GOAL_WRITE_SQL = `
   INSERT INTO day_goals (id, goal, updated_at)
-    SELECT ?1, ${CURRENT_GOAL_SQL}, ?2
-    WHERE NOT EXISTS (SELECT 1 FROM day_goals WHERE id <= ?1 AND deleted = 0)
-  ON CONFLICT (id) DO UPDATE SET goal = excluded.goal, deleted = 0,
-    ${buildLocalWriteAssignments('excluded.updated_at')}`;
+    VALUES (?1, ${buildPastGoalSql('?1')}, 0)
+  ON CONFLICT (id) DO NOTHING`;
 
 /** Stores `entry` as a closed session with one tally. */
 export function buildManualEntryWrite(
@@ -67,7 +66,7 @@ export function buildManualEntryWrite(
     }),
     isToday
       ? buildTodayGoalWrite(date, now)
-      : {sql: PAST_GOAL_WRITE_SQL, params: [date, now]},
+      : {sql: PAST_GOAL_WRITE_SQL, params: [date]},
   ];
 }
 
