@@ -3,7 +3,7 @@ import {getTallyId} from '../../model/records';
 import type {Clock} from '../../platform/clock';
 import type {SqlStatement} from '../../platform/database';
 import {toLocalDate, toTimestamp, type LocalDate} from '../../utils/dates';
-import {buildPastGoalSql, buildTodayGoalWrite} from './dayGoalStatements';
+import {buildDayGoalSql, buildTodayGoalWrite} from './dayGoalStatements';
 import {buildLocalWrite, buildLocalWriteAssignments} from './recordStatements';
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
@@ -21,7 +21,7 @@ export interface ManualEntry extends CounterKey {
 // With `updated_at` 0 it loses to a goal that another device stored for the day.
 const PAST_GOAL_WRITE_SQL = `
   INSERT INTO day_goals (id, goal, updated_at)
-    VALUES (?1, ${buildPastGoalSql('?1')}, 0)
+    VALUES (?2, ${buildDayGoalSql('?2')}, 0)
   ON CONFLICT (id) DO NOTHING`;
 
 /** Stores `entry` as a closed session with one tally. */
@@ -30,7 +30,8 @@ export function buildManualEntryWrite(
   clock: Clock,
 ): SqlStatement[] {
   const now = clock.now();
-  const isToday = date === toLocalDate(now, clock);
+  const today = toLocalDate(now, clock);
+  const isToday = date === today;
   const lastTapAt = isToday
     ? now
     : toTimestamp(date, NOON_MINUTE_OF_DAY, clock);
@@ -66,7 +67,7 @@ export function buildManualEntryWrite(
     }),
     isToday
       ? buildTodayGoalWrite(date, now)
-      : {sql: PAST_GOAL_WRITE_SQL, params: [date]},
+      : {sql: PAST_GOAL_WRITE_SQL, params: [today, date]},
   ];
 }
 
