@@ -10,8 +10,10 @@ import Svg, {Circle} from 'react-native-svg';
 import {useTheme} from '../contexts/ThemeContext';
 import {BEAD_COUNT, getBeadProgress} from '../model/beads';
 
-const LATEST_BEAD_SCALE = 1.2;
-const EMPTY_BEAD_SCALE = 0.6;
+const LATEST_BEAD_SCALE = 1.3;
+const EMPTY_BEAD_SCALE = 1;
+/** A ring with fewer beads shows mostly its thread, so both are heavier. */
+const SPARSE_BEAD_COUNT = 10;
 
 interface RingGeometry {
   size: number;
@@ -19,7 +21,10 @@ interface RingGeometry {
 }
 
 function getBeadRadius({size, beadCount}: RingGeometry): number {
-  return size * (beadCount >= BEAD_COUNT ? 0.036 : 0.055 - beadCount * 0.0005);
+  if (beadCount < SPARSE_BEAD_COUNT) {
+    return size * 0.07;
+  }
+  return size * (beadCount >= BEAD_COUNT ? 0.035 : 0.055 - beadCount * 0.0006);
 }
 
 function getThreadRadius(geometry: RingGeometry): number {
@@ -50,7 +55,7 @@ const Beads = React.memo<RingGeometry & {latestIndex: number}>(
           r={getThreadRadius(geometry)}
           fill="none"
           stroke={colors.track}
-          strokeWidth={1.5}
+          strokeWidth={beadCount < SPARSE_BEAD_COUNT ? 4 : 1.5}
         />
         {Array.from({length: beadCount}, (_, index) => (
           <Circle

@@ -13,6 +13,7 @@ export type IconName = MaterialDesignIconsIconName;
 const DIRECTIONAL_ICONS: IconName[] = [
   'chevron-left',
   'chevron-right',
+  'logout',
   'undo-variant',
   'skip-next-outline',
 ];

@@ -36,6 +36,8 @@ const ListRow: React.FC<ListRowProps> = ({
 }) => {
   const {colors} = useTheme();
   const isLargeText = useLargeText();
+  const isParagraph =
+    caption !== undefined && value === undefined && !accessory;
   const valueText = value !== undefined && (
     <AppText
       color="textSecondary"
@@ -77,7 +79,7 @@ const ListRow: React.FC<ListRowProps> = ({
       ) : (
         <View
           accessible={!accessory}
-          style={styles.row}
+          style={[styles.row, isParagraph && styles.paragraph]}
           testID={controlProps.testID}>
           {content}
         </View>
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
     minHeight: 54,
     paddingVertical: 10,
   },
+  paragraph: {alignItems: 'flex-start', paddingVertical: spacing.md},
   texts: {flex: 1},
   value: {maxWidth: '45%'},
 });

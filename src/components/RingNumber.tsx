@@ -3,8 +3,10 @@ import {useTheme} from '../contexts/ThemeContext';
 import {formatNumber} from '../i18n/formatNumber';
 import AppText, {type AppTextProps} from './AppText';
 
-// The widest digit of Sora Bold, as a fraction of the font size.
-const DIGIT_WIDTH_RATIO = 0.72;
+// `maxSize` is a fraction of the ring's size, and `digitWidth` is the widest
+// digit as a fraction of the font size. Arabic digits are drawn smaller.
+const LATIN_METRICS = {maxSize: 0.27, digitWidth: 0.72};
+const ARABIC_METRICS = {maxSize: 0.3, digitWidth: 0.62};
 
 interface RingNumberProps extends AppTextProps {
   value: number;
@@ -19,9 +21,11 @@ const RingNumber: React.FC<RingNumberProps> = ({
 }) => {
   const {language} = useTheme();
   const text = formatNumber(value, language);
+  const {maxSize, digitWidth} =
+    language === 'ar' ? ARABIC_METRICS : LATIN_METRICS;
   const fontSize = Math.min(
-    ringSize * 0.27,
-    (ringSize * 0.7) / (text.length * DIGIT_WIDTH_RATIO),
+    ringSize * maxSize,
+    (ringSize * 0.7) / (text.length * digitWidth),
   );
   return (
     <AppText

@@ -33,7 +33,10 @@ const Sheet: React.FC<SheetProps> = ({
       onBackdropPress={isDirty ? Keyboard.dismiss : onClose}>
       <Entrance
         distance={48}
-        style={[styles.sheet, {backgroundColor: colors.background}]}>
+        style={[
+          styles.sheet,
+          {backgroundColor: colors.background, borderColor: colors.track},
+        ]}>
         <View style={styles.header}>
           <AppText
             role="heading"
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
+    borderWidth: StyleSheet.hairlineWidth,
     borderTopStartRadius: spacing.xl,
     borderTopEndRadius: spacing.xl,
   },

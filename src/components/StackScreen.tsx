@@ -15,7 +15,7 @@ interface StackScreenProps extends React.PropsWithChildren {
   /** Makes the title a button that opens a choice. */
   titleAction?: {hint: string; onPress: () => void};
   headerAction?: React.ReactNode;
-  /** Stays below the content, above the home indicator. */
+  /** Stays above the home indicator. Without it, content reaches the edge. */
   footer?: React.ReactNode;
 }
 
@@ -32,7 +32,7 @@ const StackScreen: React.FC<StackScreenProps> = ({
   const insets = useSafeAreaInsets();
   const padding = {
     paddingTop: insets.top + spacing.sm,
-    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingBottom: footer ? Math.max(insets.bottom, spacing.md) : 0,
   };
   const titleText = (
     <AppText

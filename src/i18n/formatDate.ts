@@ -78,8 +78,3 @@ export function formatTimeOfDay(
     : `${hour % 12 || 12}:${minute}\u00a0${dayPeriod}`;
   return localizeDigits(text, language);
 }
-
-/** Arabic takes a comma, since a middle dot looks like its digit zero. */
-export function joinPhrases(phrases: string[], language: Language): string {
-  return phrases.join(language === 'ar' ? '، ' : ' · ');
-}

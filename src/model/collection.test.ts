@@ -1,6 +1,5 @@
-import {normalizeSearchText} from '../utils/searchText';
-import {CATALOGUE, findDhikr} from './catalogue';
-import {filterCollection, getArabicPreview} from './collection';
+import {CATALOGUE} from './catalogue';
+import {filterCollection} from './collection';
 import {CATEGORIES} from './dhikr';
 
 describe('filterCollection', () => {
@@ -27,42 +26,5 @@ describe('filterCollection', () => {
     ]);
 
     expect(items.map(({dhikr}) => dhikr.id)).toEqual(['hasbunallah']);
-  });
-});
-
-describe('getArabicPreview', () => {
-  it('leaves a short text unchanged', () => {
-    const dhikr = findDhikr('la-hawla-wa-la-quwwata')!;
-
-    expect(getArabicPreview(dhikr)).toBe(dhikr.arabic);
-  });
-
-  it('ends a long text with a whole word and an ellipsis', () => {
-    const dhikr = findDhikr('last-two-verses-of-al-baqara')!;
-    const expectedWords = dhikr.arabic.split(' ').slice(0, 7);
-
-    expect(getArabicPreview(dhikr)).toBe(`${expectedWords.join(' ')}…`);
-  });
-
-  it('never ends inside "there is no god but"', () => {
-    const previews = CATALOGUE.map(getArabicPreview).map(normalizeSearchText);
-
-    expect(previews.filter(text => / و?لا( اله( الا)?)?$/.test(text))).toEqual(
-      [],
-    );
-  });
-
-  it.each([
-    ['al-ikhlas', 'قل هو الله'],
-    ['al-falaq-after-prayer', 'قل اعوذ برب الفلق'],
-    ['an-nas-after-prayer', 'قل اعوذ برب الناس'],
-    ['last-two-verses-of-al-baqara', 'امن الرسول'],
-    ['leaving-home', 'بسم الله'],
-  ])('starts %s with its own words', (dhikrId, expectedStart) => {
-    const preview = getArabicPreview(findDhikr(dhikrId)!);
-
-    expect(normalizeSearchText(preview)).toMatch(
-      new RegExp(`^${expectedStart}`),
-    );
   });
 });

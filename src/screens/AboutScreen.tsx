@@ -11,7 +11,7 @@ const AboutScreen: React.FC = () => {
   const {t} = useTranslation();
   return (
     <StackScreen title={t('settings.about')}>
-      <ScrollColumn>
+      <ScrollColumn reachesBottomEdge>
         <AppIdentity />
         <PrivacyStatement />
         <TextSources />

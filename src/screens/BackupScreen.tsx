@@ -25,7 +25,7 @@ const BackupScreen: React.FC = () => {
   const isReading = getState('preview').status === 'running';
   return (
     <StackScreen title={t('settings.backup')}>
-      <ScrollColumn>
+      <ScrollColumn reachesBottomEdge>
         <OperationCard
           icon="tray-arrow-up"
           title={t('backup.export.title')}

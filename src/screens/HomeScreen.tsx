@@ -49,8 +49,8 @@ const HomeScreen: React.FC = () => {
                   completedPrayers={completedPrayers}
                   suggestedPrayer={suggestedPrayer}
                 />
-                <ReminderOffer />
                 {lastUsedCounter && <LastUsedCard counter={lastUsedCounter} />}
+                <ReminderOffer />
                 <RoutineList offers={routineOffers} />
               </>
             )}

@@ -14,7 +14,7 @@ const SyncScreen: React.FC = () => {
   return (
     <StackScreen title={t('sync.title')}>
       {/* The key resets the scroll offset, so the question starts in view. */}
-      <ScrollColumn key={String(needsChoice)}>
+      <ScrollColumn reachesBottomEdge key={String(needsChoice)}>
         {needsChoice ? <HistoryChoiceCard /> : <SyncStatusCard />}
         <AccountGroups />
         <Banner icon="shield-lock-outline" message={t('sync.privacy')} />

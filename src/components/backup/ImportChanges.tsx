@@ -1,7 +1,8 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
-import {formatLongDate, joinPhrases} from '../../i18n/formatDate';
+import {formatLongDate} from '../../i18n/formatDate';
+import {joinPhrases} from '../../i18n/joinPhrases';
 import {formatNumber} from '../../i18n/formatNumber';
 import type {ImportSummary} from '../../model/importSummary';
 import type {IconName} from '../Icon';

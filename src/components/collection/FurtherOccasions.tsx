@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
 import {listOccasionLabels} from '../../i18n/descriptions';
-import {joinPhrases} from '../../i18n/formatDate';
+import {joinPhrases} from '../../i18n/joinPhrases';
 import type {Occasion} from '../../model/dhikr';
 import Card from '../Card';
 import OccasionEvidence from '../OccasionEvidence';

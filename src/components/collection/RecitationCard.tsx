@@ -2,6 +2,7 @@ import React from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getTransliteration} from '../../i18n/titles';
+import {getRecitationText} from '../../model/arabicText';
 import {isLongDhikr, type Dhikr} from '../../model/dhikr';
 import {spacing} from '../../theme/spacing';
 import ArabicText from '../ArabicText';
@@ -17,7 +18,7 @@ const RecitationCard: React.FC<RecitationCardProps> = ({dhikr}) => {
   const transliteration = getTransliteration(dhikr, language);
   return (
     <Card isTinted style={styles.card}>
-      <ArabicText selectable>{dhikr.arabic}</ArabicText>
+      <ArabicText selectable>{getRecitationText(dhikr)}</ArabicText>
       {transliteration !== null && (
         <VerseText
           variant={isLongDhikr(dhikr) ? 'body' : 'bodyStrong'}

@@ -67,6 +67,7 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
           <ListGroup>
             <ListRow
               icon="eye-off-outline"
+              accessory={null}
               title={t('counter.eyesClosed.title')}
               caption={t('counter.eyesClosed.caption')}
               onPress={() => {
@@ -76,6 +77,7 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
             />
             <ListRow
               icon="check"
+              accessory={null}
               title={t('counter.finish')}
               caption={t('counter.finishCaption')}
               onPress={() => {

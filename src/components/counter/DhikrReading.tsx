@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getTransliteration} from '../../i18n/titles';
+import {getRecitationText} from '../../model/arabicText';
 import {isLongDhikr, type Dhikr, type Occasion} from '../../model/dhikr';
 import {spacing} from '../../theme/spacing';
 import AppText from '../AppText';
@@ -27,7 +28,7 @@ const DhikrReading: React.FC<DhikrReadingProps> = ({dhikr, occasion}) => {
     <Entrance style={styles.reading}>
       <ReadingScrollView>
         <View style={styles.texts}>
-          <ArabicText>{dhikr.arabic}</ArabicText>
+          <ArabicText>{getRecitationText(dhikr)}</ArabicText>
           {transliteration !== null && (
             <AppText
               variant={isLongDhikr(dhikr) ? 'body' : 'bodyStrong'}

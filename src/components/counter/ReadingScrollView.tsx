@@ -58,7 +58,7 @@ const ReadingScrollView: React.FC<React.PropsWithChildren> = ({children}) => {
 const styles = StyleSheet.create({
   content: {gap: spacing.lg, paddingBottom: FADE_HEIGHT},
   fade: {position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none'},
-  indicator: {position: 'absolute', top: FADE_HEIGHT, end: '16%'},
+  indicator: {position: 'absolute', top: FADE_HEIGHT, end: spacing.xl},
 });
 
 export default ReadingScrollView;

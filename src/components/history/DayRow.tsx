@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useLargeText} from '../../hooks/useLargeText';
 import {describeDayTotal} from '../../i18n/descriptions';
-import {joinPhrases} from '../../i18n/formatDate';
+import {joinPhrases} from '../../i18n/joinPhrases';
 import {getDayTitle} from '../../i18n/titles';
 import type {DaySummary} from '../../model/history';
 import {isGoalMet} from '../../model/progress';

@@ -49,7 +49,7 @@ const InsightsCard: React.FC<InsightsCardProps> = ({overview}) => {
             accessible
             aria-label={`${label}: ${text}`}
             style={[
-              styles.insight,
+              isNarrow ? styles.wideInsight : styles.insight,
               {width: `${Math.floor(100 / columnCount)}%`},
             ]}>
             <View style={styles.value}>
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     paddingEnd: spacing.xs,
   },
+  wideInsight: {paddingEnd: spacing.lg},
   insight: {paddingEnd: spacing.xs},
   value: {minHeight: 34, justifyContent: 'center'},
 });

@@ -1,5 +1,5 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
 
@@ -20,11 +20,13 @@ const MOSQUE_PATH = [
 /** A mosque under a crescent; it mirrors with the layout. */
 const HeaderArtwork: React.FC = () => {
   const {colors, direction} = useTheme();
+  // On a narrow phone it shrinks to stay clear of the greeting.
+  const scale = useWindowDimensions().width < 360 ? 0.7 : 1;
   return (
     <View
       aria-hidden
       style={[styles.artwork, direction === 'rtl' && styles.mirrored]}>
-      <Svg width={124} height={104} viewBox="0 0 124 104">
+      <Svg width={124 * scale} height={104 * scale} viewBox="0 0 124 104">
         <Path
           d="M87 3a11 11 0 1 0 10 15A9.5 9.5 0 0 1 87 3z"
           fill={colors.moon}
@@ -41,7 +43,7 @@ const HeaderArtwork: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
-  artwork: {position: 'absolute', end: 16, bottom: -12},
+  artwork: {position: 'absolute', end: 16, bottom: -10},
   mirrored: {transform: [{scaleX: -1}]},
 });
 

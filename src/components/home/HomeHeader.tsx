@@ -4,11 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useToday} from '../../hooks/useProgress';
-import {
-  formatHijriDate,
-  formatShortDate,
-  joinPhrases,
-} from '../../i18n/formatDate';
+import {formatHijriDate, formatShortDate} from '../../i18n/formatDate';
+import {joinPhrases} from '../../i18n/joinPhrases';
 import {spacing} from '../../theme/spacing';
 import AppText from '../AppText';
 import Column from '../Column';

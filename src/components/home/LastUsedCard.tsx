@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useLargeText} from '../../hooks/useLargeText';
-import {formatNumber} from '../../i18n/formatNumber';
 import {getCounterTitle} from '../../i18n/titles';
 import {findDhikr} from '../../model/catalogue';
 import type {Counter} from '../../model/counter';
@@ -32,7 +31,7 @@ const LastUsedCard: React.FC<LastUsedCardProps> = ({counter}) => {
     }
     return target !== null && count <= target
       ? t('common.countOfTotal', {value: count, total: target})
-      : formatNumber(count, language);
+      : t('collection.repeatCount', {count});
   };
   const openCounter = (): void =>
     dhikrId === null

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getStepTitle} from '../../i18n/titles';
+import {isLongDhikr} from '../../model/dhikr';
 import type {Sequence, StepProgress} from '../../model/sequence';
 import {spacing} from '../../theme/spacing';
 import AppText from '../AppText';
@@ -35,8 +36,15 @@ const StepIndicator: React.FC<StepIndicatorProps> = ({sequence, step}) => {
   return (
     <Column accessible style={styles.indicator}>
       <View style={styles.row}>
-        <AppText variant="label" color="primary" isCompact style={styles.fill}>
+        <AppText variant="label" color="primary" isCompact>
           {t('sequence.step', {step: stepNumber, total: steps.length})}
+        </AppText>
+        <AppText
+          variant="label"
+          isCompact
+          numberOfLines={1}
+          style={styles.title}>
+          {isLongDhikr(step.dhikr) && step.dhikr.titles[language]}
         </AppText>
         <AppText variant="caption" color="textSecondary" isCompact>
           {t('common.countOfTotal', {value: count, total: target})}
@@ -54,6 +62,7 @@ const StepIndicator: React.FC<StepIndicatorProps> = ({sequence, step}) => {
       <AppText
         variant="small"
         color="textSecondary"
+        align="end"
         isCompact
         numberOfLines={1}>
         {getNextStepText()}
@@ -69,6 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  title: {flex: 1, paddingHorizontal: spacing.xs},
   fill: {flex: 1},
 });
 

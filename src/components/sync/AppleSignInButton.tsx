@@ -14,7 +14,7 @@ const AppleSignInButton: React.FC = () => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const signIn = useSync(state => state.signIn);
-  const {submit, isPending, hasFailed} = useSubmission(() => undefined);
+  const {submit, isPending, hasFailed} = useSubmission();
   return (
     <>
       {hasFailed && <Banner tone="error" message={t('sync.signInFailure')} />}

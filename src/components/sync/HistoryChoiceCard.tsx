@@ -12,7 +12,7 @@ const HistoryChoiceCard: React.FC = () => {
   const {t} = useTranslation();
   const resolveSignIn = useSync(state => state.resolveSignIn);
   const [isConfirming, setIsConfirming] = useState(false);
-  const {submit, isPending, hasFailed} = useSubmission(() => undefined);
+  const {submit, isPending, hasFailed} = useSubmission();
   return (
     <StatusCard
       icon="account-switch-outline"

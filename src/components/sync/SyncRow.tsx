@@ -3,7 +3,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettings} from '../../hooks/useSettings';
 import {useLastSyncTime, useSync, useSyncStatus} from '../../hooks/useSync';
-import {joinPhrases} from '../../i18n/formatDate';
+import {joinPhrases} from '../../i18n/joinPhrases';
 import ListRow from '../ListRow';
 import {STATUS_ICONS} from './statusIcons';
 

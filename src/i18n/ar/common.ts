@@ -40,9 +40,9 @@ export const common: Translation<'common', 'ar'> = {
     none: 'دون تحديد صلاة',
   },
   inputErrors: {
-    amountRequired: 'أدخل عددًا صحيحًا من ١ إلى {{maxAmount}}.',
-    amountNotWhole: 'استخدم الأرقام فقط: عدد صحيح من ١ إلى {{maxAmount}}.',
-    amountOutOfRange: 'يجب أن يكون العدد من ١ إلى {{maxAmount}}.',
+    amountRequired: 'أدخل عددًا صحيحًا من ١ إلى {{maxAmount}}',
+    amountNotWhole: 'استخدم الأرقام فقط: عدد صحيح من ١ إلى {{maxAmount}}',
+    amountOutOfRange: 'يجب أن يكون العدد من ١ إلى {{maxAmount}}',
     labelRequired: 'أدخل اسمًا لا يزيد على {{maxLabelLength}} حرفًا.',
     labelTooLong: 'يجب ألا يزيد الاسم على {{maxLabelLength}} حرفًا.',
     labelInvalid: 'في الاسم رمز لا يمكن حفظه. اكتبه من جديد.',

@@ -35,7 +35,7 @@ export const counter: Translation<'counter', 'ar'> = {
   eyesClosed: {
     title: 'العدّ دون نظر',
     caption: 'تُظلم الشاشة وتشعر باهتزاز مع كل نقرة.',
-    exitHint: 'اضغط مطولًا للخروج',
+    exitHint: 'اضغط هنا مطولًا للخروج',
     exit: 'الخروج من العدّ دون نظر',
   },
 };

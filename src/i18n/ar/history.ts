@@ -58,7 +58,7 @@ export const history: Translation<'history', 'ar'> = {
     emptyMessage: 'إن كنت عددت بالمسبحة أو بأصابعك فيمكنك إضافة ما عددته.',
     counters: 'الأذكار',
     runs: 'أذكار الصلاة والأوراد',
-    entryNumber: 'الإدخال {{number}}',
+    entryNumber: 'المرة {{number}}',
     statuses: {
       completed: 'اكتمل',
       inProgress: 'جارٍ',
@@ -69,7 +69,7 @@ export const history: Translation<'history', 'ar'> = {
   },
   deletion: {
     label: 'حذف {{title}}، {{value}}',
-    title: 'أتريد حذف هذا الإدخال؟',
+    title: 'أتريد حذف هذا العدّ؟',
     message:
       'سيُحذف {{value}} من «{{title}}» في يوم {{date}}. لا يمكن التراجع عن ذلك.',
     confirm: 'حذف {{value}}',

@@ -2,11 +2,11 @@ import type {Translation} from '../translation';
 
 export const sequence: Translation<'sequence', 'ar'> = {
   afterPrayer: {
-    fajr: 'بعد الفجر',
-    dhuhr: 'بعد الظهر',
-    asr: 'بعد العصر',
-    maghrib: 'بعد المغرب',
-    isha: 'بعد العشاء',
+    fajr: 'بعد صلاة الفجر',
+    dhuhr: 'بعد صلاة الظهر',
+    asr: 'بعد صلاة العصر',
+    maghrib: 'بعد صلاة المغرب',
+    isha: 'بعد صلاة العشاء',
     none: 'بعد الصلاة',
   },
   routines: {

@@ -33,7 +33,7 @@ export const counter = {
   eyesClosed: {
     title: 'Eyes closed',
     caption: 'A black screen that counts with haptics only.',
-    exitHint: 'Hold to leave',
+    exitHint: 'Hold here to leave',
     exit: 'Leave eyes-closed mode',
   },
 } as const;

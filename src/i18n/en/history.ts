@@ -4,7 +4,7 @@ export const history = {
     title: 'No remembrance recorded yet',
     message: 'Your days, streaks and totals will gather here as you count.',
     action: 'Start counting',
-    addEntry: 'Add what you counted on beads',
+    addEntry: 'Add a count from beads',
   },
   spoken: {
     day: '{{date}}, {{status}}',
@@ -63,7 +63,7 @@ export const history = {
   entry: {
     title: 'Add a count',
     day: 'Day',
-    otherDay: 'Another day',
+    otherDay: 'Other day',
     chooseDay: 'Choose a day',
     chooseCounter: 'Choose a dhikr',
     noResults:

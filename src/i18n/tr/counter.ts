@@ -35,7 +35,7 @@ export const counter: Translation<'counter', 'tr'> = {
   eyesClosed: {
     title: 'Gözler kapalı',
     caption: 'Ekran kararır, sayımı titreşimle izlersiniz.',
-    exitHint: 'Çıkmak için basılı tutun',
+    exitHint: 'Çıkmak için buraya basılı tutun',
     exit: 'Gözler kapalı modundan çık',
   },
 };

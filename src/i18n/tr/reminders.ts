@@ -13,7 +13,8 @@ export const reminders: Translation<'reminders', 'tr'> = {
     separator: ', ',
     title: 'Hatırlatma saatleri',
     hint: 'Hedefinize ulaştığınızda o günün hatırlatmaları durur.',
-    empty: 'Hedefiniz eksik kaldığında hatırlatmamız için bir saat ekleyin.',
+    empty:
+      'Hedefiniz eksik kaldığında bildirim almak için hatırlatma saati ekleyin.',
     remindersOff: 'Günlük hatırlatma kapalı; bu saatlerde bildirim gelmez.',
     add: 'Saat ekle',
     edit: 'Saati değiştir',
@@ -22,7 +23,7 @@ export const reminders: Translation<'reminders', 'tr'> = {
     picker: 'Saat',
     remove: 'Bu saati kaldır',
     duplicate: 'Bu saatte zaten bir hatırlatmanız var. Başka bir saat seçin.',
-    limitReached: 'En fazla {{maxCount}} saat ekleyebilirsiniz.',
+    limitReached: 'En fazla {{maxCount}} hatırlatma saati ekleyebilirsiniz.',
   },
   turnOn: 'Hatırlatmaları aç',
   offer: {

@@ -1,6 +1,6 @@
 import type {RecordType} from '../../model/records';
 
-export interface RecordTable {
+interface RecordTable {
   tableName: string;
   /** Maps each field of the record's `data` to its column. */
   columnNames: Record<string, string>;

@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import {joinPhrases} from '../../i18n/formatDate';
+import {joinPhrases} from '../../i18n/joinPhrases';
 import {formatNumber} from '../../i18n/formatNumber';
 import {getCounterTitle, getRunTitle} from '../../i18n/titles';
 import {BEAD_COUNT} from '../../model/beads';
