@@ -10,7 +10,7 @@ const METRICS = {
 };
 
 /** Runs `action`, then everything that follows from it without time passing. */
-export function settle(action?: () => unknown) {
+export function actAndFlush(action?: () => unknown) {
   return act(async () => {
     await action?.();
     await flushPromises();
@@ -29,15 +29,15 @@ export async function launchApp(device: Device = createDevice()) {
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
   const view = render(<App dependencies={device} initialMetrics={METRICS} />);
-  await settle();
+  await actAndFlush();
 
   const pressElement = async (
     element: Parameters<typeof fireEvent.press>[0],
   ) => {
     fireEvent.press(element);
-    await settle();
+    await actAndFlush();
     // A screen that the press opened starts its own load after it mounts.
-    await settle();
+    await actAndFlush();
   };
 
   return {
@@ -49,12 +49,12 @@ export async function launchApp(device: Device = createDevice()) {
     pressTestId: (testId: string) => pressElement(view.getByTestId(testId)),
     typeText: async (label: string, text: string) => {
       fireEvent.changeText(view.getByLabelText(label), text);
-      await settle();
+      await actAndFlush();
     },
     /** Taps the tap area `tapCount` times, with no time in between. */
     tap: (tapCount = 1) => {
       const tapArea = view.getByTestId('tap-area');
-      return settle(() => {
+      return actAndFlush(() => {
         for (let index = 0; index < tapCount; index++) {
           tapArea.props.onTouchStart(createTouchEvent());
           tapArea.props.onTouchEnd(createTouchEvent());
@@ -62,19 +62,19 @@ export async function launchApp(device: Device = createDevice()) {
       });
     },
     openLink: async (url: string) => {
-      await settle(() => device.links.receiveUrl(url));
-      await settle();
+      await actAndFlush(() => device.links.receiveUrl(url));
+      await actAndFlush();
     },
     advanceTime: async (durationMs: number) => {
-      await settle(() => device.clock.advance(durationMs));
-      await settle();
+      await actAndFlush(() => device.clock.advance(durationMs));
+      await actAndFlush();
     },
     /** Suspends the app, and returns to it at `time`. */
     returnAt: async (time: string | number) => {
-      await settle(() => device.appLifecycle.setState('background'));
+      await actAndFlush(() => device.appLifecycle.setState('background'));
       device.clock.setTime(time);
-      await settle(() => device.appLifecycle.setState('foreground'));
-      await settle();
+      await actAndFlush(() => device.appLifecycle.setState('foreground'));
+      await actAndFlush();
     },
     /** Ends the app without warning, and launches it again on the same device. */
     relaunch: () => {

@@ -9,7 +9,10 @@ export async function launchGeneralCounter() {
 
 // The flows below use the English interface, and start and end on the tabs.
 
-export async function countFreely(app: LaunchedApp, tapCount: number) {
+export async function countOnGeneralCounter(
+  app: LaunchedApp,
+  tapCount: number,
+) {
   await app.pressTestId('tab-home');
   await app.pressTestId('shortcut-general-counter');
   await app.tap(tapCount);

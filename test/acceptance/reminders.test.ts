@@ -1,7 +1,7 @@
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';
 import {pressReminderSwitch} from '../reminderFlows';
-import {countFreely, setDailyGoal} from '../userFlows';
+import {countOnGeneralCounter, setDailyGoal} from '../userFlows';
 
 describe('6. Goal pauses reminders', () => {
   it('cancels today’s reminder at the goal and keeps tomorrow’s', async () => {
@@ -29,7 +29,7 @@ describe('7. Inactivity schedule', () => {
     const app = await launchApp();
     await pressReminderSwitch(app, 'After days away');
 
-    await countFreely(app, 1);
+    await countOnGeneralCounter(app, 1);
 
     expect(app.device.notifier.notices).toMatchObject([
       {kind: 'inactivity3', fireAt: Date.parse('2027-01-13T13:00:00+03:00')},
@@ -71,7 +71,7 @@ describe('11. Permission denied', () => {
   it('still counts', async () => {
     const app = await launchWithDeniedPermission();
 
-    await countFreely(app, 3);
+    await countOnGeneralCounter(app, 3);
 
     expect(app.getByTestId('home-total')).toHaveTextContent('3');
   });

@@ -6,7 +6,7 @@ import {
   launchSignedIn,
   setOnline,
 } from '../sync/support/syncFlows';
-import {countFreely} from '../userFlows';
+import {countOnGeneralCounter} from '../userFlows';
 
 /**
  * Launches two apps on one account with 10 taps, and opens `testId` from Home
@@ -18,7 +18,7 @@ async function launchPair(testId: string) {
   for (const tapCount of [10, 0]) {
     const app = await launchSignedIn(fixture);
     await app.press('Back');
-    await countFreely(app, tapCount);
+    await countOnGeneralCounter(app, tapCount);
     await app.advanceTime(SYNC_DEBOUNCE_MS);
     await app.pressTestId(testId);
     apps.push(app);
@@ -62,7 +62,7 @@ describe('12. Delete all data', () => {
 
   it('works without an account, and keeps the catalogue', async () => {
     const app = await launchApp();
-    await countFreely(app, 10);
+    await countOnGeneralCounter(app, 10);
 
     await deleteAllData(app);
 

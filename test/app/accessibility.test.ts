@@ -156,7 +156,7 @@ const VISITS: [string, () => Promise<LaunchedApp>, Step[]][] = [
     launchHistory,
     [
       'Add a count',
-      app => app.press('Another day', 'radio'),
+      app => app.press('Other day', 'radio'),
       'Close',
       /Choose a dhikr/,
       'New name',

@@ -10,7 +10,11 @@ import {
 } from '../backupFlows';
 import {createPickedFile} from '../fakes/fileAccess';
 import {launchApp, type LaunchedApp} from '../launchApp';
-import {completeSequence, countFreely, setDailyGoal} from '../userFlows';
+import {
+  completeSequence,
+  countOnGeneralCounter,
+  setDailyGoal,
+} from '../userFlows';
 
 async function launchBackup() {
   const app = await launchApp();
@@ -29,7 +33,7 @@ describe('moving to a new phone', () => {
     const app = await launchApp();
     await setDailyGoal(app, '500');
     await app.press('Haptics', 'switch');
-    await countFreely(app, 7);
+    await countOnGeneralCounter(app, 7);
     await completeSequence(app);
     await openBackup(app);
     const text = await exportFile(app);
@@ -63,7 +67,7 @@ describe('moving to a new phone', () => {
   it('keeps what the new phone has already counted', async () => {
     const {text} = await exportFromSourceDevice();
     const app = await launchApp();
-    await countFreely(app, 5);
+    await countOnGeneralCounter(app, 5);
     await openBackup(app);
 
     await importFile(app, text);
@@ -102,7 +106,7 @@ describe('export', () => {
   it('includes taps whose first write failed', async () => {
     const app = await launchApp();
     app.device.database.failingWriteCount = 1;
-    await countFreely(app, 3);
+    await countOnGeneralCounter(app, 3);
     await openBackup(app);
 
     const {columns, rows} = JSON.parse(await exportFile(app)).records.tally;
@@ -113,7 +117,7 @@ describe('export', () => {
   it('refuses to omit taps that cannot be stored', async () => {
     const app = await launchApp();
     app.device.database.failingWriteCount = Infinity;
-    await countFreely(app, 3);
+    await countOnGeneralCounter(app, 3);
     await openBackup(app);
 
     await runOperation(app, 'Export a backup');

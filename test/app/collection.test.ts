@@ -2,7 +2,7 @@ import {fireEvent} from '@testing-library/react-native';
 import {findDhikr} from '../../src/model/catalogue';
 import {createDevice} from '../createDevice';
 import {createSyncedDevice} from '../historyRecords';
-import {launchApp, settle, type LaunchedApp} from '../launchApp';
+import {launchApp, actAndFlush, type LaunchedApp} from '../launchApp';
 import {completeSequence} from '../userFlows';
 
 async function openCollection(device = createDevice()) {
@@ -18,7 +18,7 @@ function listRowIds(app: LaunchedApp) {
 }
 
 async function searchRowIds(app: LaunchedApp, query: string) {
-  await settle(() =>
+  await actAndFlush(() =>
     fireEvent.changeText(app.getByTestId('search-input'), query),
   );
   return listRowIds(app);

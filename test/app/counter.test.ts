@@ -1,7 +1,7 @@
 import {fireEvent} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {launchApp, settle} from '../launchApp';
-import {countFreely, launchGeneralCounter} from '../userFlows';
+import {launchApp, actAndFlush} from '../launchApp';
+import {countOnGeneralCounter, launchGeneralCounter} from '../userFlows';
 
 async function launchDhikrCounter() {
   const app = await launchApp();
@@ -11,7 +11,7 @@ async function launchDhikrCounter() {
 
 async function resetCounter(app) {
   await app.press('Reset');
-  await settle(() =>
+  await actAndFlush(() =>
     fireEvent.press(app.getAllByRole('button', {name: 'Reset'}).at(0)),
   );
 }
@@ -130,7 +130,7 @@ describe('undo', () => {
 
   it('is disabled when the taps belong to another installation', async () => {
     const firstLaunch = await launchApp();
-    await countFreely(firstLaunch, 5);
+    await countOnGeneralCounter(firstLaunch, 5);
     firstLaunch.device.secureStorage.items.clear();
 
     const app = await firstLaunch.relaunch();
@@ -207,7 +207,7 @@ describe('feedback', () => {
   it('counts a VoiceOver activation', async () => {
     const app = await launchGeneralCounter();
 
-    await settle(() =>
+    await actAndFlush(() =>
       fireEvent(app.getByRole('button', {name: 'Count'}), 'accessibilityTap'),
     );
 

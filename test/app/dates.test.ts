@@ -1,6 +1,6 @@
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';
-import {countFreely, setDailyGoal} from '../userFlows';
+import {countOnGeneralCounter, setDailyGoal} from '../userFlows';
 
 function getDailyTotals(app) {
   const rows = app.device.database.selectRows('SELECT * FROM daily_totals');
@@ -10,7 +10,7 @@ function getDailyTotals(app) {
 async function countToGoalAt(app, times) {
   for (const time of times) {
     await app.returnAt(time);
-    await countFreely(app, 100);
+    await countOnGeneralCounter(app, 100);
   }
 }
 
@@ -77,7 +77,7 @@ describe('a flight from Istanbul to New York', () => {
   it('dates new taps in New York, and moves no earlier tap', async () => {
     const app = await launchAfterZoneChange();
 
-    await countFreely(app, 7);
+    await countOnGeneralCounter(app, 7);
 
     expect(getDailyTotals(app)).toEqual({'2027-01-10': 100, '2027-01-11': 107});
   });
@@ -111,7 +111,7 @@ describe('the streak', () => {
 
   it('ends yesterday while the goal of today is open', async () => {
     const app = await launchApp();
-    await countFreely(app, 100);
+    await countOnGeneralCounter(app, 100);
 
     await app.returnAt('2027-01-11T13:00:00+03:00');
 
@@ -120,7 +120,7 @@ describe('the streak', () => {
 
   it('ends after a missed day', async () => {
     const app = await launchApp();
-    await countFreely(app, 100);
+    await countOnGeneralCounter(app, 100);
 
     await app.returnAt('2027-01-12T13:00:00+03:00');
 

@@ -2,7 +2,11 @@ import type {SyncedRecord} from '../../src/model/records';
 import {TODAY, YESTERDAY} from '../createDevice';
 import {launchHistory} from '../historyFlows';
 import {createRunRecords, createSessionRecords} from '../historyRecords';
-import {completeSequence, countFreely, countSteps} from '../userFlows';
+import {
+  completeSequence,
+  countOnGeneralCounter,
+  countSteps,
+} from '../userFlows';
 
 async function launchDay(date: string, records: SyncedRecord[]) {
   const app = await launchHistory(records);
@@ -164,7 +168,7 @@ describe('deleting an entry', () => {
 
   it('lets an open counter continue from what is left', async () => {
     const app = await launchHistory();
-    await countFreely(app, 12);
+    await countOnGeneralCounter(app, 12);
     await app.pressTestId('tab-history');
     await app.pressTestId(`day-row-${TODAY}`);
     await app.press('Delete Free dhikr, 12');

@@ -1,6 +1,6 @@
 import {createDevice} from '../createDevice';
-import {launchApp, settle} from '../launchApp';
-import {countFreely, launchGeneralCounter} from '../userFlows';
+import {launchApp, actAndFlush} from '../launchApp';
+import {countOnGeneralCounter, launchGeneralCounter} from '../userFlows';
 
 function launchWithUrl(url: string) {
   const device = createDevice();
@@ -13,15 +13,15 @@ describe('a pressed notice', () => {
     const app = await launchApp();
     await app.pressTestId('tab-settings');
 
-    await settle(app.device.notifier.pressNotice);
-    await settle();
+    await actAndFlush(app.device.notifier.pressNotice);
+    await actAndFlush();
 
     expect(app.getByTestId('tap-area')).toBeOnTheScreen();
   });
 
   it('opens the counter at its count from a cold start', async () => {
     const firstLaunch = await launchApp();
-    await countFreely(firstLaunch, 7);
+    await countOnGeneralCounter(firstLaunch, 7);
     firstLaunch.device.notifier.pressNoticeBeforeLaunch();
 
     const app = await firstLaunch.relaunch();
@@ -109,7 +109,7 @@ describe('a deep link', () => {
     await app.findByText('Something went wrong');
 
     await app.press('Return to Home');
-    await settle();
+    await actAndFlush();
 
     expect(app.getByTestId('home-total')).toBeOnTheScreen();
     consoleError.mockRestore();

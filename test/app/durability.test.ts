@@ -1,7 +1,7 @@
 import {WRITE_RETRY_DELAY_MS} from '../../src/services/db/databaseQueue';
 import {createDevice} from '../createDevice';
-import {launchApp, settle} from '../launchApp';
-import {countFreely, launchGeneralCounter} from '../userFlows';
+import {launchApp, actAndFlush} from '../launchApp';
+import {countOnGeneralCounter, launchGeneralCounter} from '../userFlows';
 
 const UNSAVED_MESSAGE = /not saved yet/;
 
@@ -60,9 +60,9 @@ describe('a failed write', () => {
 
   it('keeps its taps on screen across a reload and a reopening', async () => {
     const app = await launchApp();
-    await countFreely(app, 2);
+    await countOnGeneralCounter(app, 2);
     app.device.database.failingWriteCount = Infinity;
-    await countFreely(app, 5);
+    await countOnGeneralCounter(app, 5);
 
     await app.returnAt(app.device.clock.now());
 
@@ -99,7 +99,7 @@ describe('recovery', () => {
   it('returns to Home with every tap after a render error', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation();
     const app = await launchApp();
-    await countFreely(app, 6);
+    await countOnGeneralCounter(app, 6);
     const activate = jest
       .spyOn(app.device.keepAwake, 'activate')
       .mockImplementation(() => {
@@ -110,7 +110,7 @@ describe('recovery', () => {
 
     activate.mockRestore();
     await app.press('Return to Home');
-    await settle();
+    await actAndFlush();
 
     expect(app.getByTestId('home-total')).toHaveTextContent('6');
     consoleError.mockRestore();
@@ -121,7 +121,7 @@ describe('recovery', () => {
     device.secureStorage.getItem = () => Promise.reject(new Error('Locked'));
     const app = await launchApp(device);
 
-    await countFreely(app, 3);
+    await countOnGeneralCounter(app, 3);
 
     expect(app.getByTestId('home-total')).toHaveTextContent('3');
   });

@@ -1,5 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
-import {launchApp, settle} from '../launchApp';
+import {launchApp, actAndFlush} from '../launchApp';
 import {countSteps, launchGeneralCounter} from '../userFlows';
 
 async function launchEyesClosedCounter() {
@@ -22,16 +22,18 @@ it('removes every control but counting and the exit', async () => {
 it('stays on after a short press on the exit', async () => {
   const app = await launchEyesClosedCounter();
 
-  await settle(() => fireEvent.press(app.getByText('Hold to leave')));
+  await actAndFlush(() => fireEvent.press(app.getByText('Hold here to leave')));
 
-  expect(app.getByText('Hold to leave')).toBeOnTheScreen();
+  expect(app.getByText('Hold here to leave')).toBeOnTheScreen();
 });
 
 it('leaves on a hold, with every tap counted', async () => {
   const app = await launchEyesClosedCounter();
   await app.tap(12);
 
-  await settle(() => fireEvent(app.getByText('Hold to leave'), 'longPress'));
+  await actAndFlush(() =>
+    fireEvent(app.getByText('Hold here to leave'), 'longPress'),
+  );
 
   expect(app.getByTestId('count-value')).toHaveTextContent('12');
 });
@@ -39,7 +41,7 @@ it('leaves on a hold, with every tap counted', async () => {
 it('leaves on a screen reader activation', async () => {
   const app = await launchEyesClosedCounter();
 
-  await settle(() =>
+  await actAndFlush(() =>
     fireEvent(app.getByLabelText('Leave eyes-closed mode'), 'accessibilityTap'),
   );
 

@@ -8,8 +8,8 @@ import {
   createRunRecords,
   createSessionRecords,
 } from '../historyRecords';
-import {settle, type LaunchedApp} from '../launchApp';
-import {countFreely, setDailyGoal} from '../userFlows';
+import {actAndFlush, type LaunchedApp} from '../launchApp';
+import {countOnGeneralCounter, setDailyGoal} from '../userFlows';
 
 function createDays(totals: Record<string, number>) {
   return Object.entries(totals).flatMap(([date, total]) =>
@@ -29,7 +29,7 @@ describe('the empty History', () => {
   it('shows the first count on return', async () => {
     const app = await launchHistory();
 
-    await countFreely(app, 12);
+    await countOnGeneralCounter(app, 12);
     await app.pressTestId('tab-history');
 
     expect(app.getByTestId(`day-row-${TODAY}`)).toHaveTextContent(/12 \/ 100/);
@@ -173,7 +173,7 @@ describe('the list of days', () => {
       .getByTestId('history-list')
       .props.data.map((day: {date: string}) => day.date);
   const scrollToEnd = (app: LaunchedApp) =>
-    settle(() => fireEvent(app.getByTestId('history-list'), 'endReached'));
+    actAndFlush(() => fireEvent(app.getByTestId('history-list'), 'endReached'));
 
   it('says what a day consisted of', async () => {
     const app = await launchHistory([

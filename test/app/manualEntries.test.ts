@@ -2,7 +2,7 @@ import {fireEvent} from '@testing-library/react-native';
 import {TODAY} from '../createDevice';
 import {launchHistory, saveCount} from '../historyFlows';
 import {createSessionRecords} from '../historyRecords';
-import {settle} from '../launchApp';
+import {actAndFlush} from '../launchApp';
 import {setDailyGoal} from '../userFlows';
 
 async function launchCounterChoice(
@@ -37,7 +37,7 @@ describe('a manual entry', () => {
   it('reaches Home when it is for today', async () => {
     const app = await launchHistory();
 
-    await app.press('Add what you counted on beads');
+    await app.press('Add a count from beads');
     await saveCount(app, '٣٣');
     await app.pressTestId('tab-home');
 
@@ -62,7 +62,7 @@ describe('a manual entry', () => {
     const app = await launchHistory();
     await app.press('Add a count');
 
-    await app.press('Another day', 'radio');
+    await app.press('Other day', 'radio');
     await app.press('Previous month');
     await app.press(/^Tuesday 15 December/);
     await saveCount(app, '70');
@@ -73,7 +73,7 @@ describe('a manual entry', () => {
   it('reopens the calendar on the month of the chosen day', async () => {
     const app = await launchHistory();
     await app.press('Add a count');
-    await app.press('Another day', 'radio');
+    await app.press('Other day', 'radio');
     await app.press('Previous month');
     await app.press(/^Tuesday 15 December/);
 
@@ -84,7 +84,7 @@ describe('a manual entry', () => {
 
   it('offers a search without a match as the new label', async () => {
     const app = await launchCounterChoice();
-    await settle(() =>
+    await actAndFlush(() =>
       fireEvent.changeText(app.getByRole('searchbox'), 'Ya Latif'),
     );
 
@@ -96,7 +96,7 @@ describe('a manual entry', () => {
   it('takes a dhikr that was found by search', async () => {
     const app = await launchCounterChoice();
 
-    await settle(() =>
+    await actAndFlush(() =>
       fireEvent.changeText(app.getByRole('searchbox'), 'HAWLA treasure'),
     );
     await app.press(/^A treasure of Paradise/, 'radio');

@@ -6,7 +6,11 @@ import {
   pressReminderSwitch,
 } from '../reminderFlows';
 import {deleteAllData} from '../sync/support/syncFlows';
-import {chooseLanguage, countFreely, setDailyGoal} from '../userFlows';
+import {
+  chooseLanguage,
+  countOnGeneralCounter,
+  setDailyGoal,
+} from '../userFlows';
 
 const TODAY_NOTICE = '2027-01-10-20:00';
 const TOMORROW_NOTICE = '2027-01-11-20:00';
@@ -21,7 +25,7 @@ describe('daily reminders', () => {
   it('say that 40 are left today and 100 tomorrow after 60 taps', async () => {
     const {app, notifier} = await launchWithReminders();
 
-    await countFreely(app, 60);
+    await countOnGeneralCounter(app, 60);
 
     expect(notifier.findDailyNotice(TODAY_NOTICE)?.body).toBe(
       '40 left to reach today’s goal',
@@ -45,7 +49,7 @@ describe('daily reminders', () => {
 
   it('return when the goal is raised', async () => {
     const {app, notifier} = await launchWithReminders();
-    await countFreely(app, 100);
+    await countOnGeneralCounter(app, 100);
 
     await setDailyGoal(app, '300');
 
@@ -105,7 +109,7 @@ describe('daily reminders', () => {
       await app.press('Close');
       await pressReminderSwitch(app, 'After days away');
 
-      await countFreely(app, 100);
+      await countOnGeneralCounter(app, 100);
       await app.returnAt('2027-01-12T10:00:00+03:00');
 
       expect(notifier.notices).toHaveLength(pendingLimit);
@@ -118,7 +122,7 @@ describe('the widget', () => {
   it('reads 0 with the right streak after a night with the app closed', async () => {
     const app = await launchApp();
 
-    await countFreely(app, 100);
+    await countOnGeneralCounter(app, 100);
     app.unmount();
 
     expect(app.device.widgetStore.snapshot?.entries).toMatchObject([
@@ -143,9 +147,9 @@ describe('counting', () => {
       });
     }
 
-    await countFreely(app, 5);
+    await countOnGeneralCounter(app, 5);
     await app.advanceTime(1000);
-    await countFreely(app, 5);
+    await countOnGeneralCounter(app, 5);
 
     expect(app.getByTestId('home-total')).toHaveTextContent('10');
     expect(app.device.database.selectValue('SELECT count FROM tallies')).toBe(
@@ -160,7 +164,7 @@ describe('after "Delete all my data"', () => {
   it('no notice, widget total or Live Activity returns', async () => {
     const {app, notifier} = await launchWithReminders();
     const {liveActivity, widgetStore} = app.device;
-    await countFreely(app, 5);
+    await countOnGeneralCounter(app, 5);
     await deleteAllData(app);
     await app.advanceTime(1000);
     await app.returnAt('2027-01-10T13:01:00+03:00');

@@ -5,7 +5,7 @@ import {
   openTimesSheet,
   pressReminderSwitch,
 } from '../reminderFlows';
-import {countFreely, setDailyGoal} from '../userFlows';
+import {countOnGeneralCounter, setDailyGoal} from '../userFlows';
 
 const OFFER_TITLE = 'Would you like a reminder?';
 const BANNER_TEXT = /^Notifications are turned off/;
@@ -25,7 +25,7 @@ describe('notification permission', () => {
   it('is not requested at launch or by counting', async () => {
     const app = await launchApp();
 
-    await countFreely(app, 1);
+    await countOnGeneralCounter(app, 1);
 
     expect(app.device.notifier.permissionRequestCount).toBe(0);
   });
@@ -77,7 +77,7 @@ describe('notification permission', () => {
 describe('the offer on Home', () => {
   async function launchWithOffer() {
     const app = await launchApp();
-    await countFreely(app, 1);
+    await countOnGeneralCounter(app, 1);
     expect(app.getByText(OFFER_TITLE)).toBeOnTheScreen();
     return app;
   }
@@ -116,7 +116,7 @@ describe('the offer on Home', () => {
     device.notifier.currentPermission = 'denied';
     const app = await launchApp(device);
 
-    await countFreely(app, 1);
+    await countOnGeneralCounter(app, 1);
 
     expect(app.queryByText(OFFER_TITLE)).toBeNull();
   });

@@ -8,7 +8,7 @@ import {
   setOnline,
   signIn,
 } from '../sync/support/syncFlows';
-import {countFreely} from '../userFlows';
+import {countOnGeneralCounter} from '../userFlows';
 
 function expectStatus(app: LaunchedApp, title: string) {
   expect(app.getByTestId('sync-status')).toHaveTextContent(title);
@@ -18,7 +18,7 @@ function expectStatus(app: LaunchedApp, title: string) {
 async function launchWithTaps(fixture = createSyncFixture()) {
   const app = await launchSignedIn(fixture);
   await app.press('Back');
-  await countFreely(app, 7);
+  await countOnGeneralCounter(app, 7);
   await app.advanceTime(SYNC_DEBOUNCE_MS);
   await openSyncScreen(app);
   return {...fixture, fixture, app};

@@ -1,11 +1,11 @@
-import {createTouchEvent, launchApp, settle} from '../launchApp';
+import {createTouchEvent, launchApp, actAndFlush} from '../launchApp';
 import {launchGeneralCounter} from '../userFlows';
 
 /** Sends `[handlerName, identifier, pageX]` events and returns the count. */
 async function countTouches(events) {
   const app = await launchGeneralCounter();
   for (const [handlerName, identifier, pageX] of events) {
-    await settle(() =>
+    await actAndFlush(() =>
       app
         .getByTestId('tap-area')
         .props[handlerName](createTouchEvent(identifier, pageX)),
@@ -72,7 +72,7 @@ describe('on a text that scrolls', () => {
     await app.openLink('dhakir://counter/last-two-verses-of-al-baqara');
     for (const handlerName of handlerNames) {
       const event = {...createTouchEvent(), stopPropagation: jest.fn()};
-      await settle(() => {
+      await actAndFlush(() => {
         app.getByTestId('dhikr-reading').props[handlerName]?.(event);
         if (event.stopPropagation.mock.calls.length === 0) {
           app.getByTestId('tap-area').props[handlerName]?.(event);

@@ -5,14 +5,14 @@ import {importFile, openBackup, VERSION_1_BACKUP} from '../backupFlows';
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';
 import {setUpTemporaryDirectory} from '../temporaryDirectory';
-import {countFreely} from '../userFlows';
+import {countOnGeneralCounter} from '../userFlows';
 
 const getTemporaryPath = setUpTemporaryDirectory();
 
 it('keeps the previous records when the process is killed during an import', async () => {
   const databasePath = getTemporaryPath('dhakir.db');
   const firstApp = await launchApp(createDevice({databasePath}));
-  await countFreely(firstApp, 5);
+  await countOnGeneralCounter(firstApp, 5);
   const previousRecords = await loadAllRecords(firstApp.device.database);
   firstApp.unmount();
   firstApp.device.database.connection.close();

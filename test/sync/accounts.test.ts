@@ -18,14 +18,14 @@ describe('a first sign-in', () => {
   it('uploads history from before an earlier deletion of the account', async () => {
     const {client, addClient, skipTime, getServerTotal} =
       await startWithSyncedTaps();
-    const newcomer = await addClient();
-    await newcomer.tap(4);
+    const newClient = await addClient();
+    await newClient.tap(4);
     skipTime();
     await client.deleteAllData();
 
-    await newcomer.signIn();
+    await newClient.signIn();
 
-    expect([newcomer.getTotal(), getServerTotal()]).toEqual([4, 4]);
+    expect([newClient.getTotal(), getServerTotal()]).toEqual([4, 4]);
   });
 
   it("with another goal leaves the first device's streak unchanged", async () => {

@@ -1,4 +1,4 @@
-import {launchApp, settle, type LaunchedApp} from '../../launchApp';
+import {launchApp, actAndFlush, type LaunchedApp} from '../../launchApp';
 import {SUBJECT, type createSyncFixture} from './syncClient';
 
 type SyncFixture = ReturnType<typeof createSyncFixture>;
@@ -31,7 +31,7 @@ export async function launchSignedIn(fixture: SyncFixture) {
 }
 
 export async function setOnline(app: LaunchedApp, isOnline: boolean) {
-  await settle(() => app.device.connectivity.setOnline(isOnline));
+  await actAndFlush(() => app.device.connectivity.setOnline(isOnline));
 }
 
 /** Starts and ends on the tabs. */
