@@ -3,12 +3,12 @@ import {useTheme} from '../contexts/ThemeContext';
 import {formatNumber} from '../i18n/formatNumber';
 import AppText, {type AppTextProps} from './AppText';
 
-// `maxSize` is a fraction of the ring's size, and `digitWidth` is the widest
-// digit as a fraction of the font size. Arabic digits are drawn smaller.
-const LATIN_METRICS = {maxSize: 0.27, digitWidth: 0.72};
-const ARABIC_METRICS = {maxSize: 0.3, digitWidth: 0.62};
+// `maxSize` is a fraction of the ring's size; the widest digit and the vertical
+// margin are fractions of the font size. Arabic digits are small in a tall line.
+const LATIN_METRICS = {maxSize: 0.27, digitWidth: 0.72, margin: 0};
+const ARABIC_METRICS = {maxSize: 0.3, digitWidth: 0.62, margin: -0.18};
 
-interface RingNumberProps extends AppTextProps {
+interface RingNumberProps extends Omit<AppTextProps, 'style'> {
   value: number;
   ringSize: number;
 }
@@ -21,7 +21,7 @@ const RingNumber: React.FC<RingNumberProps> = ({
 }) => {
   const {language} = useTheme();
   const text = formatNumber(value, language);
-  const {maxSize, digitWidth} =
+  const {maxSize, digitWidth, margin} =
     language === 'ar' ? ARABIC_METRICS : LATIN_METRICS;
   const fontSize = Math.min(
     ringSize * maxSize,
@@ -32,6 +32,7 @@ const RingNumber: React.FC<RingNumberProps> = ({
       variant="largeTitle"
       align="center"
       fontSize={Math.floor(fontSize)}
+      style={{marginVertical: fontSize * margin}}
       allowFontScaling={false}
       {...textProps}>
       {text}

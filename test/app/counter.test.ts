@@ -1,6 +1,8 @@
 import {fireEvent} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {HOUR_MS} from '../../src/utils/dates';
 import {launchApp, actAndFlush} from '../launchApp';
+import {startStores} from '../startStores';
 import {countOnGeneralCounter, launchGeneralCounter} from '../userFlows';
 
 async function launchDhikrCounter() {
@@ -126,6 +128,21 @@ describe('undo', () => {
     await app.pressTestId('undo-button');
 
     expect(app.getByTestId('count-value')).toHaveTextContent('4');
+  });
+
+  it('keeps the whole count of a counter that is older than its reach', async () => {
+    const stores = await startStores();
+    for (let dayIndex = 0; dayIndex < 35; dayIndex++) {
+      stores.device.clock.setTime(stores.device.clock.now() + 24 * HOUR_MS);
+      await stores.tapCounter(2);
+    }
+    stores.stop();
+    const app = await launchApp(stores.device);
+    await app.pressTestId('shortcut-general-counter');
+
+    await app.pressTestId('undo-button');
+
+    expect(app.getByTestId('count-value')).toHaveTextContent('69');
   });
 
   it('is disabled when the taps belong to another installation', async () => {

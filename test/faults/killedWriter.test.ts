@@ -52,6 +52,9 @@ function expectIntactDatabase(databasePath, committedCount) {
     ),
   );
   expect(selectRows('SELECT total FROM dhikr_totals')).toEqual([[storedCount]]);
+  expect(selectRows('SELECT total FROM parent_totals')).toEqual([
+    [storedCount],
+  ]);
   connection.close();
 }
 

@@ -12,12 +12,15 @@ const OPEN_SESSIONS_SQL = `
   counter_sessions WHERE status = 'open' AND deleted = 0
     AND dhikr_id IS ? AND label IS ?`;
 
+const SESSION_COUNT_SQL = `COALESCE(
+  (SELECT total FROM parent_totals WHERE parent_id = counter_sessions.id), 0)`;
+
 /** Undo reaches back through this many counted days of an opened counter. */
 const UNDOABLE_TALLY_LIMIT = 30;
 
 /**
  * A counter can stay open for years, so only the tallies that `deviceId` can
- * undo are listed; SQLite sums the rest.
+ * undo are listed; the cached total supplies the rest.
  */
 export async function loadCounterRecords(
   database: Database,
@@ -27,8 +30,7 @@ export async function loadCounterRecords(
   const params = [key.dhikrId, key.label];
   const rows = await database.query<CounterSession & {count: number}>(
     `SELECT id, ${listDataColumns('counterSession')},
-        (SELECT COALESCE(SUM(count), 0) FROM tallies
-          WHERE parent_id = counter_sessions.id AND deleted = 0) AS count
+        ${SESSION_COUNT_SQL} AS count
       FROM ${OPEN_SESSIONS_SQL}`,
     params,
   );
@@ -59,13 +61,13 @@ export function loadGeneralCounters(
   database: Database,
 ): Promise<GeneralCounterSummary[]> {
   return database.query<GeneralCounterSummary>(
-    `SELECT label, COALESCE(SUM(tally.count), 0) AS count
-      FROM counter_sessions session
-      LEFT JOIN tallies tally
-        ON tally.parent_id = session.id AND tally.deleted = 0
-      WHERE status = 'open' AND session.dhikr_id IS NULL AND session.deleted = 0
+    `SELECT label, SUM(${SESSION_COUNT_SQL}) AS count FROM counter_sessions
+      WHERE status = 'open' AND dhikr_id IS NULL AND deleted = 0
       GROUP BY label
-      ORDER BY MAX(COALESCE(last_tap_at, started_at)) DESC`,
+      ORDER BY MAX(COALESCE(
+        (SELECT MAX(last_tap_at) FROM tallies
+          WHERE parent_id = counter_sessions.id),
+        started_at)) DESC`,
   );
 }
 

@@ -5,6 +5,7 @@ import {
   TABLE_NAMES,
 } from './syncStatements';
 
+const CACHE_TABLE_NAMES = ['daily_totals', 'dhikr_totals', 'parent_totals'];
 const PARENT_TABLE_NAMES = ['counter_sessions', 'sequence_runs'];
 const CHILDLESS_TABLE_NAMES = TABLE_NAMES.filter(
   tableName => !PARENT_TABLE_NAMES.includes(tableName),
@@ -13,7 +14,7 @@ const UNCONFIRMED_SQL = buildStatusCondition('unconfirmed');
 const HAS_TALLY_SQL = 'id IN (SELECT parent_id FROM tallies)';
 
 export function buildRecordWipe(): SqlStatement[] {
-  return [...TABLE_NAMES, 'daily_totals', 'dhikr_totals'].map(tableName => ({
+  return [...TABLE_NAMES, ...CACHE_TABLE_NAMES].map(tableName => ({
     sql: `DELETE FROM ${tableName}`,
   }));
 }

@@ -14,7 +14,7 @@ const RECORD_TABLE_NAMES = [
   'settings',
 ];
 
-/** Trigger body that adds the tally `row` to both caches, times `sign`. */
+/** Trigger body that adds the tally `row` to each cache, times `sign`. */
 function buildCacheUpdate(row: 'OLD' | 'NEW', sign: 1 | -1): string {
   const amount = `${sign} * ${row}.count * (1 - ${row}.deleted)`;
   return `
@@ -22,7 +22,10 @@ function buildCacheUpdate(row: 'OLD' | 'NEW', sign: 1 | -1): string {
       ON CONFLICT (date) DO UPDATE SET total = total + excluded.total;
     INSERT INTO dhikr_totals (dhikr_id, total)
       VALUES (COALESCE(${row}.dhikr_id, ''), ${amount})
-      ON CONFLICT (dhikr_id) DO UPDATE SET total = total + excluded.total;`;
+      ON CONFLICT (dhikr_id) DO UPDATE SET total = total + excluded.total;
+    INSERT INTO parent_totals (parent_id, total)
+      VALUES (${row}.parent_id, ${amount})
+      ON CONFLICT (parent_id) DO UPDATE SET total = total + excluded.total;`;
 }
 
 export const INITIAL_SCHEMA: string[] = [
@@ -60,7 +63,7 @@ export const INITIAL_SCHEMA: string[] = [
     count INTEGER NOT NULL,
     last_tap_at INTEGER NOT NULL,
     ${RECORD_COLUMNS})`,
-  'CREATE INDEX tallies_by_parent ON tallies (parent_id, last_tap_at)',
+  'CREATE INDEX tallies_by_parent ON tallies (parent_id, device_id, last_tap_at)',
   'CREATE INDEX tallies_by_date ON tallies (date)',
   'CREATE INDEX tallies_by_last_tap ON tallies (last_tap_at)',
 
@@ -96,6 +99,9 @@ export const INITIAL_SCHEMA: string[] = [
   // The empty `dhikr_id` holds the taps of the general counters.
   `CREATE TABLE dhikr_totals (
     dhikr_id TEXT PRIMARY KEY NOT NULL,
+    total INTEGER NOT NULL) WITHOUT ROWID`,
+  `CREATE TABLE parent_totals (
+    parent_id TEXT PRIMARY KEY NOT NULL,
     total INTEGER NOT NULL) WITHOUT ROWID`,
   `CREATE TRIGGER tally_inserted AFTER INSERT ON tallies BEGIN
     ${buildCacheUpdate('NEW', 1)}
