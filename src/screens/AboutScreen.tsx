@@ -4,20 +4,17 @@ import AppIdentity from '../components/about/AppIdentity';
 import LicenceList from '../components/about/LicenceList';
 import PrivacyStatement from '../components/about/PrivacyStatement';
 import TextSources from '../components/about/TextSources';
-import ScrollColumn from '../components/ScrollColumn';
-import StackScreen from '../components/StackScreen';
+import ScrollScreen from '../components/ScrollScreen';
 
 const AboutScreen: React.FC = () => {
   const {t} = useTranslation();
   return (
-    <StackScreen title={t('settings.about')}>
-      <ScrollColumn reachesBottomEdge>
-        <AppIdentity />
-        <PrivacyStatement />
-        <TextSources />
-        <LicenceList />
-      </ScrollColumn>
-    </StackScreen>
+    <ScrollScreen title={t('settings.about')}>
+      <AppIdentity />
+      <PrivacyStatement />
+      <TextSources />
+      <LicenceList />
+    </ScrollScreen>
   );
 };
 

@@ -6,8 +6,7 @@ import ImportSheet from '../components/backup/ImportSheet';
 import OperationCard from '../components/backup/OperationCard';
 import SuccessBanner from '../components/backup/SuccessBanner';
 import Button from '../components/Button';
-import ScrollColumn from '../components/ScrollColumn';
-import StackScreen from '../components/StackScreen';
+import ScrollScreen from '../components/ScrollScreen';
 import {useBackup} from '../hooks/useBackup';
 
 const BackupScreen: React.FC = () => {
@@ -24,47 +23,43 @@ const BackupScreen: React.FC = () => {
   const isExporting = getState('export').status === 'running';
   const isReading = getState('preview').status === 'running';
   return (
-    <StackScreen title={t('settings.backup')}>
-      <ScrollColumn reachesBottomEdge>
-        <OperationCard
-          icon="tray-arrow-up"
-          title={t('backup.export.title')}
-          description={t('backup.export.description')}>
-          <FailureBanner state={getState('export')} />
-          {getState('export').status === 'succeeded' && (
-            <SuccessBanner message={t('backup.export.succeeded')} />
+    <ScrollScreen title={t('settings.backup')}>
+      <OperationCard
+        icon="tray-arrow-up"
+        title={t('backup.export.title')}
+        description={t('backup.export.description')}>
+        <FailureBanner state={getState('export')} />
+        {getState('export').status === 'succeeded' && (
+          <SuccessBanner message={t('backup.export.succeeded')} />
+        )}
+        <Button
+          title={t(
+            isExporting ? 'backup.export.running' : 'backup.export.start',
           )}
-          <Button
-            title={t(
-              isExporting ? 'backup.export.running' : 'backup.export.start',
-            )}
-            isBusy={isExporting}
-            disabled={isBusy && !isExporting}
-            onPress={startExport}
-          />
-        </OperationCard>
-        <OperationCard
-          icon="tray-arrow-down"
-          title={t('backup.import.title')}
-          description={t('backup.import.description')}>
-          <FailureBanner state={getState('preview')} />
-          {getState('import').status === 'succeeded' && (
-            <SuccessBanner message={t('backup.import.succeeded')} />
-          )}
-          <Button
-            variant="secondary"
-            title={t(
-              isReading ? 'backup.import.running' : 'backup.import.start',
-            )}
-            isBusy={isReading}
-            disabled={isBusy && !isReading}
-            onPress={startPreview}
-          />
-        </OperationCard>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('backup.privacyNote')}
-        </AppText>
-      </ScrollColumn>
+          isBusy={isExporting}
+          disabled={isBusy && !isExporting}
+          onPress={startExport}
+        />
+      </OperationCard>
+      <OperationCard
+        icon="tray-arrow-down"
+        title={t('backup.import.title')}
+        description={t('backup.import.description')}>
+        <FailureBanner state={getState('preview')} />
+        {getState('import').status === 'succeeded' && (
+          <SuccessBanner message={t('backup.import.succeeded')} />
+        )}
+        <Button
+          variant="secondary"
+          title={t(isReading ? 'backup.import.running' : 'backup.import.start')}
+          isBusy={isReading}
+          disabled={isBusy && !isReading}
+          onPress={startPreview}
+        />
+      </OperationCard>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('backup.privacyNote')}
+      </AppText>
       {preview && (
         <ImportSheet
           preview={preview}
@@ -73,7 +68,7 @@ const BackupScreen: React.FC = () => {
           onClose={closePreview}
         />
       )}
-    </StackScreen>
+    </ScrollScreen>
   );
 };
 
