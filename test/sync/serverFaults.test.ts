@@ -31,7 +31,7 @@ afterAll(async () => {
 
 describe.each([
   {
-    name: 'PostgreSQL stops',
+    name: 'PostgreSQL becomes unreachable',
     startFault: () => proxy.setAvailable(false),
     endFault: async () => proxy.setAvailable(true),
   },
