@@ -12,14 +12,20 @@ export function findDhikr(id: string | null): Dhikr | undefined {
   return CATALOGUE.find(dhikr => dhikr.id === id);
 }
 
-export function findOccasion(
-  occasionId: string,
-): {dhikr: Dhikr; occasion: Occasion} | undefined {
-  for (const dhikr of CATALOGUE) {
-    const occasion = listOccasions(dhikr).find(({id}) => id === occasionId);
-    if (occasion) {
-      return {dhikr, occasion};
-    }
-  }
-  return undefined;
+interface OccasionEntry {
+  dhikr: Dhikr;
+  occasion: Occasion;
+}
+
+// Indexed, because every tap on a routine resolves all of its steps.
+const ENTRIES_BY_OCCASION_ID: ReadonlyMap<string, OccasionEntry> = new Map(
+  CATALOGUE.flatMap(dhikr =>
+    listOccasions(dhikr).map(
+      occasion => [occasion.id, {dhikr, occasion}] as const,
+    ),
+  ),
+);
+
+export function findOccasion(occasionId: string): OccasionEntry | undefined {
+  return ENTRIES_BY_OCCASION_ID.get(occasionId);
 }
