@@ -6,9 +6,14 @@ LAYERS.model = ['assets', 'utils'];
 LAYERS.platform = ['model', ...LAYERS.model];
 LAYERS.i18n = ['model', ...LAYERS.model];
 LAYERS.theme = ['model', ...LAYERS.model];
-LAYERS.services = ['platform', 'i18n', 'theme', ...LAYERS.platform];
-LAYERS.stores = ['services', ...LAYERS.services];
-LAYERS.contexts = ['stores', ...LAYERS.stores];
+LAYERS.stores = [
+  'services/db',
+  'services/appEvents.ts',
+  'platform',
+  ...LAYERS.platform,
+];
+LAYERS.services = ['stores', 'i18n', 'theme', ...LAYERS.stores];
+LAYERS.contexts = ['services', ...LAYERS.services];
 LAYERS.hooks = ['contexts', 'navigation/routes.ts', ...LAYERS.contexts];
 LAYERS.components = ['hooks', ...LAYERS.hooks];
 LAYERS.screens = ['components', ...LAYERS.components];

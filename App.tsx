@@ -4,14 +4,14 @@ import {
   SafeAreaProvider,
   type Metrics,
 } from 'react-native-safe-area-context';
-import AppFrame from './src/components/AppFrame';
-import ErrorBoundary from './src/components/ErrorBoundary';
-import SaveFailureBanner from './src/components/SaveFailureBanner';
+import AppFrame from './src/components/common/AppFrame';
+import ErrorBoundary from './src/components/common/ErrorBoundary';
+import SaveFailureBanner from './src/components/common/SaveFailureBanner';
 import {StoresContext, useStores} from './src/contexts/StoresContext';
-import {useAppStartup} from './src/hooks/useAppStartup';
-import {useSettings} from './src/hooks/useSettings';
+import {useAppStartup} from './src/hooks/common/useAppStartup';
+import {useSettings} from './src/hooks/settings/useSettings';
 import {createI18n} from './src/i18n/createI18n';
-import {selectLanguage} from './src/model/language';
+import {selectLanguage} from './src/model/settings/language';
 import RootNavigator from './src/navigation/RootNavigator';
 import type {AppDependencies} from './src/platform/dependencies';
 import RecoveryScreen from './src/screens/RecoveryScreen';

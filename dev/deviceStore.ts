@@ -1,8 +1,8 @@
 import {createStore, type StoreApi} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import type {LiveActivityContent} from '../src/model/liveActivityContent';
-import type {ScheduledNotice} from '../src/model/notice';
-import type {WidgetSnapshot} from '../src/model/widgetSnapshot';
+import type {LiveActivityContent} from '../src/model/widget/liveActivityContent';
+import type {ScheduledNotice} from '../src/model/reminder/notice';
+import type {WidgetSnapshot} from '../src/model/widget/widgetSnapshot';
 import type {NotificationPermission} from '../src/platform/notifier';
 import type {Unsubscribe} from '../src/platform/subscription';
 import {addDomListener} from './addDomListener';

@@ -1,4 +1,4 @@
-import type {SyncedRecord} from '../src/model/records';
+import type {SyncedRecord} from '../src/model/sync/records';
 import type {AppDependencies} from '../src/platform/dependencies';
 import {migrateDatabase} from '../src/services/db/migrateDatabase';
 import {buildLocalWrite, buildMerge} from '../src/services/db/recordStatements';

@@ -1,6 +1,10 @@
-import {PRAYERS} from '../src/model/prayers';
-import {getTallyId, type SyncedRecord, type Tally} from '../src/model/records';
-import {listRoutineSteps} from '../src/model/routines';
+import {PRAYERS} from '../src/model/routine/prayers';
+import {
+  getTallyId,
+  type SyncedRecord,
+  type Tally,
+} from '../src/model/sync/records';
+import {listRoutineSteps} from '../src/model/routine/routines';
 import {HOUR_MS, listDatesEndingOn, type LocalDate} from '../src/utils/dates';
 
 const DEVICE_ID =

@@ -1,4 +1,4 @@
-import type {SyncedRecord} from '../src/model/records';
+import type {SyncedRecord} from '../src/model/sync/records';
 import type {DeviceOptions} from './createDevice';
 import {createSyncedDevice} from './historyRecords';
 import {launchApp, type LaunchedApp} from './launchApp';

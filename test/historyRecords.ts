@@ -5,7 +5,7 @@ import {
   type SequenceRun,
   type SyncedRecord,
   type Tally,
-} from '../src/model/records';
+} from '../src/model/sync/records';
 import {migrateDatabase} from '../src/services/db/migrateDatabase';
 import {buildMerge} from '../src/services/db/recordStatements';
 import {createDevice, type DeviceOptions} from './createDevice';

@@ -1,4 +1,4 @@
-import {createAppStores, startAppStores} from '../src/stores/createAppStores';
+import {createAppStores, startAppStores} from '../src/services/appServices';
 import {createDevice, type Device} from './createDevice';
 import {flushPromises} from './flushPromises';
 

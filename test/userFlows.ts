@@ -1,4 +1,4 @@
-import {STEP_ADVANCE_DELAY_MS} from '../src/model/sequence';
+import {STEP_ADVANCE_DELAY_MS} from '../src/model/routine/sequence';
 import {launchApp, type LaunchedApp} from './launchApp';
 
 export async function launchGeneralCounter() {

@@ -1,4 +1,4 @@
-import type {ScheduledNotice} from '../../src/model/notice';
+import type {ScheduledNotice} from '../../src/model/reminder/notice';
 import type {Notifier} from '../../src/platform/notifier';
 import type {DeviceStore} from '../deviceStore';
 

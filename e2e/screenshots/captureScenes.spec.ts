@@ -1,7 +1,7 @@
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import type {Page} from '@playwright/test';
-import {LANGUAGES} from '../../src/model/language';
+import {LANGUAGES} from '../../src/model/settings/language';
 import {test, VIEWPORTS} from '../support/fixtures';
 import {createTranslate} from '../support/translate';
 import type {Scene} from './scene';

@@ -1,5 +1,5 @@
 import {createI18n} from '../../src/i18n/createI18n';
-import type {Language} from '../../src/model/language';
+import type {Language} from '../../src/model/settings/language';
 
 /** Looks up a dotted key, such as `home.title`; throws when it is missing. */
 export type Translate = (

@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import type {AppStores} from '../stores/createAppStores';
+import type {AppStores} from '../services/appServices';
 
 export const StoresContext = createContext<AppStores | null>(null);
 

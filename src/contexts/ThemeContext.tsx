@@ -1,7 +1,7 @@
 import React, {createContext, useContext, useMemo} from 'react';
 import {useColorScheme} from 'react-native';
-import {isRightToLeft, type Language} from '../model/language';
-import type {Appearance} from '../model/settings';
+import {isRightToLeft, type Language} from '../model/settings/language';
+import type {Appearance} from '../model/settings/settings';
 import {DARK_COLORS, LIGHT_COLORS, type Colors} from '../theme/colors';
 
 interface Theme {

@@ -1,4 +1,4 @@
-import type {Language} from '../model/language';
+import type {Language} from '../model/settings/language';
 
 interface CalendarNames {
   /** Weekday lists start on Sunday. */

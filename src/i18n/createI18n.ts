@@ -1,7 +1,11 @@
 // Hermes lacks Intl.PluralRules; without it i18next drops four Arabic forms.
 import 'intl-pluralrules';
 import {createInstance, type FormatterModule, type i18n} from 'i18next';
-import {LANGUAGES, selectLanguage, type Language} from '../model/language';
+import {
+  LANGUAGES,
+  selectLanguage,
+  type Language,
+} from '../model/settings/language';
 import {formatNumber} from './formatNumber';
 import {RESOURCES} from './resources';
 

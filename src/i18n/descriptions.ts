@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
-import type {Dhikr, Occasion} from '../model/dhikr';
-import type {Language} from '../model/language';
-import {isGoalMet, type DailyTotal} from '../model/progress';
+import type {Dhikr, Occasion} from '../model/collection/dhikr';
+import type {Language} from '../model/settings/language';
+import {isGoalMet, type DailyTotal} from '../model/goal/progress';
 import {getTransliteration} from './titles';
 
 const OPENING_WORD_COUNT = 7;

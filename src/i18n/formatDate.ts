@@ -1,4 +1,4 @@
-import type {Language} from '../model/language';
+import type {Language} from '../model/settings/language';
 import {getWeekday, splitDate, type LocalDate} from '../utils/dates';
 import {toHijriDate} from '../utils/hijri';
 import {getMonthEnd} from '../utils/months';

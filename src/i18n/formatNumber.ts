@@ -1,4 +1,4 @@
-import type {Language} from '../model/language';
+import type {Language} from '../model/settings/language';
 import {toArabicIndicDigits} from '../utils/digits';
 
 const GROUP_SEPARATORS: Record<Language, string> = {en: ',', tr: '.', ar: '٬'};

@@ -1,4 +1,4 @@
-import {LANGUAGES} from '../model/language';
+import {LANGUAGES} from '../model/settings/language';
 import {RESOURCES} from './resources';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;

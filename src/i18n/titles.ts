@@ -1,10 +1,10 @@
 import type {TFunction} from 'i18next';
-import {findDhikr} from '../model/catalogue';
-import type {CounterKey} from '../model/counter';
-import type {Dhikr} from '../model/dhikr';
-import type {Language} from '../model/language';
-import type {SequenceRun} from '../model/records';
-import {isAfterPrayerRoutine, isRoutineId} from '../model/routines';
+import {findDhikr} from '../model/collection/catalogue';
+import type {CounterKey} from '../model/counter/counter';
+import type {Dhikr} from '../model/collection/dhikr';
+import type {Language} from '../model/settings/language';
+import type {SequenceRun} from '../model/sync/records';
+import {isAfterPrayerRoutine, isRoutineId} from '../model/routine/routines';
 import {addDays, splitDate, type LocalDate} from '../utils/dates';
 import {formatShortDate} from './formatDate';
 import {localizeDigits} from './formatNumber';

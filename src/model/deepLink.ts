@@ -1,6 +1,6 @@
-import {findDhikr} from './catalogue';
-import type {CounterKey} from './counter';
-import {isRoutineId, type RoutineId} from './routines';
+import {findDhikr} from './collection/catalogue';
+import type {CounterKey} from './counter/counter';
+import {isRoutineId, type RoutineId} from './routine/routines';
 
 const URL_PREFIX = 'dhakir://';
 

@@ -1,5 +1,5 @@
 import {toLatinDigits} from '../utils/digits';
-import {amountSchema, labelSchema} from './records';
+import {amountSchema, labelSchema} from './sync/records';
 
 export type InputErrorCode =
   | 'amountRequired'

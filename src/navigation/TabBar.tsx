@@ -8,9 +8,9 @@ import {
   type Role,
   type ViewProps,
 } from 'react-native';
-import AppText from '../components/AppText';
-import Icon, {type IconName} from '../components/Icon';
-import Touchable from '../components/Touchable';
+import AppText from '../components/common/AppText';
+import Icon, {type IconName} from '../components/common/Icon';
+import Touchable from '../components/common/Touchable';
 import {useTheme} from '../contexts/ThemeContext';
 import {MAX_CONTENT_WIDTH, spacing} from '../theme/spacing';
 import type {TabParamList} from './routes';

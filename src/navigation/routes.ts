@@ -1,7 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {PrayerChoice} from '../model/prayers';
-import type {RoutineId} from '../model/routines';
+import type {PrayerChoice} from '../model/routine/prayers';
+import type {RoutineId} from '../model/routine/routines';
 import type {LocalDate} from '../utils/dates';
 
 export type TabParamList = {

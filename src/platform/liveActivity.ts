@@ -1,4 +1,4 @@
-import type {LiveActivityContent} from '../model/liveActivityContent';
+import type {LiveActivityContent} from '../model/widget/liveActivityContent';
 
 export interface LiveActivity {
   /** Replaces any current activity. Rejects when activities are unavailable. */

@@ -1,4 +1,4 @@
-import type {ScheduledNotice} from '../model/notice';
+import type {ScheduledNotice} from '../model/reminder/notice';
 import type {Unsubscribe} from './subscription';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';

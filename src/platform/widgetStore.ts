@@ -1,4 +1,4 @@
-import type {WidgetSnapshot} from '../model/widgetSnapshot';
+import type {WidgetSnapshot} from '../model/widget/widgetSnapshot';
 
 export interface WidgetStore {
   writeSnapshot(snapshot: WidgetSnapshot): Promise<void>;

@@ -4,7 +4,7 @@ import AppIdentity from '../components/about/AppIdentity';
 import LicenceList from '../components/about/LicenceList';
 import PrivacyStatement from '../components/about/PrivacyStatement';
 import TextSources from '../components/about/TextSources';
-import ScrollScreen from '../components/ScrollScreen';
+import ScrollScreen from '../components/common/ScrollScreen';
 
 const AboutScreen: React.FC = () => {
   const {t} = useTranslation();

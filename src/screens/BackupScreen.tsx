@@ -1,13 +1,13 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '../components/AppText';
+import AppText from '../components/common/AppText';
 import FailureBanner from '../components/backup/FailureBanner';
 import ImportSheet from '../components/backup/ImportSheet';
 import OperationCard from '../components/backup/OperationCard';
 import SuccessBanner from '../components/backup/SuccessBanner';
-import Button from '../components/Button';
-import ScrollScreen from '../components/ScrollScreen';
-import {useBackup} from '../hooks/useBackup';
+import Button from '../components/common/Button';
+import ScrollScreen from '../components/common/ScrollScreen';
+import {useBackup} from '../hooks/backup/useBackup';
 
 const BackupScreen: React.FC = () => {
   const {t} = useTranslation();

@@ -6,12 +6,15 @@ import CollectionEmptyState from '../components/collection/CollectionEmptyState'
 import DhikrRow from '../components/collection/DhikrRow';
 import FilterChips from '../components/collection/FilterChips';
 import SearchField from '../components/collection/SearchField';
-import Column, {columnStyle} from '../components/Column';
-import TabScreen from '../components/TabScreen';
-import TaskResult from '../components/TaskResult';
-import {useCollection} from '../hooks/useCollection';
-import {findDhikr} from '../model/catalogue';
-import type {CollectionFilter, CollectionItem} from '../model/collection';
+import Column, {columnStyle} from '../components/common/Column';
+import TabScreen from '../components/common/TabScreen';
+import TaskResult from '../components/common/TaskResult';
+import {useCollection} from '../hooks/collection/useCollection';
+import {findDhikr} from '../model/collection/catalogue';
+import type {
+  CollectionFilter,
+  CollectionItem,
+} from '../model/collection/collection';
 import {spacing} from '../theme/spacing';
 
 const CollectionScreen: React.FC = () => {

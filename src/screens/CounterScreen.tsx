@@ -1,10 +1,10 @@
 import React, {useCallback, useMemo} from 'react';
 import CounterView from '../components/counter/CounterView';
-import StackScreen from '../components/StackScreen';
-import TaskResult from '../components/TaskResult';
+import StackScreen from '../components/common/StackScreen';
+import TaskResult from '../components/common/TaskResult';
 import {useStores} from '../contexts/StoresContext';
-import {useScreenTask} from '../hooks/useScreenTask';
-import {FREE_DHIKR_KEY} from '../model/counter';
+import {useScreenTask} from '../hooks/common/useScreenTask';
+import {FREE_DHIKR_KEY} from '../model/counter/counter';
 import type {RootScreenProps} from '../navigation/routes';
 
 /** Serves both the Counter and the General Counter routes. */

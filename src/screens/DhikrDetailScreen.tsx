@@ -1,17 +1,17 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../components/Button';
+import Button from '../components/common/Button';
 import DhikrCounts from '../components/collection/DhikrCounts';
 import FurtherOccasions from '../components/collection/FurtherOccasions';
 import MeaningCard from '../components/collection/MeaningCard';
 import RecitationCard from '../components/collection/RecitationCard';
-import IconButton from '../components/IconButton';
-import ScrollColumn from '../components/ScrollColumn';
-import StackScreen from '../components/StackScreen';
-import TaskResult from '../components/TaskResult';
+import IconButton from '../components/common/IconButton';
+import ScrollColumn from '../components/common/ScrollColumn';
+import StackScreen from '../components/common/StackScreen';
+import TaskResult from '../components/common/TaskResult';
 import {useTheme} from '../contexts/ThemeContext';
-import {useDhikrDetail} from '../hooks/useDhikrDetail';
-import {findDhikr} from '../model/catalogue';
+import {useDhikrDetail} from '../hooks/collection/useDhikrDetail';
+import {findDhikr} from '../model/collection/catalogue';
 import type {RootScreenProps} from '../navigation/routes';
 
 const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({

@@ -2,16 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Button from '../components/Button';
-import EmptyState from '../components/EmptyState';
+import Button from '../components/common/Button';
+import EmptyState from '../components/common/EmptyState';
 import AddEntrySheet from '../components/history/AddEntrySheet';
 import HistoryList from '../components/history/HistoryList';
-import IconButton from '../components/IconButton';
-import ScrollColumn from '../components/ScrollColumn';
-import TabScreen from '../components/TabScreen';
-import TaskResult from '../components/TaskResult';
-import {useHistory} from '../hooks/useHistory';
-import {useToday} from '../hooks/useProgress';
+import IconButton from '../components/common/IconButton';
+import ScrollColumn from '../components/common/ScrollColumn';
+import TabScreen from '../components/common/TabScreen';
+import TaskResult from '../components/common/TaskResult';
+import {useHistory} from '../hooks/history/useHistory';
+import {useToday} from '../hooks/goal/useProgress';
 import {spacing} from '../theme/spacing';
 
 const HistoryScreen: React.FC = () => {

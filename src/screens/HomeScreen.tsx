@@ -1,7 +1,7 @@
 import React from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Column from '../components/Column';
+import Column from '../components/common/Column';
 import GoalCard from '../components/home/GoalCard';
 import HomeHeader from '../components/home/HomeHeader';
 import LastUsedCard from '../components/home/LastUsedCard';
@@ -9,10 +9,10 @@ import PrayerCard from '../components/home/PrayerCard';
 import ProgressCard from '../components/home/ProgressCard';
 import RoutineList from '../components/home/RoutineList';
 import Shortcuts from '../components/home/Shortcuts';
-import ReminderOffer from '../components/reminders/ReminderOffer';
-import TaskResult from '../components/TaskResult';
+import ReminderOffer from '../components/reminder/ReminderOffer';
+import TaskResult from '../components/common/TaskResult';
 import {useTheme} from '../contexts/ThemeContext';
-import {useHome} from '../hooks/useHome';
+import {useHome} from '../hooks/home/useHome';
 import {spacing} from '../theme/spacing';
 
 const HomeScreen: React.FC = () => {

@@ -1,8 +1,8 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import EmptyState from '../components/EmptyState';
-import ScrollColumn from '../components/ScrollColumn';
+import EmptyState from '../components/common/EmptyState';
+import ScrollColumn from '../components/common/ScrollColumn';
 
 interface RecoveryScreenProps {
   /** `startup`: the stored data did not open. `render`: a screen threw. */

@@ -1,11 +1,11 @@
 import React, {useCallback} from 'react';
-import SequenceSummary from '../components/sequence/SequenceSummary';
-import SequenceView from '../components/sequence/SequenceView';
-import StackScreen from '../components/StackScreen';
-import TaskResult from '../components/TaskResult';
+import SequenceSummary from '../components/routine/SequenceSummary';
+import SequenceView from '../components/routine/SequenceView';
+import StackScreen from '../components/common/StackScreen';
+import TaskResult from '../components/common/TaskResult';
 import {useStores} from '../contexts/StoresContext';
-import {useFocusedStore} from '../hooks/useFocusedStore';
-import {useScreenTask} from '../hooks/useScreenTask';
+import {useFocusedStore} from '../hooks/common/useFocusedStore';
+import {useScreenTask} from '../hooks/common/useScreenTask';
 import type {RootScreenProps} from '../navigation/routes';
 import {selectVisibleStep} from '../stores/sequenceStore';
 

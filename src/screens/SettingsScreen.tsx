@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import ListGroup from '../components/ListGroup';
-import ListRow from '../components/ListRow';
-import PermissionBanner from '../components/reminders/PermissionBanner';
-import ReminderRows from '../components/reminders/ReminderRows';
-import ScrollColumn from '../components/ScrollColumn';
+import ListGroup from '../components/common/ListGroup';
+import ListRow from '../components/common/ListRow';
+import PermissionBanner from '../components/reminder/PermissionBanner';
+import ReminderRows from '../components/reminder/ReminderRows';
+import ScrollColumn from '../components/common/ScrollColumn';
 import GoalRow from '../components/settings/GoalRow';
 import PreferenceRows from '../components/settings/PreferenceRows';
 import DeleteDataRow from '../components/sync/DeleteDataRow';
 import SyncRow from '../components/sync/SyncRow';
-import TabScreen from '../components/TabScreen';
+import TabScreen from '../components/common/TabScreen';
 
 const SettingsScreen: React.FC = () => {
   const {t} = useTranslation();

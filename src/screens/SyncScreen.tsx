@@ -1,11 +1,11 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import Banner from '../components/Banner';
-import ScrollScreen from '../components/ScrollScreen';
+import Banner from '../components/common/Banner';
+import ScrollScreen from '../components/common/ScrollScreen';
 import AccountGroups from '../components/sync/AccountGroups';
 import HistoryChoiceCard from '../components/sync/HistoryChoiceCard';
 import SyncStatusCard from '../components/sync/SyncStatusCard';
-import {useSync} from '../hooks/useSync';
+import {useSync} from '../hooks/sync/useSync';
 
 const SyncScreen: React.FC = () => {
   const {t} = useTranslation();

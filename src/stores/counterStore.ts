@@ -5,14 +5,14 @@ import {
   getMilestone,
   type Counter,
   type CounterKey,
-} from '../model/counter';
+} from '../model/counter/counter';
 import {
   applyChanges,
   EMPTY_RECORDS,
   type CountingChange,
   type CountingRecords,
-} from '../model/countingChanges';
-import type {CounterSession} from '../model/records';
+} from '../model/counter/countingChanges';
+import type {CounterSession} from '../model/sync/records';
 import type {Database} from '../platform/database';
 import type {HapticCue} from '../platform/haptics';
 import {

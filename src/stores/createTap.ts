@@ -1,5 +1,5 @@
-import type {CountingChange} from '../model/countingChanges';
-import type {Tally} from '../model/records';
+import type {CountingChange} from '../model/counter/countingChanges';
+import type {Tally} from '../model/sync/records';
 import {toLocalDate} from '../utils/dates';
 import type {StoreContext} from './storeContext';
 

@@ -1,5 +1,5 @@
 import {createStore, type StoreApi} from 'zustand';
-import type {CountingChange} from '../model/countingChanges';
+import type {CountingChange} from '../model/counter/countingChanges';
 
 export interface DataState {
   /** Increases after each `reloadData`; taps do not change it. */

@@ -1,11 +1,11 @@
 import {createStore, type StoreApi} from 'zustand';
-import type {CountingChange} from '../model/countingChanges';
+import type {CountingChange} from '../model/counter/countingChanges';
 import {
   applyChangesToProgress,
   getChangedDate,
   type Progress,
-} from '../model/progress';
-import {DEFAULT_DAILY_GOAL} from '../model/settings';
+} from '../model/goal/progress';
+import {DEFAULT_DAILY_GOAL} from '../model/settings/settings';
 import {loadProgress} from '../services/db/dailyTotalRepository';
 import {toLocalDate} from '../utils/dates';
 import type {Reloadable, StoreContext} from './storeContext';

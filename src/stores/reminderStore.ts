@@ -1,20 +1,20 @@
 import {createStore, type StoreApi} from 'zustand';
-import type {ScheduledNotice} from '../model/notice';
-import {isGoalMet} from '../model/progress';
-import {planNotices} from '../model/reminderPlan';
+import type {ScheduledNotice} from '../model/reminder/notice';
+import {isGoalMet} from '../model/goal/progress';
+import {planNotices} from '../model/reminder/reminderPlan';
 import {
   applyTimeEdit,
   listEnabledTimes,
   type ReminderTimeEdit,
-} from '../model/reminderTimes';
-import type {DeviceSettings} from '../model/settings';
+} from '../model/reminder/reminderTimes';
+import type {DeviceSettings} from '../model/settings/settings';
 import type {NotificationPermission} from '../platform/notifier';
 import type {Unsubscribe} from '../platform/subscription';
-import {localizeNotices} from '../services/notifications/localizeNotices';
-import {reconcileNotices} from '../services/notifications/reconcileNotices';
+import {localizeNotices} from '../services/reminder/localizeNotices';
+import {reconcileNotices} from '../services/reminder/reconcileNotices';
 import {createSerialTask} from '../utils/serialTask';
 import {createThrottle} from '../utils/throttle';
-import type {CoreStores} from './createCoreStores';
+import type {CoreStores} from '../services/coreServices';
 
 const RECONCILE_INTERVAL_MS = 1000;
 

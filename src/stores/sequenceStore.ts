@@ -1,18 +1,18 @@
 import {createStore, type StoreApi} from 'zustand';
-import {getMilestone} from '../model/counter';
+import {getMilestone} from '../model/counter/counter';
 import {
   applyChanges,
   EMPTY_RECORDS,
   type CountingChange,
-} from '../model/countingChanges';
-import {deriveDailyPractice} from '../model/dailyPractice';
-import {suggestPrayer, type PrayerChoice} from '../model/prayers';
-import type {SequenceRun} from '../model/records';
+} from '../model/counter/countingChanges';
+import {deriveDailyPractice} from '../model/routine/dailyPractice';
+import {suggestPrayer, type PrayerChoice} from '../model/routine/prayers';
+import type {SequenceRun} from '../model/sync/records';
 import {
   allowsSkipping,
   isAfterPrayerRoutine,
   type RoutineId,
-} from '../model/routines';
+} from '../model/routine/routines';
 import {
   abandonIdleRuns,
   deriveSequence,
@@ -21,7 +21,7 @@ import {
   STEP_ADVANCE_DELAY_MS,
   type Sequence,
   type StepProgress,
-} from '../model/sequence';
+} from '../model/routine/sequence';
 import type {CancelTimer} from '../platform/clock';
 import type {Database} from '../platform/database';
 import type {HapticCue} from '../platform/haptics';

@@ -1,17 +1,17 @@
 import {createStore, type StoreApi} from 'zustand';
-import {selectLanguage} from '../model/language';
+import {selectLanguage} from '../model/settings/language';
 import {
   DEFAULT_DAILY_GOAL,
   DEFAULT_REMINDER_TIMES,
   type DeviceSettings,
   type SyncedSettings,
-} from '../model/settings';
+} from '../model/settings/settings';
 import {buildTodayGoalWrite} from '../services/db/dayGoalStatements';
 import {
   buildSettingWrite,
   loadSyncedSettings,
 } from '../services/db/settingsRepository';
-import {saveDeviceSettings} from '../services/deviceSettingsStorage';
+import {saveDeviceSettings} from '../services/settings/deviceSettingsStorage';
 import {toLocalDate} from '../utils/dates';
 import type {Reloadable, StoreContext} from './storeContext';
 

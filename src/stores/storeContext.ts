@@ -1,4 +1,4 @@
-import type {CountingChange} from '../model/countingChanges';
+import type {CountingChange} from '../model/counter/countingChanges';
 import type {Database, SqlStatement} from '../platform/database';
 import type {AppDependencies} from '../platform/dependencies';
 import type {DatabaseQueue} from '../services/db/databaseQueue';

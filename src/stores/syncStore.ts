@@ -1,5 +1,5 @@
 import {createStore, type StoreApi} from 'zustand';
-import type {SyncFacts} from '../model/syncStatus';
+import type {SyncFacts} from '../model/sync/syncStatus';
 import type {Unsubscribe} from '../platform/subscription';
 import {ApiError} from '../services/api/apiError';
 import {loadBacklog, loadSyncMetadata} from '../services/db/syncRepository';
@@ -12,10 +12,13 @@ import {
   createSyncScheduler,
   type AttemptResult,
 } from '../services/sync/syncScheduler';
-import {createAccountActions, type AccountActions} from './accountActions';
-import type {CoreStores} from './createCoreStores';
-import {createSyncServices} from './createSyncServices';
-import {deleteDeviceData} from './dataDeletion';
+import {
+  createAccountActions,
+  type AccountActions,
+} from '../services/sync/accountActions';
+import type {CoreStores} from '../services/coreServices';
+import {createSyncServices} from '../services/sync/createSyncServices';
+import {deleteDeviceData} from '../services/sync/dataDeletion';
 
 export interface SyncState extends SyncFacts, AccountActions {
   /** False without a server address or without Sign in with Apple. */

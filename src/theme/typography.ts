@@ -1,6 +1,6 @@
 import type {TextStyle} from 'react-native';
-import type {Language} from '../model/language';
-import type {ArabicTextSize} from '../model/settings';
+import type {Language} from '../model/settings/language';
+import type {ArabicTextSize} from '../model/settings/settings';
 
 type FontWeight = 'Regular' | 'Medium' | 'SemiBold' | 'Bold';
 

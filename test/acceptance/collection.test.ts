@@ -1,4 +1,4 @@
-import {findDhikr} from '../../src/model/catalogue';
+import {findDhikr} from '../../src/model/collection/catalogue';
 import {launchApp} from '../launchApp';
 import {chooseLanguage} from '../userFlows';
 

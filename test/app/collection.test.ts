@@ -1,5 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
-import {findDhikr} from '../../src/model/catalogue';
+import {findDhikr} from '../../src/model/collection/catalogue';
 import {createDevice} from '../createDevice';
 import {createSyncedDevice} from '../historyRecords';
 import {launchApp, actAndFlush, type LaunchedApp} from '../launchApp';

@@ -1,4 +1,4 @@
-import type {SyncedRecord} from '../../src/model/records';
+import type {SyncedRecord} from '../../src/model/sync/records';
 import {TODAY, YESTERDAY} from '../createDevice';
 import {launchHistory} from '../historyFlows';
 import {createRunRecords, createSessionRecords} from '../historyRecords';

@@ -1,4 +1,4 @@
-import type {SyncedRecord} from '../../src/model/records';
+import type {SyncedRecord} from '../../src/model/sync/records';
 import {TODAY} from '../createDevice';
 import {launchHistory, saveCount} from '../historyFlows';
 import {createSessionRecords} from '../historyRecords';

@@ -1,5 +1,5 @@
 import {AccessibilityInfo} from 'react-native';
-import {findDhikr, findOccasion} from '../../src/model/catalogue';
+import {findDhikr, findOccasion} from '../../src/model/collection/catalogue';
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';
 import {countSteps} from '../userFlows';

@@ -1,4 +1,4 @@
-import {STEP_ADVANCE_DELAY_MS} from '../../src/model/sequence';
+import {STEP_ADVANCE_DELAY_MS} from '../../src/model/routine/sequence';
 import {exportFile, importFile, openBackup} from '../backupFlows';
 import {createDevice} from '../createDevice';
 import {flushPromises} from '../flushPromises';

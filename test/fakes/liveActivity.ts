@@ -1,4 +1,4 @@
-import type {LiveActivityContent} from '../../src/model/liveActivityContent';
+import type {LiveActivityContent} from '../../src/model/widget/liveActivityContent';
 
 type Method = 'start' | 'update' | 'end';
 

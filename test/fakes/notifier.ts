@@ -1,4 +1,4 @@
-import type {ScheduledNotice} from '../../src/model/notice';
+import type {ScheduledNotice} from '../../src/model/reminder/notice';
 import type {NotificationPermission} from '../../src/platform/notifier';
 import {createListeners} from './listeners';
 

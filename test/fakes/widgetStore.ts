@@ -1,4 +1,4 @@
-import type {WidgetSnapshot} from '../../src/model/widgetSnapshot';
+import type {WidgetSnapshot} from '../../src/model/widget/widgetSnapshot';
 
 export function createFakeWidgetStore() {
   const widgetStore = {

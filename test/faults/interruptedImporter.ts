@@ -3,8 +3,8 @@
 import {readFileSync} from 'node:fs';
 import {createSystemClock} from '../../src/platform/systemClock';
 import {parseBackup} from '../../src/services/backup/parseBackup';
-import {importBackup} from '../../src/stores/backupActions';
-import {createAppStores} from '../../src/stores/createAppStores';
+import {importBackup} from '../../src/services/backup/backupActions';
+import {createAppStores} from '../../src/services/appServices';
 import {createDevice} from '../createDevice';
 
 async function importUntilKilled(databasePath: string, backupPath: string) {

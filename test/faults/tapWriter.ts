@@ -1,7 +1,7 @@
 // A child process of killedWriter.test.ts. It taps through the real stores on
 // the database file in argv[2], and prints each count that has been committed.
 import {writeSync} from 'node:fs';
-import {createCoreStores} from '../../src/stores/createCoreStores';
+import {createCoreStores} from '../../src/services/coreServices';
 import {HOUR_MS} from '../../src/utils/dates';
 import {createDevice} from '../createDevice';
 

@@ -72,7 +72,10 @@ describe('Swift decoders', () => {
   ])(
     '%s has the keys and types of the TypeScript interface',
     (typeName, modelFile, swiftFile) => {
-      const expected = readTypeScriptFields(`src/model/${modelFile}`, typeName);
+      const expected = readTypeScriptFields(
+        `src/model/widget/${modelFile}`,
+        typeName,
+      );
 
       const actual = readSwiftFields(`ios/Shared/${swiftFile}`, typeName);
 

@@ -2,7 +2,7 @@ import {
   exportBackup,
   importBackup,
   previewImport,
-} from '../../src/stores/backupActions';
+} from '../../src/services/backup/backupActions';
 import {createPickedFile} from '../fakes/fileAccess';
 import {flushPromises} from '../flushPromises';
 import {createSyncFixture, type SyncClient} from './support/syncClient';

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {SyncedRecord} from '../../src/model/records';
+import type {SyncedRecord} from '../../src/model/sync/records';
 import {createSystemClock} from '../../src/platform/systemClock';
 import {createApiClient} from '../../src/services/api/apiClient';
 import {

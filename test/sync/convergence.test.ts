@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {STEP_ADVANCE_DELAY_MS} from '../../src/model/sequence';
+import {STEP_ADVANCE_DELAY_MS} from '../../src/model/routine/sequence';
 import {
   buildEntryDeletion,
   buildManualEntryWrite,

@@ -1,4 +1,4 @@
-import {deviceSettingsSchema} from '../../src/model/settings';
+import {deviceSettingsSchema} from '../../src/model/settings/settings';
 import {HOUR_MS} from '../../src/utils/dates';
 import {flushPromises} from '../flushPromises';
 import {

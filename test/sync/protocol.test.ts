@@ -1,4 +1,4 @@
-import type {SyncedRecord} from '../../src/model/records';
+import type {SyncedRecord} from '../../src/model/sync/records';
 import {HOUR_MS} from '../../src/utils/dates';
 import {flushPromises} from '../flushPromises';
 import {

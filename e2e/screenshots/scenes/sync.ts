@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import type {SyncedRecord} from '../../../src/model/records';
+import type {SyncedRecord} from '../../../src/model/sync/records';
 import type {Translate} from '../../support/translate';
 import type {Scene} from '../scene';
 

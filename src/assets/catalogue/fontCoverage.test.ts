@@ -1,8 +1,8 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {create} from 'fontkit';
-import {CATALOGUE} from '../../model/catalogue';
-import {listOccasions} from '../../model/dhikr';
+import {CATALOGUE} from '../../model/collection/catalogue';
+import {listOccasions} from '../../model/collection/dhikr';
 import tanzilNotice from './tanzilNotice.json';
 
 const WEIGHTS = ['Regular', 'Medium', 'SemiBold', 'Bold'];

@@ -1,4 +1,4 @@
-import {CATALOGUE} from '../../model/catalogue';
+import {CATALOGUE} from '../../model/collection/catalogue';
 
 // Users' data stores these ids. Append to the lists; never rename or remove.
 const DHIKR_IDS = [

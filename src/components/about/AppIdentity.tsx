@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStores} from '../../contexts/StoresContext';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import BeadRing from '../BeadRing';
+import AppText from '../common/AppText';
+import BeadRing from '../common/BeadRing';
 
 const AppIdentity: React.FC = () => {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
 import {getTextStyle, type TextVariant} from '../../theme/typography';
-import AppText from '../AppText';
+import AppText from '../common/AppText';
 
 interface LegalTextProps {
   children: string;

@@ -1,12 +1,12 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {listLicences, type Licence} from '../../model/licences';
+import {listLicences, type Licence} from '../../model/settings/licences';
 import {spacing} from '../../theme/spacing';
-import Card from '../Card';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
-import Sheet from '../Sheet';
+import Card from '../common/Card';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+import Sheet from '../common/Sheet';
 import LegalText from './LegalText';
 
 /** One row for each licence, which opens its components and its text. */

@@ -1,7 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
 
 const TOPICS = [
   {topic: 'tracking', icon: 'eye-off-outline'},

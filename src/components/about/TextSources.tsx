@@ -1,14 +1,14 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStores} from '../../contexts/StoresContext';
-import {useSubmission} from '../../hooks/useSubmission';
-import {getTanzilNotice} from '../../model/licences';
-import Banner from '../Banner';
-import Card from '../Card';
-import Icon from '../Icon';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
-import Sheet from '../Sheet';
+import {useSubmission} from '../../hooks/common/useSubmission';
+import {getTanzilNotice} from '../../model/settings/licences';
+import Banner from '../common/Banner';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+import Sheet from '../common/Sheet';
 import LegalText from './LegalText';
 
 const TANZIL_HOST = 'tanzil.net';

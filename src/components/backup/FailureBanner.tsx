@@ -1,10 +1,10 @@
 import type {TFunction} from 'i18next';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import type {OperationState} from '../../hooks/useBackup';
+import type {OperationState} from '../../hooks/backup/useBackup';
 import type {BackupFailure} from '../../services/backup/backupError';
 import {MAX_FILE_MEGABYTES} from '../../services/backup/backupFormat';
-import Banner from '../Banner';
+import Banner from '../common/Banner';
 
 function describeFailure(failure: BackupFailure, t: TFunction): string {
   switch (failure.code) {

@@ -4,10 +4,10 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {formatLongDate} from '../../i18n/formatDate';
 import {joinPhrases} from '../../i18n/joinPhrases';
 import {formatNumber} from '../../i18n/formatNumber';
-import type {ImportSummary} from '../../model/importSummary';
-import type {IconName} from '../Icon';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
+import type {ImportSummary} from '../../model/backup/importSummary';
+import type {IconName} from '../common/Icon';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
 
 const SETTING_TITLE_KEYS = {
   dailyGoal: 'settings.dailyGoal',

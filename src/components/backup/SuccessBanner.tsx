@@ -1,6 +1,6 @@
 import React from 'react';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
-import Banner from '../Banner';
+import {useAnnouncement} from '../../hooks/common/useAnnouncement';
+import Banner from '../common/Banner';
 
 interface SuccessBannerProps {
   message: string;

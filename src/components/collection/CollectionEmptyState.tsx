@@ -1,7 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import type {CollectionFilter} from '../../model/collection';
-import EmptyState from '../EmptyState';
+import type {CollectionFilter} from '../../model/collection/collection';
+import EmptyState from '../common/EmptyState';
 
 interface CollectionEmptyStateProps {
   filter: CollectionFilter;

@@ -2,11 +2,11 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/useLargeText';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {formatNumber} from '../../i18n/formatNumber';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Card from '../Card';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
 
 interface DhikrCountsProps {
   todayCount: number;

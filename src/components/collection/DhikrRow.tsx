@@ -3,14 +3,14 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/useLargeText';
-import {getArabicPreview} from '../../model/arabicText';
-import type {CollectionItem} from '../../model/collection';
+import {useLargeText} from '../../hooks/common/useLargeText';
+import {getArabicPreview} from '../../model/collection/arabicText';
+import type {CollectionItem} from '../../model/collection/collection';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import ArabicText from '../ArabicText';
-import Card from '../Card';
-import Icon from '../Icon';
+import AppText from '../common/AppText';
+import ArabicText from '../common/ArabicText';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
 
 const DhikrRow: React.FC<CollectionItem> = ({
   dhikr,

@@ -4,10 +4,10 @@ import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {
   COLLECTION_FILTERS,
   type CollectionFilter,
-} from '../../model/collection';
+} from '../../model/collection/collection';
 import {MAX_CONTENT_WIDTH, spacing} from '../../theme/spacing';
-import Chip from '../Chip';
-import Column from '../Column';
+import Chip from '../common/Chip';
+import Column from '../common/Column';
 
 interface FilterChipsProps {
   selectedFilter: CollectionFilter;

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
 import {listOccasionLabels} from '../../i18n/descriptions';
 import {joinPhrases} from '../../i18n/joinPhrases';
-import type {Occasion} from '../../model/dhikr';
-import Card from '../Card';
-import OccasionEvidence from '../OccasionEvidence';
-import SectionTitle from '../SectionTitle';
+import type {Occasion} from '../../model/collection/dhikr';
+import Card from '../common/Card';
+import OccasionEvidence from './OccasionEvidence';
+import SectionTitle from '../common/SectionTitle';
 
 interface FurtherOccasionsProps {
   occasions: Occasion[];

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {listOccasionLabels} from '../../i18n/descriptions';
-import {listOccasions, type Dhikr} from '../../model/dhikr';
+import {listOccasions, type Dhikr} from '../../model/collection/dhikr';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Card from '../Card';
-import OccasionEvidence from '../OccasionEvidence';
-import Tag from '../Tag';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import OccasionEvidence from './OccasionEvidence';
+import Tag from '../common/Tag';
 import VerseText from './VerseText';
 
 interface MeaningCardProps {

@@ -2,11 +2,11 @@ import React from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getTransliteration} from '../../i18n/titles';
-import {getRecitationText} from '../../model/arabicText';
-import {isLongDhikr, type Dhikr} from '../../model/dhikr';
+import {getRecitationText} from '../../model/collection/arabicText';
+import {isLongDhikr, type Dhikr} from '../../model/collection/dhikr';
 import {spacing} from '../../theme/spacing';
-import ArabicText from '../ArabicText';
-import Card from '../Card';
+import ArabicText from '../common/ArabicText';
+import Card from '../common/Card';
 import VerseText from './VerseText';
 
 interface RecitationCardProps {

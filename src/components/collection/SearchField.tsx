@@ -2,10 +2,10 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {radius, spacing} from '../../theme/spacing';
-import AppTextInput from '../AppTextInput';
-import Card from '../Card';
-import Icon from '../Icon';
-import IconButton from '../IconButton';
+import AppTextInput from '../common/AppTextInput';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import IconButton from '../common/IconButton';
 
 interface SearchFieldProps {
   query: string;

@@ -1,7 +1,7 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/spacing';
-import AppText, {type AppTextProps} from '../AppText';
+import AppText, {type AppTextProps} from '../common/AppText';
 
 interface VerseTextProps extends AppTextProps {
   children: string;

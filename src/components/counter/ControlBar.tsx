@@ -1,9 +1,9 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useDeviceSetting} from '../../hooks/useSettings';
+import {useDeviceSetting} from '../../hooks/settings/useSettings';
 import {spacing} from '../../theme/spacing';
-import Card from '../Card';
+import Card from '../common/Card';
 import ControlButton from './ControlButton';
 
 interface ControlBarProps extends React.PropsWithChildren {

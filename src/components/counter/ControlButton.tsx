@@ -1,9 +1,9 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Icon, {type IconName} from '../Icon';
-import Touchable, {type TouchableProps} from '../Touchable';
+import AppText from '../common/AppText';
+import Icon, {type IconName} from '../common/Icon';
+import Touchable, {type TouchableProps} from '../common/Touchable';
 
 interface ControlButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {formatNumber} from '../../i18n/formatNumber';
-import {BEAD_COUNT} from '../../model/beads';
-import {getRound} from '../../model/counter';
-import AppText from '../AppText';
-import BeadRing from '../BeadRing';
-import RingNumber from '../RingNumber';
+import {BEAD_COUNT} from '../../model/counter/beads';
+import {getRound} from '../../model/counter/counter';
+import AppText from '../common/AppText';
+import BeadRing from '../common/BeadRing';
+import RingNumber from '../common/RingNumber';
 import AccessibleAction from './AccessibleAction';
 
 const MAX_RING_SIZE = 440;

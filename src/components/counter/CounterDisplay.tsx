@@ -1,9 +1,9 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStores} from '../../contexts/StoresContext';
-import {useFocusedStore} from '../../hooks/useFocusedStore';
-import type {Dhikr} from '../../model/dhikr';
-import AppText from '../AppText';
+import {useFocusedStore} from '../../hooks/common/useFocusedStore';
+import type {Dhikr} from '../../model/collection/dhikr';
+import AppText from '../common/AppText';
 import CountingLayout from './CountingLayout';
 import DhikrReading from './DhikrReading';
 

@@ -3,14 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getTransliteration} from '../../i18n/titles';
-import {getRecitationText} from '../../model/arabicText';
-import {isLongDhikr, type Dhikr, type Occasion} from '../../model/dhikr';
+import {getRecitationText} from '../../model/collection/arabicText';
+import {
+  isLongDhikr,
+  type Dhikr,
+  type Occasion,
+} from '../../model/collection/dhikr';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import ArabicText from '../ArabicText';
-import Card from '../Card';
-import Entrance from '../Entrance';
-import OccasionEvidence from '../OccasionEvidence';
+import AppText from '../common/AppText';
+import ArabicText from '../common/ArabicText';
+import Card from '../common/Card';
+import EnterAnimation from '../common/EnterAnimation';
+import OccasionEvidence from '../collection/OccasionEvidence';
 import ReadingScrollView from './ReadingScrollView';
 
 interface DhikrReadingProps {
@@ -25,7 +29,7 @@ const DhikrReading: React.FC<DhikrReadingProps> = ({dhikr, occasion}) => {
   const {language} = useTheme();
   const transliteration = getTransliteration(dhikr, language);
   return (
-    <Entrance style={styles.reading}>
+    <EnterAnimation style={styles.reading}>
       <ReadingScrollView>
         <View style={styles.texts}>
           <ArabicText>{getRecitationText(dhikr)}</ArabicText>
@@ -49,7 +53,7 @@ const DhikrReading: React.FC<DhikrReadingProps> = ({dhikr, occasion}) => {
           </Card>
         )}
       </ReadingScrollView>
-    </Entrance>
+    </EnterAnimation>
   );
 };
 

@@ -4,8 +4,8 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../contexts/ThemeContext';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Icon from '../Icon';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
 import AccessibleAction from './AccessibleAction';
 import TapArea from './TapArea';
 

@@ -2,10 +2,10 @@ import React, {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useScrollTouchFilter} from '../../hooks/useScrollTouchFilter';
+import {useScrollTouchFilter} from '../../hooks/counter/useScrollTouchFilter';
 import {spacing} from '../../theme/spacing';
-import Icon from '../Icon';
-import ScrollColumn from '../ScrollColumn';
+import Icon from '../common/Icon';
+import ScrollColumn from '../common/ScrollColumn';
 
 const FADE_HEIGHT = spacing.lg;
 

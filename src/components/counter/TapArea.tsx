@@ -1,6 +1,6 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTapHandlers} from '../../hooks/useTapHandlers';
+import {useTapHandlers} from '../../hooks/counter/useTapHandlers';
 
 interface TapAreaProps extends React.PropsWithChildren {
   onTap: () => void;

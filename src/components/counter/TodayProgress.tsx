@@ -1,12 +1,12 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useProgress} from '../../hooks/useProgress';
-import {isGoalMet} from '../../model/progress';
+import {useProgress} from '../../hooks/goal/useProgress';
+import {isGoalMet} from '../../model/goal/progress';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Entrance from '../Entrance';
-import Icon from '../Icon';
+import AppText from '../common/AppText';
+import EnterAnimation from '../common/EnterAnimation';
+import Icon from '../common/Icon';
 
 const TodayProgress: React.FC = () => {
   const {t} = useTranslation();
@@ -15,9 +15,9 @@ const TodayProgress: React.FC = () => {
   return (
     <View style={styles.row}>
       {isMet && (
-        <Entrance distance={6}>
+        <EnterAnimation distance={6}>
           <Icon name="check-circle" size={16} color="primary" />
-        </Entrance>
+        </EnterAnimation>
       )}
       <AppText
         variant="caption"

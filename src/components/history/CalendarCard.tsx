@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useStores} from '../../contexts/StoresContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useMonthTotals} from '../../hooks/useHistory';
-import {useToday} from '../../hooks/useProgress';
+import {useMonthTotals} from '../../hooks/history/useHistory';
+import {useToday} from '../../hooks/goal/useProgress';
 import {CALENDAR_NAMES} from '../../i18n/calendarNames';
 import {formatHijriMonths, formatMonth} from '../../i18n/formatDate';
 import {spacing} from '../../theme/spacing';
@@ -16,10 +16,10 @@ import {
   listMonthWeeks,
   listWeekdays,
 } from '../../utils/months';
-import AppText from '../AppText';
-import Card from '../Card';
-import IconButton from '../IconButton';
-import TaskResult from '../TaskResult';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
+import TaskResult from '../common/TaskResult';
 import CalendarDay from './CalendarDay';
 
 interface CalendarCardProps {

@@ -5,12 +5,12 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {describeDayTotal} from '../../i18n/descriptions';
 import {formatLongDate} from '../../i18n/formatDate';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getHeatLevel} from '../../model/history';
-import type {DailyTotal} from '../../model/progress';
+import {getHeatLevel} from '../../model/history/history';
+import type {DailyTotal} from '../../model/goal/progress';
 import {MIN_TOUCH_SIZE, radius} from '../../theme/spacing';
 import {splitDate, type LocalDate} from '../../utils/dates';
-import AppText from '../AppText';
-import Touchable from '../Touchable';
+import AppText from '../common/AppText';
+import Touchable from '../common/Touchable';
 import {HEAT_COLORS} from './heatColors';
 
 interface CalendarDayProps {

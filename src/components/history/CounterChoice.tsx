@@ -2,20 +2,20 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useDhikrSearch} from '../../hooks/useDhikrSearch';
-import {useScreenQuery} from '../../hooks/useScreenQuery';
+import {useDhikrSearch} from '../../hooks/collection/useDhikrSearch';
+import {useScreenQuery} from '../../hooks/common/useScreenQuery';
 import {getOpeningWords} from '../../i18n/descriptions';
 import {getCounterTitle} from '../../i18n/titles';
-import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter';
+import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter/counter';
 import {loadLabels} from '../../services/db/entryRepository';
 import {spacing} from '../../theme/spacing';
 import {normalizeSearchText} from '../../utils/searchText';
-import AppText from '../AppText';
+import AppText from '../common/AppText';
 import SearchField from '../collection/SearchField';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
-import OptionRow from '../OptionRow';
-import TaskResult from '../TaskResult';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+import OptionRow from '../common/OptionRow';
+import TaskResult from '../common/TaskResult';
 
 interface CounterChoiceProps {
   selectedKey: CounterKey | null;

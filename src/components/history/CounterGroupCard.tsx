@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getCounterTitle} from '../../i18n/titles';
-import type {CounterGroup} from '../../model/dayEntries';
+import type {CounterGroup} from '../../model/history/dayEntries';
 import EntryCard from './EntryCard';
 import EntryRow, {type TitledEntry} from './EntryRow';
 

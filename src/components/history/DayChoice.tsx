@@ -1,11 +1,11 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useToday} from '../../hooks/useProgress';
+import {useToday} from '../../hooks/goal/useProgress';
 import {getDayTitle} from '../../i18n/titles';
 import {addDays, type LocalDate} from '../../utils/dates';
-import Chip from '../Chip';
-import ChipGroup from '../ChipGroup';
+import Chip from '../common/Chip';
+import ChipGroup from '../common/ChipGroup';
 
 interface DayChoiceProps {
   date: LocalDate;

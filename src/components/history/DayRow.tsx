@@ -2,17 +2,17 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/useLargeText';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {describeDayTotal} from '../../i18n/descriptions';
 import {joinPhrases} from '../../i18n/joinPhrases';
 import {getDayTitle} from '../../i18n/titles';
-import type {DaySummary} from '../../model/history';
-import {isGoalMet} from '../../model/progress';
+import type {DaySummary} from '../../model/history/history';
+import {isGoalMet} from '../../model/goal/progress';
 import {radius, spacing} from '../../theme/spacing';
 import type {LocalDate} from '../../utils/dates';
-import AppText from '../AppText';
-import DisclosureIcon from '../DisclosureIcon';
-import Touchable from '../Touchable';
+import AppText from '../common/AppText';
+import DisclosureIcon from '../common/DisclosureIcon';
+import Touchable from '../common/Touchable';
 
 const COUNT_NAMES = [
   'afterPrayerRunCount',

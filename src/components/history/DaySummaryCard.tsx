@@ -2,16 +2,16 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/useLargeText';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {describeDayTotal} from '../../i18n/descriptions';
 import {formatHijriDate, formatLongDate} from '../../i18n/formatDate';
-import {isGoalMet, type DailyTotal} from '../../model/progress';
+import {isGoalMet, type DailyTotal} from '../../model/goal/progress';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import BeadRing from '../BeadRing';
-import Card from '../Card';
-import RingNumber from '../RingNumber';
-import Tag from '../Tag';
+import AppText from '../common/AppText';
+import BeadRing from '../common/BeadRing';
+import Card from '../common/Card';
+import RingNumber from '../common/RingNumber';
+import Tag from '../common/Tag';
 
 const RING_SIZE = 124;
 

@@ -1,7 +1,7 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../theme/spacing';
-import Card from '../Card';
+import Card from '../common/Card';
 
 interface EntryCardProps {
   children: React.ReactNode;

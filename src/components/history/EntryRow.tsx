@@ -2,12 +2,12 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/useLargeText';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {formatNumber} from '../../i18n/formatNumber';
-import type {DayEntry} from '../../model/dayEntries';
+import type {DayEntry} from '../../model/history/dayEntries';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import IconButton from '../IconButton';
+import AppText from '../common/AppText';
+import IconButton from '../common/IconButton';
 
 export interface TitledEntry extends DayEntry {
   title: string;

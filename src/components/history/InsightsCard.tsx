@@ -2,19 +2,19 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/useLargeText';
-import {useProgress} from '../../hooks/useProgress';
+import {useLargeText} from '../../hooks/common/useLargeText';
+import {useProgress} from '../../hooks/goal/useProgress';
 import {formatNumber} from '../../i18n/formatNumber';
 import {getDhikrName} from '../../i18n/titles';
 import {
   getDailyAverage,
   RECENT_DAY_COUNT,
   type HistoryOverview,
-} from '../../model/history';
-import {getStreak} from '../../model/progress';
+} from '../../model/history/history';
+import {getStreak} from '../../model/goal/progress';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Card from '../Card';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
 
 const MIN_THREE_COLUMN_WIDTH = 375;
 

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {formatShortDate} from '../../i18n/formatDate';
-import {isGoalMet, type DailyTotal} from '../../model/progress';
+import {isGoalMet, type DailyTotal} from '../../model/goal/progress';
 import {radius, spacing} from '../../theme/spacing';
 import {sumBy} from '../../utils/arrays';
-import AppText from '../AppText';
-import Card from '../Card';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
 
 const PLOT_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useStores} from '../../contexts/StoresContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getDhikrName, getRunTitle} from '../../i18n/titles';
-import type {RunEntry} from '../../model/dayEntries';
-import {getRunStatus} from '../../model/sequence';
-import Button from '../Button';
+import type {RunEntry} from '../../model/history/dayEntries';
+import {getRunStatus} from '../../model/routine/sequence';
+import Button from '../common/Button';
 import EntryCard from './EntryCard';
 import EntryRow, {type TitledEntry} from './EntryRow';
 

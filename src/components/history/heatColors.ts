@@ -1,4 +1,4 @@
-import type {HeatLevel} from '../../model/history';
+import type {HeatLevel} from '../../model/history/history';
 import type {ColorName} from '../../theme/colors';
 
 export const HEAT_COLORS: Record<

@@ -2,15 +2,15 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/useLargeText';
-import {useRunAction} from '../../hooks/useRunAction';
-import {useDeviceSetting, useSettings} from '../../hooks/useSettings';
+import {useLargeText} from '../../hooks/common/useLargeText';
+import {useRunAction} from '../../hooks/common/useRunAction';
+import {useDeviceSetting, useSettings} from '../../hooks/settings/useSettings';
 import {formatNumber} from '../../i18n/formatNumber';
 import {radius, spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
-import GoalSheet from '../GoalSheet';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import GoalSheet from '../goal/GoalSheet';
 import OfferCard from './OfferCard';
 
 const SUGGESTED_GOALS = [

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useToday} from '../../hooks/useProgress';
+import {useToday} from '../../hooks/goal/useProgress';
 import {formatHijriDate, formatShortDate} from '../../i18n/formatDate';
 import {joinPhrases} from '../../i18n/joinPhrases';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Column from '../Column';
+import AppText from '../common/AppText';
+import Column from '../common/Column';
 import HeaderArtwork from './HeaderArtwork';
 
 /** How far the green continues behind the first card. */

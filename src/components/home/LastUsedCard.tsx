@@ -3,15 +3,15 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/useLargeText';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {getCounterTitle} from '../../i18n/titles';
-import {findDhikr} from '../../model/catalogue';
-import type {Counter} from '../../model/counter';
+import {findDhikr} from '../../model/collection/catalogue';
+import type {Counter} from '../../model/counter/counter';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import ArabicText from '../ArabicText';
-import Card from '../Card';
-import DisclosureIcon from '../DisclosureIcon';
+import AppText from '../common/AppText';
+import ArabicText from '../common/ArabicText';
+import Card from '../common/Card';
+import DisclosureIcon from '../common/DisclosureIcon';
 
 interface LastUsedCardProps {
   counter: Counter;

@@ -1,11 +1,11 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useLargeText} from '../../hooks/useLargeText';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Card from '../Card';
-import IconButton from '../IconButton';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
 
 interface OfferCardProps extends React.PropsWithChildren {
   title: string;

@@ -3,14 +3,18 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useDeviceSetting} from '../../hooks/useSettings';
-import {PRAYERS, type Prayer, type PrayerChoice} from '../../model/prayers';
+import {useDeviceSetting} from '../../hooks/settings/useSettings';
+import {
+  PRAYERS,
+  type Prayer,
+  type PrayerChoice,
+} from '../../model/routine/prayers';
 import {radius, spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Card from '../Card';
-import type {IconName} from '../Icon';
-import IconBadge from '../IconBadge';
-import Touchable from '../Touchable';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import type {IconName} from '../common/Icon';
+import IconBadge from '../common/IconBadge';
+import Touchable from '../common/Touchable';
 
 const PRAYER_ICONS: Record<Prayer, IconName> = {
   fajr: 'weather-sunset-up',

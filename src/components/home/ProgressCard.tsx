@@ -2,21 +2,21 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/useLargeText';
-import {useProgress} from '../../hooks/useProgress';
+import {useLargeText} from '../../hooks/common/useLargeText';
+import {useProgress} from '../../hooks/goal/useProgress';
 import {
   getRemainingCount,
   getStreak,
   isGoalMet,
   type DailyTotal,
-} from '../../model/progress';
+} from '../../model/goal/progress';
 import {radius, spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import BeadRing from '../BeadRing';
-import Card from '../Card';
-import Entrance from '../Entrance';
-import Icon from '../Icon';
-import RingNumber from '../RingNumber';
+import AppText from '../common/AppText';
+import BeadRing from '../common/BeadRing';
+import Card from '../common/Card';
+import EnterAnimation from '../common/EnterAnimation';
+import Icon from '../common/Icon';
+import RingNumber from '../common/RingNumber';
 import WeekDots from './WeekDots';
 
 const MAX_RING_SIZE = 190;
@@ -46,7 +46,7 @@ const ProgressCard: React.FC<ProgressCardProps> = ({previousDays}) => {
         style={styles.ring}>
         <BeadRing size={ringSize} count={total} target={goal}>
           {isMet && (
-            <Entrance
+            <EnterAnimation
               distance={0}
               style={[styles.goalDisc, {backgroundColor: colors.surfaceTinted}]}
             />
@@ -63,7 +63,7 @@ const ProgressCard: React.FC<ProgressCardProps> = ({previousDays}) => {
         </BeadRing>
       </View>
       <View style={[styles.details, !isLargeText && styles.fill]}>
-        <Entrance key={String(isMet)} accessible distance={6}>
+        <EnterAnimation key={String(isMet)} accessible distance={6}>
           <AppText
             variant="title"
             fontSize={19}
@@ -75,7 +75,7 @@ const ProgressCard: React.FC<ProgressCardProps> = ({previousDays}) => {
           <AppText variant="caption" color="textSecondary">
             {t(isMet ? 'home.goalReachedCaption' : 'home.remainingCaption')}
           </AppText>
-        </Entrance>
+        </EnterAnimation>
         <View style={styles.streak}>
           <View style={styles.streakTitle}>
             <Icon

@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import type {RoutineOffer} from '../../hooks/useHome';
-import type {DailyRoutineId} from '../../model/routines';
-import DisclosureIcon from '../DisclosureIcon';
-import type {IconName} from '../Icon';
-import IconBadge from '../IconBadge';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
-import Tag from '../Tag';
+import type {RoutineOffer} from '../../hooks/home/useHome';
+import type {DailyRoutineId} from '../../model/routine/routines';
+import DisclosureIcon from '../common/DisclosureIcon';
+import type {IconName} from '../common/Icon';
+import IconBadge from '../common/IconBadge';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+import Tag from '../common/Tag';
 
 const ROUTINE_ICONS: Record<DailyRoutineId, IconName> = {
   morning: 'weather-sunset-up',

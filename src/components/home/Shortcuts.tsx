@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useLargeText} from '../../hooks/useLargeText';
-import {useDeviceSetting} from '../../hooks/useSettings';
+import {useLargeText} from '../../hooks/common/useLargeText';
+import {useDeviceSetting} from '../../hooks/settings/useSettings';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Card from '../Card';
-import IconBadge from '../IconBadge';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import IconBadge from '../common/IconBadge';
 
 const Shortcuts: React.FC = () => {
   const {t} = useTranslation();

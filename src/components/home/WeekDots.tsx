@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {CALENDAR_NAMES} from '../../i18n/calendarNames';
-import {isGoalMet, type DailyTotal} from '../../model/progress';
+import {isGoalMet, type DailyTotal} from '../../model/goal/progress';
 import {radius, spacing} from '../../theme/spacing';
 import {getWeekday, listDatesEndingOn, type LocalDate} from '../../utils/dates';
-import AppText from '../AppText';
-import Icon from '../Icon';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
 
 interface WeekDotsProps {
   today: LocalDate;

@@ -1,9 +1,9 @@
 import React, {useState} from 'react';
-import type {IconName} from '../Icon';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
-import OptionRow from '../OptionRow';
-import Sheet from '../Sheet';
+import type {IconName} from '../common/Icon';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+import OptionRow from '../common/OptionRow';
+import Sheet from '../common/Sheet';
 
 interface ChoiceRowProps<Option extends string> {
   icon: IconName;

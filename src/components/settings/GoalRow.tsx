@@ -1,10 +1,10 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useSettings} from '../../hooks/useSettings';
+import {useSettings} from '../../hooks/settings/useSettings';
 import {formatNumber} from '../../i18n/formatNumber';
-import GoalSheet from '../GoalSheet';
-import ListRow from '../ListRow';
+import GoalSheet from '../goal/GoalSheet';
+import ListRow from '../common/ListRow';
 
 const GoalRow: React.FC = () => {
   const {t} = useTranslation();

@@ -1,13 +1,13 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRunAction} from '../../hooks/useRunAction';
-import {useDeviceSetting, useSettings} from '../../hooks/useSettings';
-import {CATALOGUE} from '../../model/catalogue';
-import {LANGUAGES, type Language} from '../../model/language';
-import {APPEARANCES, ARABIC_TEXT_SIZES} from '../../model/settings';
-import ArabicText from '../ArabicText';
-import Card from '../Card';
-import SwitchRow from '../SwitchRow';
+import {useRunAction} from '../../hooks/common/useRunAction';
+import {useDeviceSetting, useSettings} from '../../hooks/settings/useSettings';
+import {CATALOGUE} from '../../model/collection/catalogue';
+import {LANGUAGES, type Language} from '../../model/settings/language';
+import {APPEARANCES, ARABIC_TEXT_SIZES} from '../../model/settings/settings';
+import ArabicText from '../common/ArabicText';
+import Card from '../common/Card';
+import SwitchRow from '../common/SwitchRow';
 import ChoiceRow from './ChoiceRow';
 
 // Each language is named in itself, so that its readers can always find it.

@@ -1,11 +1,11 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDeviceSetting} from '../../hooks/useSettings';
-import {useLastSyncTime, useSync} from '../../hooks/useSync';
-import ConfirmationDialog from '../ConfirmationDialog';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
-import SwitchRow from '../SwitchRow';
+import {useDeviceSetting} from '../../hooks/settings/useSettings';
+import {useLastSyncTime, useSync} from '../../hooks/sync/useSync';
+import ConfirmationDialog from '../common/ConfirmationDialog';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+import SwitchRow from '../common/SwitchRow';
 
 /** The switch and the account's actions, while the user is signed in. */
 const AccountGroups: React.FC = () => {

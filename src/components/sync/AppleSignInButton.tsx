@@ -2,13 +2,13 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useSubmission} from '../../hooks/useSubmission';
-import {useSync} from '../../hooks/useSync';
+import {useSubmission} from '../../hooks/common/useSubmission';
+import {useSync} from '../../hooks/sync/useSync';
 import {radius, spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Banner from '../Banner';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import Icon from '../common/Icon';
+import Touchable from '../common/Touchable';
 
 const AppleSignInButton: React.FC = () => {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSync} from '../../hooks/useSync';
+import {useSync} from '../../hooks/sync/useSync';
 import type {SyncState} from '../../stores/syncStore';
-import ConfirmationDialog from '../ConfirmationDialog';
-import ListRow from '../ListRow';
+import ConfirmationDialog from '../common/ConfirmationDialog';
+import ListRow from '../common/ListRow';
 
 function selectScope({
   account,

@@ -1,10 +1,10 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSubmission} from '../../hooks/useSubmission';
-import {useSync} from '../../hooks/useSync';
-import Banner from '../Banner';
-import Button from '../Button';
-import ConfirmationDialog from '../ConfirmationDialog';
+import {useSubmission} from '../../hooks/common/useSubmission';
+import {useSync} from '../../hooks/sync/useSync';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import ConfirmationDialog from '../common/ConfirmationDialog';
 import StatusCard from './StatusCard';
 
 /** Asks what becomes of the device's history on joining another account. */

@@ -1,10 +1,10 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
-import Card from '../Card';
-import type {IconName} from '../Icon';
-import IconBadge from '../IconBadge';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import type {IconName} from '../common/Icon';
+import IconBadge from '../common/IconBadge';
 
 interface StatusCardProps extends React.PropsWithChildren {
   icon: IconName;

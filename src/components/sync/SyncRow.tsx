@@ -1,10 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettings} from '../../hooks/useSettings';
-import {useLastSyncTime, useSync, useSyncStatus} from '../../hooks/useSync';
+import {useSettings} from '../../hooks/settings/useSettings';
+import {
+  useLastSyncTime,
+  useSync,
+  useSyncStatus,
+} from '../../hooks/sync/useSync';
 import {joinPhrases} from '../../i18n/joinPhrases';
-import ListRow from '../ListRow';
+import ListRow from '../common/ListRow';
 import {STATUS_ICONS} from './statusIcons';
 
 const SyncRow: React.FC = () => {

@@ -1,8 +1,8 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSync, useSyncStatus} from '../../hooks/useSync';
-import type {SyncStatus} from '../../model/syncStatus';
-import Button from '../Button';
+import {useSync, useSyncStatus} from '../../hooks/sync/useSync';
+import type {SyncStatus} from '../../model/sync/syncStatus';
+import Button from '../common/Button';
 import AppleSignInButton from './AppleSignInButton';
 import StatusCard from './StatusCard';
 import {STATUS_ICONS} from './statusIcons';

@@ -1,5 +1,5 @@
-import type {SyncStatus} from '../../model/syncStatus';
-import type {IconName} from '../Icon';
+import type {SyncStatus} from '../../model/sync/syncStatus';
+import type {IconName} from '../common/Icon';
 
 export const STATUS_ICONS: Record<SyncStatus, IconName> = {
   off: 'cloud-outline',

@@ -1,7 +1,7 @@
 import notifee, {AuthorizationStatus, EventType} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {createFakeStorage} from '../../../test/fakes/storage';
-import type {ScheduledNotice} from '../../model/notice';
+import type {ScheduledNotice} from '../../model/reminder/notice';
 import {createNotifier} from './notifier';
 
 jest.mock('@notifee/react-native', () =>

@@ -6,7 +6,7 @@ import notifee, {
 } from '@notifee/react-native';
 import type {Event, Notification} from '@notifee/react-native';
 import {Platform} from 'react-native';
-import type {ScheduledNotice} from '../../model/notice';
+import type {ScheduledNotice} from '../../model/reminder/notice';
 import type {AppDependencies} from '../dependencies';
 import type {NotificationPermission, Notifier} from '../notifier';
 

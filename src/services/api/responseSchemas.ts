@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {syncedRecordSchema} from '../../model/records';
+import {syncedRecordSchema} from '../../model/sync/records';
 
 // apiClient.ts returns each result as its OpenAPI type, so a schema that
 // disagrees with the server's does not compile.

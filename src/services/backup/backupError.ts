@@ -1,4 +1,4 @@
-import type {RecordType} from '../../model/records';
+import type {RecordType} from '../../model/sync/records';
 
 export type BackupFailure =
   | {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {preferencesSchema} from '../../model/backup';
+import {preferencesSchema} from '../../model/backup/backup';
 import {RECORD_TYPES} from '../db/recordTables';
 
 export const FORMAT_MARKER = 'dhakir-backup';

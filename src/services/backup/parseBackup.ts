@@ -1,4 +1,4 @@
-import type {Backup} from '../../model/backup';
+import type {Backup} from '../../model/backup/backup';
 import {
   getRecordKey,
   getTallyId,
@@ -6,7 +6,7 @@ import {
   type RecordType,
   type SyncedRecord,
   type TallyKey,
-} from '../../model/records';
+} from '../../model/sync/records';
 import type {Clock} from '../../platform/clock';
 import {RECORD_TYPES} from '../db/recordTables';
 import {BackupError} from './backupError';

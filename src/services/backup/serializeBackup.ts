@@ -1,5 +1,5 @@
-import type {Backup} from '../../model/backup';
-import type {RecordType, SyncedRecord} from '../../model/records';
+import type {Backup} from '../../model/backup/backup';
+import type {RecordType, SyncedRecord} from '../../model/sync/records';
 import {RECORD_TABLES, RECORD_TYPES} from '../db/recordTables';
 import {
   FORMAT_MARKER,

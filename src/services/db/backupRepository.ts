@@ -1,4 +1,4 @@
-import type {SyncedRecord} from '../../model/records';
+import type {SyncedRecord} from '../../model/sync/records';
 import type {Database} from '../../platform/database';
 import {selectRecords} from './recordRepository';
 import {RECORD_TYPES} from './recordTables';

@@ -1,10 +1,10 @@
-import type {CounterKey} from '../../model/counter';
+import type {CounterKey} from '../../model/counter/counter';
 import {
   EMPTY_RECORDS,
   sumTallies,
   type CountingRecords,
-} from '../../model/countingChanges';
-import type {CounterSession, Tally} from '../../model/records';
+} from '../../model/counter/countingChanges';
+import type {CounterSession, Tally} from '../../model/sync/records';
 import type {Database} from '../../platform/database';
 import {listDataColumns} from './recordTables';
 

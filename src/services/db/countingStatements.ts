@@ -1,8 +1,8 @@
 import {
   hasSameTallyKey,
   type CountingChange,
-} from '../../model/countingChanges';
-import {getTallyId, type Tally} from '../../model/records';
+} from '../../model/counter/countingChanges';
+import {getTallyId, type Tally} from '../../model/sync/records';
 import type {SqlStatement} from '../../platform/database';
 import {buildTodayGoalWrite} from './dayGoalStatements';
 import {buildLocalWrite, buildLocalWriteAssignments} from './recordStatements';

@@ -1,4 +1,4 @@
-import type {DailyTotal, Progress} from '../../model/progress';
+import type {DailyTotal, Progress} from '../../model/goal/progress';
 import type {Database} from '../../platform/database';
 import {addDays, countDaysBetween, type LocalDate} from '../../utils/dates';
 import {buildDayGoalSql, CURRENT_GOAL_SQL} from './dayGoalStatements';

@@ -1,4 +1,4 @@
-import type {CountingChange} from '../../model/countingChanges';
+import type {CountingChange} from '../../model/counter/countingChanges';
 import type {CancelTimer, Clock} from '../../platform/clock';
 import type {Database} from '../../platform/database';
 import {buildCountingStatements} from './countingStatements';

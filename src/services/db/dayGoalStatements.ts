@@ -1,4 +1,4 @@
-import {DEFAULT_DAILY_GOAL} from '../../model/settings';
+import {DEFAULT_DAILY_GOAL} from '../../model/settings/settings';
 import type {SqlStatement} from '../../platform/database';
 import type {LocalDate} from '../../utils/dates';
 import {buildLocalWriteAssignments} from './recordStatements';

@@ -1,4 +1,8 @@
-import type {DayRecords, DayRun, StepTotal} from '../../model/dayEntries';
+import type {
+  DayRecords,
+  DayRun,
+  StepTotal,
+} from '../../model/history/dayEntries';
 import type {Database} from '../../platform/database';
 import type {LocalDate} from '../../utils/dates';
 import {loadConsecutiveDays} from './dailyTotalRepository';

@@ -6,7 +6,7 @@ import {
   createSyncedDevice,
   createTallyRecord,
 } from '../../../test/historyRecords';
-import {syncedRecordSchema, type SyncedRecord} from '../../model/records';
+import {syncedRecordSchema, type SyncedRecord} from '../../model/sync/records';
 import {buildEntryDeletion, buildManualEntryWrite} from './entryStatements';
 import {selectRecords} from './recordRepository';
 import {RECORD_TYPES} from './recordTables';

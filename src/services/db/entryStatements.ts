@@ -1,5 +1,5 @@
-import type {CounterKey} from '../../model/counter';
-import {getTallyId} from '../../model/records';
+import type {CounterKey} from '../../model/counter/counter';
+import {getTallyId} from '../../model/sync/records';
 import type {Clock} from '../../platform/clock';
 import type {SqlStatement} from '../../platform/database';
 import {toLocalDate, toTimestamp, type LocalDate} from '../../utils/dates';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {createDevice} from '../../../test/createDevice';
-import {deriveDayEntries} from '../../model/dayEntries';
-import {getDailyAverage} from '../../model/history';
-import {getStreak} from '../../model/progress';
+import {deriveDayEntries} from '../../model/history/dayEntries';
+import {getDailyAverage} from '../../model/history/history';
+import {getStreak} from '../../model/goal/progress';
 import {addDays, listDatesEndingOn} from '../../utils/dates';
 import {loadProgress} from './dailyTotalRepository';
 import {buildTodayGoalWrite} from './dayGoalStatements';

@@ -3,8 +3,8 @@ import {
   RECENT_DAY_COUNT,
   type DaySummary,
   type HistoryOverview,
-} from '../../model/history';
-import {AFTER_PRAYER_ROUTINE_IDS} from '../../model/routines';
+} from '../../model/history/history';
+import {AFTER_PRAYER_ROUTINE_IDS} from '../../model/routine/routines';
 import type {Database} from '../../platform/database';
 import {addDays, type LocalDate} from '../../utils/dates';
 import {getMonthStart} from '../../utils/months';

@@ -1,6 +1,6 @@
-import {deriveCounter, type Counter} from '../../model/counter';
-import type {CountingRecords} from '../../model/countingChanges';
-import type {DailyTotal} from '../../model/progress';
+import {deriveCounter, type Counter} from '../../model/counter/counter';
+import type {CountingRecords} from '../../model/counter/countingChanges';
+import type {DailyTotal} from '../../model/goal/progress';
 import type {Database} from '../../platform/database';
 import {addDays, type LocalDate} from '../../utils/dates';
 import {loadCounterRecords, loadLastUsedCounterKey} from './counterRepository';

@@ -1,4 +1,4 @@
-import type {RecordType, SyncedRecord} from '../../model/records';
+import type {RecordType, SyncedRecord} from '../../model/sync/records';
 import type {Database, SqlValue} from '../../platform/database';
 import {listDataColumns, RECORD_TABLES} from './recordTables';
 

@@ -1,4 +1,4 @@
-import type {RecordType, SyncedRecord} from '../../model/records';
+import type {RecordType, SyncedRecord} from '../../model/sync/records';
 import type {SqlStatement, SqlValue} from '../../platform/database';
 import {splitIntoChunks} from '../../utils/arrays';
 import {RECORD_TABLES, RECORD_TYPES} from './recordTables';

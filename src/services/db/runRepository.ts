@@ -2,8 +2,8 @@ import {
   EMPTY_RECORDS,
   type CountingRecords,
   type SkippedStep,
-} from '../../model/countingChanges';
-import type {SequenceRun, Tally} from '../../model/records';
+} from '../../model/counter/countingChanges';
+import type {SequenceRun, Tally} from '../../model/sync/records';
 import type {Database} from '../../platform/database';
 import type {LocalDate} from '../../utils/dates';
 import {listDataColumns} from './recordTables';

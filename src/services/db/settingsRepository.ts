@@ -1,5 +1,5 @@
-import type {SyncedRecord} from '../../model/records';
-import type {SyncedSettings} from '../../model/settings';
+import type {SyncedRecord} from '../../model/sync/records';
+import type {SyncedSettings} from '../../model/settings/settings';
 import type {Database, SqlStatement} from '../../platform/database';
 import {selectRecords} from './recordRepository';
 import {buildLocalWrite} from './recordStatements';

@@ -1,6 +1,9 @@
-import type {SyncedRecord} from '../../model/records';
-import {syncMetadataSchema, type SyncMetadata} from '../../model/syncAccount';
-import type {SyncFacts} from '../../model/syncStatus';
+import type {SyncedRecord} from '../../model/sync/records';
+import {
+  syncMetadataSchema,
+  type SyncMetadata,
+} from '../../model/sync/syncAccount';
+import type {SyncFacts} from '../../model/sync/syncStatus';
 import type {Database, SqlStatement} from '../../platform/database';
 import {buildMetadataWrite, loadMetadata} from './metadataRepository';
 import {selectRecords} from './recordRepository';

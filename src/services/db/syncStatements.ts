@@ -1,4 +1,4 @@
-import type {SyncedRecord} from '../../model/records';
+import type {SyncedRecord} from '../../model/sync/records';
 import type {SqlStatement} from '../../platform/database';
 import {splitIntoChunks} from '../../utils/arrays';
 import {buildMerge} from './recordStatements';

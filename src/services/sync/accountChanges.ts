@@ -3,7 +3,7 @@ import {
   recordDeletion,
   removePendingDeletion,
   type SyncMetadata,
-} from '../../model/syncAccount';
+} from '../../model/sync/syncAccount';
 import type {SqlStatement} from '../../platform/database';
 import type {SignInResponse} from '../api/apiClient';
 import type {DatabaseQueue} from '../db/databaseQueue';

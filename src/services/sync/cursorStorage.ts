@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {SyncAccount} from '../../model/syncAccount';
+import type {SyncAccount} from '../../model/sync/syncAccount';
 import type {KeyValueStorage} from '../../platform/keyValueStorage';
 
 const STORAGE_KEY = 'syncCursor';

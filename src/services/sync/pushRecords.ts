@@ -1,4 +1,4 @@
-import {getRecordKey, type SyncedRecord} from '../../model/records';
+import {getRecordKey, type SyncedRecord} from '../../model/sync/records';
 import {hasStatus} from '../api/apiError';
 import {loadPendingRecords} from '../db/syncRepository';
 import {buildAcknowledgement, buildServerMerge} from '../db/syncStatements';

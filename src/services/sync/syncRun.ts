@@ -1,4 +1,4 @@
-import type {SyncAccount, SyncMetadata} from '../../model/syncAccount';
+import type {SyncAccount, SyncMetadata} from '../../model/sync/syncAccount';
 import type {Clock} from '../../platform/clock';
 import type {Database} from '../../platform/database';
 import type {ApiClient} from '../api/apiClient';

@@ -1,4 +1,7 @@
-import {removePendingDeletion, type SyncAccount} from '../../model/syncAccount';
+import {
+  removePendingDeletion,
+  type SyncAccount,
+} from '../../model/sync/syncAccount';
 import type {SqlStatement} from '../../platform/database';
 import {findEpochState, type EpochState} from '../api/apiClient';
 import {buildEpochRequeue, buildRemoteDeletion} from '../db/deletionStatements';

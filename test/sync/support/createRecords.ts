@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {getTallyId, type SyncedRecord} from '../../../src/model/records';
+import {getTallyId, type SyncedRecord} from '../../../src/model/sync/records';
 
 const SESSION_ID = randomUUID();
 

@@ -3,7 +3,7 @@ import {
   getRecordKey,
   syncedRecordSchema,
   type SyncedRecord,
-} from '../../../src/model/records';
+} from '../../../src/model/sync/records';
 
 export const PAGE_SIZE = 1000;
 

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {SyncedRecord} from '../../../src/model/records';
+import type {SyncedRecord} from '../../../src/model/sync/records';
 import type {Clock} from '../../../src/platform/clock';
 import {
   createMemoryAccount,

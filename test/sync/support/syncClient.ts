@@ -1,5 +1,5 @@
-import {getRecordKey} from '../../../src/model/records';
-import {getSyncStatus} from '../../../src/model/syncStatus';
+import {getRecordKey} from '../../../src/model/sync/records';
+import {getSyncStatus} from '../../../src/model/sync/syncStatus';
 import {loadAllRecords} from '../../../src/services/db/backupRepository';
 import {buildFavouriteWrite} from '../../../src/services/db/collectionRepository';
 import {createDevice, type Device} from '../../createDevice';

@@ -1,0 +1,44 @@
+import type {i18n} from 'i18next';
+import React from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ThemeProvider, useTheme} from '../../contexts/ThemeContext';
+import type {Language} from '../../model/settings/language';
+import type {Appearance} from '../../model/settings/settings';
+
+const RootView: React.FC<React.PropsWithChildren> = ({children}) => {
+  const {colors, direction} = useTheme();
+  return (
+    <View
+      testID="app-root"
+      style={[styles.root, {direction, backgroundColor: colors.background}]}>
+      {children}
+    </View>
+  );
+};
+
+interface AppFrameProps extends React.PropsWithChildren {
+  i18nInstance: i18n;
+  language: Language;
+  appearance: Appearance;
+}
+
+/** Gives its children the language, the layout direction and the theme. */
+const AppFrame: React.FC<AppFrameProps> = ({
+  i18nInstance,
+  language,
+  appearance,
+  children,
+}) => (
+  <I18nextProvider i18n={i18nInstance}>
+    <ThemeProvider language={language} appearance={appearance}>
+      <RootView>{children}</RootView>
+    </ThemeProvider>
+  </I18nextProvider>
+);
+
+const styles = StyleSheet.create({
+  root: {flex: 1},
+});
+
+export default AppFrame;

@@ -1,0 +1,25 @@
+import React from 'react';
+import {TextInput, type TextInputProps} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {getTextStyle, MAX_FONT_SCALE} from '../../theme/typography';
+
+/** An unframed input in the theme's font, colours and direction. */
+const AppTextInput: React.FC<TextInputProps> = ({style, ...inputProps}) => {
+  const {colors, colorScheme, language, direction} = useTheme();
+  // A line height would misplace the text of a single-line input on iOS.
+  const {fontFamily, fontSize} = getTextStyle('body', language, 16);
+  // Unlike that of Text, the alignment of an input is physical.
+  const textAlign = direction === 'rtl' ? 'right' : 'left';
+  return (
+    <TextInput
+      keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.primary}
+      style={[{fontFamily, fontSize, textAlign, color: colors.text}, style]}
+      {...inputProps}
+    />
+  );
+};
+
+export default AppTextInput;

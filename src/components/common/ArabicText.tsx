@@ -1,0 +1,78 @@
+import React from 'react';
+import {
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  type TextProps,
+} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useSettings} from '../../hooks/settings/useSettings';
+import {
+  ARABIC_TEXT_SCALES,
+  DHIKR_FONT_FAMILY,
+  DHIKR_LINE_HEIGHT_RATIO,
+  MAX_COMPACT_FONT_SCALE,
+} from '../../theme/typography';
+
+interface ArabicTextProps extends TextProps {
+  children: string;
+  /** The size at the medium setting. By default, longer texts are smaller. */
+  fontSize?: number;
+  align?: 'start' | 'center';
+}
+
+const REFERENCE_WINDOW_WIDTH = 390;
+
+function getReadingFontSize(text: string, windowWidth: number): number {
+  if (text.length > 40) {
+    return text.length <= 130 ? 30 : 25;
+  }
+  // A short phrase is large, and shrinks to keep one line on a narrow phone.
+  const widthScale = Math.min(1, windowWidth / REFERENCE_WINDOW_WIDTH);
+  return (text.length <= 22 ? 46 : 40) * widthScale;
+}
+
+/** A dhikr's text: right-to-left in every language, at the user's chosen size. */
+const ArabicText: React.FC<ArabicTextProps> = ({
+  children,
+  fontSize,
+  align = 'center',
+  style,
+  ...textProps
+}) => {
+  const {colors} = useTheme();
+  const textSize = useSettings(state => state.device.arabicTextSize);
+  const {width} = useWindowDimensions();
+  const baseSize = fontSize ?? getReadingFontSize(children, width);
+  const scaledSize = Math.round(baseSize * ARABIC_TEXT_SCALES[textSize]);
+  return (
+    <Text
+      accessibilityLanguage="ar"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={[
+        styles.text,
+        styles[align],
+        {
+          color: colors.text,
+          fontSize: scaledSize,
+          lineHeight: Math.ceil(scaledSize * DHIKR_LINE_HEIGHT_RATIO),
+        },
+        style,
+      ]}
+      {...textProps}>
+      {children}
+    </Text>
+  );
+};
+
+const styles = StyleSheet.create({
+  text: {
+    fontFamily: DHIKR_FONT_FAMILY,
+    direction: 'rtl',
+    writingDirection: 'rtl',
+  },
+  start: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+});
+
+export default ArabicText;

@@ -1,0 +1,42 @@
+import React from 'react';
+import {StyleSheet} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {radius, spacing} from '../../theme/spacing';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+interface ChipProps {
+  title: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One choice among several; it sits on the `background` colour. */
+const Chip: React.FC<ChipProps> = ({title, isSelected, onPress}) => {
+  const {colors} = useTheme();
+  const backgroundColor = isSelected ? colors.primary : colors.surface;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.chip, {backgroundColor}]}>
+      <AppText
+        variant="label"
+        color={isSelected ? 'onPrimary' : 'text'}
+        align="center">
+        {title}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.full,
+  },
+});
+
+export default Chip;

@@ -1,0 +1,103 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useSubmission} from '../../hooks/common/useSubmission';
+import {spacing} from '../../theme/spacing';
+import AppText from './AppText';
+import Banner from './Banner';
+import Button from './Button';
+import type {IconName} from './Icon';
+import IconBadge from './IconBadge';
+import Overlay from './Overlay';
+
+interface ConfirmationDialogProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  confirmTitle: string;
+  isDestructive?: boolean;
+  /** Shown when `onConfirm` rejects; by default, that the save failed. */
+  failureMessage?: string;
+  /** The dialog closes when this resolves. */
+  onConfirm: () => Promise<unknown> | void;
+  onClose: () => void;
+}
+
+/** Open while it is mounted. System alerts do not mirror in Arabic. */
+const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
+  icon,
+  title,
+  message,
+  confirmTitle,
+  isDestructive = false,
+  failureMessage,
+  onConfirm,
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {submit, isPending, hasFailed} = useSubmission(onClose);
+  const cancel = (): void => (isPending ? undefined : onClose());
+  return (
+    <Overlay position="center" onRequestClose={cancel} onBackdropPress={cancel}>
+      <View
+        role="alertdialog"
+        style={[styles.dialog, {backgroundColor: colors.surface}]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}>
+          <View style={styles.texts}>
+            <IconBadge
+              name={icon}
+              size={52}
+              isRound
+              color={isDestructive ? 'danger' : 'primary'}
+              backgroundColor={
+                isDestructive ? 'dangerSurface' : 'surfaceTinted'
+              }
+            />
+            <AppText role="heading" variant="heading" align="center">
+              {title}
+            </AppText>
+            <AppText color="textSecondary" align="center">
+              {message}
+            </AppText>
+          </View>
+          {hasFailed && (
+            <Banner
+              tone="error"
+              message={failureMessage ?? t('common.errors.saveFailed')}
+            />
+          )}
+          <Button
+            title={confirmTitle}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isBusy={isPending}
+            onPress={() => submit(onConfirm)}
+          />
+          <Button
+            title={t('common.cancel')}
+            variant="plain"
+            disabled={isPending}
+            onPress={cancel}
+          />
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+};
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexShrink: 1,
+    width: '88%',
+    maxWidth: 380,
+    marginBottom: spacing.xxl,
+    borderRadius: spacing.xl,
+  },
+  content: {gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md},
+  texts: {alignItems: 'center', gap: spacing.md, marginBottom: spacing.md},
+});
+
+export default ConfirmationDialog;

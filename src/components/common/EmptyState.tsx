@@ -1,0 +1,65 @@
+import React from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {spacing} from '../../theme/spacing';
+import AppText from './AppText';
+import BeadRing from './BeadRing';
+import Button from './Button';
+import Icon, {type IconName} from './Icon';
+
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: {title: string; onPress: () => void};
+}
+
+/** Fills the place of content that is absent or could not be loaded. */
+const EmptyState: React.FC<EmptyStateProps> = ({
+  icon,
+  title,
+  message,
+  action,
+}) => {
+  const isShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const ringSize = isShort ? 84 : 124;
+  return (
+    <View style={[styles.container, isShort && styles.short]}>
+      <BeadRing size={ringSize} count={1} target={15}>
+        <Icon name={icon} size={Math.round(ringSize * 0.3)} color="primary" />
+      </BeadRing>
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </View>
+      {action && (
+        <Button
+          title={action.title}
+          onPress={action.onPress}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
+  short: {gap: spacing.md, paddingVertical: spacing.sm},
+  texts: {gap: spacing.sm, maxWidth: 340},
+  button: {minWidth: 200},
+});
+
+export default EmptyState;

@@ -1,0 +1,105 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/common/useLargeText';
+import {spacing} from '../../theme/spacing';
+import AppText from './AppText';
+import DisclosureIcon from './DisclosureIcon';
+import type {IconName} from './Icon';
+import IconBadge from './IconBadge';
+import Touchable, {type TouchableProps} from './Touchable';
+
+export interface ListRowProps
+  extends Pick<
+    TouchableProps,
+    'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'testID'
+  > {
+  title: string;
+  icon?: IconName;
+  caption?: string;
+  value?: string;
+  isDestructive?: boolean;
+  /** Replaces the chevron of a pressable row. */
+  accessory?: React.ReactNode;
+  onPress?: () => void;
+}
+
+const ListRow: React.FC<ListRowProps> = ({
+  title,
+  icon,
+  caption,
+  value,
+  isDestructive = false,
+  onPress,
+  accessory = onPress && <DisclosureIcon />,
+  ...controlProps
+}) => {
+  const {colors} = useTheme();
+  const isLargeText = useLargeText();
+  const isParagraph =
+    caption !== undefined && value === undefined && !accessory;
+  const valueText = value !== undefined && (
+    <AppText
+      color="textSecondary"
+      align={isLargeText ? 'start' : 'end'}
+      style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
+  const content = (
+    <>
+      {/* Large text needs the icon's width to keep long words whole. */}
+      {icon && !isLargeText && (
+        <IconBadge
+          name={icon}
+          color={isDestructive ? 'danger' : 'primary'}
+          backgroundColor={isDestructive ? 'dangerSurface' : 'surfaceTinted'}
+        />
+      )}
+      <View style={styles.texts}>
+        <AppText color={isDestructive ? 'danger' : 'text'}>{title}</AppText>
+        {caption !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        )}
+        {isLargeText && valueText}
+      </View>
+      {!isLargeText && valueText}
+      {accessory}
+    </>
+  );
+
+  return (
+    <View style={[styles.divider, {borderTopColor: colors.divider}]}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.row} {...controlProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View
+          accessible={!accessory}
+          style={[styles.row, isParagraph && styles.paragraph]}
+          testID={controlProps.testID}>
+          {content}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  divider: {borderTopWidth: 1},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 54,
+    paddingVertical: 10,
+  },
+  paragraph: {alignItems: 'flex-start', paddingVertical: spacing.md},
+  texts: {flex: 1},
+  value: {maxWidth: '45%'},
+});
+
+export default ListRow;

@@ -1,0 +1,71 @@
+import React from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../../contexts/ThemeContext';
+import {spacing} from '../../theme/spacing';
+
+interface OverlayProps extends React.PropsWithChildren {
+  position: 'bottom' | 'center';
+  /** Called for Android's back button and VoiceOver's escape gesture. */
+  onRequestClose: () => void;
+  onBackdropPress: () => void;
+}
+
+/**
+ * The modal layer of sheets and dialogs. iOS cannot present one modal while
+ * another is closing, so a flow of several steps stays in one `Overlay`.
+ */
+const Overlay: React.FC<OverlayProps> = ({
+  position,
+  onRequestClose,
+  onBackdropPress,
+  children,
+}) => {
+  const {colors, direction} = useTheme();
+  const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onRequestClose}>
+      <View
+        onAccessibilityEscape={onRequestClose}
+        style={[styles.fill, {direction, backgroundColor: colors.scrim}]}>
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onBackdropPress}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.fill,
+            styles.passThrough,
+            styles[position],
+            {paddingTop},
+          ]}>
+          {children}
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  passThrough: {pointerEvents: 'box-none'},
+  bottom: {alignItems: 'center', justifyContent: 'flex-end'},
+  center: {alignItems: 'center', justifyContent: 'center'},
+});
+
+export default Overlay;

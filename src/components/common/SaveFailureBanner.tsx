@@ -1,0 +1,53 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {useStores} from '../../contexts/StoresContext';
+import {MIN_TOUCH_SIZE, spacing} from '../../theme/spacing';
+import Banner from './Banner';
+import Column from './Column';
+
+/** Floats below the header of any screen while a save has failed. */
+const SaveFailureBanner: React.FC = () => {
+  const {t} = useTranslation();
+  const {dataStore} = useStores();
+  const top = useSafeAreaInsets().top + MIN_TOUCH_SIZE + spacing.lg;
+  const hasUnsavedChanges = useStore(
+    dataStore,
+    state => state.hasUnsavedChanges,
+  );
+  const hasFailedAction = useStore(dataStore, state => state.hasFailedAction);
+  if (!hasUnsavedChanges && !hasFailedAction) {
+    return null;
+  }
+
+  const dismissAction = {
+    title: t('common.dismiss'),
+    onPress: () => dataStore.setState({hasFailedAction: false}),
+  };
+  return (
+    // Touches pass through the unsaved-taps message, so they still count.
+    <View
+      pointerEvents={hasUnsavedChanges ? 'none' : 'box-none'}
+      style={[styles.overlay, {top}]}>
+      <Column>
+        {hasUnsavedChanges ? (
+          <Banner tone="error" message={t('common.errors.unsavedTaps')} />
+        ) : (
+          <Banner
+            tone="error"
+            message={t('common.errors.saveFailed')}
+            action={dismissAction}
+          />
+        )}
+      </Column>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: {position: 'absolute', start: 0, end: 0},
+});
+
+export default SaveFailureBanner;

@@ -1,0 +1,91 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../../contexts/ThemeContext';
+import {MAX_CONTENT_WIDTH, spacing} from '../../theme/spacing';
+import AppText from './AppText';
+import EnterAnimation from './EnterAnimation';
+import IconButton from './IconButton';
+import Overlay from './Overlay';
+
+interface SheetProps extends React.PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** While true, a press on the backdrop keeps the typed text. */
+  isDirty?: boolean;
+}
+
+/** A bottom sheet, open while it is mounted. */
+const Sheet: React.FC<SheetProps> = ({
+  title,
+  onClose,
+  isDirty = false,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  return (
+    <Overlay
+      position="bottom"
+      onRequestClose={onClose}
+      onBackdropPress={isDirty ? Keyboard.dismiss : onClose}>
+      <EnterAnimation
+        distance={48}
+        style={[
+          styles.sheet,
+          {backgroundColor: colors.background, borderColor: colors.track},
+        ]}>
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="title"
+            isCompact
+            style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        {/* Each page of a sheet has its own title and starts at its top. */}
+        <ScrollView
+          key={title}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, {paddingBottom}]}>
+          {children}
+        </ScrollView>
+      </EnterAnimation>
+    </Overlay>
+  );
+};
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderTopStartRadius: spacing.xl,
+    borderTopEndRadius: spacing.xl,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  title: {flex: 1, paddingStart: spacing.xs},
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+});
+
+export default Sheet;

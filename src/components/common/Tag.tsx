@@ -1,0 +1,31 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {radius, spacing} from '../../theme/spacing';
+import AppText from './AppText';
+
+interface TagProps {
+  title: string;
+}
+
+/** A short status that is not a control. */
+const Tag: React.FC<TagProps> = ({title}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.tag, {backgroundColor: colors.surfaceTinted}]}>
+      <AppText variant="smallStrong" isCompact>
+        {title}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tag: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.full,
+  },
+});
+
+export default Tag;

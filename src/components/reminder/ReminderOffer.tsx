@@ -1,0 +1,43 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../contexts/StoresContext';
+import {useFocusedStore} from '../../hooks/common/useFocusedStore';
+import {useReminders} from '../../hooks/reminder/useReminders';
+import {useRunAction} from '../../hooks/common/useRunAction';
+import {useDeviceSetting} from '../../hooks/settings/useSettings';
+import Button from '../common/Button';
+import OfferCard from '../home/OfferCard';
+
+/** Shown after the first count, until the user accepts or dismisses it. */
+const ReminderOffer: React.FC = () => {
+  const {t} = useTranslation();
+  const runAction = useRunAction();
+  const {isPermissionDenied, setSwitches} = useReminders();
+  const [isDismissed, setIsDismissed] = useDeviceSetting(
+    'isReminderOfferDismissed',
+  );
+  const hasCounted = useFocusedStore(
+    useStores().progressStore,
+    ({progress}) => progress.lastActiveAt !== null,
+  );
+
+  if (!hasCounted || isDismissed || isPermissionDenied) {
+    return null;
+  }
+  return (
+    <OfferCard
+      title={t('reminders.offer.title')}
+      message={t('reminders.offer.message')}
+      onDismiss={() => setIsDismissed(true)}>
+      <Button
+        title={t('reminders.turnOn')}
+        variant="secondary"
+        onPress={() =>
+          runAction(setSwitches({remindersOn: true, inactivityOn: true}))
+        }
+      />
+    </OfferCard>
+  );
+};
+
+export default ReminderOffer;

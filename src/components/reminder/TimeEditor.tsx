@@ -1,0 +1,76 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../contexts/StoresContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useReminders} from '../../hooks/reminder/useReminders';
+import {useSubmission} from '../../hooks/common/useSubmission';
+import {MAX_REMINDER_TIME_COUNT} from '../../model/limits';
+import {
+  findTimeEditError,
+  type ReminderTimeEdit,
+  type ReminderTimeError,
+} from '../../model/reminder/reminderTimes';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+
+interface TimeEditorProps {
+  edit: ReminderTimeEdit;
+  onChange: (edit: ReminderTimeEdit) => void;
+  onSaved: () => void;
+}
+
+const TimeEditor: React.FC<TimeEditorProps> = ({edit, onChange, onSaved}) => {
+  const {t} = useTranslation();
+  const {language, colorScheme} = useTheme();
+  const {TimePicker} = useStores().dependencies;
+  const {times, saveTime, removeTime} = useReminders();
+  const {submit, isPending, hasFailed} = useSubmission(onSaved);
+  const [error, setError] = useState<ReminderTimeError>();
+  const {originalTime} = edit;
+
+  const changeTime = (time: string): void => {
+    setError(undefined);
+    onChange({originalTime, time});
+  };
+  const saveEdit = (): void => {
+    const editError = findTimeEditError(times, edit);
+    setError(editError);
+    if (!editError) {
+      submit(() => saveTime(edit));
+    }
+  };
+
+  return (
+    <>
+      <TimePicker
+        value={edit.time}
+        onChange={changeTime}
+        language={language}
+        colorScheme={colorScheme}
+        accessibilityLabel={t('reminders.times.picker')}
+      />
+      {error && (
+        <Banner
+          tone="error"
+          message={t(`reminders.times.${error}`, {
+            maxCount: MAX_REMINDER_TIME_COUNT,
+          })}
+        />
+      )}
+      {hasFailed && (
+        <Banner tone="error" message={t('common.errors.saveFailed')} />
+      )}
+      <Button title={t('common.save')} isBusy={isPending} onPress={saveEdit} />
+      {originalTime !== null && (
+        <Button
+          title={t('reminders.times.remove')}
+          variant="danger"
+          icon="trash-can-outline"
+          onPress={() => submit(() => removeTime(originalTime))}
+        />
+      )}
+    </>
+  );
+};
+
+export default TimeEditor;

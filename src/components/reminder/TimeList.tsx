@@ -1,0 +1,86 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useReminders} from '../../hooks/reminder/useReminders';
+import {useSubmission} from '../../hooks/common/useSubmission';
+import {MAX_REMINDER_TIME_COUNT} from '../../model/limits';
+import {
+  suggestReminderTime,
+  type ReminderTimeEdit,
+} from '../../model/reminder/reminderTimes';
+import {spacing} from '../../theme/spacing';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import ListGroup from '../common/ListGroup';
+import PermissionBanner from './PermissionBanner';
+import TimeRow from './TimeRow';
+
+interface TimeListProps {
+  onEdit: (edit: ReminderTimeEdit) => void;
+}
+
+const TimeList: React.FC<TimeListProps> = ({onEdit}) => {
+  const {t} = useTranslation();
+  const reminders = useReminders();
+  const {times, isPermissionDenied, setSwitches, setTimeEnabled} = reminders;
+  // The app's failure banner would be hidden behind the sheet.
+  const {submit, hasFailed} = useSubmission();
+  const suggestedTime = suggestReminderTime(times);
+
+  return (
+    <>
+      <AppText variant="caption" color="textSecondary" style={styles.hint}>
+        {t(`reminders.times.${times.length > 0 ? 'hint' : 'empty'}`)}
+      </AppText>
+      <PermissionBanner />
+      {!reminders.remindersOn && !isPermissionDenied && times.length > 0 && (
+        <Banner
+          icon="bell-off-outline"
+          message={t('reminders.times.remindersOff')}
+          action={{
+            title: t('reminders.turnOn'),
+            onPress: () => submit(() => setSwitches({remindersOn: true})),
+          }}
+        />
+      )}
+      {times.length > 0 && (
+        <ListGroup>
+          {times.map(time => (
+            <TimeRow
+              key={time}
+              timeText={reminders.formatTime(time)}
+              isOn={reminders.enabledTimes.includes(time)}
+              isSwitchDisabled={isPermissionDenied}
+              onEdit={() => onEdit({originalTime: time, time})}
+              onSwitch={isOn => submit(() => setTimeEnabled(time, isOn))}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {hasFailed && (
+        <Banner tone="error" message={t('common.errors.saveFailed')} />
+      )}
+      {suggestedTime ? (
+        <Button
+          title={t('reminders.times.add')}
+          variant="secondary"
+          icon="plus"
+          onPress={() => onEdit({originalTime: null, time: suggestedTime})}
+        />
+      ) : (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('reminders.times.limitReached', {
+            maxCount: MAX_REMINDER_TIME_COUNT,
+          })}
+        </AppText>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  hint: {paddingHorizontal: spacing.xs},
+});
+
+export default TimeList;

@@ -1,0 +1,93 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../contexts/StoresContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useCountingMode} from '../../hooks/counter/useCountingMode';
+import {useFocusedStore} from '../../hooks/common/useFocusedStore';
+import {formatNumber} from '../../i18n/formatNumber';
+import {getRunTitle, getStepTitle} from '../../i18n/titles';
+import {
+  allowsSkipping,
+  isAfterPrayerRoutine,
+} from '../../model/routine/routines';
+import ControlBar from '../counter/ControlBar';
+import ControlButton from '../counter/ControlButton';
+import EyesClosedView from '../counter/EyesClosedView';
+import TapArea from '../counter/TapArea';
+import StackScreen from '../common/StackScreen';
+import AfterPrayerSheet from './AfterPrayerSheet';
+import StepDisplay from './StepDisplay';
+
+/** The unfinished sequence that the sequence store has open. */
+const SequenceView: React.FC = () => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const {sequenceStore} = useStores();
+  const routineId = useFocusedStore(
+    sequenceStore,
+    state => state.sequence.routineId,
+  );
+  const prayer = useFocusedStore(sequenceStore, state => state.sequence.prayer);
+  const canUndo = useFocusedStore(sequenceStore, state => state.canUndo);
+  const {isEyesClosed, setIsEyesClosed, playCue} = useCountingMode();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {tap, undo, skipStep} = sequenceStore.getState();
+
+  const getAnnouncement = (): string => {
+    const step = sequenceStore.getState().sequence.currentStep;
+    if (!step) {
+      return t('sequence.summary.title');
+    }
+    return step.count === 0
+      ? getStepTitle(step.dhikr, language)
+      : formatNumber(step.count, language);
+  };
+  const countTap = (): void => playCue(tap(), getAnnouncement);
+  const undoTap = (): void => {
+    undo();
+    playCue('undo');
+  };
+
+  if (isEyesClosed) {
+    return (
+      <EyesClosedView onTap={countTap} onExit={() => setIsEyesClosed(false)} />
+    );
+  }
+  return (
+    <StackScreen
+      title={getRunTitle({routineId, prayer}, t)}
+      titleAction={
+        isAfterPrayerRoutine(routineId)
+          ? {
+              hint: t('sequence.options.open'),
+              onPress: () => setIsSheetOpen(true),
+            }
+          : undefined
+      }
+      footer={
+        <ControlBar canUndo={canUndo} onUndo={undoTap}>
+          <ControlButton
+            icon="eye-off-outline"
+            title={t('counter.eyesClosed.title')}
+            onPress={() => setIsEyesClosed(true)}
+          />
+          {allowsSkipping(routineId) && (
+            <ControlButton
+              icon="skip-next-outline"
+              title={t('sequence.skip')}
+              onPress={() => playCue(skipStep(), getAnnouncement)}
+            />
+          )}
+        </ControlBar>
+      }>
+      <TapArea onTap={countTap}>
+        <StepDisplay onTap={countTap} />
+      </TapArea>
+      {isSheetOpen && (
+        <AfterPrayerSheet onClose={() => setIsSheetOpen(false)} />
+      )}
+    </StackScreen>
+  );
+};
+
+export default SequenceView;

@@ -1,0 +1,36 @@
+import React from 'react';
+import {useStores} from '../../contexts/StoresContext';
+import {useFocusedStore} from '../../hooks/common/useFocusedStore';
+import {selectVisibleStep} from '../../stores/sequenceStore';
+import CountingLayout from '../counter/CountingLayout';
+import DhikrReading from '../counter/DhikrReading';
+import StepIndicator from './StepIndicator';
+
+interface StepDisplayProps {
+  onTap: () => void;
+}
+
+/** The part of the sequence screen that a tap re-renders. */
+const StepDisplay: React.FC<StepDisplayProps> = ({onTap}) => {
+  const state = useFocusedStore(useStores().sequenceStore, current => current);
+  const step = selectVisibleStep(state);
+  if (!step) {
+    return null;
+  }
+  // The 33/33/34 sequence has short phrases; the other routines are for reading.
+  const isTasbih = state.sequence.routineId === 'post-prayer';
+  return (
+    <>
+      <StepIndicator sequence={state.sequence} step={step} />
+      <CountingLayout count={step.count} target={step.target} onTap={onTap}>
+        <DhikrReading
+          key={step.stepIndex}
+          dhikr={step.dhikr}
+          occasion={isTasbih ? undefined : step.occasion}
+        />
+      </CountingLayout>
+    </>
+  );
+};
+
+export default StepDisplay;

@@ -1,0 +1,15 @@
+import {useMemo} from 'react';
+import {useTheme} from '../../contexts/ThemeContext';
+import {CATALOGUE} from '../../model/collection/catalogue';
+import type {Dhikr} from '../../model/collection/dhikr';
+import {createDhikrSearch} from '../../model/collection/dhikrSearch';
+
+/** Returns the dhikrs that match `query` in the current language, best first. */
+export function useDhikrSearch(query: string): readonly Dhikr[] {
+  const {language} = useTheme();
+  const searchDhikrs = useMemo(
+    () => createDhikrSearch(CATALOGUE, language),
+    [language],
+  );
+  return searchDhikrs(query);
+}

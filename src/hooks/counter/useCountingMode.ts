@@ -1,0 +1,54 @@
+import {
+  useFocusEffect,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {useStores} from '../../contexts/StoresContext';
+import type {HapticCue} from '../../platform/haptics';
+
+interface CountingMode {
+  isEyesClosed: boolean;
+  setIsEyesClosed: (isEyesClosed: boolean) => void;
+  /** Plays `cue`; at a milestone, screen readers also hear `getAnnouncement`. */
+  playCue: (cue: HapticCue | null, getAnnouncement?: () => string) => void;
+}
+
+/** What the counter and the sequence share: keep-awake, cues and eyes closed. */
+export function useCountingMode(): CountingMode {
+  const {dependencies, settingsStore} = useStores();
+  const {haptics, keepAwake} = dependencies;
+  const navigation = useNavigation();
+  const [isEyesClosed, setIsEyesClosed] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      keepAwake.activate();
+      return () => keepAwake.deactivate();
+    }, [keepAwake]),
+  );
+
+  usePreventRemove(isEyesClosed, ({data: {action}}) => {
+    // A link resets the stack on purpose; a back gesture is a stray touch.
+    if (action.type === 'RESET') {
+      navigation.dispatch(action);
+    }
+  });
+  useEffect(() => {
+    navigation.setOptions({
+      gestureEnabled: !isEyesClosed,
+      statusBarHidden: isEyesClosed,
+    });
+  }, [navigation, isEyesClosed]);
+
+  const playCue: CountingMode['playCue'] = (cue, getAnnouncement) => {
+    if (cue && (isEyesClosed || settingsStore.getState().device.hapticsOn)) {
+      haptics.play(cue);
+    }
+    if (getAnnouncement && (cue === 'step' || cue === 'completion')) {
+      AccessibilityInfo.announceForAccessibility(getAnnouncement());
+    }
+  };
+  return {isEyesClosed, setIsEyesClosed, playCue};
+}

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../contexts/StoresContext';
+import {formatShortDate, formatTimeOfDay} from '../../i18n/formatDate';
+import {getSyncStatus, type SyncStatus} from '../../model/sync/syncStatus';
+import type {SyncState} from '../../stores/syncStore';
+import {getMinuteOfDay, toLocalDate} from '../../utils/dates';
+import {useFocusedStore} from '../common/useFocusedStore';
+import {useSettings} from '../settings/useSettings';
+
+export function useSync<Slice>(
+  selectSlice: (state: SyncState) => Slice,
+): Slice {
+  return useFocusedStore(useStores().syncStore, selectSlice);
+}
+
+export function useSyncStatus(): {status: SyncStatus; title: string} {
+  const {t} = useTranslation();
+  const isSyncOn = useSettings(state => state.device.syncOn);
+  const status = useSync(state => getSyncStatus(state, isSyncOn));
+  const count = useSync(state => state.failedRecordCount);
+  const title =
+    status === 'recordsFailed'
+      ? t('sync.failedRecords', {count})
+      : t(`sync.titles.${status}`);
+  return {status, title};
+}
+
+/** For example "13:05" today, and "Sun 10 Jan 13:05" later. */
+export function useLastSyncTime(): string | undefined {
+  const {dependencies, timeStore} = useStores();
+  const {clock, deviceLocale} = dependencies;
+  const language = useSettings(state => state.language);
+  const today = useFocusedStore(timeStore, state => state.today);
+  const syncedAt = useSync(state => state.account?.lastSyncedAt ?? null);
+  if (syncedAt === null) {
+    return undefined;
+  }
+  const date = toLocalDate(syncedAt, clock);
+  const time = formatTimeOfDay(
+    getMinuteOfDay(syncedAt, clock),
+    language,
+    deviceLocale.uses24HourClock(),
+  );
+  return date === today ? time : `${formatShortDate(date, language)} ${time}`;
+}

@@ -1,0 +1,58 @@
+import type {LocalDate} from '../../utils/dates';
+import type {CountingChange} from '../counter/countingChanges';
+
+export interface DailyTotal {
+  date: LocalDate;
+  total: number;
+  goal: number;
+}
+
+/** Today's standing, which Home, reminders and widgets share. */
+export interface Progress extends DailyTotal {
+  /** Consecutive goal days ending yesterday. */
+  previousStreak: number;
+  /** Time of the latest tap on any device; null before the first one. */
+  lastActiveAt: number | null;
+}
+
+export function isGoalMet({total, goal}: Omit<DailyTotal, 'date'>): boolean {
+  return total >= goal;
+}
+
+export function getRemainingCount(day: Omit<DailyTotal, 'date'>): number {
+  return Math.max(0, day.goal - day.total);
+}
+
+/** The streak ends today, or yesterday while today's goal is open. */
+export function getStreak(progress: Progress): number {
+  return progress.previousStreak + (isGoalMet(progress) ? 1 : 0);
+}
+
+/** Returns the date whose total `change` alters, if it alters one. */
+export function getChangedDate(change: CountingChange): LocalDate | undefined {
+  if (change.kind === 'addTaps') {
+    return change.tally.date;
+  }
+  return change.kind === 'removeTap' ? change.tallyKey.date : undefined;
+}
+
+function applyChange(progress: Progress, change: CountingChange): Progress {
+  if (getChangedDate(change) !== progress.date) {
+    return progress;
+  }
+  return change.kind === 'addTaps'
+    ? {
+        ...progress,
+        total: progress.total + change.tally.count,
+        lastActiveAt: change.tally.lastTapAt,
+      }
+    : {...progress, total: Math.max(0, progress.total - 1)};
+}
+
+/** Ignores changes to dates other than `progress.date`. */
+export function applyChangesToProgress(
+  progress: Progress,
+  changes: readonly CountingChange[],
+): Progress {
+  return changes.reduce(applyChange, progress);
+}

@@ -1,0 +1,78 @@
+import {groupBy, sumBy} from '../../utils/arrays';
+import type {CounterKey} from '../counter/counter';
+import type {DailyTotal} from '../goal/progress';
+import type {SequenceRun} from '../sync/records';
+
+/** Every device's taps on one step of a session or run, on one date. */
+export interface StepTotal extends CounterKey {
+  parentId: string;
+  stepIndex: number;
+  count: number;
+}
+
+export interface DayRun extends SequenceRun {
+  /** The run's latest tap on any date. */
+  lastTapAt: number;
+}
+
+export interface DayRecords extends DailyTotal {
+  /** In the order of their latest taps. */
+  stepTotals: StepTotal[];
+  runs: DayRun[];
+}
+
+/** What one session or run holds on one date; the unit of a deletion. */
+export interface DayEntry {
+  parentId: string;
+  count: number;
+}
+
+export interface RunEntry extends DayEntry {
+  /** Undefined when the tallies synced before their run. */
+  run: DayRun | undefined;
+  steps: StepTotal[];
+}
+
+/** The sessions of one dhikr or label. */
+export interface CounterGroup extends CounterKey {
+  count: number;
+  entries: DayEntry[];
+}
+
+export interface DayEntries {
+  counterGroups: CounterGroup[];
+  runEntries: RunEntry[];
+}
+
+function sumCounts(steps: StepTotal[]): number {
+  return sumBy(steps, step => step.count);
+}
+
+/** Splits a day into its counters, the greatest first, and its runs. */
+export function deriveDayEntries({stepTotals, runs}: DayRecords): DayEntries {
+  // A session has only step 0, so a later step identifies a run that is absent.
+  const runIds = new Set([
+    ...runs.map(run => run.id),
+    ...stepTotals.filter(step => step.stepIndex > 0).map(step => step.parentId),
+  ]);
+  const runSteps = stepTotals.filter(step => runIds.has(step.parentId));
+  const sessionSteps = stepTotals.filter(step => !runIds.has(step.parentId));
+  return {
+    counterGroups: groupBy(sessionSteps, step =>
+      JSON.stringify([step.dhikrId, step.label]),
+    )
+      .map(steps => ({
+        dhikrId: steps[0].dhikrId,
+        label: steps[0].label,
+        count: sumCounts(steps),
+        entries: steps.map(({parentId, count}) => ({parentId, count})),
+      }))
+      .sort((a, b) => b.count - a.count),
+    runEntries: groupBy(runSteps, step => step.parentId).map(steps => ({
+      parentId: steps[0].parentId,
+      run: runs.find(run => run.id === steps[0].parentId),
+      count: sumCounts(steps),
+      steps: steps.sort((a, b) => a.stepIndex - b.stepIndex),
+    })),
+  };
+}

@@ -1,0 +1,41 @@
+import {z} from 'zod';
+import type {Language} from './language';
+import {AFTER_PRAYER_ROUTINE_IDS} from '../routine/routines';
+
+export const DEFAULT_DAILY_GOAL = 100;
+export const DEFAULT_REMINDER_TIMES = ['20:00'];
+
+/** Settings that are records, and so follow the user to other devices. */
+export interface SyncedSettings {
+  dailyGoal: number;
+  /** HH:mm, unique. */
+  reminderTimes: string[];
+  language: Language;
+}
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export const ARABIC_TEXT_SIZES = [
+  'small',
+  'medium',
+  'large',
+  'extraLarge',
+] as const;
+
+/** Settings that stay on this device. A missing value takes its default. */
+export const deviceSettingsSchema = z.object({
+  appearance: z.enum(APPEARANCES).catch('system'),
+  arabicTextSize: z.enum(ARABIC_TEXT_SIZES).catch('medium'),
+  afterPrayerRoutineId: z.enum(AFTER_PRAYER_ROUTINE_IDS).catch('post-prayer'),
+  hapticsOn: z.boolean().catch(true),
+  remindersOn: z.boolean().catch(false),
+  inactivityOn: z.boolean().catch(false),
+  /** The entries of `reminderTimes` whose own switch is off. */
+  disabledReminderTimes: z.array(z.string()).catch([]),
+  syncOn: z.boolean().catch(false),
+  isGoalCardDismissed: z.boolean().catch(false),
+  isReminderOfferDismissed: z.boolean().catch(false),
+});
+
+export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
+export type Appearance = DeviceSettings['appearance'];
+export type ArabicTextSize = DeviceSettings['arabicTextSize'];

@@ -1,0 +1,115 @@
+import {
+  preferencesSchema,
+  selectPreferenceChanges,
+  type Backup,
+} from '../../model/backup/backup';
+import {
+  summarizeImport,
+  type ImportSummary,
+} from '../../model/backup/importSummary';
+import type {SyncedRecord} from '../../model/sync/records';
+import type {AppDependencies} from '../../platform/dependencies';
+import {BackupError} from './backupError';
+import {MAX_FILE_MEGABYTES} from './backupFormat';
+import {parseBackup} from './parseBackup';
+import {serializeBackup} from './serializeBackup';
+import {yieldToEventLoop} from './yieldToEventLoop';
+import {loadAllRecords} from '../db/backupRepository';
+import type {DatabaseQueue} from '../db/databaseQueue';
+import {buildTodayGoalWrite} from '../db/dayGoalStatements';
+import {buildMerge} from '../db/recordStatements';
+import {toLocalDate} from '../../utils/dates';
+import type {AppStores} from '../appServices';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+export interface ImportPreview {
+  fileName: string;
+  backup: Backup;
+  summary: ImportSummary;
+}
+
+/** Rejects instead of omitting taps whose write keeps failing. */
+function loadExportedRecords(queue: DatabaseQueue): Promise<SyncedRecord[]> {
+  if (queue.listUnsavedChanges().length > 0) {
+    // Retries a failed write now, ahead of the read.
+    queue.enqueueChanges([]);
+  }
+  return queue.runTask(async database => {
+    if (queue.listUnsavedChanges().length > 0) {
+      throw new BackupError({code: 'unsavedTaps'});
+    }
+    return loadAllRecords(database);
+  });
+}
+
+/** Resolves to `false` when the user cancels the save dialog. */
+export async function exportBackup(stores: AppStores): Promise<boolean> {
+  const {clock, fileAccess} = stores.dependencies;
+  await yieldToEventLoop(clock);
+  const records = await loadExportedRecords(stores.databaseQueue);
+  const exportedAt = clock.now();
+  const {device} = stores.settingsStore.getState();
+  const preferences = preferencesSchema.parse(device);
+  return fileAccess.saveTextFile(
+    `dhakir-backup-${toLocalDate(exportedAt, clock)}.json`,
+    serializeBackup({exportedAt, preferences, records}),
+  );
+}
+
+async function readPickedFile({
+  fileAccess,
+  reportError,
+}: AppDependencies): Promise<{name: string; text: string} | null> {
+  const rejectAsUnreadable = (error: unknown): never => {
+    reportError(error);
+    throw new BackupError({code: 'unreadableFile'});
+  };
+  const file = await fileAccess.pickFile().catch(rejectAsUnreadable);
+  if (file === null) {
+    return null;
+  }
+  if (file.byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
+    throw new BackupError({code: 'fileTooLarge'});
+  }
+  return {
+    name: file.name,
+    text: await file.readText().catch(rejectAsUnreadable),
+  };
+}
+
+/** Imports nothing; resolves to `null` when the user cancels the file dialog. */
+export async function previewImport(
+  stores: AppStores,
+): Promise<ImportPreview | null> {
+  const {clock} = stores.dependencies;
+  const file = await readPickedFile(stores.dependencies);
+  if (file === null) {
+    return null;
+  }
+  await yieldToEventLoop(clock);
+  const backup = await parseBackup(file.text, clock);
+  // Without this sync, records deleted on another device would count as stored.
+  await stores.syncStore.getState().syncNow();
+  const storedRecords = await stores.databaseQueue.runTask(loadAllRecords);
+  const {device} = stores.settingsStore.getState();
+  const summary = summarizeImport(backup, storedRecords, device);
+  return {fileName: file.name, backup, summary};
+}
+
+/** Merges the records of `backup` in one transaction, then its preferences. */
+export async function importBackup(
+  stores: AppStores,
+  {records, preferences}: Backup,
+): Promise<void> {
+  const {clock} = stores.dependencies;
+  await yieldToEventLoop(clock);
+  await stores.syncStore.getState().syncNow();
+  const now = clock.now();
+  await stores.saveEdit([
+    ...buildMerge(records, 'backup'),
+    buildTodayGoalWrite(toLocalDate(now, clock), now),
+  ]);
+  const {device, updateDeviceSettings} = stores.settingsStore.getState();
+  await updateDeviceSettings(selectPreferenceChanges(preferences, device));
+}

@@ -1,0 +1,60 @@
+import type {TFunction} from 'i18next';
+import {joinPhrases} from '../../i18n/joinPhrases';
+import {formatNumber} from '../../i18n/formatNumber';
+import {getCounterTitle, getRunTitle} from '../../i18n/titles';
+import {BEAD_COUNT} from '../../model/counter/beads';
+import {getRound, type Counter} from '../../model/counter/counter';
+import {buildCounterUrl, buildSequenceUrl} from '../../model/deepLink';
+import {isRightToLeft, type Language} from '../../model/settings/language';
+import type {LiveActivityContent} from '../../model/widget/liveActivityContent';
+import type {DailyTotal} from '../../model/goal/progress';
+import type {Sequence} from '../../model/routine/sequence';
+
+/** The counter or sequence that the Live Activity follows. */
+export interface ActivitySubject {
+  /** The id of the session or run that received the latest tap. */
+  parentId: string;
+  source: Counter | Sequence;
+  expiresAt: number;
+}
+
+export function isSequence(source: Counter | Sequence): source is Sequence {
+  return 'routineId' in source;
+}
+
+function getTargetText(
+  {count, target}: ActivitySubject['source'],
+  t: TFunction,
+): string {
+  if (target === null) {
+    return '';
+  }
+  return count > target
+    ? t('counter.round', {value: getRound(count, target).roundNumber})
+    : t('reminders.activityTarget', {target});
+}
+
+export function buildActivityContent(
+  {source, expiresAt}: ActivitySubject,
+  {total, goal}: DailyTotal,
+  t: TFunction,
+  language: Language,
+): LiveActivityContent {
+  const {count, target} = source;
+  const roundLength = target ?? BEAD_COUNT;
+  const todayText = t('common.todayProgress', {value: total, total: goal});
+  return {
+    title: isSequence(source)
+      ? getRunTitle(source, t)
+      : getCounterTitle(source, t, language),
+    subtitle: joinPhrases([t('common.appName'), todayText], language),
+    countText: formatNumber(count, language),
+    targetText: getTargetText(source, t),
+    progress: getRound(count, roundLength).countInRound / roundLength,
+    isRightToLeft: isRightToLeft(language),
+    url: isSequence(source)
+      ? buildSequenceUrl(source.routineId)
+      : buildCounterUrl(source),
+    expiresAt,
+  };
+}

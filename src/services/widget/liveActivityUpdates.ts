@@ -1,0 +1,127 @@
+import type {CountingChange} from '../../model/counter/countingChanges';
+import type {LiveActivityContent} from '../../model/widget/liveActivityContent';
+import type {CancelTimer} from '../../platform/clock';
+import type {Unsubscribe} from '../../platform/subscription';
+import {createActivityPresenter} from './activityPresenter';
+import {
+  buildActivityContent,
+  isSequence,
+  type ActivitySubject,
+} from './buildActivityContent';
+import {MINUTE_MS} from '../../utils/dates';
+import {createSerialTask} from '../../utils/serialTask';
+import {createThrottle} from '../../utils/throttle';
+import type {CoreStores} from '../coreServices';
+
+const UPDATE_INTERVAL_MS = 1000;
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Returns the open counter or sequence that holds session or run `parentId`. */
+function findSource(
+  {counterStore, sequenceStore}: CoreStores,
+  parentId: string,
+): ActivitySubject['source'] | undefined {
+  const {sequence} = sequenceStore.getState();
+  if (sequence.run?.id === parentId) {
+    return sequence;
+  }
+  const {counter} = counterStore.getState();
+  return counter.openSessions.some(({id}) => id === parentId)
+    ? counter
+    : undefined;
+}
+
+/** A tap selects its session or run; any other change keeps `subject`'s. */
+function applyChangesToSubject(
+  stores: CoreStores,
+  subject: ActivitySubject | null,
+  changes: readonly CountingChange[],
+): ActivitySubject | null {
+  const tap = changes.find(change => change.kind === 'addTaps')?.tally;
+  const selection = tap
+    ? {parentId: tap.parentId, expiresAt: tap.lastTapAt + IDLE_TIMEOUT_MS}
+    : subject;
+  if (!selection) {
+    return null;
+  }
+  const now = stores.dependencies.clock.now();
+  const source = findSource(stores, selection.parentId);
+  if (!source) {
+    // The session is closed, and only `subject` still has its final count.
+    return subject && {...subject, expiresAt: now};
+  }
+  const isCompleted = isSequence(source) && source.run?.status === 'completed';
+  const expiresAt = isCompleted ? now : selection.expiresAt;
+  return {parentId: selection.parentId, source, expiresAt};
+}
+
+/** Keeps the Live Activity on the counter or sequence that was tapped last. */
+export function startLiveActivityUpdates(stores: CoreStores): Unsubscribe {
+  const {dataStore, i18n, progressStore, settingsStore} = stores;
+  const {appLifecycle, clock, liveActivity, reportError} = stores.dependencies;
+  const presenter = createActivityPresenter(liveActivity);
+  let subject: ActivitySubject | null = null;
+  let isInBackground = false;
+  let cancelExpiry: CancelTimer | undefined;
+
+  function buildContent(): LiveActivityContent | null {
+    const {progress} = progressStore.getState();
+    const {language} = settingsStore.getState();
+    const t = i18n.getFixedT(language);
+    return subject && buildActivityContent(subject, progress, t, language);
+  }
+
+  const presentSubject = createSerialTask(() => {
+    cancelExpiry?.();
+    const content = buildContent();
+    if (!content || content.expiresAt <= clock.now()) {
+      subject = null;
+      updateThrottle.cancel();
+      return presenter.remove(content);
+    }
+    cancelExpiry = clock.startTimer(
+      presentSubject,
+      content.expiresAt - clock.now(),
+    );
+    // A suspended app runs no timers, so the system takes over the removal.
+    return isInBackground
+      ? presenter.scheduleRemoval(content)
+      : presenter.show(content);
+  }, reportError);
+  const updateThrottle = createThrottle(
+    presentSubject,
+    UPDATE_INTERVAL_MS,
+    clock,
+  );
+
+  function setSubject(newSubject: ActivitySubject | null): void {
+    if (newSubject && newSubject.expiresAt > clock.now()) {
+      updateThrottle.request();
+    } else if (subject) {
+      presentSubject();
+    }
+    subject = newSubject;
+  }
+
+  const stopFunctions = [
+    dataStore.subscribe(({revision, latestChanges}, previous) => {
+      if (latestChanges !== previous.latestChanges) {
+        setSubject(applyChangesToSubject(stores, subject, latestChanges));
+      } else if (subject && revision !== previous.revision) {
+        const source = findSource(stores, subject.parentId);
+        setSubject(source ? {...subject, source} : null);
+      }
+    }),
+    appLifecycle.addListener(state => {
+      isInBackground = state === 'background';
+      if (subject) {
+        presentSubject();
+      }
+    }),
+    updateThrottle.cancel,
+    () => cancelExpiry?.(),
+  ];
+  // Without a subject, this removes what an earlier launch left behind.
+  presentSubject();
+  return () => stopFunctions.forEach(stop => stop());
+}

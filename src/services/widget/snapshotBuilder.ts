@@ -1,0 +1,97 @@
+import type {i18n, TFunction} from 'i18next';
+import {formatNumber} from '../../i18n/formatNumber';
+import {isRightToLeft, type Language} from '../../model/settings/language';
+import {
+  getRemainingCount,
+  getStreak,
+  isGoalMet,
+  type Progress,
+} from '../../model/goal/progress';
+import type {
+  WidgetEntry,
+  WidgetSnapshot,
+} from '../../model/widget/widgetSnapshot';
+import {addDays} from '../../utils/dates';
+
+const COUNT_PLACEHOLDER = '%d';
+
+type TotalToSnapshot = (total: number) => WidgetSnapshot;
+
+/** Translates the texts of one day, and returns its entry for any total. */
+function prepareEntry(
+  {date, goal, streak}: Pick<WidgetEntry, 'date' | 'goal' | 'streak'>,
+  t: TFunction,
+  language: Language,
+): (total: number) => WidgetEntry {
+  const goalText = t('common.ofTotal', {total: goal});
+  const streakText =
+    streak > 0 ? t('common.streak', {count: streak}) : t('common.noStreak');
+  const goalReachedText = t('common.goalReached');
+  const remainingTemplate = t('common.remaining', {value: COUNT_PLACEHOLDER});
+
+  return total => {
+    const totalText = formatNumber(total, language);
+    const statusText = isGoalMet({total, goal})
+      ? goalReachedText
+      : remainingTemplate.replace(
+          COUNT_PLACEHOLDER,
+          formatNumber(getRemainingCount({total, goal}), language),
+        );
+    return {
+      date,
+      total,
+      goal,
+      streak,
+      progress: Math.min(1, total / goal),
+      totalText,
+      goalText,
+      statusText,
+      streakText,
+      accessibilityLabel: `${totalText} ${goalText}. ${statusText}. ${streakText}`,
+    };
+  };
+}
+
+/** The entries are for today, tomorrow and every later day. */
+function prepareSnapshot(
+  progress: Progress,
+  t: TFunction,
+  language: Language,
+): TotalToSnapshot {
+  const {date, goal} = progress;
+  const todayStreak = getStreak(progress);
+  // A streak lasts through the day after its last goal day.
+  const streaks = [todayStreak, isGoalMet(progress) ? todayStreak : 0, 0];
+  const [buildTodayEntry, ...laterBuilders] = streaks.map((streak, dayOffset) =>
+    prepareEntry({date: addDays(date, dayOffset), goal, streak}, t, language),
+  );
+  const laterEntries = laterBuilders.map(buildEntry => buildEntry(0));
+  const counterButtonTitle = t('home.generalCounter');
+
+  return total => ({
+    isRightToLeft: isRightToLeft(language),
+    counterButtonTitle,
+    entries: [buildTodayEntry(total), ...laterEntries],
+  });
+}
+
+/**
+ * The builder runs after every tap, and one `t` call costs about as much as
+ * storing the tap, so it translates only when more than the total has changed.
+ */
+export function createSnapshotBuilder(
+  i18nInstance: i18n,
+): (progress: Progress, language: Language) => WidgetSnapshot {
+  let cache: {key: string; buildSnapshot: TotalToSnapshot} | undefined;
+
+  return (progress, language) => {
+    const {date, goal, previousStreak, total} = progress;
+    const isMet = isGoalMet(progress);
+    const key = [language, date, goal, previousStreak, isMet].join();
+    if (cache?.key !== key) {
+      const t = i18nInstance.getFixedT(language);
+      cache = {key, buildSnapshot: prepareSnapshot(progress, t, language)};
+    }
+    return cache.buildSnapshot(total);
+  };
+}

@@ -1,0 +1,52 @@
+import type {Unsubscribe} from '../../platform/subscription';
+import {createSnapshotBuilder} from './snapshotBuilder';
+import {createSerialTask} from '../../utils/serialTask';
+import {createThrottle} from '../../utils/throttle';
+import type {CoreStores} from '../coreServices';
+
+const RELOAD_INTERVAL_MS = 5000;
+
+/** Writes the widget snapshot on every change, and throttles widget reloads. */
+export function startWidgetUpdates({
+  dependencies: {appLifecycle, clock, reportError, widgetStore},
+  i18n,
+  progressStore,
+  settingsStore,
+}: CoreStores): Unsubscribe {
+  const buildSnapshot = createSnapshotBuilder(i18n);
+  let isInBackground = false;
+  const reloadThrottle = createThrottle(
+    () => widgetStore.reloadWidgets().catch(reportError),
+    RELOAD_INTERVAL_MS,
+    clock,
+  );
+  // iOS can suspend the app before the throttle's timer runs.
+  const flushInBackground = (): void => {
+    if (isInBackground) {
+      reloadThrottle.flush();
+    }
+  };
+  const writeSnapshot = createSerialTask(async () => {
+    const {progress} = progressStore.getState();
+    const {language} = settingsStore.getState();
+    await widgetStore.writeSnapshot(buildSnapshot(progress, language));
+    reloadThrottle.request();
+    flushInBackground();
+  }, reportError);
+
+  const stopFunctions = [
+    // Every reload replaces `progress`, which covers a change of language.
+    progressStore.subscribe(({progress}, previous) => {
+      if (progress !== previous.progress) {
+        writeSnapshot();
+      }
+    }),
+    appLifecycle.addListener(state => {
+      isInBackground = state === 'background';
+      flushInBackground();
+    }),
+    reloadThrottle.cancel,
+  ];
+  writeSnapshot();
+  return () => stopFunctions.forEach(stop => stop());
+}
