@@ -6,7 +6,7 @@ import type {DeviceStore} from './deviceStore';
 import type {WebStorage} from './memoryStorage';
 import {createAppLifecycle} from './standIns/appLifecycle';
 import {connectivity} from './standIns/connectivity';
-import {createDatabaseOpener} from './standIns/database';
+import {createDatabaseAccess} from './standIns/database';
 import {deviceLocale, getTimeZone} from './standIns/deviceLocale';
 import {fileAccess} from './standIns/fileAccess';
 import {haptics} from './standIns/haptics';
@@ -36,7 +36,7 @@ export function createDependencies({
 }: PreviewEnvironment): AppDependencies {
   return {
     appVersion: version,
-    openDatabase: createDatabaseOpener(isSample ? 'memory' : 'localStorage'),
+    ...createDatabaseAccess(isSample ? 'memory' : 'localStorage'),
     keyValueStorage: createKeyValueStorage(storage, 'app'),
     secureStorage: createKeyValueStorage(storage, 'keychain'),
     clock: createSystemClock(getTimeZone),

@@ -49,7 +49,8 @@ export function createDevice({
   return {
     appVersion: '1.0.0',
     database,
-    openDatabase: async () => database,
+    openDatabase: database.open,
+    setDatabaseAside: database.setAside,
     keyValueStorage: createFakeStorage(),
     secureStorage: createFakeStorage(),
     clock,

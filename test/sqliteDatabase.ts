@@ -1,10 +1,23 @@
 import Sqlite from 'better-sqlite3';
-import type {Database, SqlValue} from '../src/platform/database';
+import {existsSync, renameSync} from 'node:fs';
+import {
+  createDatabaseError,
+  type Database,
+  type SqlValue,
+} from '../src/platform/database';
+
+function mapSqliteError<Result>(operation: () => Result): Result {
+  try {
+    return operation();
+  } catch (error) {
+    throw createDatabaseError((error as Error).message);
+  }
+}
 
 /** Real SQLite behind the app's interface, journalled as on iOS. */
 export function openSqliteDatabase(filePath = ':memory:') {
   const connection = new Sqlite(filePath);
-  connection.pragma('journal_mode = WAL');
+  mapSqliteError(() => connection.pragma('journal_mode = WAL'));
   const statements = new Map<string, Sqlite.Statement>();
 
   function runStatement(sql: string, params: SqlValue[] = []) {
@@ -23,8 +36,15 @@ export function openSqliteDatabase(filePath = ':memory:') {
   );
   const database: Database = {
     query: async <Row>(sql: string, params?: SqlValue[]) =>
-      runStatement(sql, params) as Row[],
-    executeBatch: async batch => runBatch(batch),
+      mapSqliteError(() => runStatement(sql, params) as Row[]),
+    executeBatch: async batch => mapSqliteError(() => runBatch(batch)),
   };
   return {...database, connection};
+}
+
+/** Renames the files of a closed database, as the native modules do. */
+export function renameDatabaseFiles(filePath: string, targetPath: string) {
+  ['-wal', '-shm', '-journal', '']
+    .filter(suffix => existsSync(filePath + suffix))
+    .forEach(suffix => renameSync(filePath + suffix, targetPath + suffix));
 }

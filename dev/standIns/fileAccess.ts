@@ -1,4 +1,16 @@
-import type {FileAccess} from '../../src/platform/fileAccess';
+import {
+  FileEncodingError,
+  type FileAccess,
+} from '../../src/platform/fileAccess';
+
+async function readText(file: File): Promise<string> {
+  const bytes = await file.arrayBuffer();
+  try {
+    return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
+  } catch {
+    throw new FileEncodingError(file.name);
+  }
+}
 
 export const fileAccess: FileAccess = {
   pickFile: () =>
@@ -11,7 +23,7 @@ export const fileAccess: FileAccess = {
         resolve({
           name: file.name,
           byteCount: file.size,
-          readText: () => file.text(),
+          readText: () => readText(file),
         });
       };
       input.click();

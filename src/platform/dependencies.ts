@@ -19,6 +19,11 @@ import type {WidgetStore} from './widgetStore';
 export interface AppDependencies {
   appVersion: string;
   openDatabase: OpenDatabase;
+  /**
+   * Closes the database and renames its files, so that the next `openDatabase`
+   * creates an empty one. Stop every user of the old connection first.
+   */
+  setDatabaseAside: () => Promise<void>;
   keyValueStorage: KeyValueStorage;
   /** Keychain items that never migrate to another device. */
   secureStorage: KeyValueStorage;

@@ -1,8 +1,16 @@
+export class FileEncodingError extends Error {
+  name = 'FileEncodingError';
+
+  constructor(fileName: string) {
+    super(`File ${fileName} is not valid UTF-8.`);
+  }
+}
+
 export interface PickedFile {
   name: string;
   /** Known before the content is read, so that a large file is refused early. */
   byteCount: number;
-  /** Decodes the content as UTF-8. */
+  /** Rejects with `FileEncodingError` unless the content is valid UTF-8. */
   readText(): Promise<string>;
 }
 

@@ -1,22 +1,58 @@
-import type {SqlStatement, SqlValue} from '../../src/platform/database';
-import {openSqliteDatabase} from '../sqliteDatabase';
+import {
+  DatabaseCorruptError,
+  type Database,
+  type SqlStatement,
+  type SqlValue,
+} from '../../src/platform/database';
+import {openSqliteDatabase, renameDatabaseFiles} from '../sqliteDatabase';
 import type {FakeClock} from './clock';
 
-/** Real SQLite with switches for slow and failing access. */
+/** Real SQLite with switches for slow, failing and corrupt access. */
 export function createFakeDatabase(clock: FakeClock, filePath?: string) {
-  const sqlite = openSqliteDatabase(filePath);
+  let sqlite: ReturnType<typeof openSqliteDatabase> | undefined;
+
+  function getSqlite() {
+    if (database.isCorrupt) {
+      throw new DatabaseCorruptError('Simulated corruption');
+    }
+    return (sqlite ??= openSqliteDatabase(filePath));
+  }
+
   const database = {
-    connection: sqlite.connection,
+    get connection() {
+      return getSqlite().connection;
+    },
     writeDelayMs: 0,
     /** How many of the coming writes fail. */
     failingWriteCount: 0,
     isReadFailing: false,
+    /** Fails the open and every statement until the database is set aside. */
+    isCorrupt: false,
+    setAsideCount: 0,
+
+    open: async (): Promise<Database> => {
+      getSqlite();
+      return database;
+    },
+    /** A file is renamed to `<filePath>.corrupt-<setAsideCount>`. */
+    setAside: async () => {
+      sqlite?.connection.close();
+      sqlite = undefined;
+      database.isCorrupt = false;
+      database.setAsideCount += 1;
+      if (filePath) {
+        renameDatabaseFiles(
+          filePath,
+          `${filePath}.corrupt-${database.setAsideCount}`,
+        );
+      }
+    },
 
     query: async <Row>(sql: string, params?: SqlValue[]) => {
       if (database.isReadFailing) {
         throw new Error('Simulated read failure');
       }
-      return sqlite.query<Row>(sql, params);
+      return getSqlite().query<Row>(sql, params);
     },
     executeBatch: async (statements: SqlStatement[]) => {
       if (database.writeDelayMs > 0) {
@@ -26,12 +62,13 @@ export function createFakeDatabase(clock: FakeClock, filePath?: string) {
         database.failingWriteCount -= 1;
         throw new Error('Simulated write failure');
       }
-      await sqlite.executeBatch(statements);
+      await getSqlite().executeBatch(statements);
     },
 
     /** Returns the first column of the first row of `sql`. */
-    selectValue: (sql: string) => sqlite.connection.prepare(sql).pluck().get(),
-    selectRows: (sql: string) => sqlite.connection.prepare(sql).all(),
+    selectValue: (sql: string) =>
+      getSqlite().connection.prepare(sql).pluck().get(),
+    selectRows: (sql: string) => getSqlite().connection.prepare(sql).all(),
   };
   return database;
 }

@@ -1,11 +1,23 @@
 import {Buffer} from 'node:buffer';
-import type {PickedFile} from '../../src/platform/fileAccess';
+import {TextDecoder} from 'node:util';
+import {
+  FileEncodingError,
+  type PickedFile,
+} from '../../src/platform/fileAccess';
 
-export function createPickedFile(text: string): PickedFile {
+export function createPickedFile(content: string | Uint8Array): PickedFile {
+  const name = 'backup.json';
+  const bytes = Buffer.from(content);
   return {
-    name: 'backup.json',
-    byteCount: Buffer.byteLength(text),
-    readText: async () => text,
+    name,
+    byteCount: bytes.length,
+    readText: async () => {
+      try {
+        return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
+      } catch {
+        throw new FileEncodingError(name);
+      }
+    },
   };
 }
 

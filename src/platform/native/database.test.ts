@@ -1,47 +1,30 @@
-import BetterSqlite from 'better-sqlite3';
+import fs from 'node:fs';
 import {NativeModules} from 'react-native';
 import SQLite from 'react-native-sqlite-storage';
-import {createSystemClock} from '../systemClock';
-import {openDatabase} from './database';
+import {createSqliteModule} from '../../../test/native/sqliteModule';
+import {renameDatabaseFiles} from '../../../test/sqliteDatabase';
+import {setUpTemporaryDirectory} from '../../../test/temporaryDirectory';
+import {DatabaseCorruptError} from '../database';
+import {createDatabaseAccess} from './database';
+import NativeAppSupport from './specs/NativeAppSupport';
 
-// The library's JavaScript runs unchanged, on a native module over real SQLite.
-function installNativeModule() {
-  const sqlite = new BetterSqlite(':memory:');
+jest.mock('./specs/NativeAppSupport', () => ({renameDatabase: jest.fn()}));
 
-  function execute({sql, params}) {
-    try {
-      const statement = sqlite.prepare(sql);
-      const result = statement.reader
-        ? {rows: statement.all(params)}
-        : {rowsAffected: statement.run(params).changes};
-      return {type: 'success', result};
-    } catch (error) {
-      return {type: 'error', result: {message: error.message}};
-    }
-  }
+const PAGE_SIZE = 4096;
+const SET_ASIDE_NAME = 'corrupt-1000-dhakir.db';
 
-  // As in the patched native code, no statement runs after the first failure.
-  function executeBatch({executes}, onSuccess) {
-    let result;
-    onSuccess(
-      executes.map(request => {
-        result = result?.type === 'error' ? result : execute(request);
-        return result;
-      }),
-    );
-  }
-
-  NativeModules.SQLite = {
-    open: jest.fn((_options, onSuccess) => onSuccess()),
-    delete: (_options, onSuccess) => onSuccess(),
-    backgroundExecuteSqlBatch: jest.fn(executeBatch),
-  };
-}
-
-const clock = createSystemClock(() => 'UTC');
+const getPath = setUpTemporaryDirectory();
+const clock = {
+  now: () => 1000,
+  startTimer: (callback, delayMs) => {
+    const timerId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timerId);
+  },
+};
+let access: ReturnType<typeof createDatabaseAccess>;
 
 async function openWithTable() {
-  const database = await openDatabase(clock);
+  const database = await access.openDatabase();
   await database.executeBatch([
     {sql: 'CREATE TABLE tally (count INTEGER UNIQUE)'},
   ]);
@@ -56,7 +39,27 @@ function failNativeCall(_options, _onSuccess, onError) {
   onError('database not open');
 }
 
-beforeEach(installNativeModule);
+/** Writes a database with one row, then overwrites it from `offset` to its end. */
+async function writeCorruptFile(offset: number) {
+  const database = await openWithTable();
+  await database.executeBatch([createInsert(1)]);
+  await access.setDatabaseAside();
+  const bytes = fs.readFileSync(getPath(SET_ASIDE_NAME)).fill(0xff, offset);
+  fs.rmSync(getPath(SET_ASIDE_NAME));
+  fs.writeFileSync(getPath('dhakir.db'), bytes);
+  return bytes;
+}
+
+// The library's JavaScript runs unchanged.
+beforeEach(() => {
+  NativeModules.SQLite = createSqliteModule(getPath('dhakir.db'));
+  jest
+    .mocked(NativeAppSupport.renameDatabase)
+    .mockImplementation(async (name, targetName) =>
+      renameDatabaseFiles(getPath(name), getPath(targetName)),
+    );
+  access = createDatabaseAccess(clock);
+});
 
 afterEach(() => {
   jest.useRealTimers();
@@ -66,7 +69,7 @@ afterEach(() => {
 
 describe('openDatabase', () => {
   it('uses the location that iOS backs up', async () => {
-    await openDatabase(clock);
+    await access.openDatabase();
 
     expect(NativeModules.SQLite.open.mock.calls[0][0].dblocation).toBe('libs');
   });
@@ -74,7 +77,7 @@ describe('openDatabase', () => {
   it('rejects when the open fails, and can be retried', async () => {
     NativeModules.SQLite.open.mockImplementationOnce(failNativeCall);
 
-    await expect(openDatabase(clock)).rejects.toThrow('Could not open');
+    await expect(access.openDatabase()).rejects.toThrow('Could not open');
     await expect(openWithTable()).resolves.toBeDefined();
   });
 
@@ -82,11 +85,11 @@ describe('openDatabase', () => {
     jest.useFakeTimers();
     NativeModules.SQLite.open.mockImplementationOnce(() => {});
 
-    const firstAttempt = openDatabase(clock);
+    const firstAttempt = access.openDatabase();
     jest.runAllTimers();
 
     await expect(firstAttempt).rejects.toThrow('exceeded 10000 ms');
-    await expect(openDatabase(clock)).resolves.toBeDefined();
+    await expect(access.openDatabase()).resolves.toBeDefined();
   });
 
   it('returns the rows that a batch wrote', async () => {
@@ -167,11 +170,84 @@ describe('openDatabase', () => {
   });
 
   it('rejects a failed query and runs the next one', async () => {
-    const database = await openDatabase(clock);
+    const database = await access.openDatabase();
 
     const query = database.query('SELECT * FROM missing');
 
     await expect(query).rejects.toThrow('no such table');
     expect(await database.query('SELECT 1 AS one')).toEqual([{one: 1}]);
+  });
+});
+
+describe('a corrupt database', () => {
+  it.each([
+    ['header', 0],
+    ['schema', 100],
+  ])(
+    'is reported at the open when its %s is damaged',
+    async (_name, offset) => {
+      await writeCorruptFile(offset);
+
+      await expect(access.openDatabase()).rejects.toThrow(DatabaseCorruptError);
+    },
+  );
+
+  it.each([
+    ['query', database => database.query('SELECT * FROM tally')],
+    ['batch', database => database.executeBatch([createInsert(2)])],
+  ])('is reported by a %s on a damaged table', async (_name, request) => {
+    await writeCorruptFile(PAGE_SIZE);
+    const database = await access.openDatabase();
+
+    await expect(request(database)).rejects.toThrow(DatabaseCorruptError);
+  });
+
+  it('is not inferred from another failure', async () => {
+    const database = await access.openDatabase();
+
+    const error = await database
+      .query('SELECT * FROM missing')
+      .catch(cause => cause);
+
+    expect(error.name).toBe('Error');
+  });
+});
+
+describe('setDatabaseAside', () => {
+  it.each([
+    ['failed to open', 0],
+    ['is open', PAGE_SIZE],
+  ])('keeps a file that %s, and starts an empty one', async (_name, offset) => {
+    const expectedBytes = await writeCorruptFile(offset);
+    await Promise.allSettled([access.openDatabase()]);
+
+    await access.setDatabaseAside();
+
+    const database = await access.openDatabase();
+    expect(await database.query('SELECT * FROM sqlite_master')).toEqual([]);
+    expect(fs.readFileSync(getPath(SET_ASIDE_NAME))).toEqual(expectedBytes);
+  });
+
+  it('waits for a batch that is in progress', async () => {
+    const database = await openWithTable();
+
+    const batch = database.executeBatch([createInsert(1)]);
+
+    await expect(access.setDatabaseAside()).resolves.toBeUndefined();
+    await expect(batch).resolves.toBeUndefined();
+  });
+
+  it('can be retried after the rename fails', async () => {
+    await openWithTable();
+    jest
+      .mocked(NativeAppSupport.renameDatabase)
+      .mockRejectedValueOnce(new Error('Permission denied'));
+
+    await expect(access.setDatabaseAside()).rejects.toThrow(
+      'Permission denied',
+    );
+    await access.setDatabaseAside();
+
+    expect(fs.readdirSync(getPath(''))).toEqual([SET_ASIDE_NAME]);
   });
 });

@@ -1,7 +1,9 @@
 import SQLite from 'react-native-sqlite-storage';
 import type {ResultSet, SQLError} from 'react-native-sqlite-storage';
 import type {Clock} from '../clock';
-import type {Database, SqlValue} from '../database';
+import {createDatabaseError, type Database, type SqlValue} from '../database';
+import type {AppDependencies} from '../dependencies';
+import NativeAppSupport from './specs/NativeAppSupport';
 
 const DATABASE_NAME = 'dhakir.db';
 const OPEN_TIMEOUT_MS = 10_000;
@@ -22,11 +24,12 @@ interface Connection {
     onSuccess: () => void,
     onError: (error: SQLError) => void,
   ): void;
+  close(onSuccess: () => void, onError: () => void): void;
 }
 
 /** The library reports most failures as plain objects. */
 function toError({message}: SQLError): Error {
-  return new Error(message);
+  return createDatabaseError(message);
 }
 
 /** Uses callbacks, because the library's promise resolves before the open. */
@@ -54,9 +57,18 @@ function openConnection(clock: Clock): Promise<Connection> {
   });
 }
 
-export async function openDatabase(clock: Clock): Promise<Database> {
-  const connection = await openConnection(clock);
+function closeConnection(connection: Connection): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const close = (): void =>
+      connection.close(resolve, () =>
+        reject(new Error(`Closing ${DATABASE_NAME} failed.`)),
+      );
+    // `close` fails during a transaction, so it queues behind an empty batch.
+    connection.sqlBatch([], close, close);
+  });
+}
 
+function createDatabase(connection: Connection): Database {
   return {
     query: (sql, params = []) =>
       new Promise((resolve, reject) => {
@@ -75,5 +87,28 @@ export async function openDatabase(clock: Clock): Promise<Database> {
           error => reject(toError(error)),
         );
       }),
+  };
+}
+
+export function createDatabaseAccess(
+  clock: Clock,
+): Pick<AppDependencies, 'openDatabase' | 'setDatabaseAside'> {
+  let connection: Connection | null = null;
+
+  return {
+    openDatabase: async () => {
+      connection = await openConnection(clock);
+      return createDatabase(connection);
+    },
+    setDatabaseAside: async () => {
+      if (connection !== null) {
+        await closeConnection(connection);
+        connection = null;
+      }
+      await NativeAppSupport.renameDatabase(
+        DATABASE_NAME,
+        `corrupt-${clock.now()}-${DATABASE_NAME}`,
+      );
+    },
   };
 }

@@ -4,7 +4,7 @@ import type {AppDependencies} from '../dependencies';
 import {createSystemClock} from '../systemClock';
 import {appLifecycle} from './appLifecycle';
 import {createConnectivity} from './connectivity';
-import {openDatabase} from './database';
+import {createDatabaseAccess} from './database';
 import {deviceLocale} from './deviceLocale';
 import {reportError} from './errorReporter';
 import {fileAccess} from './fileAccess';
@@ -27,7 +27,7 @@ export function createNativeDependencies(): AppDependencies {
 
   return {
     appVersion: getVersion(),
-    openDatabase: () => openDatabase(clock),
+    ...createDatabaseAccess(clock),
     keyValueStorage,
     secureStorage,
     clock,

@@ -1,10 +1,10 @@
+import {errorCodes, pick, saveDocuments} from '@react-native-documents/picker';
 import {
-  errorCodes,
-  isErrorWithCode,
-  pick,
-  saveDocuments,
-} from '@react-native-documents/picker';
-import type {FileAccess, PickedFile} from '../fileAccess';
+  FileEncodingError,
+  type FileAccess,
+  type PickedFile,
+} from '../fileAccess';
+import {hasErrorCode} from './errorCode';
 import NativeAppSupport from './specs/NativeAppSupport';
 
 /** Resolves to `null` when the user cancels `dialog`. */
@@ -15,13 +15,20 @@ async function waitForDialog<Result>(
     const [result] = await dialog;
     return result;
   } catch (error) {
-    if (
-      isErrorWithCode(error) &&
-      error.code === errorCodes.OPERATION_CANCELED
-    ) {
+    if (hasErrorCode(error, errorCodes.OPERATION_CANCELED)) {
       return null;
     }
     throw error;
+  }
+}
+
+async function readTextFile(uri: string, fileName: string): Promise<string> {
+  try {
+    return await NativeAppSupport.readTextFile(uri);
+  } catch (error) {
+    throw hasErrorCode(error, 'ENCODING_ERROR')
+      ? new FileEncodingError(fileName)
+      : error;
   }
 }
 
@@ -38,7 +45,7 @@ async function pickFile(): Promise<PickedFile | null> {
   return {
     name,
     byteCount: size,
-    readText: () => NativeAppSupport.readTextFile(uri),
+    readText: () => readTextFile(uri, name),
   };
 }
 

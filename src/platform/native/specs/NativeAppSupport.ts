@@ -4,11 +4,13 @@ import {TurboModuleRegistry} from 'react-native';
 export interface Spec extends TurboModule {
   /** The build's API address; empty in a build without a server. */
   getApiBaseUrl(): string;
-  /** Decodes the file at `uri` as UTF-8. */
+  /** Rejects with code `ENCODING_ERROR` unless the file is valid UTF-8. */
   readTextFile(uri: string): Promise<string>;
   /** Writes `text` as UTF-8 and resolves to the `file:` URI. */
   writeTemporaryFile(fileName: string, text: string): Promise<string>;
   deleteTemporaryFile(fileName: string): Promise<void>;
+  /** Renames a closed database and its journal files; overwrites nothing. */
+  renameDatabase(name: string, targetName: string): Promise<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NativeAppSupport');
