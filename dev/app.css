@@ -20,6 +20,12 @@ textarea {
   outline: none;
 }
 
+/* Quick taps neither zoom the page nor select text. */
+[data-testid='tap-area'] {
+  touch-action: none;
+  user-select: none;
+}
+
 /* react-native-safe-area-context reads the insets from this element's padding. */
 body > div[style*='safe-area-inset-top'] {
   padding-top: var(--inset-top, env(safe-area-inset-top)) !important;

@@ -1,13 +1,16 @@
 import React from 'react';
 import {createRoot} from 'react-dom/client';
 import App from '../App';
+import {DisplayContext} from '../src/contexts/DisplayContext';
 import './app.css';
 import {createDependencies} from './createDependencies';
 import {createDeviceStore} from './deviceStore';
+import {emulateTouchForMouse} from './emulateTouch';
 import DevicePanel from './frame/DevicePanel';
 import {loadFonts} from './loadFonts';
 import {createMemoryStorage} from './memoryStorage';
 import {seedSampleHistory} from './sampleHistory';
+import {createDisplay} from './standIns/display';
 
 /** `insets` is "top,bottom" in points, such as "47,34". */
 function applySafeAreaInsets(insets: string): void {
@@ -32,8 +35,11 @@ export async function renderApp(query: URLSearchParams): Promise<void> {
     applySafeAreaInsets(insets);
   }
   await Promise.all([loadFonts(), isSample && seedSampleHistory(dependencies)]);
+  emulateTouchForMouse();
   createRoot(document.getElementById('root')!).render(
-    <App dependencies={dependencies} />,
+    <DisplayContext value={createDisplay(Number(query.get('fontScale') ?? 1))}>
+      <App dependencies={dependencies} />
+    </DisplayContext>,
   );
 
   const panelElement = parent.document.getElementById('panel');

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig, loadEnv, type Plugin} from 'vite';
@@ -38,7 +37,7 @@ export default defineConfig(({command, mode}) => ({
   plugins: [react(), createWorkletsPlugin()],
   define: {__DEV__: command === 'serve', global: 'globalThis'},
   resolve: {
-    alias: {'react-native': path.join(DEV_DIRECTORY, 'renderer/index.ts')},
+    alias: {'react-native': 'react-native-web'},
     extensions: EXTENSIONS,
   },
   optimizeDeps: {

@@ -1,7 +1,12 @@
 import React from 'react';
-import {StyleSheet} from 'react-native';
+import type {TextStyle} from 'react-native';
 import {getTextStyle, type TextVariant} from '../../theme/typography';
 import AppText from '../common/AppText';
+
+const LEFT_TO_RIGHT_STYLE: TextStyle = {
+  direction: 'ltr',
+  writingDirection: 'ltr',
+};
 
 interface LegalTextProps {
   children: string;
@@ -16,13 +21,9 @@ const LegalText: React.FC<LegalTextProps> = ({
   <AppText
     selectable
     accessibilityLanguage="en"
-    style={[getTextStyle(variant, 'en'), styles.text]}>
+    style={[getTextStyle(variant, 'en'), LEFT_TO_RIGHT_STYLE]}>
     {children}
   </AppText>
 );
-
-const styles = StyleSheet.create({
-  text: {direction: 'ltr', writingDirection: 'ltr'},
-});
 
 export default LegalText;

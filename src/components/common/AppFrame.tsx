@@ -1,19 +1,22 @@
 import type {i18n} from 'i18next';
 import React from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {useDisplay} from '../../contexts/DisplayContext';
 import {ThemeProvider, useTheme} from '../../contexts/ThemeContext';
 import type {Language} from '../../model/settings/language';
 import type {Appearance} from '../../model/settings/settings';
 
 const RootView: React.FC<React.PropsWithChildren> = ({children}) => {
+  const {DirectionView} = useDisplay();
   const {colors, direction} = useTheme();
   return (
-    <View
+    <DirectionView
       testID="app-root"
-      style={[styles.root, {direction, backgroundColor: colors.background}]}>
+      direction={direction}
+      style={[styles.root, {backgroundColor: colors.background}]}>
       {children}
-    </View>
+    </DirectionView>
   );
 };
 

@@ -1,5 +1,6 @@
 import React from 'react';
-import {Text, type TextProps} from 'react-native';
+import type {TextProps} from 'react-native';
+import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {ColorName} from '../../theme/colors';
 import {
@@ -35,6 +36,7 @@ const AppText: React.FC<AppTextProps> = ({
   style,
   ...textProps
 }) => {
+  const {Text} = useDisplay();
   const {colors, language, direction} = useTheme();
   return (
     <Text

@@ -1,10 +1,12 @@
 import React from 'react';
-import {TextInput, type TextInputProps} from 'react-native';
+import type {TextInputProps} from 'react-native';
+import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getTextStyle, MAX_FONT_SCALE} from '../../theme/typography';
 
 /** An unframed input in the theme's font, colours and direction. */
 const AppTextInput: React.FC<TextInputProps> = ({style, ...inputProps}) => {
+  const {TextInput} = useDisplay();
   const {colors, colorScheme, language, direction} = useTheme();
   // A line height would misplace the text of a single-line input on iOS.
   const {fontFamily, fontSize} = getTextStyle('body', language, 16);

@@ -1,10 +1,6 @@
 import React from 'react';
-import {
-  StyleSheet,
-  Text,
-  useWindowDimensions,
-  type TextProps,
-} from 'react-native';
+import {StyleSheet, useWindowDimensions, type TextProps} from 'react-native';
+import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useSettings} from '../../hooks/settings/useSettings';
 import {
@@ -22,6 +18,10 @@ interface ArabicTextProps extends TextProps {
 }
 
 const REFERENCE_WINDOW_WIDTH = 390;
+const RIGHT_TO_LEFT_STYLE = {
+  direction: 'rtl',
+  writingDirection: 'rtl',
+} as const;
 
 function getReadingFontSize(text: string, windowWidth: number): number {
   if (text.length > 40) {
@@ -40,6 +40,7 @@ const ArabicText: React.FC<ArabicTextProps> = ({
   style,
   ...textProps
 }) => {
+  const {Text} = useDisplay();
   const {colors} = useTheme();
   const textSize = useSettings(state => state.device.arabicTextSize);
   const {width} = useWindowDimensions();
@@ -50,6 +51,7 @@ const ArabicText: React.FC<ArabicTextProps> = ({
       accessibilityLanguage="ar"
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={[
+        RIGHT_TO_LEFT_STYLE,
         styles.text,
         styles[align],
         {
@@ -66,11 +68,7 @@ const ArabicText: React.FC<ArabicTextProps> = ({
 };
 
 const styles = StyleSheet.create({
-  text: {
-    fontFamily: DHIKR_FONT_FAMILY,
-    direction: 'rtl',
-    writingDirection: 'rtl',
-  },
+  text: {fontFamily: DHIKR_FONT_FAMILY},
   start: {textAlign: 'left'},
   center: {textAlign: 'center'},
 });

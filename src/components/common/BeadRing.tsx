@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
+import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {BEAD_COUNT, getBeadProgress} from '../../model/counter/beads';
 
@@ -112,16 +113,17 @@ interface BeadRingProps extends React.PropsWithChildren {
 
 /** Shows `count` out of `target`, clockwise in every language. */
 const BeadRing: React.FC<BeadRingProps> = ({size, count, target, children}) => {
+  const {DirectionView} = useDisplay();
   const {beadCount, filledBeadCount} = getBeadProgress(count, target);
   const geometry = {size, beadCount};
   return (
     <View style={[styles.ring, {width: size, height: size}]}>
-      <View aria-hidden style={styles.beads}>
+      <DirectionView aria-hidden direction="ltr" style={styles.beads}>
         <Beads {...geometry} latestIndex={Math.ceil(filledBeadCount) - 1} />
         {count > 0 && (
           <LatestBead {...geometry} filledBeadCount={filledBeadCount} />
         )}
-      </View>
+      </DirectionView>
       {children}
     </View>
   );
@@ -129,12 +131,7 @@ const BeadRing: React.FC<BeadRingProps> = ({size, count, target, children}) => {
 
 const styles = StyleSheet.create({
   ring: {alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
-  beads: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    direction: 'ltr',
-  },
+  beads: {position: 'absolute', width: '100%', height: '100%'},
   latestBead: {position: 'absolute'},
 });
 

@@ -1,12 +1,7 @@
 import React from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {spacing} from '../../theme/spacing';
 
@@ -27,6 +22,7 @@ const Overlay: React.FC<OverlayProps> = ({
   onBackdropPress,
   children,
 }) => {
+  const {DirectionView} = useDisplay();
   const {colors, direction} = useTheme();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   return (
@@ -37,9 +33,10 @@ const Overlay: React.FC<OverlayProps> = ({
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onRequestClose}>
-      <View
+      <DirectionView
         onAccessibilityEscape={onRequestClose}
-        style={[styles.fill, {direction, backgroundColor: colors.scrim}]}>
+        direction={direction}
+        style={[styles.fill, {backgroundColor: colors.scrim}]}>
         <Pressable
           aria-hidden
           focusable={false}
@@ -56,7 +53,7 @@ const Overlay: React.FC<OverlayProps> = ({
           ]}>
           {children}
         </KeyboardAvoidingView>
-      </View>
+      </DirectionView>
     </Modal>
   );
 };

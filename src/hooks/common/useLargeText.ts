@@ -1,7 +1,8 @@
-import {useWindowDimensions} from 'react-native';
+import {useDisplay} from '../../contexts/DisplayContext';
 import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 
 /** True when the system's text size needs side-by-side content to stack. */
 export function useLargeText(): boolean {
-  return useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
+  const {useFontScale} = useDisplay();
+  return useFontScale() > MAX_COMPACT_FONT_SCALE;
 }
