@@ -24,7 +24,7 @@ describe.each(LANGUAGES)('in %s', language => {
       const {style, children} = screen.getByText(/./).props;
       const {fontFamily, fontSize} = StyleSheet.flatten(style);
       const font = create(
-        readFileSync(`${__dirname}/../assets/fonts/${fontFamily}.ttf`),
+        readFileSync(`${__dirname}/../../assets/fonts/${fontFamily}.ttf`),
       );
       const textWidth =
         (font.layout(children).advanceWidth / font.unitsPerEm) * fontSize;
