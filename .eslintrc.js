@@ -6,12 +6,7 @@ LAYERS.model = ['assets', 'utils'];
 LAYERS.platform = ['model', ...LAYERS.model];
 LAYERS.i18n = ['model', ...LAYERS.model];
 LAYERS.theme = ['model', ...LAYERS.model];
-LAYERS.stores = [
-  'services/db',
-  'services/appEvents.ts',
-  'platform',
-  ...LAYERS.platform,
-];
+LAYERS.stores = ['services/db', 'platform', ...LAYERS.platform];
 LAYERS.services = ['stores', 'i18n', 'theme', ...LAYERS.stores];
 LAYERS.contexts = ['services', ...LAYERS.services];
 LAYERS.hooks = ['contexts', 'navigation/routes.ts', ...LAYERS.contexts];

@@ -7,7 +7,7 @@ import {
 import AppFrame from './src/components/common/AppFrame';
 import ErrorBoundary from './src/components/common/ErrorBoundary';
 import SaveFailureBanner from './src/components/common/SaveFailureBanner';
-import {StoresContext, useStores} from './src/contexts/StoresContext';
+import {ServicesContext, useServices} from './src/contexts/ServicesContext';
 import {useAppStartup} from './src/hooks/common/useAppStartup';
 import {useSettings} from './src/hooks/settings/useSettings';
 import {createI18n} from './src/i18n/createI18n';
@@ -17,7 +17,7 @@ import type {AppDependencies} from './src/platform/dependencies';
 import RecoveryScreen from './src/screens/RecoveryScreen';
 
 const StartedApp: React.FC = () => {
-  const {i18n, dependencies} = useStores();
+  const {i18n, dependencies} = useServices();
   const language = useSettings(state => state.language);
   const appearance = useSettings(state => state.device.appearance);
   const [hasRenderFailed, setHasRenderFailed] = useState(false);
@@ -49,7 +49,7 @@ const App: React.FC<AppProps> = ({
   dependencies,
   initialMetrics = initialWindowMetrics,
 }) => {
-  const {stores, hasFailed, retry} = useAppStartup(dependencies);
+  const {services, hasFailed, retry} = useAppStartup(dependencies);
   // The user's own language is in the database, which may fail to open.
   const deviceLanguage = selectLanguage(
     dependencies.deviceLocale.getLanguageTags(),
@@ -61,10 +61,10 @@ const App: React.FC<AppProps> = ({
 
   return (
     <SafeAreaProvider initialMetrics={initialMetrics}>
-      {stores ? (
-        <StoresContext value={stores}>
+      {services ? (
+        <ServicesContext value={services}>
           <StartedApp />
-        </StoresContext>
+        </ServicesContext>
       ) : (
         <AppFrame
           i18nInstance={startupI18n}

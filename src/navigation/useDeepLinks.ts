@@ -1,6 +1,6 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useStores} from '../contexts/StoresContext';
+import {useServices} from '../contexts/ServicesContext';
 import {parseDeepLink, type DeepLink} from '../model/deepLink';
 import type {RootStackParamList} from './routes';
 
@@ -51,7 +51,7 @@ export function useDeepLinks(
   isReady: boolean,
   shouldOpenInitialUrl: boolean,
 ): void {
-  const {links, notifier, reportError} = useStores().dependencies;
+  const {links, notifier, reportError} = useServices().dependencies;
 
   useEffect(() => {
     if (!isReady) {

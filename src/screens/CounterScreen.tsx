@@ -2,7 +2,7 @@ import React, {useCallback, useMemo} from 'react';
 import CounterView from '../components/counter/CounterView';
 import StackScreen from '../components/common/StackScreen';
 import TaskResult from '../components/common/TaskResult';
-import {useStores} from '../contexts/StoresContext';
+import {useServices} from '../contexts/ServicesContext';
 import {useScreenTask} from '../hooks/common/useScreenTask';
 import {FREE_DHIKR_KEY} from '../model/counter/counter';
 import type {RootScreenProps} from '../navigation/routes';
@@ -11,9 +11,11 @@ import type {RootScreenProps} from '../navigation/routes';
 const CounterScreen: React.FC<
   RootScreenProps<'Counter' | 'GeneralCounter'>
 > = ({route: {params}}) => {
-  const {open} = useStores().counterStore.getState();
+  const {openCounter} = useServices().counterStore.getState();
   const key = useMemo(() => params && {...FREE_DHIKR_KEY, ...params}, [params]);
-  const opening = useScreenTask(useCallback(() => open(key), [open, key]));
+  const opening = useScreenTask(
+    useCallback(() => openCounter(key), [openCounter, key]),
+  );
   return opening.status === 'loaded' ? (
     <CounterView />
   ) : (

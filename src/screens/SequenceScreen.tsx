@@ -3,7 +3,7 @@ import SequenceSummary from '../components/routine/SequenceSummary';
 import SequenceView from '../components/routine/SequenceView';
 import StackScreen from '../components/common/StackScreen';
 import TaskResult from '../components/common/TaskResult';
-import {useStores} from '../contexts/StoresContext';
+import {useServices} from '../contexts/ServicesContext';
 import {useFocusedStore} from '../hooks/common/useFocusedStore';
 import {useScreenTask} from '../hooks/common/useScreenTask';
 import type {RootScreenProps} from '../navigation/routes';
@@ -12,7 +12,7 @@ import {selectVisibleStep} from '../stores/sequenceStore';
 /** Runs the post-prayer sequence and every other routine. */
 const SequenceScreen: React.FC<RootScreenProps<'Sequence'>> = ({route}) => {
   const {routineId, prayer} = route.params;
-  const {sequenceStore} = useStores();
+  const {sequenceStore} = useServices();
   const {open} = sequenceStore.getState();
   const opening = useScreenTask(
     useCallback(() => open(routineId, prayer), [open, routineId, prayer]),

@@ -1,40 +1,49 @@
 import type {StoreApi} from 'zustand';
 import type {AppDependencies} from '../platform/dependencies';
-import type {Unsubscribe} from '../platform/subscription';
-import {
-  createCoreStores,
-  startCoreStores,
-  type CoreStores,
-} from './coreServices';
-import {startLiveActivityUpdates} from './widget/liveActivityUpdates';
-import {createReminderStore, type ReminderState} from '../stores/reminderStore';
+import {combineSubscriptions, type Unsubscribe} from '../platform/subscription';
 import {createSyncStore, type SyncState} from '../stores/syncStore';
+import {createCoreServices, type CoreServices} from './coreServices';
+import {startReminderUpdates} from './reminder/reminderUpdates';
+import {createSyncEngine, type SyncEngine} from './sync/syncEngine';
+import {startSyncTriggers} from './sync/syncTriggers';
+import {startTimeUpdates} from './timeUpdates';
+import {startLiveActivityUpdates} from './widget/liveActivityUpdates';
 import {startWidgetUpdates} from './widget/widgetUpdates';
 
-export interface AppStores extends CoreStores {
-  reminderStore: StoreApi<ReminderState>;
+/** The first parameter of every action. */
+export interface AppServices extends CoreServices {
   syncStore: StoreApi<SyncState>;
+  /** Null without a server address or without Sign in with Apple. */
+  syncEngine: SyncEngine | null;
 }
 
-export async function createAppStores(
+export async function createAppServices(
   dependencies: AppDependencies,
-): Promise<AppStores> {
-  const coreStores = await createCoreStores(dependencies);
-  return {
-    ...coreStores,
-    reminderStore: createReminderStore(coreStores),
-    syncStore: createSyncStore(coreStores),
-  };
+): Promise<AppServices> {
+  const {connectivity, httpClient, identityProvider} = dependencies;
+  const services = await createCoreServices(dependencies);
+  const syncStore = createSyncStore(connectivity.isOnline());
+  const syncEngine =
+    httpClient && identityProvider.isSupported
+      ? createSyncEngine(services, syncStore, httpClient)
+      : null;
+  return {...services, syncStore, syncEngine};
 }
 
 /** Starts every timer and listener; the returned function stops them all. */
-export function startAppStores(stores: AppStores): Unsubscribe {
-  const stopFunctions = [
-    startCoreStores(stores),
-    stores.reminderStore.getState().start(),
-    stores.syncStore.getState().start(),
-    startWidgetUpdates(stores),
-    startLiveActivityUpdates(stores),
-  ];
-  return () => stopFunctions.forEach(stop => stop());
+export function startAppServices(services: AppServices): Unsubscribe {
+  const {databaseQueue, i18n, settingsStore, syncEngine} = services;
+  return combineSubscriptions([
+    settingsStore.subscribe(({language}, previous) => {
+      if (language !== previous.language) {
+        i18n.changeLanguage(language);
+      }
+    }),
+    startTimeUpdates(services),
+    startReminderUpdates(services),
+    startWidgetUpdates(services),
+    startLiveActivityUpdates(services),
+    ...(syncEngine ? [startSyncTriggers(services, syncEngine)] : []),
+    databaseQueue.dispose,
+  ]);
 }

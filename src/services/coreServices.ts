@@ -1,35 +1,60 @@
 import type {i18n} from 'i18next';
+import mitt from 'mitt';
 import type {StoreApi} from 'zustand';
 import {createI18n} from '../i18n/createI18n';
+import type {CountingChange} from '../model/counter/countingChanges';
+import {isGoalMet} from '../model/goal/progress';
+import {RECORD_TYPES, type RecordType} from '../model/sync/records';
+import type {Database, SqlStatement} from '../platform/database';
 import type {AppDependencies} from '../platform/dependencies';
-import type {Unsubscribe} from '../platform/subscription';
-import {createDatabaseQueue} from './db/databaseQueue';
-import {migrateDatabase} from './db/migrateDatabase';
-import {loadDeviceIdentity} from './deviceIdentity';
-import {loadDeviceSettings} from './settings/deviceSettingsStorage';
 import {createCounterStore, type CounterState} from '../stores/counterStore';
-import {createDataStore, type DataState} from '../stores/dataStore';
 import {createProgressStore, type ProgressState} from '../stores/progressStore';
+import {createReminderStore, type ReminderState} from '../stores/reminderStore';
+import {
+  createSaveStatusStore,
+  type SaveStatus,
+} from '../stores/saveStatusStore';
 import {createSequenceStore, type SequenceState} from '../stores/sequenceStore';
 import {createSettingsStore, type SettingsState} from '../stores/settingsStore';
-import type {StoreContext} from '../stores/storeContext';
+import type {Reloadable, StoreContext} from '../stores/storeContext';
 import {createTimeStore, type TimeState} from '../stores/timeStore';
+import type {AppEventMap, AppEvents} from './appEvents';
+import {createDatabaseQueue} from './db/databaseQueue';
+import {migrateDatabase} from './db/migrateDatabase';
+import {loadDeviceIdentity, type DeviceIdentity} from './deviceIdentity';
+import {loadDeviceSettings} from './settings/deviceSettingsStorage';
 
-/** The stores that counting needs; reminders, widgets and sync build on them. */
-export interface CoreStores extends StoreContext {
+const RELOAD_RETRY_DELAY_MS = 1000;
+
+/** What counting and editing need; reminders, widgets and sync build on it. */
+export interface CoreServices extends StoreContext, DeviceIdentity {
+  events: AppEvents;
   i18n: i18n;
-  dataStore: StoreApi<DataState>;
   timeStore: StoreApi<TimeState>;
+  saveStatusStore: StoreApi<SaveStatus>;
   settingsStore: StoreApi<SettingsState>;
   progressStore: StoreApi<ProgressState>;
   counterStore: StoreApi<CounterState>;
   sequenceStore: StoreApi<SequenceState>;
+  reminderStore: StoreApi<ReminderState>;
+  /**
+   * Runs `buildStatements` and their transaction as one database task, then
+   * reloads `types`. Rejects only if nothing was written.
+   */
+  saveEdit(
+    types: readonly RecordType[],
+    buildStatements: (
+      database: Database,
+    ) => SqlStatement[] | Promise<SqlStatement[]>,
+  ): Promise<void>;
+  /** Reloads the stores that show `types`. It retries in place of rejecting. */
+  reloadRecords(types: readonly RecordType[]): Promise<void>;
 }
 
 /** Opens and migrates the database, and loads the stores from it. */
-export async function createCoreStores(
+export async function createCoreServices(
   dependencies: AppDependencies,
-): Promise<CoreStores> {
+): Promise<CoreServices> {
   const {clock, keyValueStorage, reportError} = dependencies;
   const database = await dependencies.openDatabase();
   await migrateDatabase(database);
@@ -38,90 +63,88 @@ export async function createCoreStores(
     loadDeviceSettings(keyValueStorage),
   ]);
 
-  const dataStore = createDataStore();
-  const incrementWriteCount = (): void =>
-    dataStore.setState(({writeCount}) => ({writeCount: writeCount + 1}));
+  const events = mitt<AppEventMap>();
+  const timeStore = createTimeStore(clock);
+  const saveStatusStore = createSaveStatusStore();
   const databaseQueue = createDatabaseQueue(database, clock, {
-    onWriteSuccess: () => {
-      dataStore.setState({hasUnsavedChanges: false});
-      incrementWriteCount();
+    onWriteSuccess: changes => {
+      saveStatusStore.setState({hasUnsavedChanges: false});
+      events.emit('countingStored', changes);
     },
     onWriteFailure: error => {
-      dataStore.setState({hasUnsavedChanges: true});
+      saveStatusStore.setState({hasUnsavedChanges: true});
       reportError(error);
     },
   });
-
   const context: StoreContext = {
-    ...identity,
     dependencies,
     databaseQueue,
-    recordChanges: changes => {
-      databaseQueue.enqueueChanges(changes);
-      if (!progressStore.getState().applyChanges(changes)) {
-        context.reloadData().catch(reportError);
-      }
-      dataStore.setState({latestChanges: changes});
+    deviceId: identity.deviceId,
+    recordChanges,
+    readToday: () => {
+      timeStore.getState().updateTime();
+      return timeStore.getState().today;
     },
-    saveEdit: async statements => {
-      await databaseQueue.runTask(() => database.executeBatch(statements));
-      incrementWriteCount();
-      await context.reloadData();
-    },
-    reloadData: () =>
-      databaseQueue.runTask(async () => {
-        await settingsStore.getState().load(database);
-        await progressStore.getState().load(database);
-        await counterStore.getState().load(database);
-        await sequenceStore.getState().load(database);
-        dataStore.setState(({revision}) => ({revision: revision + 1}));
-      }),
   };
-  const settingsStore = createSettingsStore(context, deviceSettings);
-  const progressStore = createProgressStore(context);
-  const counterStore = createCounterStore(context);
-  const sequenceStore = createSequenceStore(context);
-  await context.reloadData();
+  const stores = {
+    settingsStore: createSettingsStore(context, deviceSettings),
+    progressStore: createProgressStore(context),
+    counterStore: createCounterStore(context),
+    sequenceStore: createSequenceStore(context),
+  };
 
+  function recordChanges(changes: CountingChange[]): void {
+    const {progress, applyChanges} = stores.progressStore.getState();
+    databaseQueue.enqueueChanges(changes);
+    if (!applyChanges(changes)) {
+      reloadRecords(['tally']);
+    }
+    events.emit('countingChanged', changes);
+    if (
+      isGoalMet(progress) !==
+      isGoalMet(stores.progressStore.getState().progress)
+    ) {
+      events.emit('goalStatusChanged');
+    }
+  }
+
+  function loadStores(types: readonly RecordType[]): Promise<void> {
+    return databaseQueue.runTask(async () => {
+      for (const store of Object.values(stores)) {
+        const {recordTypes, load}: Reloadable = store.getState();
+        if (recordTypes.some(type => types.includes(type))) {
+          await load(database);
+        }
+      }
+    });
+  }
+
+  function reloadRecords(types: readonly RecordType[]): Promise<void> {
+    return loadStores(types)
+      .catch(error => {
+        reportError(error);
+        clock.startTimer(() => reloadRecords(types), RELOAD_RETRY_DELAY_MS);
+      })
+      .then(() => events.emit('recordsReloaded', types));
+  }
+
+  await loadStores(RECORD_TYPES);
   return {
     ...context,
-    i18n: createI18n(settingsStore.getState().language),
-    dataStore,
-    timeStore: createTimeStore(dependencies),
-    settingsStore,
-    progressStore,
-    counterStore,
-    sequenceStore,
+    ...identity,
+    ...stores,
+    events,
+    i18n: createI18n(stores.settingsStore.getState().language),
+    timeStore,
+    saveStatusStore,
+    reminderStore: createReminderStore(),
+    reloadRecords,
+    saveEdit: async (types, buildStatements) => {
+      await databaseQueue.runTask(async () =>
+        database.executeBatch(await buildStatements(database)),
+      );
+      events.emit('editStored');
+      await reloadRecords(types);
+    },
   };
-}
-
-/** Keeps `stores` current across midnight, travel and returns to the app. */
-export function startCoreStores(stores: CoreStores): Unsubscribe {
-  const {appLifecycle, reportError} = stores.dependencies;
-  const reloadData = (): Promise<void> =>
-    stores.reloadData().catch(reportError);
-  const stopFunctions = [
-    stores.timeStore.getState().start(),
-    stores.timeStore.subscribe((time, previous) => {
-      stores.sequenceStore.getState().expireIdleRuns();
-      if (
-        time.today !== previous.today ||
-        time.utcOffset !== previous.utcOffset
-      ) {
-        reloadData();
-      }
-    }),
-    appLifecycle.addListener(state => {
-      if (state === 'foreground') {
-        reloadData();
-      }
-    }),
-    stores.settingsStore.subscribe(({language}, previous) => {
-      if (language !== previous.language) {
-        stores.i18n.changeLanguage(language);
-      }
-    }),
-    stores.databaseQueue.dispose,
-  ];
-  return () => stopFunctions.forEach(stop => stop());
 }

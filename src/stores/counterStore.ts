@@ -26,15 +26,15 @@ export interface CounterState extends Reloadable {
   /** The counter that was opened last. */
   counter: Counter;
   /** Creates no record. Without `key`, opens the latest general counter. */
-  open(key?: CounterKey): Promise<void>;
+  openCounter(key?: CounterKey): Promise<void>;
   /** Opens the general counter named `label`, and stores it if it is new. */
-  openNamed(label: string): Promise<void>;
-  tap(): HapticCue;
-  undo(): void;
+  openNamedCounter(label: string): Promise<void>;
+  addTap(): HapticCue;
+  undoTap(): void;
   setTarget(target: number | null): void;
   /** Starts again from 0; the day's total keeps the taps. */
-  reset(): void;
-  finish(): void;
+  resetSession(): void;
+  closeSession(): void;
 }
 
 export function createCounterStore(
@@ -98,28 +98,29 @@ export function createCounterStore(
     return {
       counter: deriveCounter(FREE_DHIKR_KEY, records, deviceId),
 
+      recordTypes: ['counterSession', 'tally'],
       load: database => loadCounter(database, get().counter),
 
-      open: key =>
+      openCounter: key =>
         databaseQueue.runTask(async database => {
           const [latest] = key ? [] : await loadGeneralCounters(database);
           const label = latest?.label ?? null;
           await loadCounter(database, key ?? {dhikrId: null, label});
         }),
 
-      openNamed: async label => {
-        await get().open({dhikrId: null, label});
+      openNamedCounter: async label => {
+        await get().openCounter({dhikrId: null, label});
         ensureActiveSession();
       },
 
-      tap: () => {
+      addTap: () => {
         const {id: parentId, dhikrId} = ensureActiveSession();
         commitChanges([createTap(context, {parentId, stepIndex: 0, dhikrId})]);
         const {count, target} = get().counter;
         return getMilestone(count, target) ?? 'tap';
       },
 
-      undo: () => {
+      undoTap: () => {
         const tallyKey = get().counter.undoableTally;
         if (tallyKey) {
           commitChanges([{kind: 'removeTap', tallyKey}]);
@@ -131,13 +132,13 @@ export function createCounterStore(
         saveSessions(patchOpenSessions({target}));
       },
 
-      reset: () =>
+      resetSession: () =>
         saveSessions([
           ...patchOpenSessions({status: 'closed'}),
           createSession(),
         ]),
 
-      finish: () => saveSessions(patchOpenSessions({status: 'closed'})),
+      closeSession: () => saveSessions(patchOpenSessions({status: 'closed'})),
     };
   });
 }

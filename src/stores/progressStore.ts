@@ -7,7 +7,6 @@ import {
 } from '../model/goal/progress';
 import {DEFAULT_DAILY_GOAL} from '../model/settings/settings';
 import {loadProgress} from '../services/db/dailyTotalRepository';
-import {toLocalDate} from '../utils/dates';
 import type {Reloadable, StoreContext} from './storeContext';
 
 export interface ProgressState extends Reloadable {
@@ -18,21 +17,21 @@ export interface ProgressState extends Reloadable {
 }
 
 export function createProgressStore({
-  dependencies: {clock},
   databaseQueue,
+  readToday,
 }: StoreContext): StoreApi<ProgressState> {
   return createStore<ProgressState>((set, get) => ({
     progress: {
-      date: toLocalDate(clock.now(), clock),
+      date: readToday(),
       total: 0,
       goal: DEFAULT_DAILY_GOAL,
       previousStreak: 0,
       lastActiveAt: null,
     },
 
+    recordTypes: ['tally', 'dayGoal', 'setting'],
     load: async database => {
-      const today = toLocalDate(clock.now(), clock);
-      const stored = await loadProgress(database, today);
+      const stored = await loadProgress(database, readToday());
       const unsavedChanges = databaseQueue.listUnsavedChanges();
       set({progress: applyChangesToProgress(stored, unsavedChanges)});
     },

@@ -26,7 +26,7 @@ import type {CancelTimer} from '../platform/clock';
 import type {Database} from '../platform/database';
 import type {HapticCue} from '../platform/haptics';
 import {loadCurrentRunRecords} from '../services/db/runRepository';
-import {getMinuteOfDay, toLocalDate} from '../utils/dates';
+import {getMinuteOfDay} from '../utils/dates';
 import {createTap} from './createTap';
 import type {Reloadable, StoreContext} from './storeContext';
 
@@ -68,7 +68,7 @@ export function createSequenceStore(
     }
 
     async function loadRecords(database: Database): Promise<void> {
-      const today = toLocalDate(clock.now(), clock);
+      const today = context.readToday();
       const stored = await loadCurrentRunRecords(database, deviceId, today);
       records = applyChanges(stored, databaseQueue.listUnsavedChanges());
     }
@@ -136,6 +136,7 @@ export function createSequenceStore(
       heldStepIndex: null,
       canUndo: false,
 
+      recordTypes: ['sequenceRun', 'tally'],
       load: async database => {
         if (get().sequence.run?.status !== 'inProgress') {
           // `sequence` keeps a completed run's summary, also past midnight.

@@ -6,65 +6,34 @@ import {
   type DeviceSettings,
   type SyncedSettings,
 } from '../model/settings/settings';
-import {buildTodayGoalWrite} from '../services/db/dayGoalStatements';
-import {
-  buildSettingWrite,
-  loadSyncedSettings,
-} from '../services/db/settingsRepository';
-import {saveDeviceSettings} from '../services/settings/deviceSettingsStorage';
-import {toLocalDate} from '../utils/dates';
+import {loadSyncedSettings} from '../services/db/settingsRepository';
 import type {Reloadable, StoreContext} from './storeContext';
 
 export interface SettingsState extends SyncedSettings, Reloadable {
   /** False until the user has chosen a goal on any device. */
   hasChosenGoal: boolean;
   device: DeviceSettings;
-  saveSetting<Name extends keyof SyncedSettings>(
-    name: Name,
-    value: SyncedSettings[Name],
-  ): Promise<void>;
-  /** Applies `patch` at once, and reverts it when the write fails. */
-  updateDeviceSettings(patch: Partial<DeviceSettings>): Promise<void>;
 }
 
 export function createSettingsStore(
-  {dependencies, saveEdit}: StoreContext,
+  {dependencies: {deviceLocale}}: StoreContext,
   deviceSettings: DeviceSettings,
 ): StoreApi<SettingsState> {
-  const {clock, deviceLocale, keyValueStorage} = dependencies;
   const getDefaults = (): SyncedSettings => ({
     dailyGoal: DEFAULT_DAILY_GOAL,
     reminderTimes: DEFAULT_REMINDER_TIMES,
     language: selectLanguage(deviceLocale.getLanguageTags()),
   });
 
-  return createStore<SettingsState>((set, get) => ({
+  return createStore<SettingsState>(set => ({
     ...getDefaults(),
     hasChosenGoal: false,
     device: deviceSettings,
 
+    recordTypes: ['setting'],
     load: async database => {
       const stored = await loadSyncedSettings(database);
       set({...getDefaults(), ...stored, hasChosenGoal: 'dailyGoal' in stored});
-    },
-
-    saveSetting: (name, value) => {
-      const now = clock.now();
-      return saveEdit([
-        buildSettingWrite(name, value, now),
-        buildTodayGoalWrite(toLocalDate(now, clock), now),
-      ]);
-    },
-
-    updateDeviceSettings: async patch => {
-      const previous = get().device;
-      set({device: {...previous, ...patch}});
-      try {
-        await saveDeviceSettings(keyValueStorage, get().device);
-      } catch (error) {
-        set({device: previous});
-        throw error;
-      }
     },
   }));
 }

@@ -1,22 +1,24 @@
 import type {CountingChange} from '../model/counter/countingChanges';
-import type {Database, SqlStatement} from '../platform/database';
+import type {RecordType} from '../model/sync/records';
+import type {Database} from '../platform/database';
 import type {AppDependencies} from '../platform/dependencies';
 import type {DatabaseQueue} from '../services/db/databaseQueue';
-import type {DeviceIdentity} from '../services/deviceIdentity';
+import type {LocalDate} from '../utils/dates';
 
 /** What every store shares. */
-export interface StoreContext extends DeviceIdentity {
+export interface StoreContext {
   dependencies: AppDependencies;
   databaseQueue: DatabaseQueue;
+  deviceId: string;
+  /** Returns the date that a tap made at this moment belongs to. */
+  readToday(): LocalDate;
   /** Shows `changes` in today's progress at once and queues their write. */
   recordChanges(changes: CountingChange[]): void;
-  /** Writes `statements` atomically as a local change, then reloads. */
-  saveEdit(statements: SqlStatement[]): Promise<void>;
-  /** Rereads every store and screen; call it after changing the database. */
-  reloadData(): Promise<void>;
 }
 
 export interface Reloadable {
+  /** A change to one of these types reloads the store. */
+  recordTypes: readonly RecordType[];
   /** Runs inside a database task. */
   load(database: Database): Promise<void>;
 }

@@ -1,13 +1,7 @@
 import {createStore, type StoreApi} from 'zustand';
-import type {CancelTimer} from '../platform/clock';
-import type {AppDependencies} from '../platform/dependencies';
-import type {Unsubscribe} from '../platform/subscription';
-import {
-  getMinuteOfDay,
-  MINUTE_MS,
-  toLocalDate,
-  type LocalDate,
-} from '../utils/dates';
+import {shallow} from 'zustand/shallow';
+import type {Clock} from '../platform/clock';
+import {getMinuteOfDay, toLocalDate, type LocalDate} from '../utils/dates';
 
 interface LocalTime {
   today: LocalDate;
@@ -15,15 +9,13 @@ interface LocalTime {
   utcOffset: number;
 }
 
+/** The only source of today's date. */
 export interface TimeState extends LocalTime {
-  /** Updates the state at each full minute and on returning to the app. */
-  start(): Unsubscribe;
+  /** Reads the clock; subscribers are notified only of a change. */
+  updateTime(): void;
 }
 
-export function createTimeStore({
-  clock,
-  appLifecycle,
-}: AppDependencies): StoreApi<TimeState> {
+export function createTimeStore(clock: Clock): StoreApi<TimeState> {
   function readLocalTime(): LocalTime {
     const now = clock.now();
     return {
@@ -35,21 +27,10 @@ export function createTimeStore({
 
   return createStore<TimeState>(set => ({
     ...readLocalTime(),
-
-    start: () => {
-      let cancelTimer: CancelTimer | undefined;
-      const updateTime = (): void => {
-        cancelTimer?.();
-        const delayMs = MINUTE_MS - (clock.now() % MINUTE_MS);
-        cancelTimer = clock.startTimer(updateTime, delayMs);
-        set(readLocalTime());
-      };
-      updateTime();
-      const removeListener = appLifecycle.addListener(updateTime);
-      return () => {
-        removeListener();
-        cancelTimer?.();
-      };
-    },
+    updateTime: () =>
+      set(state => {
+        const updatedState = {...state, ...readLocalTime()};
+        return shallow(state, updatedState) ? state : updatedState;
+      }),
   }));
 }

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import {createDevice, type Device} from '../createDevice';
 import {flushPromises} from '../flushPromises';
-import {startStores} from '../startStores';
+import {startServices} from '../startServices';
+import {setReminderSwitches} from '../../src/services/reminder/reminderActions';
+import {deleteAllData} from '../../src/services/sync/dataDeletion';
 
 const DRAIN_DURATION_MS = 10_000;
 const ACTIONS = [
@@ -36,11 +38,11 @@ function delayNativeCalls(device: Device, delayMs: number) {
 
 async function runActions(steps: [Action, number][], delayMs: number) {
   const device = createDevice();
-  const stores = await startStores(device);
-  const {counterStore, reminderStore, settingsStore, syncStore} = stores;
+  const services = await startServices(device);
+  const {counterStore, setGoal} = services;
   const expected = {total: 0, count: 0, goal: 2, remindersOn: true};
-  await settingsStore.getState().saveSetting('dailyGoal', expected.goal);
-  await reminderStore.getState().setSwitches({remindersOn: true});
+  await setGoal(expected.goal);
+  await setReminderSwitches(services, {remindersOn: true});
   await flushPromises();
   delayNativeCalls(device, delayMs);
 
@@ -51,28 +53,28 @@ async function runActions(steps: [Action, number][], delayMs: number) {
   const actions: Record<Action, () => unknown> = {
     tap: () => {
       addCount(1);
-      counterStore.getState().tap();
+      counterStore.getState().addTap();
     },
     undo: () => {
       addCount(expected.count > 0 ? -1 : 0);
-      counterStore.getState().undo();
+      counterStore.getState().undoTap();
     },
     finish: () => {
       expected.count = 0;
-      counterStore.getState().finish();
+      counterStore.getState().closeSession();
     },
     changeGoal: () => {
       expected.goal = expected.goal === 2 ? 4 : 2;
-      return settingsStore.getState().saveSetting('dailyGoal', expected.goal);
+      return setGoal(expected.goal);
     },
     reopenApp: async () => {
-      await stores.setLifecycleState('background');
-      await stores.setLifecycleState('foreground');
+      await services.setLifecycleState('background');
+      await services.setLifecycleState('foreground');
     },
     deleteAllData: async () => {
       Object.assign(expected, {total: 0, count: 0, goal: 100});
       expected.remindersOn = false;
-      const deletion = syncStore.getState().deleteAllData();
+      const deletion = deleteAllData(services);
       await flushPromises();
       await device.clock.advance(2 * delayMs);
       await deletion;

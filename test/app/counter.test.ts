@@ -2,7 +2,7 @@ import {fireEvent} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {HOUR_MS} from '../../src/utils/dates';
 import {launchApp, actAndFlush} from '../launchApp';
-import {startStores} from '../startStores';
+import {startServices} from '../startServices';
 import {countOnGeneralCounter, launchGeneralCounter} from '../userFlows';
 
 async function launchDhikrCounter() {
@@ -131,7 +131,7 @@ describe('undo', () => {
   });
 
   it('keeps the whole count of a counter that is older than its reach', async () => {
-    const stores = await startStores();
+    const stores = await startServices();
     for (let dayIndex = 0; dayIndex < 35; dayIndex++) {
       stores.device.clock.setTime(stores.device.clock.now() + 24 * HOUR_MS);
       await stores.tapCounter(2);

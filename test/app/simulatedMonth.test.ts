@@ -180,7 +180,7 @@ it('shows the whole month in a language chosen halfway', async () => {
   const {client} = await startMonth();
 
   await completeDailySequences(client, 1, 15);
-  await client.settingsStore.getState().saveSetting('language', 'ar');
+  await client.setLanguage('ar');
   await completeDailySequences(client, 16, 30);
 
   await expectHistory(client, [

@@ -4,13 +4,13 @@ import {readFileSync} from 'node:fs';
 import {createSystemClock} from '../../src/platform/systemClock';
 import {parseBackup} from '../../src/services/backup/parseBackup';
 import {importBackup} from '../../src/services/backup/backupActions';
-import {createAppStores} from '../../src/services/appServices';
+import {createAppServices} from '../../src/services/appServices';
 import {createDevice} from '../createDevice';
 
 async function importUntilKilled(databasePath: string, backupPath: string) {
   const device = createDevice({databasePath});
   const clock = createSystemClock(() => 'UTC');
-  const stores = await createAppStores({...device, clock});
+  const services = await createAppServices({...device, clock});
   const {connection} = device.database;
   connection.function('kill_process', () =>
     process.kill(process.pid, 'SIGKILL'),
@@ -19,7 +19,7 @@ async function importUntilKilled(databasePath: string, backupPath: string) {
     CREATE TEMP TRIGGER kill_importer AFTER INSERT ON tallies
     WHEN NEW.count = 34 BEGIN SELECT kill_process(); END`);
   await importBackup(
-    stores,
+    services,
     await parseBackup(readFileSync(backupPath, 'utf8'), clock),
   );
 }

@@ -1,7 +1,7 @@
 // A child process of killedWriter.test.ts. It taps through the real stores on
 // the database file in argv[2], and prints each count that has been committed.
 import {writeSync} from 'node:fs';
-import {createCoreStores} from '../../src/services/coreServices';
+import {createCoreServices} from '../../src/services/coreServices';
 import {HOUR_MS} from '../../src/utils/dates';
 import {createDevice} from '../createDevice';
 
@@ -9,13 +9,15 @@ const MAX_WRITE_COUNT = 100_000;
 
 async function writeTaps(databasePath: string) {
   const device = createDevice({databasePath});
-  const {counterStore, databaseQueue} = await createCoreStores(device);
-  await counterStore.getState().open({dhikrId: 'subhanallah', label: null});
+  const {counterStore, databaseQueue} = await createCoreServices(device);
+  await counterStore
+    .getState()
+    .openCounter({dhikrId: 'subhanallah', label: null});
 
   for (let writeIndex = 0; writeIndex < MAX_WRITE_COUNT; writeIndex++) {
     device.clock.setTime(device.clock.now() + HOUR_MS);
     for (let tapIndex = 0; tapIndex <= writeIndex % 3; tapIndex++) {
-      counterStore.getState().tap();
+      counterStore.getState().addTap();
     }
     await databaseQueue.runTask(async () => undefined);
     writeSync(1, `${counterStore.getState().counter.count}\n`);

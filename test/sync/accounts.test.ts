@@ -1,6 +1,7 @@
 import {HOUR_MS} from '../../src/utils/dates';
 import {flushPromises} from '../flushPromises';
 import {createSyncFixture, SUBJECT} from './support/syncClient';
+import {signIn} from '../../src/services/sync/accountActions';
 
 const OTHER_SUBJECT = 'second-user';
 
@@ -57,7 +58,7 @@ describe('a first sign-in', () => {
     const {addClient, server} = createSyncFixture();
     const client = await addClient();
 
-    await client.getSyncState().signIn();
+    await signIn(client);
 
     expect([client.getStatus(), server.requests]).toEqual(['off', []]);
   });
@@ -67,7 +68,7 @@ describe('signing in again to the same account', () => {
   it('keeps the stored epoch, so a deletion made meanwhile applies', async () => {
     const {client, addSignedInClient, getServerTotal} =
       await startWithSyncedTaps();
-    await client.getSyncState().signOut();
+    await client.signOut();
     await (await addSignedInClient()).deleteAllData();
 
     await client.signIn();
@@ -77,7 +78,7 @@ describe('signing in again to the same account', () => {
 
   it('uploads what was counted while signed out', async () => {
     const {client, getServerTotal} = await startWithSyncedTaps();
-    await client.getSyncState().signOut();
+    await client.signOut();
     await client.tap(2);
 
     await client.signIn();
@@ -92,7 +93,7 @@ describe('signing in to a different account', () => {
     const otherClient = await fixture.addClient();
     await otherClient.tap(20);
     await otherClient.signIn(OTHER_SUBJECT);
-    await fixture.client.getSyncState().signOut();
+    await fixture.client.signOut();
     await fixture.client.signIn(OTHER_SUBJECT);
     return fixture;
   }
@@ -113,7 +114,7 @@ describe('signing in to a different account', () => {
     async (choice, total) => {
       const {client, getServerTotal} = await startChoice();
 
-      await client.getSyncState().resolveSignIn(choice);
+      await client.resolveSignIn(choice);
       await client.sync();
 
       expect(client.getTotal()).toBe(total);
@@ -125,7 +126,7 @@ describe('signing in to a different account', () => {
   it('stays signed out when the user cancels', async () => {
     const {client} = await startChoice();
 
-    await client.getSyncState().resolveSignIn(null);
+    await client.resolveSignIn(null);
 
     expect(client.getSyncState().pendingSignIn).toBeNull();
     expect([client.getStatus(), client.getTotal()]).toEqual(['signedOut', 7]);
@@ -136,7 +137,7 @@ describe('local history', () => {
   it('survives a sign-out, which revokes the tokens', async () => {
     const {client, server} = await startWithSyncedTaps();
 
-    await client.getSyncState().signOut();
+    await client.signOut();
 
     const relaunched = await client.relaunch();
     expect([relaunched.getStatus(), relaunched.getTotal()]).toEqual([
@@ -173,7 +174,7 @@ describe('tokens', () => {
     const {client, server} = await startWithSyncedTaps();
     server.isUnreachable = true;
 
-    await client.getSyncState().signOut();
+    await client.signOut();
 
     expect(client.device.secureStorage.items.has('syncTokens')).toBe(false);
   });
@@ -228,7 +229,7 @@ describe('deleting the account', () => {
     const {client, addSignedInClient, server} = await startWithSyncedTaps();
     const other = await addSignedInClient();
 
-    await client.getSyncState().deleteAccount();
+    await client.deleteAccount();
     await other.sync();
 
     expect(server.findAccount(SUBJECT)).toBeUndefined();
@@ -240,16 +241,14 @@ describe('deleting the account', () => {
     const {client, server} = await startWithSyncedTaps();
     server.isUnreachable = true;
 
-    await expect(client.getSyncState().deleteAccount()).rejects.toThrow(
-      'no response',
-    );
+    await expect(client.deleteAccount()).rejects.toThrow('no response');
 
     expect(client.getSyncState().isSignedIn).toBe(true);
   });
 
   it('lets the device upload its history to a new account', async () => {
     const {client, getServerTotal} = await startWithSyncedTaps();
-    await client.getSyncState().deleteAccount();
+    await client.deleteAccount();
 
     await client.signIn();
 

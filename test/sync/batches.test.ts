@@ -38,12 +38,13 @@ it('shows the stored pages when a later one fails, and then resumes', async () =
   const {uploader, addClient, server} = await startUploader();
   await uploader.signIn();
   const downloader = await addClient();
-  const {revision} = downloader.dataStore.getState();
+  const onReload = jest.fn();
+  downloader.events.on('recordsReloaded', onReload);
   let pullCount = 0;
   server.isResponseDropped = route =>
     route === 'GET /sync/pull' && ++pullCount >= 2;
   await downloader.signIn();
-  expect(downloader.dataStore.getState().revision).toBeGreaterThan(revision);
+  expect(onReload).toHaveBeenCalled();
   server.isResponseDropped = () => false;
   server.takeRoutes();
 

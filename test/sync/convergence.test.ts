@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {STEP_ADVANCE_DELAY_MS} from '../../src/model/routine/sequence';
 import {
-  buildEntryDeletion,
-  buildManualEntryWrite,
-} from '../../src/services/db/entryStatements';
+  addManualEntry,
+  deleteEntry,
+} from '../../src/services/history/entryActions';
 import {HOUR_MS, toLocalDate} from '../../src/utils/dates';
 import {flushPromises} from '../flushPromises';
 import {
@@ -28,7 +28,7 @@ type Fixture = ReturnType<typeof createSyncFixture>;
 
 async function openCounter(client: SyncClient, amount: number) {
   const key = {dhikrId: DHIKR_IDS[amount % 2], label: null};
-  await client.counterStore.getState().open(key);
+  await client.counterStore.getState().openCounter(key);
   return client.counterStore.getState();
 }
 
@@ -75,12 +75,12 @@ describe('three devices with their own clocks', () => {
         return amount;
       },
       undo: async (client: SyncClient, amount: number) => {
-        const {counter, undo} = await openCounter(client, amount);
-        undo();
+        const {counter, undoTap} = await openCounter(client, amount);
+        undoTap();
         return counter.undoableTally ? -1 : 0;
       },
       reset: async (client: SyncClient, amount: number) =>
-        (await openCounter(client, amount)).reset(),
+        (await openCounter(client, amount)).resetSession(),
       countRoutine: async (client: SyncClient, amount: number) => {
         const {open, tap, skipStep} = client.sequenceStore.getState();
         await open('morning');
@@ -95,22 +95,15 @@ describe('three devices with their own clocks', () => {
         }
         return tapCount;
       },
-      addEntry: async (
-        {device, deviceId, saveEdit}: SyncClient,
-        count: number,
-      ) => {
+      addEntry: async (client: SyncClient, count: number) => {
+        const {device} = client;
         const date = toLocalDate(
           device.clock.now() - count * 6 * HOUR_MS,
           device.clock,
         );
         const entry = {sessionId: device.generateId(), date, count};
         entries.push(entry);
-        await saveEdit(
-          buildManualEntryWrite(
-            {...entry, deviceId, dhikrId: null, label: null},
-            device.clock,
-          ),
-        );
+        await addManualEntry(client, {...entry, dhikrId: null, label: null});
         return count;
       },
       deleteEntry: async (client: SyncClient) => {
@@ -124,9 +117,7 @@ describe('three devices with their own clocks', () => {
           return 0;
         }
         const [{sessionId, date, count}] = entries.splice(index, 1);
-        await client.saveEdit(
-          buildEntryDeletion(sessionId, date, client.device.clock.now()),
-        );
+        await deleteEntry(client, {parentId: sessionId, date});
         return -count;
       },
       setGoal: (client: SyncClient, amount: number) => client.setGoal(amount),
@@ -211,7 +202,7 @@ describe('three devices that also delete all data', () => {
               }
             }
           } else if (action === 'reset') {
-            (await openCounter(client, amount)).reset();
+            (await openCounter(client, amount)).resetSession();
           } else if (action === 'setOnline') {
             await client.setOnline(amount > 5);
           } else if (action === 'sync') {

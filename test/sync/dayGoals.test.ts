@@ -1,4 +1,4 @@
-import {buildManualEntryWrite} from '../../src/services/db/entryStatements';
+import {addManualEntry} from '../../src/services/history/entryActions';
 import {HOUR_MS} from '../../src/utils/dates';
 import {
   createSyncFixture,
@@ -54,17 +54,16 @@ describe('the day goals of a first sign-in', () => {
 });
 
 describe('a manual entry for a past day', () => {
-  function addEntry({device, deviceId, saveEdit}: SyncClient, date: string) {
-    const sessionId = device.generateId();
+  function addEntry(client: SyncClient, date: string) {
+    const sessionId = client.device.generateId();
     const entry = {
       sessionId,
-      deviceId,
       date,
       dhikrId: null,
       label: null,
       count: 10,
     };
-    return saveEdit(buildManualEntryWrite(entry, device.clock));
+    return addManualEntry(client, entry);
   }
 
   it("keeps that day's goal, which the device has not pulled yet", async () => {

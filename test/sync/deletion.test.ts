@@ -6,6 +6,7 @@ import {
   createTestClock,
   SUBJECT,
 } from './support/syncClient';
+import {updateDeviceSettings} from '../../src/services/settings/settingsActions';
 
 const DELETE_DATA = 'DELETE /me/data';
 
@@ -32,9 +33,7 @@ describe('the deleting device', () => {
     const {first} = await createPair();
     await first.setGoal(500);
     await first.setFavourite('subhanallah', true);
-    await first.settingsStore
-      .getState()
-      .updateDeviceSettings({appearance: 'dark'});
+    await updateDeviceSettings(first, {appearance: 'dark'});
 
     await first.deleteAllData();
 
@@ -176,7 +175,7 @@ describe('a pending deletion', () => {
     await otherClient.tap(20);
     await otherClient.signIn('second-user');
     skipTime();
-    await first.getSyncState().signOut();
+    await first.signOut();
     await first.deleteAllData();
 
     await first.signIn('second-user');
@@ -184,9 +183,9 @@ describe('a pending deletion', () => {
       7, 20,
     ]);
 
-    await first.getSyncState().signOut();
+    await first.signOut();
     await first.signIn(SUBJECT);
-    await first.getSyncState().resolveSignIn('merge');
+    await first.resolveSignIn('merge');
     await first.sync();
     expect([getServerTotal(SUBJECT), first.getTotal()]).toEqual([20, 20]);
   });

@@ -129,11 +129,12 @@ describe('merging', () => {
   it("does not reload the screens for the echo of the device's own push", async () => {
     const {first} = await createPair();
     await first.tap(3);
-    const {revision} = first.dataStore.getState();
+    const onReload = jest.fn();
+    first.events.on('recordsReloaded', onReload);
 
     await first.sync();
 
-    expect(first.dataStore.getState().revision).toBe(revision);
+    expect(onReload).not.toHaveBeenCalled();
   });
 
   it('pulls what another device pushed before its own push', async () => {

@@ -1,14 +1,14 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 import BeadRing from '../common/BeadRing';
 
 const AppIdentity: React.FC = () => {
   const {t} = useTranslation();
-  const {appVersion} = useStores().dependencies;
+  const {appVersion} = useServices().dependencies;
   return (
     <View style={styles.identity}>
       <BeadRing size={88} count={11} target={15} />

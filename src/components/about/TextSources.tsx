@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useSubmission} from '../../hooks/common/useSubmission';
 import {getTanzilNotice} from '../../model/settings/licences';
 import Banner from '../common/Banner';
@@ -21,7 +21,7 @@ const TOPICS = [
 
 const TextSources: React.FC = () => {
   const {t} = useTranslation();
-  const {links} = useStores().dependencies;
+  const {links} = useServices().dependencies;
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
   const {submit, hasFailed} = useSubmission();
   return (

@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {OperationState} from '../../hooks/backup/useBackup';
 import {formatLongDate} from '../../i18n/formatDate';
@@ -29,7 +29,7 @@ const ImportSheet: React.FC<ImportSheetProps> = ({
 }) => {
   const {t} = useTranslation();
   const {language} = useTheme();
-  const {clock} = useStores().dependencies;
+  const {clock} = useServices().dependencies;
   const date = formatLongDate(toLocalDate(backup.exportedAt, clock), language);
   const isImporting = state.status === 'running';
   return (

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme/spacing';
 import Banner from './Banner';
 import Column from './Column';
@@ -11,20 +11,23 @@ import Column from './Column';
 /** Floats below the header of any screen while a save has failed. */
 const SaveFailureBanner: React.FC = () => {
   const {t} = useTranslation();
-  const {dataStore} = useStores();
+  const {saveStatusStore} = useServices();
   const top = useSafeAreaInsets().top + MIN_TOUCH_SIZE + spacing.lg;
   const hasUnsavedChanges = useStore(
-    dataStore,
+    saveStatusStore,
     state => state.hasUnsavedChanges,
   );
-  const hasFailedAction = useStore(dataStore, state => state.hasFailedAction);
+  const hasFailedAction = useStore(
+    saveStatusStore,
+    state => state.hasFailedAction,
+  );
   if (!hasUnsavedChanges && !hasFailedAction) {
     return null;
   }
 
   const dismissAction = {
     title: t('common.dismiss'),
-    onPress: () => dataStore.setState({hasFailedAction: false}),
+    onPress: () => saveStatusStore.setState({hasFailedAction: false}),
   };
   return (
     // Touches pass through the unsaved-taps message, so they still count.

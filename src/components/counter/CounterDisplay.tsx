@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import type {Dhikr} from '../../model/collection/dhikr';
 import AppText from '../common/AppText';
@@ -17,7 +17,7 @@ interface CounterDisplayProps {
 const CounterDisplay: React.FC<CounterDisplayProps> = ({dhikr, onTap}) => {
   const {t} = useTranslation();
   const {count, target} = useFocusedStore(
-    useStores().counterStore,
+    useServices().counterStore,
     state => state.counter,
   );
   return (

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {parseTarget} from '../../model/userInput';
 import ConfirmationDialog from '../common/ConfirmationDialog';
@@ -27,8 +27,8 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {counter, setTarget, reset, finish} = useFocusedStore(
-    useStores().counterStore,
+  const {counter, setTarget, resetSession, closeSession} = useFocusedStore(
+    useServices().counterStore,
     state => state,
   );
 
@@ -57,7 +57,7 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
           title={t('counter.resetDialog.title')}
           message={t('counter.resetDialog.message', {value: counter.count})}
           confirmTitle={t('counter.reset')}
-          onConfirm={reset}
+          onConfirm={resetSession}
           onClose={onClose}
         />
       );
@@ -82,7 +82,7 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
               caption={t('counter.finishCaption')}
               onPress={() => {
                 onClose();
-                finish();
+                closeSession();
                 navigation.goBack();
               }}
             />

@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useCountingMode} from '../../hooks/counter/useCountingMode';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
@@ -20,7 +20,7 @@ import TapArea from './TapArea';
 const CounterView: React.FC = () => {
   const {t} = useTranslation();
   const {language} = useTheme();
-  const {counterStore} = useStores();
+  const {counterStore} = useServices();
   const dhikrId = useFocusedStore(counterStore, ({counter}) => counter.dhikrId);
   const label = useFocusedStore(counterStore, ({counter}) => counter.label);
   const hasCount = useFocusedStore(
@@ -35,11 +35,11 @@ const CounterView: React.FC = () => {
   const [overlayName, setOverlayName] = useState<CounterOverlayName>();
 
   const countTap = (): void =>
-    playCue(counterStore.getState().tap(), () =>
+    playCue(counterStore.getState().addTap(), () =>
       formatNumber(counterStore.getState().counter.count, language),
     );
   const undoTap = (): void => {
-    counterStore.getState().undo();
+    counterStore.getState().undoTap();
     playCue('undo');
   };
 

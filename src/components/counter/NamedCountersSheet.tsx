@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useInputField} from '../../hooks/common/useInputField';
 import {useScreenQuery} from '../../hooks/common/useScreenQuery';
@@ -28,7 +28,7 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
 }) => {
   const {t} = useTranslation();
   const {language} = useTheme();
-  const {open, openNamed} = useStores().counterStore.getState();
+  const {openCounter, openNamedCounter} = useServices().counterStore.getState();
   const query = useScreenQuery(loadGeneralCounters);
   const field = useInputField(parseLabel);
   const {submit, isPending, hasFailed} = useSubmission(onClose);
@@ -37,7 +37,7 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
   const startCounter = (): void => {
     const input = field.validate();
     if (input.isValid) {
-      submit(() => openNamed(input.value));
+      submit(() => openNamedCounter(input.value));
     }
   };
   return (
@@ -81,7 +81,9 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
                     title={label ?? t('counter.freeDhikr')}
                     value={formatNumber(count, language)}
                     isSelected={label === currentLabel}
-                    onPress={() => submit(() => open({dhikrId: null, label}))}
+                    onPress={() =>
+                      submit(() => openCounter({dhikrId: null, label}))
+                    }
                   />
                 ))}
               </ListGroup>

@@ -1,5 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {setDailyGoal} from '../../services/goal/goalActions';
+import {useServices} from '../../contexts/ServicesContext';
 import {useSettings} from '../../hooks/settings/useSettings';
 import {parseAmount} from '../../model/userInput';
 import NumberSheet from '../common/NumberSheet';
@@ -11,7 +13,7 @@ interface GoalSheetProps {
 const GoalSheet: React.FC<GoalSheetProps> = ({onClose}) => {
   const {t} = useTranslation();
   const dailyGoal = useSettings(state => state.dailyGoal);
-  const saveSetting = useSettings(state => state.saveSetting);
+  const services = useServices();
   return (
     <NumberSheet
       title={t('settings.dailyGoal')}
@@ -20,7 +22,7 @@ const GoalSheet: React.FC<GoalSheetProps> = ({onClose}) => {
       presets={[100, 300, 500, 1000]}
       initialValue={dailyGoal}
       parseText={parseAmount}
-      onSave={goal => saveSetting('dailyGoal', goal)}
+      onSave={goal => setDailyGoal(services, goal)}
       onClose={onClose}
     />
   );

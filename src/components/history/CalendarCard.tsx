@@ -1,7 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useMonthTotals} from '../../hooks/history/useHistory';
 import {useToday} from '../../hooks/goal/useProgress';
@@ -39,7 +39,7 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
   const {t} = useTranslation();
   const {language} = useTheme();
   const firstWeekday = getFirstWeekday(
-    useStores().dependencies.deviceLocale.getRegion(),
+    useServices().dependencies.deviceLocale.getRegion(),
   );
   const today = useToday();
   // Undefined follows today, also into a new month.

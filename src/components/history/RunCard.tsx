@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getDhikrName, getRunTitle} from '../../i18n/titles';
 import type {RunEntry} from '../../model/history/dayEntries';
@@ -19,7 +19,7 @@ interface RunCardProps {
 const RunCard: React.FC<RunCardProps> = ({entry, onRequestDeletion}) => {
   const {t} = useTranslation();
   const {language} = useTheme();
-  const {clock} = useStores().dependencies;
+  const {clock} = useServices().dependencies;
   const [isExpanded, setIsExpanded] = useState(false);
   const {run, steps, count} = entry;
   const title = run ? getRunTitle(run, t) : t('sequence.unknownRoutine');

@@ -1,5 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {setDailyGoal} from '../../services/goal/goalActions';
+import {useServices} from '../../contexts/ServicesContext';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useLargeText} from '../../hooks/common/useLargeText';
@@ -25,7 +27,7 @@ const GoalCard: React.FC = () => {
   const {language} = useTheme();
   const isLargeText = useLargeText();
   const runAction = useRunAction();
-  const saveSetting = useSettings(state => state.saveSetting);
+  const services = useServices();
   const hasChosenGoal = useSettings(state => state.hasChosenGoal);
   const [isDismissed, setIsDismissed] = useDeviceSetting('isGoalCardDismissed');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -42,7 +44,7 @@ const GoalCard: React.FC = () => {
               <Card
                 key={goal}
                 isTinted
-                onPress={() => runAction(saveSetting('dailyGoal', goal))}
+                onPress={() => runAction(setDailyGoal(services, goal))}
                 style={[styles.goal, !isLargeText && styles.fill]}>
                 <AppText variant="title" fontSize={19} color="primary">
                   {formatNumber(goal, language)}

@@ -1,13 +1,13 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useReminders} from '../../hooks/reminder/useReminders';
 import Banner from '../common/Banner';
 
 /** Shown while the system denies notifications. */
 const PermissionBanner: React.FC = () => {
   const {t} = useTranslation();
-  const {links, reportError} = useStores().dependencies;
+  const {links, reportError} = useServices().dependencies;
   const {isPermissionDenied} = useReminders();
   return (
     isPermissionDenied && (

@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {useReminders} from '../../hooks/reminder/useReminders';
 import {useRunAction} from '../../hooks/common/useRunAction';
@@ -17,7 +17,7 @@ const ReminderOffer: React.FC = () => {
     'isReminderOfferDismissed',
   );
   const hasCounted = useFocusedStore(
-    useStores().progressStore,
+    useServices().progressStore,
     ({progress}) => progress.lastActiveAt !== null,
   );
 

@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useReminders} from '../../hooks/reminder/useReminders';
 import {useSubmission} from '../../hooks/common/useSubmission';
@@ -22,7 +22,7 @@ interface TimeEditorProps {
 const TimeEditor: React.FC<TimeEditorProps> = ({edit, onChange, onSaved}) => {
   const {t} = useTranslation();
   const {language, colorScheme} = useTheme();
-  const {TimePicker} = useStores().dependencies;
+  const {TimePicker} = useServices().dependencies;
   const {times, saveTime, removeTime} = useReminders();
   const {submit, isPending, hasFailed} = useSubmission(onSaved);
   const [error, setError] = useState<ReminderTimeError>();

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {useDeviceSetting} from '../../hooks/settings/useSettings';
 import {PRAYERS, type PrayerChoice} from '../../model/routine/prayers';
@@ -30,7 +30,7 @@ const AfterPrayerSheet: React.FC<AfterPrayerSheetProps> = ({onClose}) => {
   const {t} = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Sequence'>['navigation']>();
   const {sequence, setPrayer} = useFocusedStore(
-    useStores().sequenceStore,
+    useServices().sequenceStore,
     state => state,
   );
   const [, setPreferredRoutineId] = useDeviceSetting('afterPrayerRoutineId');

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {formatNumber} from '../../i18n/formatNumber';
@@ -28,7 +28,7 @@ const SequenceSummary: React.FC = () => {
   const {language} = useTheme();
   const navigation = useNavigation();
   const sequence = useFocusedStore(
-    useStores().sequenceStore,
+    useServices().sequenceStore,
     state => state.sequence,
   );
   const hasCount = sequence.count > 0;

@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useCountingMode} from '../../hooks/counter/useCountingMode';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
@@ -22,7 +22,7 @@ import StepDisplay from './StepDisplay';
 const SequenceView: React.FC = () => {
   const {t} = useTranslation();
   const {language} = useTheme();
-  const {sequenceStore} = useStores();
+  const {sequenceStore} = useServices();
   const routineId = useFocusedStore(
     sequenceStore,
     state => state.sequence.routineId,

@@ -1,5 +1,5 @@
 import React from 'react';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {selectVisibleStep} from '../../stores/sequenceStore';
 import CountingLayout from '../counter/CountingLayout';
@@ -12,7 +12,10 @@ interface StepDisplayProps {
 
 /** The part of the sequence screen that a tap re-renders. */
 const StepDisplay: React.FC<StepDisplayProps> = ({onTap}) => {
-  const state = useFocusedStore(useStores().sequenceStore, current => current);
+  const state = useFocusedStore(
+    useServices().sequenceStore,
+    current => current,
+  );
   const step = selectVisibleStep(state);
   if (!step) {
     return null;

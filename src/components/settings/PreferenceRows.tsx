@@ -1,5 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {setLanguage} from '../../services/settings/settingsActions';
+import {useServices} from '../../contexts/ServicesContext';
 import {useRunAction} from '../../hooks/common/useRunAction';
 import {useDeviceSetting, useSettings} from '../../hooks/settings/useSettings';
 import {CATALOGUE} from '../../model/collection/catalogue';
@@ -21,7 +23,7 @@ const PreferenceRows: React.FC = () => {
   const {t} = useTranslation();
   const runAction = useRunAction();
   const language = useSettings(state => state.language);
-  const saveSetting = useSettings(state => state.saveSetting);
+  const services = useServices();
   const [appearance, setAppearance] = useDeviceSetting('appearance');
   const [textSize, setTextSize] = useDeviceSetting('arabicTextSize');
   const [hapticsOn, setHapticsOn] = useDeviceSetting('hapticsOn');
@@ -33,7 +35,7 @@ const PreferenceRows: React.FC = () => {
         options={LANGUAGES}
         selectedOption={language}
         getOptionTitle={option => LANGUAGE_NAMES[option]}
-        onSelect={option => runAction(saveSetting('language', option))}
+        onSelect={option => runAction(setLanguage(services, option))}
       />
       <ChoiceRow
         icon="theme-light-dark"

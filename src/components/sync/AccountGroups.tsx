@@ -1,5 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {deleteAccount, signOut} from '../../services/sync/accountActions';
+import {useServices} from '../../contexts/ServicesContext';
 import {useDeviceSetting} from '../../hooks/settings/useSettings';
 import {useLastSyncTime, useSync} from '../../hooks/sync/useSync';
 import ConfirmationDialog from '../common/ConfirmationDialog';
@@ -10,7 +12,8 @@ import SwitchRow from '../common/SwitchRow';
 /** The switch and the account's actions, while the user is signed in. */
 const AccountGroups: React.FC = () => {
   const {t} = useTranslation();
-  const {isSignedIn, signOut, deleteAccount} = useSync(state => state);
+  const services = useServices();
+  const isSignedIn = useSync(state => state.isSignedIn);
   const [isSyncOn, setIsSyncOn] = useDeviceSetting('syncOn');
   const lastSyncTime = useLastSyncTime();
   const [dialog, setDialog] = useState<'signOut' | 'deleteAccount' | null>(
@@ -57,7 +60,7 @@ const AccountGroups: React.FC = () => {
           title={t('sync.signOut.title')}
           message={t('sync.signOut.message')}
           confirmTitle={t('sync.signOut.confirm')}
-          onConfirm={signOut}
+          onConfirm={() => signOut(services)}
           onClose={closeDialog}
         />
       )}
@@ -73,7 +76,7 @@ const AccountGroups: React.FC = () => {
               : 'sync.deleteAccount.signInFailure',
           )}
           isDestructive
-          onConfirm={deleteAccount}
+          onConfirm={() => deleteAccount(services)}
           onClose={closeDialog}
         />
       )}

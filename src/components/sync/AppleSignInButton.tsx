@@ -1,5 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {signIn} from '../../services/sync/accountActions';
+import {useServices} from '../../contexts/ServicesContext';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useSubmission} from '../../hooks/common/useSubmission';
@@ -13,14 +15,14 @@ import Touchable from '../common/Touchable';
 const AppleSignInButton: React.FC = () => {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const signIn = useSync(state => state.signIn);
+  const services = useServices();
   const {submit, isPending, hasFailed} = useSubmission();
   return (
     <>
       {hasFailed && <Banner tone="error" message={t('sync.signInFailure')} />}
       <Touchable
         aria-busy={isPending}
-        onPress={() => submit(signIn)}
+        onPress={() => submit(() => signIn(services))}
         style={[styles.button, {backgroundColor: colors.appleButton}]}>
         {isPending ? (
           <ActivityIndicator aria-hidden color={colors.onAppleButton} />

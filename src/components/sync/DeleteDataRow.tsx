@@ -1,5 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {deleteAllData} from '../../services/sync/dataDeletion';
+import {useServices} from '../../contexts/ServicesContext';
 import {useSync} from '../../hooks/sync/useSync';
 import type {SyncState} from '../../stores/syncStore';
 import ConfirmationDialog from '../common/ConfirmationDialog';
@@ -18,7 +20,7 @@ function selectScope({
 const DeleteDataRow: React.FC = () => {
   const {t} = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deleteAllData = useSync(state => state.deleteAllData);
+  const services = useServices();
   const scope = useSync(selectScope);
   const hasPendingDeletion = useSync(
     state => Object.keys(state.pendingDeletions).length > 0,
@@ -41,7 +43,7 @@ const DeleteDataRow: React.FC = () => {
           confirmTitle={t('sync.deleteData.confirm')}
           failureMessage={t('sync.deleteData.failure')}
           isDestructive
-          onConfirm={deleteAllData}
+          onConfirm={() => deleteAllData(services)}
           onClose={() => setIsConfirming(false)}
         />
       )}

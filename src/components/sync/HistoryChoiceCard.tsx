@@ -1,7 +1,8 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {resolveSignIn} from '../../services/sync/accountActions';
+import {useServices} from '../../contexts/ServicesContext';
 import {useSubmission} from '../../hooks/common/useSubmission';
-import {useSync} from '../../hooks/sync/useSync';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ConfirmationDialog from '../common/ConfirmationDialog';
@@ -10,7 +11,7 @@ import StatusCard from './StatusCard';
 /** Asks what becomes of the device's history on joining another account. */
 const HistoryChoiceCard: React.FC = () => {
   const {t} = useTranslation();
-  const resolveSignIn = useSync(state => state.resolveSignIn);
+  const services = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const {submit, isPending, hasFailed} = useSubmission();
   return (
@@ -24,7 +25,7 @@ const HistoryChoiceCard: React.FC = () => {
       <Button
         title={t('sync.otherAccount.merge')}
         isBusy={isPending}
-        onPress={() => submit(() => resolveSignIn('merge'))}
+        onPress={() => submit(() => resolveSignIn(services, 'merge'))}
       />
       <Button
         title={t('sync.otherAccount.erase')}
@@ -36,7 +37,7 @@ const HistoryChoiceCard: React.FC = () => {
         title={t('common.cancel')}
         variant="plain"
         disabled={isPending}
-        onPress={() => submit(() => resolveSignIn(null))}
+        onPress={() => submit(() => resolveSignIn(services, null))}
       />
       {isConfirming && (
         <ConfirmationDialog
@@ -45,7 +46,7 @@ const HistoryChoiceCard: React.FC = () => {
           message={t('sync.otherAccount.eraseMessage')}
           confirmTitle={t('sync.otherAccount.eraseConfirm')}
           isDestructive
-          onConfirm={() => resolveSignIn('erase')}
+          onConfirm={() => resolveSignIn(services, 'erase')}
           onClose={() => setIsConfirming(false)}
         />
       )}

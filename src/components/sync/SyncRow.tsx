@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+
+import {useServices} from '../../contexts/ServicesContext';
 import {useSettings} from '../../hooks/settings/useSettings';
 import {
   useLastSyncTime,
@@ -15,7 +17,7 @@ const SyncRow: React.FC = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const language = useSettings(state => state.language);
-  const isAvailable = useSync(state => state.isAvailable);
+  const isAvailable = useServices().syncEngine !== null;
   const {status, title} = useSyncStatus();
   const time = useLastSyncTime();
   if (!isAvailable) {

@@ -1,5 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {syncNow} from '../../services/sync/syncActions';
+import {useServices} from '../../contexts/ServicesContext';
 import {useSync, useSyncStatus} from '../../hooks/sync/useSync';
 import type {SyncStatus} from '../../model/sync/syncStatus';
 import Button from '../common/Button';
@@ -12,9 +14,8 @@ const ATTENTION_STATUSES: SyncStatus[] = ['signInNeeded', 'recordsFailed'];
 const SyncStatusCard: React.FC = () => {
   const {t} = useTranslation();
   const {status, title} = useSyncStatus();
-  const {account, isSignedIn, isOnline, isSyncing, syncNow} = useSync(
-    state => state,
-  );
+  const services = useServices();
+  const {account, isSignedIn, isOnline, isSyncing} = useSync(state => state);
 
   if (!account) {
     return (
@@ -43,7 +44,7 @@ const SyncStatusCard: React.FC = () => {
           icon="sync"
           isBusy={isSyncing}
           disabled={!isOnline}
-          onPress={syncNow}
+          onPress={() => syncNow(services)}
         />
       )}
     </StatusCard>

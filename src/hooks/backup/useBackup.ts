@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import type {Backup} from '../../model/backup/backup';
 import {
   BackupError,
@@ -34,7 +34,7 @@ interface BackupControls {
 
 /** Runs the backup screen's operations, one at a time. */
 export function useBackup(): BackupControls {
-  const stores = useStores();
+  const services = useServices();
   const [latest, setLatest] = useState<{
     operation: Operation;
     state: OperationState;
@@ -61,7 +61,7 @@ export function useBackup(): BackupControls {
       if (error instanceof BackupError) {
         setState({status: 'failed', failure: error.failure});
       } else {
-        stores.dependencies.reportError(error);
+        services.dependencies.reportError(error);
         setState({status: 'failed', failure: {code: `${operation}Failed`}});
       }
     }
@@ -73,16 +73,16 @@ export function useBackup(): BackupControls {
     getState: operation =>
       latest?.operation === operation ? latest.state : IDLE_STATE,
     preview,
-    startExport: () => runOperation('export', () => exportBackup(stores)),
+    startExport: () => runOperation('export', () => exportBackup(services)),
     startPreview: () =>
       runOperation('preview', async () => {
-        const result = await previewImport(stores);
+        const result = await previewImport(services);
         setPreview(result);
         return result !== null;
       }),
     startImport: backup =>
       runOperation('import', async () => {
-        await importBackup(stores, backup);
+        await importBackup(services, backup);
         setPreview(null);
         return true;
       }),

@@ -1,11 +1,11 @@
 import {useCallback} from 'react';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import type {Database} from '../../platform/database';
 import {
-  buildFavouriteWrite,
   loadDhikrDetailData,
   type DhikrDetailData,
 } from '../../services/db/collectionRepository';
+import {setFavourite as storeFavourite} from '../../services/collection/favouriteActions';
 import {useToday} from '../goal/useProgress';
 import {useRunAction} from '../common/useRunAction';
 import {useScreenQuery} from '../common/useScreenQuery';
@@ -17,7 +17,7 @@ interface DhikrDetail {
 }
 
 export function useDhikrDetail(dhikrId: string): DhikrDetail {
-  const {saveEdit, dependencies} = useStores();
+  const services = useServices();
   const runAction = useRunAction();
   const today = useToday();
   const task = useScreenQuery(
@@ -27,8 +27,7 @@ export function useDhikrDetail(dhikrId: string): DhikrDetail {
     ),
   );
   const setFavourite = (isFavourite: boolean): void => {
-    const now = dependencies.clock.now();
-    runAction(saveEdit([buildFavouriteWrite(dhikrId, isFavourite, now)]));
+    runAction(storeFavourite(services, {dhikrId, isFavourite}));
   };
   return {task, setFavourite};
 }

@@ -2,20 +2,20 @@ import {useEffect, useState} from 'react';
 import type {AppDependencies} from '../../platform/dependencies';
 import type {Unsubscribe} from '../../platform/subscription';
 import {
-  createAppStores,
-  startAppStores,
-  type AppStores,
+  createAppServices,
+  startAppServices,
+  type AppServices,
 } from '../../services/appServices';
 
 interface AppStartup {
-  stores: AppStores | null;
+  services: AppServices | null;
   hasFailed: boolean;
   retry: () => void;
 }
 
-/** Opens the stored data, and runs the stores until the app unmounts. */
+/** Opens the stored data, and runs the services until the app unmounts. */
 export function useAppStartup(dependencies: AppDependencies): AppStartup {
-  const [stores, setStores] = useState<AppStores | null>(null);
+  const [services, setServices] = useState<AppServices | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
@@ -23,12 +23,12 @@ export function useAppStartup(dependencies: AppDependencies): AppStartup {
       return undefined;
     }
     let isMounted = true;
-    let stopStores: Unsubscribe | undefined;
-    createAppStores(dependencies)
-      .then(createdStores => {
+    let stopServices: Unsubscribe | undefined;
+    createAppServices(dependencies)
+      .then(createdServices => {
         if (isMounted) {
-          stopStores = startAppStores(createdStores);
-          setStores(createdStores);
+          stopServices = startAppServices(createdServices);
+          setServices(createdServices);
         }
       })
       .catch(error => {
@@ -37,9 +37,9 @@ export function useAppStartup(dependencies: AppDependencies): AppStartup {
       });
     return () => {
       isMounted = false;
-      stopStores?.();
+      stopServices?.();
     };
   }, [dependencies, hasFailed]);
 
-  return {stores, hasFailed, retry: () => setHasFailed(false)};
+  return {services, hasFailed, retry: () => setHasFailed(false)};
 }

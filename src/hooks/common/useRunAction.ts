@@ -1,19 +1,19 @@
 import {useCallback} from 'react';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 
 /**
  * Returns a function that awaits the save of a one-tap action, such as a
  * switch, and shows the app's failure banner when it rejects.
  */
 export function useRunAction(): (action: Promise<unknown>) => void {
-  const {dataStore, dependencies} = useStores();
+  const {saveStatusStore, dependencies} = useServices();
   return useCallback(
     action => {
       action.catch(error => {
         dependencies.reportError(error);
-        dataStore.setState({hasFailedAction: true});
+        saveStatusStore.setState({hasFailedAction: true});
       });
     },
-    [dataStore, dependencies],
+    [saveStatusStore, dependencies],
   );
 }

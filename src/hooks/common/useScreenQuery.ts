@@ -1,7 +1,7 @@
-import {useCallback} from 'react';
-import {useStores} from '../../contexts/StoresContext';
+import {useCallback, useEffect, useState} from 'react';
+import {useServices} from '../../contexts/ServicesContext';
 import type {Database} from '../../platform/database';
-import {useFocusedStore} from './useFocusedStore';
+import {subscribeToEvent} from '../../services/appEvents';
 import {useScreenTask, type ScreenTask} from './useScreenTask';
 
 /**
@@ -11,8 +11,15 @@ import {useScreenTask, type ScreenTask} from './useScreenTask';
 export function useScreenQuery<Data>(
   query: (database: Database) => Promise<Data>,
 ): ScreenTask<Data> {
-  const {databaseQueue, dataStore} = useStores();
-  const revision = useFocusedStore(dataStore, state => state.revision);
+  const {databaseQueue, events} = useServices();
+  const [revision, setRevision] = useState(0);
+  useEffect(
+    () =>
+      subscribeToEvent(events, 'recordsReloaded', () =>
+        setRevision(count => count + 1),
+      ),
+    [events],
+  );
   const task = useCallback(
     () => databaseQueue.runTask(query),
     [databaseQueue, query],

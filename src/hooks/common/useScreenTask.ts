@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 
 type Outcome<Data> =
   | {status: 'loading'}
@@ -17,7 +17,7 @@ export function useScreenTask<Data>(
   task: () => Promise<Data>,
   revision = 0,
 ): ScreenTask<Data> {
-  const {reportError} = useStores().dependencies;
+  const {reportError} = useServices().dependencies;
   const [outcome, setOutcome] = useState<Outcome<Data>>({status: 'loading'});
   const [attemptCount, setAttemptCount] = useState(0);
 

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 
 interface Submission {
   isPending: boolean;
@@ -10,7 +10,7 @@ interface Submission {
 
 /** Tracks the save of a form or dialog, which stays open when it fails. */
 export function useSubmission(onSuccess?: () => void): Submission {
-  const {reportError} = useStores().dependencies;
+  const {reportError} = useServices().dependencies;
   const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
   // A second press can arrive before the pending status has rendered.
   const isRunning = useRef(false);

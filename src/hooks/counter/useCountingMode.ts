@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import type {HapticCue} from '../../platform/haptics';
 
 interface CountingMode {
@@ -17,7 +17,7 @@ interface CountingMode {
 
 /** What the counter and the sequence share: keep-awake, cues and eyes closed. */
 export function useCountingMode(): CountingMode {
-  const {dependencies, settingsStore} = useStores();
+  const {dependencies, settingsStore} = useServices();
   const {haptics, keepAwake} = dependencies;
   const navigation = useNavigation();
   const [isEyesClosed, setIsEyesClosed] = useState(false);

@@ -1,5 +1,5 @@
 import {useCallback, useState} from 'react';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {
   deriveDayEntries,
   type DayEntries,
@@ -7,11 +7,8 @@ import {
 import type {DailyTotal} from '../../model/goal/progress';
 import type {Database} from '../../platform/database';
 import {loadDayRecords} from '../../services/db/entryRepository';
-import {
-  buildEntryDeletion,
-  buildManualEntryWrite,
-  type ManualEntry,
-} from '../../services/db/entryStatements';
+import {type ManualEntry} from '../../services/db/entryStatements';
+import {addManualEntry, deleteEntry} from '../../services/history/entryActions';
 import type {LocalDate} from '../../utils/dates';
 import {useToday} from '../goal/useProgress';
 import {useScreenQuery} from '../common/useScreenQuery';
@@ -36,21 +33,14 @@ export function useDayEntries(
 export function useSaveEntry(): (
   entry: Omit<ManualEntry, 'sessionId' | 'deviceId'>,
 ) => Promise<void> {
-  const {saveEdit, deviceId, dependencies} = useStores();
-  const [sessionId] = useState(dependencies.generateId);
-  return entry =>
-    saveEdit(
-      buildManualEntryWrite(
-        {...entry, sessionId, deviceId},
-        dependencies.clock,
-      ),
-    );
+  const services = useServices();
+  const [sessionId] = useState(services.dependencies.generateId);
+  return entry => addManualEntry(services, {...entry, sessionId});
 }
 
 export function useDeleteEntry(
   date: LocalDate,
 ): (parentId: string) => Promise<void> {
-  const {saveEdit, dependencies} = useStores();
-  return parentId =>
-    saveEdit(buildEntryDeletion(parentId, date, dependencies.clock.now()));
+  const services = useServices();
+  return parentId => deleteEntry(services, {parentId, date});
 }

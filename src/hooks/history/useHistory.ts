@@ -1,5 +1,5 @@
 import {useCallback, useRef, useState} from 'react';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import type {DaySummary, HistoryOverview} from '../../model/history/history';
 import type {DailyTotal} from '../../model/goal/progress';
 import type {Database} from '../../platform/database';
@@ -31,7 +31,7 @@ interface ExtendedList {
 }
 
 export function useHistory(): ScreenTask<HistoryContent> {
-  const {databaseQueue} = useStores();
+  const {databaseQueue} = useServices();
   const today = useToday();
   // A reload reads as many days as were listed, which keeps the scroll offset.
   const dayLimit = useRef(DAY_PAGE_SIZE);

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import type {Counter} from '../../model/counter/counter';
 import {deriveDailyPractice} from '../../model/routine/dailyPractice';
 import {
@@ -42,7 +42,7 @@ interface HomeContent {
 }
 
 export function useHome(): ScreenTask<HomeContent> {
-  const {deviceId, timeStore, dependencies} = useStores();
+  const {deviceId, timeStore, dependencies} = useServices();
   const today = useToday();
   const minuteOfDay = useFocusedStore(timeStore, state => state.minuteOfDay);
   const query = useScreenQuery(

@@ -1,13 +1,27 @@
 import {useStore} from 'zustand';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {formatTimeOfDay} from '../../i18n/formatDate';
-import {listEnabledTimes} from '../../model/reminder/reminderTimes';
+import {
+  listEnabledTimes,
+  type ReminderTimeEdit,
+} from '../../model/reminder/reminderTimes';
+import {
+  removeReminderTime,
+  saveReminderTime,
+  setReminderSwitches,
+  setReminderTimeEnabled,
+  type ReminderSwitches,
+} from '../../services/reminder/reminderActions';
 import type {ReminderState} from '../../stores/reminderStore';
 import {parseTimeOfDay} from '../../utils/dates';
 import {useSettings} from '../settings/useSettings';
 
 interface Reminders extends ReminderState {
+  setSwitches(switches: ReminderSwitches): Promise<void>;
+  setTimeEnabled(time: string, isEnabled: boolean): Promise<void>;
+  saveTime(edit: ReminderTimeEdit): Promise<void>;
+  removeTime(time: string): Promise<void>;
   isPermissionDenied: boolean;
   /** The two switches read off while notifications are not permitted. */
   remindersOn: boolean;
@@ -20,7 +34,8 @@ interface Reminders extends ReminderState {
 }
 
 export function useReminders(): Reminders {
-  const {reminderStore, dependencies} = useStores();
+  const services = useServices();
+  const {reminderStore, dependencies} = services;
   const {language} = useTheme();
   const reminderState = useStore(reminderStore);
   const device = useSettings(state => state.device);
@@ -28,6 +43,11 @@ export function useReminders(): Reminders {
   const isGranted = reminderState.permission === 'granted';
   return {
     ...reminderState,
+    setSwitches: switches => setReminderSwitches(services, switches),
+    setTimeEnabled: (time, isEnabled) =>
+      setReminderTimeEnabled(services, {time, isEnabled}),
+    saveTime: edit => saveReminderTime(services, edit),
+    removeTime: time => removeReminderTime(services, time),
     isPermissionDenied: reminderState.permission === 'denied',
     remindersOn: isGranted && device.remindersOn,
     inactivityOn: isGranted && device.inactivityOn,

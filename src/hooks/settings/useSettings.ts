@@ -1,13 +1,14 @@
 import {useStore} from 'zustand';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import type {DeviceSettings} from '../../model/settings/settings';
+import {updateDeviceSettings} from '../../services/settings/settingsActions';
 import type {SettingsState} from '../../stores/settingsStore';
 import {useRunAction} from '../common/useRunAction';
 
 export function useSettings<Slice>(
   selectSlice: (state: SettingsState) => Slice,
 ): Slice {
-  return useStore(useStores().settingsStore, selectSlice);
+  return useStore(useServices().settingsStore, selectSlice);
 }
 
 /** Like `useState`, for one setting that is stored on this device. */
@@ -15,9 +16,9 @@ export function useDeviceSetting<Name extends keyof DeviceSettings>(
   name: Name,
 ): [DeviceSettings[Name], (value: DeviceSettings[Name]) => void] {
   const runAction = useRunAction();
-  const update = useSettings(state => state.updateDeviceSettings);
+  const services = useServices();
   return [
     useSettings(state => state.device[name]),
-    value => runAction(update({[name]: value})),
+    value => runAction(updateDeviceSettings(services, {[name]: value})),
   ];
 }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useStores} from '../../contexts/StoresContext';
+import {useServices} from '../../contexts/ServicesContext';
 import {formatShortDate, formatTimeOfDay} from '../../i18n/formatDate';
 import {getSyncStatus, type SyncStatus} from '../../model/sync/syncStatus';
 import type {SyncState} from '../../stores/syncStore';
@@ -10,7 +10,7 @@ import {useSettings} from '../settings/useSettings';
 export function useSync<Slice>(
   selectSlice: (state: SyncState) => Slice,
 ): Slice {
-  return useFocusedStore(useStores().syncStore, selectSlice);
+  return useFocusedStore(useServices().syncStore, selectSlice);
 }
 
 export function useSyncStatus(): {status: SyncStatus; title: string} {
@@ -27,7 +27,7 @@ export function useSyncStatus(): {status: SyncStatus; title: string} {
 
 /** For example "13:05" today, and "Sun 10 Jan 13:05" later. */
 export function useLastSyncTime(): string | undefined {
-  const {dependencies, timeStore} = useStores();
+  const {dependencies, timeStore} = useServices();
   const {clock, deviceLocale} = dependencies;
   const language = useSettings(state => state.language);
   const today = useFocusedStore(timeStore, state => state.today);

@@ -117,6 +117,23 @@ export const syncedRecordSchema = z.discriminatedUnion('type', [
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
 export type RecordType = SyncedRecord['type'];
 
+/** Parents precede their tallies. */
+export const RECORD_TYPES: readonly RecordType[] = [
+  'setting',
+  'favourite',
+  'dayGoal',
+  'counterSession',
+  'sequenceRun',
+  'tally',
+];
+
+/** The types that taps and entries write. */
+export const COUNTING_RECORD_TYPES: readonly RecordType[] = [
+  'counterSession',
+  'sequenceRun',
+  'tally',
+];
+
 /** An `id` is unique only within its `type`. */
 export function getRecordKey({type, id}: {type: string; id: string}): string {
   return `${type}/${id}`;

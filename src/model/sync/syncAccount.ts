@@ -25,6 +25,19 @@ export const syncMetadataSchema = z.object({
 export type SyncAccount = z.infer<typeof syncAccountSchema>;
 export type SyncMetadata = z.infer<typeof syncMetadataSchema>;
 
+/** The server's answer to a sign-in, and the Apple identity that made it. */
+export interface SignIn
+  extends Pick<
+    SyncAccount,
+    'userId' | 'subject' | 'dataEpoch' | 'deletedBefore'
+  > {
+  accessToken: string;
+  refreshToken: string;
+}
+
+/** What becomes of the device's history when it joins another account. */
+export type HistoryChoice = 'merge' | 'erase';
+
 export function removePendingDeletion(
   metadata: SyncMetadata,
   userId: string,

@@ -12,7 +12,7 @@ export type SyncStatus =
   | 'recordsFailed'
   | 'upToDate';
 
-export interface SyncFacts extends SyncMetadata {
+export interface SyncStatusInput extends SyncMetadata {
   /** True while the device holds tokens for `account`. */
   isSignedIn: boolean;
   isOnline: boolean;
@@ -23,12 +23,15 @@ export interface SyncFacts extends SyncMetadata {
   failedRecordCount: number;
 }
 
-export function getSyncStatus(facts: SyncFacts, isSyncOn: boolean): SyncStatus {
-  const {account, outcome, hasPendingRecords} = facts;
+export function getSyncStatus(
+  input: SyncStatusInput,
+  isSyncOn: boolean,
+): SyncStatus {
+  const {account, outcome, hasPendingRecords} = input;
   if (!account) {
     return 'off';
   }
-  if (account.userId in facts.pendingDeletions) {
+  if (account.userId in input.pendingDeletions) {
     return 'deletionPending';
   }
   if (account.isSignedOut) {
@@ -37,17 +40,17 @@ export function getSyncStatus(facts: SyncFacts, isSyncOn: boolean): SyncStatus {
   if (!isSyncOn) {
     return 'off';
   }
-  if (!facts.isSignedIn) {
+  if (!input.isSignedIn) {
     return 'signInNeeded';
   }
-  if (!facts.isOnline) {
+  if (!input.isOnline) {
     return hasPendingRecords ? 'offlineWithChanges' : 'offline';
   }
-  if (outcome === 'failure' && !facts.isSyncing) {
+  if (outcome === 'failure' && !input.isSyncing) {
     return 'retrying';
   }
-  if (facts.isSyncing || outcome === null || hasPendingRecords) {
+  if (input.isSyncing || outcome === null || hasPendingRecords) {
     return 'syncing';
   }
-  return facts.failedRecordCount > 0 ? 'recordsFailed' : 'upToDate';
+  return input.failedRecordCount > 0 ? 'recordsFailed' : 'upToDate';
 }

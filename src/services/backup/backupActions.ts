@@ -7,7 +7,7 @@ import {
   summarizeImport,
   type ImportSummary,
 } from '../../model/backup/importSummary';
-import type {SyncedRecord} from '../../model/sync/records';
+import {RECORD_TYPES, type SyncedRecord} from '../../model/sync/records';
 import type {AppDependencies} from '../../platform/dependencies';
 import {BackupError} from './backupError';
 import {MAX_FILE_MEGABYTES} from './backupFormat';
@@ -19,7 +19,9 @@ import type {DatabaseQueue} from '../db/databaseQueue';
 import {buildTodayGoalWrite} from '../db/dayGoalStatements';
 import {buildMerge} from '../db/recordStatements';
 import {toLocalDate} from '../../utils/dates';
-import type {AppStores} from '../appServices';
+import {updateDeviceSettings} from '../settings/settingsActions';
+import {syncNow} from '../sync/syncActions';
+import type {AppServices} from '../appServices';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -31,10 +33,7 @@ export interface ImportPreview {
 
 /** Rejects instead of omitting taps whose write keeps failing. */
 function loadExportedRecords(queue: DatabaseQueue): Promise<SyncedRecord[]> {
-  if (queue.listUnsavedChanges().length > 0) {
-    // Retries a failed write now, ahead of the read.
-    queue.enqueueChanges([]);
-  }
+  queue.retryWrite();
   return queue.runTask(async database => {
     if (queue.listUnsavedChanges().length > 0) {
       throw new BackupError({code: 'unsavedTaps'});
@@ -44,12 +43,12 @@ function loadExportedRecords(queue: DatabaseQueue): Promise<SyncedRecord[]> {
 }
 
 /** Resolves to `false` when the user cancels the save dialog. */
-export async function exportBackup(stores: AppStores): Promise<boolean> {
-  const {clock, fileAccess} = stores.dependencies;
+export async function exportBackup(services: AppServices): Promise<boolean> {
+  const {clock, fileAccess} = services.dependencies;
   await yieldToEventLoop(clock);
-  const records = await loadExportedRecords(stores.databaseQueue);
+  const records = await loadExportedRecords(services.databaseQueue);
   const exportedAt = clock.now();
-  const {device} = stores.settingsStore.getState();
+  const {device} = services.settingsStore.getState();
   const preferences = preferencesSchema.parse(device);
   return fileAccess.saveTextFile(
     `dhakir-backup-${toLocalDate(exportedAt, clock)}.json`,
@@ -80,36 +79,39 @@ async function readPickedFile({
 
 /** Imports nothing; resolves to `null` when the user cancels the file dialog. */
 export async function previewImport(
-  stores: AppStores,
+  services: AppServices,
 ): Promise<ImportPreview | null> {
-  const {clock} = stores.dependencies;
-  const file = await readPickedFile(stores.dependencies);
+  const {clock} = services.dependencies;
+  const file = await readPickedFile(services.dependencies);
   if (file === null) {
     return null;
   }
   await yieldToEventLoop(clock);
   const backup = await parseBackup(file.text, clock);
   // Without this sync, records deleted on another device would count as stored.
-  await stores.syncStore.getState().syncNow();
-  const storedRecords = await stores.databaseQueue.runTask(loadAllRecords);
-  const {device} = stores.settingsStore.getState();
+  await syncNow(services);
+  const storedRecords = await services.databaseQueue.runTask(loadAllRecords);
+  const {device} = services.settingsStore.getState();
   const summary = summarizeImport(backup, storedRecords, device);
   return {fileName: file.name, backup, summary};
 }
 
 /** Merges the records of `backup` in one transaction, then its preferences. */
 export async function importBackup(
-  stores: AppStores,
+  services: AppServices,
   {records, preferences}: Backup,
 ): Promise<void> {
-  const {clock} = stores.dependencies;
+  const {clock} = services.dependencies;
   await yieldToEventLoop(clock);
-  await stores.syncStore.getState().syncNow();
+  await syncNow(services);
   const now = clock.now();
-  await stores.saveEdit([
+  await services.saveEdit(RECORD_TYPES, () => [
     ...buildMerge(records, 'backup'),
     buildTodayGoalWrite(toLocalDate(now, clock), now),
   ]);
-  const {device, updateDeviceSettings} = stores.settingsStore.getState();
-  await updateDeviceSettings(selectPreferenceChanges(preferences, device));
+  const {device} = services.settingsStore.getState();
+  await updateDeviceSettings(
+    services,
+    selectPreferenceChanges(preferences, device),
+  );
 }

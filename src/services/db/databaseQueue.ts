@@ -17,6 +17,8 @@ export interface DatabaseQueue {
   ): Promise<Result>;
   /** Starts an atomic write of `changes`, and retries until it succeeds. */
   enqueueChanges(changes: CountingChange[]): void;
+  /** Queues a failed write again without waiting for its retry timer. */
+  retryWrite(): void;
   listUnsavedChanges(): readonly CountingChange[];
   /** Call only inside a task, when no write is in flight. */
   discardUnsavedChanges(): void;
@@ -25,7 +27,7 @@ export interface DatabaseQueue {
 }
 
 interface WriteListeners {
-  onWriteSuccess: () => void;
+  onWriteSuccess: (changes: readonly CountingChange[]) => void;
   onWriteFailure: (error: unknown) => void;
 }
 
@@ -46,13 +48,12 @@ export function createDatabaseQueue(
     return result;
   };
 
-  async function writeUnsavedChanges(): Promise<void> {
+  async function writeUnsavedChanges(): Promise<CountingChange[]> {
     isWriteQueued = false;
-    const changeCount = unsavedChanges.length;
-    await database.executeBatch(
-      buildCountingStatements(unsavedChanges, clock.now()),
-    );
-    unsavedChanges = unsavedChanges.slice(changeCount);
+    const changes = [...unsavedChanges];
+    await database.executeBatch(buildCountingStatements(changes, clock.now()));
+    unsavedChanges = unsavedChanges.slice(changes.length);
+    return changes;
   }
 
   function queueWrite(): void {
@@ -73,6 +74,11 @@ export function createDatabaseQueue(
     enqueueChanges: changes => {
       unsavedChanges.push(...changes);
       queueWrite();
+    },
+    retryWrite: () => {
+      if (unsavedChanges.length > 0) {
+        queueWrite();
+      }
     },
     listUnsavedChanges: () => unsavedChanges,
     discardUnsavedChanges: () => {

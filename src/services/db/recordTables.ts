@@ -46,7 +46,7 @@ export const RECORD_TABLES: Record<RecordType, RecordTable> = {
   },
 };
 
-export const RECORD_TYPES = Object.keys(RECORD_TABLES) as RecordType[];
+export {RECORD_TYPES} from '../../model/sync/records';
 
 /** Returns a SELECT list that names the columns of `type` as its data fields. */
 export function listDataColumns(type: RecordType): string {

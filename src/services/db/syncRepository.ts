@@ -3,7 +3,7 @@ import {
   syncMetadataSchema,
   type SyncMetadata,
 } from '../../model/sync/syncAccount';
-import type {SyncFacts} from '../../model/sync/syncStatus';
+import type {SyncStatusInput} from '../../model/sync/syncStatus';
 import type {Database, SqlStatement} from '../../platform/database';
 import {buildMetadataWrite, loadMetadata} from './metadataRepository';
 import {selectRecords} from './recordRepository';
@@ -43,9 +43,9 @@ function buildUnion(columnSql: string, conditionSql: string): string {
   ).join(' UNION ALL ');
 }
 
-export async function loadBacklog(
+export async function loadUploadStatus(
   database: Database,
-): Promise<Pick<SyncFacts, 'hasPendingRecords' | 'failedRecordCount'>> {
+): Promise<Pick<SyncStatusInput, 'hasPendingRecords' | 'failedRecordCount'>> {
   const pendingSql = buildUnion('1', buildStatusCondition('pending'));
   const failedSql = buildUnion('COUNT(*)', buildStatusCondition('failed'));
   const [row] = await database.query<{hasPending: number; failed: number}>(

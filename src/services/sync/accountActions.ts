@@ -1,122 +1,116 @@
-import type {SyncAccount} from '../../model/sync/syncAccount';
+import type {
+  HistoryChoice,
+  SignIn,
+  SyncAccount,
+} from '../../model/sync/syncAccount';
+import type {AppServices} from '../appServices';
 import {loadLatestUpdatedAt, loadSyncMetadata} from '../db/syncRepository';
+import {updateDeviceSettings} from '../settings/settingsActions';
 import {
   storeAccountJoin,
   storeAccountRemoval,
   storeSignedOut,
-  type HistoryChoice,
-  type SignIn,
 } from './accountChanges';
-import type {SyncServices} from './syncRun';
-import type {CoreStores} from '../coreServices';
 import {clearDisplayedData} from './dataDeletion';
+import {applyAccountChange} from './syncActions';
+import type {SyncEngine} from './syncEngine';
 
-export interface AccountActions {
-  /** Turns sync on. Stops at `pendingSignIn` if the history is another account's. */
-  signIn(): Promise<void>;
-  /** Completes `pendingSignIn`, or abandons it when `choice` is null. */
-  resolveSignIn(choice: HistoryChoice | null): Promise<void>;
-  signOut(): Promise<void>;
-  /** Deletes the account and the server's copy; the device keeps its records. */
-  deleteAccount(): Promise<void>;
+function requireSyncEngine({syncEngine}: AppServices): SyncEngine {
+  if (!syncEngine) {
+    throw new Error('Sync requires httpClient and identityProvider.');
+  }
+  return syncEngine;
 }
 
-interface AccountContext {
-  /** Throws in a build without a server. */
-  getServices(): SyncServices;
-  getPendingSignIn(): SignIn | null;
-  setPendingSignIn(signIn: SignIn | null): void;
-  /** Shows the stored account, and starts a sync without awaiting it. */
-  applyAccountChange(): Promise<void>;
+async function loadAccount({
+  databaseQueue,
+}: AppServices): Promise<SyncAccount | null> {
+  return (await databaseQueue.runTask(loadSyncMetadata)).account;
 }
 
-export function createAccountActions(
-  stores: CoreStores,
-  {
-    getServices,
-    getPendingSignIn,
-    setPendingSignIn,
-    applyAccountChange,
-  }: AccountContext,
-): AccountActions {
-  const {databaseQueue, settingsStore} = stores;
-  const {identityProvider, generateId} = stores.dependencies;
-
-  async function loadAccount(): Promise<SyncAccount | null> {
-    return (await databaseQueue.runTask(loadSyncMetadata)).account;
+async function completeSignIn(
+  services: AppServices,
+  result: SignIn,
+  choice: HistoryChoice,
+): Promise<void> {
+  const {databaseQueue, dependencies} = services;
+  await requireSyncEngine(services).session.saveTokens(result.userId, result);
+  await updateDeviceSettings(services, {syncOn: true});
+  if ((await loadAccount(services))?.userId === result.userId) {
+    await storeSignedOut(databaseQueue, false);
+  } else {
+    await storeAccountJoin(
+      databaseQueue,
+      result,
+      choice,
+      dependencies.generateId(),
+    );
   }
-
-  async function completeSignIn(
-    signIn: SignIn,
-    choice: HistoryChoice,
-  ): Promise<void> {
-    await getServices().session.saveTokens(signIn.userId, signIn);
-    await settingsStore.getState().updateDeviceSettings({syncOn: true});
-    if ((await loadAccount())?.userId === signIn.userId) {
-      await storeSignedOut(databaseQueue, false);
-    } else {
-      await storeAccountJoin(databaseQueue, signIn, choice, generateId());
-    }
-    if (choice === 'erase') {
-      await clearDisplayedData(stores);
-    }
-    await applyAccountChange();
+  if (choice === 'erase') {
+    await clearDisplayedData(services);
   }
+  await applyAccountChange(services);
+}
 
-  return {
-    signIn: async () => {
-      const credential = await identityProvider.signIn();
-      if (!credential) {
-        return;
-      }
-      const {subject, ...request} = credential;
-      const signIn = {...(await getServices().api.signIn(request)), subject};
-      const account = await loadAccount();
-      const needsChoice =
-        account !== null &&
-        account.userId !== signIn.userId &&
-        (await databaseQueue.runTask(loadLatestUpdatedAt)) !== null;
-      if (needsChoice) {
-        setPendingSignIn(signIn);
-      } else {
-        await completeSignIn(signIn, 'merge');
-      }
-    },
+/** Turns sync on. Stops at `pendingSignIn` if the history is another account's. */
+export async function signIn(services: AppServices): Promise<void> {
+  const {databaseQueue, dependencies, syncStore} = services;
+  const credential = await dependencies.identityProvider.signIn();
+  if (!credential) {
+    return;
+  }
+  const {subject, ...request} = credential;
+  const {api} = requireSyncEngine(services);
+  const result = {...(await api.signIn(request)), subject};
+  const account = await loadAccount(services);
+  const needsChoice =
+    account !== null &&
+    account.userId !== result.userId &&
+    (await databaseQueue.runTask(loadLatestUpdatedAt)) !== null;
+  if (needsChoice) {
+    syncStore.setState({pendingSignIn: result});
+  } else {
+    await completeSignIn(services, result, 'merge');
+  }
+}
 
-    resolveSignIn: async choice => {
-      const signIn = getPendingSignIn();
-      if (signIn && choice) {
-        await completeSignIn(signIn, choice);
-      } else if (signIn) {
-        getServices().session.revokeTokens(signIn);
-      }
-      setPendingSignIn(null);
-    },
+/** Completes `pendingSignIn`, or abandons it when `choice` is null. */
+export async function resolveSignIn(
+  services: AppServices,
+  choice: HistoryChoice | null,
+): Promise<void> {
+  const {pendingSignIn} = services.syncStore.getState();
+  if (pendingSignIn && choice) {
+    await completeSignIn(services, pendingSignIn, choice);
+  } else if (pendingSignIn) {
+    requireSyncEngine(services).session.revokeTokens(pendingSignIn);
+  }
+  services.syncStore.setState({pendingSignIn: null});
+}
 
-    signOut: async () => {
-      const account = await loadAccount();
-      if (account) {
-        await getServices().session.endSession(account.userId);
-        await storeSignedOut(databaseQueue, true);
-        await applyAccountChange();
-      }
-    },
+export async function signOut(services: AppServices): Promise<void> {
+  const account = await loadAccount(services);
+  if (account) {
+    await requireSyncEngine(services).session.endSession(account.userId);
+    await storeSignedOut(services.databaseQueue, true);
+    await applyAccountChange(services);
+  }
+}
 
-    deleteAccount: async () => {
-      const {api, session} = getServices();
-      const account = await loadAccount();
-      if (!account) {
-        return;
-      }
-      try {
-        await session.callAuthorized(account.userId, api.deleteAccount);
-        await storeAccountRemoval(databaseQueue, account.userId);
-        await session.endSession(account.userId);
-        await settingsStore.getState().updateDeviceSettings({syncOn: false});
-      } finally {
-        // A refusal can have ended the session.
-        await applyAccountChange();
-      }
-    },
-  };
+/** Deletes the account and the server's copy; the device keeps its records. */
+export async function deleteAccount(services: AppServices): Promise<void> {
+  const {api, session} = requireSyncEngine(services);
+  const account = await loadAccount(services);
+  if (!account) {
+    return;
+  }
+  try {
+    await session.callAuthorized(account.userId, api.deleteAccount);
+    await storeAccountRemoval(services.databaseQueue, account.userId);
+    await session.endSession(account.userId);
+    await updateDeviceSettings(services, {syncOn: false});
+  } finally {
+    // A refusal can have ended the session.
+    await applyAccountChange(services);
+  }
 }

@@ -2,10 +2,11 @@ import {
   joinAccount,
   recordDeletion,
   removePendingDeletion,
+  type HistoryChoice,
+  type SignIn,
   type SyncMetadata,
 } from '../../model/sync/syncAccount';
 import type {SqlStatement} from '../../platform/database';
-import type {SignInResponse} from '../api/apiClient';
 import type {DatabaseQueue} from '../db/databaseQueue';
 import {buildRecordWipe} from '../db/deletionStatements';
 import {
@@ -16,13 +17,6 @@ import {
 import {buildAccountJoin} from '../db/syncStatements';
 
 // Each function changes the account and the records in one transaction.
-
-export interface SignIn extends SignInResponse {
-  subject: string;
-}
-
-/** What becomes of the device's history when it joins another account. */
-export type HistoryChoice = 'merge' | 'erase';
 
 function updateMetadata(
   databaseQueue: DatabaseQueue,

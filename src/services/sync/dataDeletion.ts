@@ -1,12 +1,15 @@
 import {deviceSettingsSchema} from '../../model/settings/settings';
+import {RECORD_TYPES} from '../../model/sync/records';
+import type {AppServices} from '../appServices';
+import {updateDeviceSettings} from '../settings/settingsActions';
 import {storeDeletion} from './accountChanges';
-import type {CoreStores} from '../coreServices';
+import {applyAccountChange} from './syncActions';
 
 /** Removes what wiped records left on screens, in the widgets and on the Lock Screen. */
 export async function clearDisplayedData({
   dependencies: {liveActivity, widgetStore, reportError},
-  reloadData,
-}: CoreStores): Promise<void> {
+  reloadRecords,
+}: AppServices): Promise<void> {
   await Promise.all([
     liveActivity.end(null).catch(reportError),
     widgetStore
@@ -14,16 +17,20 @@ export async function clearDisplayedData({
       .then(() => widgetStore.reloadWidgets())
       .catch(reportError),
   ]);
-  await reloadData().catch(reportError);
+  await reloadRecords(RECORD_TYPES);
 }
 
-/** Rejects only if the records could not be wiped; nothing has changed then. */
-export async function deleteDeviceData(stores: CoreStores): Promise<void> {
-  const {clock, generateId, notifier, reportError} = stores.dependencies;
-  await storeDeletion(stores.databaseQueue, clock.now(), generateId());
-  const {device, updateDeviceSettings} = stores.settingsStore.getState();
-  const defaults = deviceSettingsSchema.parse({syncOn: device.syncOn});
-  await updateDeviceSettings(defaults).catch(reportError);
+/**
+ * Resolves once the device is wiped; the server's copy follows. Rejects only if
+ * the records could not be wiped, and nothing has changed then.
+ */
+export async function deleteAllData(services: AppServices): Promise<void> {
+  const {clock, generateId, notifier, reportError} = services.dependencies;
+  await storeDeletion(services.databaseQueue, clock.now(), generateId());
+  const {syncOn} = services.settingsStore.getState().device;
+  const defaults = deviceSettingsSchema.parse({syncOn});
+  await updateDeviceSettings(services, defaults).catch(reportError);
   await notifier.cancelAll().catch(reportError);
-  await clearDisplayedData(stores);
+  await clearDisplayedData(services);
+  await applyAccountChange(services);
 }

@@ -1,4 +1,3 @@
-import {toLocalDate} from '../../utils/dates';
 import type {PullResponse} from '../api/apiClient';
 import {buildTodayGoalWrite} from '../db/dayGoalStatements';
 import {buildUnconfirmedRemoval} from '../db/deletionStatements';
@@ -9,11 +8,11 @@ import {runGuardedTask, type SyncRun} from './syncRun';
 /** Both steps would decide wrongly on a part of the account's records. */
 function finishPull(run: SyncRun): Promise<void> {
   return runGuardedTask(run, async database => {
-    const now = run.clock.now();
+    const now = run.dependencies.clock.now();
     const hasUnconfirmed = await hasUnconfirmedRecords(database);
     await database.executeBatch([
       ...(hasUnconfirmed ? buildUnconfirmedRemoval() : []),
-      buildTodayGoalWrite(toLocalDate(now, run.clock), now),
+      buildTodayGoalWrite(run.readToday(), now),
     ]);
     run.needsReload ||= hasUnconfirmed;
   });

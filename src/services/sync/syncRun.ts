@@ -1,26 +1,21 @@
 import type {SyncAccount, SyncMetadata} from '../../model/sync/syncAccount';
-import type {Clock} from '../../platform/clock';
 import type {Database} from '../../platform/database';
 import type {ApiClient} from '../api/apiClient';
-import type {DatabaseQueue} from '../db/databaseQueue';
+import type {CoreServices} from '../coreServices';
 import {loadSyncMetadata} from '../db/syncRepository';
 import type {CursorStorage} from './cursorStorage';
 import type {Session} from './session';
 
-export interface SyncServices {
+export interface SyncContext extends CoreServices {
   api: ApiClient;
   session: Session;
   cursorStorage: CursorStorage;
-  databaseQueue: DatabaseQueue;
-  clock: Clock;
-  generateId(): string;
-  reloadData(): Promise<void>;
   /** While false, only a pending deletion is sent. */
   isSyncOn(): boolean;
 }
 
 /** One exchange of records with one epoch of one account. */
-export interface SyncRun extends SyncServices {
+export interface SyncRun extends SyncContext {
   account: SyncAccount;
   /** Set when the run changes records that screens show. */
   needsReload: boolean;

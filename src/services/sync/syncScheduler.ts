@@ -10,7 +10,7 @@ export type AttemptResult =
   | {outcome: 'success' | 'skipped'}
   | {outcome: 'failure'; retryAfterMs: number};
 
-interface SyncScheduler {
+export interface SyncScheduler {
   /**
    * Resolves after an attempt that starts after this call. It overrides the
    * backoff, but not `Retry-After`, during which it resolves at once.

@@ -2,19 +2,20 @@ import {
   removePendingDeletion,
   type SyncAccount,
 } from '../../model/sync/syncAccount';
+import {RECORD_TYPES} from '../../model/sync/records';
 import type {SqlStatement} from '../../platform/database';
 import {findEpochState, type EpochState} from '../api/apiClient';
 import {buildEpochRequeue, buildRemoteDeletion} from '../db/deletionStatements';
 import {buildSyncMetadataWrite, loadSyncMetadata} from '../db/syncRepository';
 import {pullRecords} from './pullRecords';
 import {pushRecords} from './pushRecords';
-import {runGuardedTask, type SyncRun, type SyncServices} from './syncRun';
+import {runGuardedTask, type SyncRun, type SyncContext} from './syncRun';
 
 /** More mismatches in a row count as a failure, and are retried with backoff. */
 const MAX_EPOCH_CHANGE_COUNT = 2;
 
 async function sendDeletion(
-  {api, session, databaseQueue}: SyncServices,
+  {api, session, databaseQueue}: SyncContext,
   userId: string,
   requestedAt: number,
 ): Promise<void> {
@@ -50,10 +51,14 @@ function updateAccount(
 
 async function adoptEpoch(run: SyncRun, epoch: EpochState): Promise<void> {
   const isNewDeletion = epoch.deletedBefore > run.account.deletedBefore;
-  await updateAccount(run, {...epoch, generationId: run.generateId()}, [
-    ...(isNewDeletion ? buildRemoteDeletion(epoch.deletedBefore) : []),
-    ...buildEpochRequeue(),
-  ]);
+  await updateAccount(
+    run,
+    {...epoch, generationId: run.dependencies.generateId()},
+    [
+      ...(isNewDeletion ? buildRemoteDeletion(epoch.deletedBefore) : []),
+      ...buildEpochRequeue(),
+    ],
+  );
   run.needsReload ||= isNewDeletion;
 }
 
@@ -64,7 +69,7 @@ async function exchangeRecords(run: SyncRun): Promise<boolean> {
     await pullRecords(run);
     // The end of a pull can write today's goal.
     await pushRecords(run);
-    await updateAccount(run, {lastSyncedAt: run.clock.now()});
+    await updateAccount(run, {lastSyncedAt: run.dependencies.clock.now()});
     return true;
   } catch (error) {
     const epoch = findEpochState(error);
@@ -75,13 +80,13 @@ async function exchangeRecords(run: SyncRun): Promise<boolean> {
     return false;
   } finally {
     if (run.needsReload) {
-      await run.reloadData();
+      await run.reloadRecords(RECORD_TYPES);
     }
   }
 }
 
 /** Sends the account's pending deletion, then pushes and pulls if sync is on. */
-export async function synchronize(services: SyncServices): Promise<void> {
+export async function synchronize(services: SyncContext): Promise<void> {
   for (let index = 0; index <= MAX_EPOCH_CHANGE_COUNT; index++) {
     const {account, pendingDeletions} = await services.databaseQueue.runTask(
       loadSyncMetadata,

@@ -1,12 +1,12 @@
 import {flushPromises} from '../../../test/flushPromises';
-import {startStores} from '../../../test/startStores';
+import {startServices} from '../../../test/startServices';
 import {STEP_ADVANCE_DELAY_MS} from '../../model/routine/sequence';
 import {MINUTE_MS} from '../../utils/dates';
 
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 async function startActivity() {
-  const stores = await startStores();
+  const stores = await startServices();
   const {liveActivity, clock} = stores.device;
   return {...stores, liveActivity, clock};
 }
@@ -15,7 +15,7 @@ describe('the Live Activity', () => {
   it('removes orphans at launch and does not start before a tap', async () => {
     const {liveActivity, counterStore, clock} = await startActivity();
 
-    await counterStore.getState().openNamed('Salawat');
+    await counterStore.getState().openNamedCounter('Salawat');
     await clock.advance(MINUTE_MS);
 
     expect(liveActivity.calls).toEqual([{method: 'end', content: null}]);
@@ -24,7 +24,7 @@ describe('the Live Activity', () => {
   it('starts on the first tap with the counter’s content', async () => {
     const {liveActivity, counterStore, tapCounter, clock} =
       await startActivity();
-    await counterStore.getState().openNamed('Salawat');
+    await counterStore.getState().openNamedCounter('Salawat');
     counterStore.getState().setTarget(50);
 
     await tapCounter(1);
@@ -75,7 +75,7 @@ describe('the Live Activity', () => {
     const expiresAt = clock.now() + IDLE_TIMEOUT_MS;
     await clock.advance(MINUTE_MS);
 
-    counterStore.getState().undo();
+    counterStore.getState().undoTap();
     await flushPromises();
 
     expect(liveActivity.getLastCall()).toMatchObject({
@@ -84,7 +84,7 @@ describe('the Live Activity', () => {
     });
   });
 
-  it.each(['finish', 'reset'] as const)(
+  it.each(['closeSession', 'resetSession'] as const)(
     'ends at once on the final count after %s',
     async action => {
       const {liveActivity, counterStore, tapCounter, clock} =
@@ -170,7 +170,9 @@ describe('the Live Activity', () => {
     const {liveActivity, tapCounter, saveEdit} = await startActivity();
     await tapCounter(3);
 
-    await saveEdit([{sql: 'DELETE FROM counter_sessions'}]);
+    await saveEdit(['counterSession'], () => [
+      {sql: 'DELETE FROM counter_sessions'},
+    ]);
     await flushPromises();
 
     expect(liveActivity.getLastCall()).toEqual({method: 'end', content: null});

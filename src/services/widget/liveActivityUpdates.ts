@@ -1,7 +1,10 @@
 import type {CountingChange} from '../../model/counter/countingChanges';
 import type {LiveActivityContent} from '../../model/widget/liveActivityContent';
 import type {CancelTimer} from '../../platform/clock';
-import type {Unsubscribe} from '../../platform/subscription';
+import {
+  combineSubscriptions,
+  type Unsubscribe,
+} from '../../platform/subscription';
 import {createActivityPresenter} from './activityPresenter';
 import {
   buildActivityContent,
@@ -11,14 +14,15 @@ import {
 import {MINUTE_MS} from '../../utils/dates';
 import {createSerialTask} from '../../utils/serialTask';
 import {createThrottle} from '../../utils/throttle';
-import type {CoreStores} from '../coreServices';
+import {subscribeToEvent} from '../appEvents';
+import type {CoreServices} from '../coreServices';
 
 const UPDATE_INTERVAL_MS = 1000;
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Returns the open counter or sequence that holds session or run `parentId`. */
 function findSource(
-  {counterStore, sequenceStore}: CoreStores,
+  {counterStore, sequenceStore}: CoreServices,
   parentId: string,
 ): ActivitySubject['source'] | undefined {
   const {sequence} = sequenceStore.getState();
@@ -33,7 +37,7 @@ function findSource(
 
 /** A tap selects its session or run; any other change keeps `subject`'s. */
 function applyChangesToSubject(
-  stores: CoreStores,
+  services: CoreServices,
   subject: ActivitySubject | null,
   changes: readonly CountingChange[],
 ): ActivitySubject | null {
@@ -44,8 +48,8 @@ function applyChangesToSubject(
   if (!selection) {
     return null;
   }
-  const now = stores.dependencies.clock.now();
-  const source = findSource(stores, selection.parentId);
+  const now = services.dependencies.clock.now();
+  const source = findSource(services, selection.parentId);
   if (!source) {
     // The session is closed, and only `subject` still has its final count.
     return subject && {...subject, expiresAt: now};
@@ -56,9 +60,10 @@ function applyChangesToSubject(
 }
 
 /** Keeps the Live Activity on the counter or sequence that was tapped last. */
-export function startLiveActivityUpdates(stores: CoreStores): Unsubscribe {
-  const {dataStore, i18n, progressStore, settingsStore} = stores;
-  const {appLifecycle, clock, liveActivity, reportError} = stores.dependencies;
+export function startLiveActivityUpdates(services: CoreServices): Unsubscribe {
+  const {events, i18n, progressStore, settingsStore} = services;
+  const {appLifecycle, clock, liveActivity, reportError} =
+    services.dependencies;
   const presenter = createActivityPresenter(liveActivity);
   let subject: ActivitySubject | null = null;
   let isInBackground = false;
@@ -103,12 +108,15 @@ export function startLiveActivityUpdates(stores: CoreStores): Unsubscribe {
     subject = newSubject;
   }
 
-  const stopFunctions = [
-    dataStore.subscribe(({revision, latestChanges}, previous) => {
-      if (latestChanges !== previous.latestChanges) {
-        setSubject(applyChangesToSubject(stores, subject, latestChanges));
-      } else if (subject && revision !== previous.revision) {
-        const source = findSource(stores, subject.parentId);
+  // Without a subject, this removes what an earlier launch left behind.
+  presentSubject();
+  return combineSubscriptions([
+    subscribeToEvent(events, 'countingChanged', changes =>
+      setSubject(applyChangesToSubject(services, subject, changes)),
+    ),
+    subscribeToEvent(events, 'recordsReloaded', () => {
+      if (subject) {
+        const source = findSource(services, subject.parentId);
         setSubject(source ? {...subject, source} : null);
       }
     }),
@@ -120,8 +128,5 @@ export function startLiveActivityUpdates(stores: CoreStores): Unsubscribe {
     }),
     updateThrottle.cancel,
     () => cancelExpiry?.(),
-  ];
-  // Without a subject, this removes what an earlier launch left behind.
-  presentSubject();
-  return () => stopFunctions.forEach(stop => stop());
+  ]);
 }

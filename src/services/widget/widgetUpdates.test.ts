@@ -1,9 +1,9 @@
 import {flushPromises} from '../../../test/flushPromises';
-import {startStores} from '../../../test/startStores';
+import {startServices} from '../../../test/startServices';
 import {HOUR_MS} from '../../utils/dates';
 
 async function startWidgets() {
-  const stores = await startStores();
+  const stores = await startServices();
   const {widgetStore, clock} = stores.device;
   const getEntries = () => widgetStore.snapshot?.entries ?? [];
   return {...stores, widgetStore, clock, getEntries};
@@ -51,18 +51,18 @@ describe('the widget snapshot', () => {
   });
 
   it('follows the goal', async () => {
-    const {settingsStore, getEntries} = await startWidgets();
+    const {setGoal, getEntries} = await startWidgets();
 
-    await settingsStore.getState().saveSetting('dailyGoal', 1500);
+    await setGoal(1500);
     await flushPromises();
 
     expect(getEntries()[1]).toMatchObject({goal: 1500, goalText: 'of 1,500'});
   });
 
   it('follows the language', async () => {
-    const {settingsStore, widgetStore, getEntries} = await startWidgets();
+    const {setLanguage, widgetStore, getEntries} = await startWidgets();
 
-    await settingsStore.getState().saveSetting('language', 'ar');
+    await setLanguage('ar');
     await flushPromises();
 
     expect(widgetStore.snapshot?.isRightToLeft).toBe(true);

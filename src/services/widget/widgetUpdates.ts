@@ -1,18 +1,23 @@
-import type {Unsubscribe} from '../../platform/subscription';
+import {
+  combineSubscriptions,
+  type Unsubscribe,
+} from '../../platform/subscription';
 import {createSnapshotBuilder} from './snapshotBuilder';
 import {createSerialTask} from '../../utils/serialTask';
 import {createThrottle} from '../../utils/throttle';
-import type {CoreStores} from '../coreServices';
+import {subscribeToEvent} from '../appEvents';
+import type {CoreServices} from '../coreServices';
 
 const RELOAD_INTERVAL_MS = 5000;
 
 /** Writes the widget snapshot on every change, and throttles widget reloads. */
 export function startWidgetUpdates({
   dependencies: {appLifecycle, clock, reportError, widgetStore},
+  events,
   i18n,
   progressStore,
   settingsStore,
-}: CoreStores): Unsubscribe {
+}: CoreServices): Unsubscribe {
   const buildSnapshot = createSnapshotBuilder(i18n);
   let isInBackground = false;
   const reloadThrottle = createThrottle(
@@ -34,19 +39,14 @@ export function startWidgetUpdates({
     flushInBackground();
   }, reportError);
 
-  const stopFunctions = [
-    // Every reload replaces `progress`, which covers a change of language.
-    progressStore.subscribe(({progress}, previous) => {
-      if (progress !== previous.progress) {
-        writeSnapshot();
-      }
-    }),
+  writeSnapshot();
+  return combineSubscriptions([
+    subscribeToEvent(events, 'countingChanged', writeSnapshot),
+    subscribeToEvent(events, 'recordsReloaded', writeSnapshot),
     appLifecycle.addListener(state => {
       isInBackground = state === 'background';
       flushInBackground();
     }),
     reloadThrottle.cancel,
-  ];
-  writeSnapshot();
-  return () => stopFunctions.forEach(stop => stop());
+  ]);
 }

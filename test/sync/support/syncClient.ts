@@ -1,11 +1,21 @@
 import {getRecordKey} from '../../../src/model/sync/records';
 import {getSyncStatus} from '../../../src/model/sync/syncStatus';
 import {loadAllRecords} from '../../../src/services/db/backupRepository';
-import {buildFavouriteWrite} from '../../../src/services/db/collectionRepository';
+import type {HistoryChoice} from '../../../src/model/sync/syncAccount';
+import {setFavourite} from '../../../src/services/collection/favouriteActions';
+import {updateDeviceSettings} from '../../../src/services/settings/settingsActions';
+import {
+  deleteAccount,
+  resolveSignIn,
+  signIn,
+  signOut,
+} from '../../../src/services/sync/accountActions';
+import {deleteAllData} from '../../../src/services/sync/dataDeletion';
+import {syncNow} from '../../../src/services/sync/syncActions';
 import {createDevice, type Device} from '../../createDevice';
 import {createFakeClock, type FakeClock} from '../../fakes/clock';
 import {flushPromises} from '../../flushPromises';
-import {startStores} from '../../startStores';
+import {startServices} from '../../startServices';
 import {createMemoryServer} from './memoryServer';
 import type {TestServer} from './testServer';
 
@@ -15,22 +25,22 @@ export function createTestClock() {
   return createFakeClock('2027-01-10T13:00:00+03:00', 'Europe/Istanbul');
 }
 
-/** Runs the app's real stores on `device`, without any screen. */
+/** Runs the app's real services on `device`, without any screen. */
 export async function startClient(server: TestServer, device: Device) {
-  const stores = await startStores(device);
-  const getSyncState = () => stores.syncStore.getState();
+  const services = await startServices(device);
+  const getSyncState = () => services.syncStore.getState();
   const runAction = async (action: () => unknown) => {
     await action();
     await flushPromises();
   };
 
   return {
-    ...stores,
+    ...services,
     getSyncState,
     getStatus: () =>
       getSyncStatus(
         getSyncState(),
-        stores.settingsStore.getState().device.syncOn,
+        services.settingsStore.getState().device.syncOn,
       ),
     /** The sum of every day. */
     getTotal: () =>
@@ -46,31 +56,29 @@ export async function startClient(server: TestServer, device: Device) {
       device.identityProvider.credential = await server.createCredential(
         subject,
       );
-      await runAction(getSyncState().signIn);
+      await runAction(() => signIn(services));
     },
-    sync: () => runAction(getSyncState().syncNow),
-    deleteAllData: () => runAction(getSyncState().deleteAllData),
+    sync: () => runAction(() => syncNow(services)),
+    deleteAllData: () => runAction(() => deleteAllData(services)),
     setOnline: (isOnline: boolean) =>
       runAction(() => device.connectivity.setOnline(isOnline)),
     setSyncOn: (syncOn: boolean) =>
-      runAction(() =>
-        stores.settingsStore.getState().updateDeviceSettings({syncOn}),
-      ),
-    setGoal: (goal: number) =>
-      stores.settingsStore.getState().saveSetting('dailyGoal', goal),
+      runAction(() => updateDeviceSettings(services, {syncOn})),
     setFavourite: (dhikrId: string, isFavourite: boolean) =>
-      stores.saveEdit([
-        buildFavouriteWrite(dhikrId, isFavourite, device.clock.now()),
-      ]),
+      setFavourite(services, {dhikrId, isFavourite}),
+    signOut: () => runAction(() => signOut(services)),
+    resolveSignIn: (choice: HistoryChoice | null) =>
+      runAction(() => resolveSignIn(services, choice)),
+    deleteAccount: () => runAction(() => deleteAccount(services)),
     /** Taps the open counter. */
     tap: (tapCount: number) =>
       runAction(() => {
         for (let index = 0; index < tapCount; index++) {
-          stores.counterStore.getState().tap();
+          services.counterStore.getState().addTap();
         }
       }),
     relaunch: () => {
-      stores.stop();
+      services.stop();
       return startClient(server, device);
     },
   };

@@ -1,24 +1,22 @@
-import {createDevice, type DeviceOptions} from '../../test/createDevice';
-import {flushPromises} from '../../test/flushPromises';
-import {startStores} from '../../test/startStores';
-import {MINUTE_MS} from '../utils/dates';
+import {createDevice, type DeviceOptions} from '../../../test/createDevice';
+import {flushPromises} from '../../../test/flushPromises';
+import {startServices} from '../../../test/startServices';
+import {MINUTE_MS} from '../../utils/dates';
+import {setReminderSwitches} from './reminderActions';
 
 async function startWithReminders(options?: DeviceOptions) {
-  const stores = await startStores(createDevice(options));
-  await stores.reminderStore
-    .getState()
-    .setSwitches({remindersOn: true, inactivityOn: true});
+  const services = await startServices(createDevice(options));
+  await setReminderSwitches(services, {remindersOn: true, inactivityOn: true});
   await flushPromises();
-  const {notifier, clock} = stores.device;
+  const {notifier, clock} = services.device;
   const getTodayBody = () => notifier.findDailyNotice('2027-01-10-20:00')?.body;
-  return {...stores, notifier, clock, getTodayBody};
+  return {...services, notifier, clock, getTodayBody};
 }
 
 describe('reminder reconciliation', () => {
   it('runs at most 12 times for 100 taps in ten seconds', async () => {
-    const {notifier, clock, tapCounter, settingsStore} =
-      await startWithReminders();
-    await settingsStore.getState().saveSetting('dailyGoal', 55);
+    const {notifier, clock, tapCounter, setGoal} = await startWithReminders();
+    await setGoal(55);
     await flushPromises();
     const listPending = jest.spyOn(notifier, 'listPendingNotices');
 
@@ -70,7 +68,7 @@ describe('reminder reconciliation', () => {
     const {notifier, counterStore} = await startWithReminders();
     const readPermission = jest.spyOn(notifier, 'permission');
 
-    counterStore.getState().tap();
+    counterStore.getState().addTap();
 
     expect(readPermission).not.toHaveBeenCalled();
   });

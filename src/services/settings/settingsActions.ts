@@ -1,0 +1,48 @@
+import type {Language} from '../../model/settings/language';
+import type {
+  DeviceSettings,
+  SyncedSettings,
+} from '../../model/settings/settings';
+import type {CoreServices} from '../coreServices';
+import {buildTodayGoalWrite} from '../db/dayGoalStatements';
+import {buildSettingWrite} from '../db/settingsRepository';
+import {saveDeviceSettings} from './deviceSettingsStorage';
+
+export function saveSetting<Name extends keyof SyncedSettings>(
+  {dependencies, readToday, saveEdit}: CoreServices,
+  name: Name,
+  value: SyncedSettings[Name],
+): Promise<void> {
+  const now = dependencies.clock.now();
+  return saveEdit(['setting', 'dayGoal'], () => [
+    buildSettingWrite(name, value, now),
+    buildTodayGoalWrite(readToday(), now),
+  ]);
+}
+
+export function setLanguage(
+  services: CoreServices,
+  language: Language,
+): Promise<void> {
+  return saveSetting(services, 'language', language);
+}
+
+/** Applies `patch` at once, and reverts it when the write fails. */
+export async function updateDeviceSettings(
+  {dependencies, events, settingsStore}: CoreServices,
+  patch: Partial<DeviceSettings>,
+): Promise<void> {
+  const showSettings = (device: DeviceSettings): void => {
+    settingsStore.setState({device});
+    events.emit('deviceSettingsChanged');
+  };
+  const previous = settingsStore.getState().device;
+  const updated = {...previous, ...patch};
+  showSettings(updated);
+  try {
+    await saveDeviceSettings(dependencies.keyValueStorage, updated);
+  } catch (error) {
+    showSettings(previous);
+    throw error;
+  }
+}

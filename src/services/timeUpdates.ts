@@ -1,0 +1,46 @@
+import {RECORD_TYPES} from '../model/sync/records';
+import type {CancelTimer} from '../platform/clock';
+import {combineSubscriptions, type Unsubscribe} from '../platform/subscription';
+import {MINUTE_MS} from '../utils/dates';
+import {createSerialTask} from '../utils/serialTask';
+import type {CoreServices} from './coreServices';
+
+/** Keeps the stores current across midnight, travel and returns to the app. */
+export function startTimeUpdates({
+  dependencies: {appLifecycle, clock, reportError},
+  reloadRecords,
+  sequenceStore,
+  timeStore,
+}: CoreServices): Unsubscribe {
+  const queueReload = createSerialTask(
+    () => reloadRecords(RECORD_TYPES),
+    reportError,
+  );
+  let cancelTimer: CancelTimer | undefined;
+
+  function updateEachMinute(): void {
+    cancelTimer?.();
+    const delayMs = MINUTE_MS - (clock.now() % MINUTE_MS);
+    cancelTimer = clock.startTimer(updateEachMinute, delayMs);
+    timeStore.getState().updateTime();
+    sequenceStore.getState().expireIdleRuns();
+  }
+
+  const unsubscribe = combineSubscriptions([
+    timeStore.subscribe(({today, utcOffset}, previous) => {
+      if (today !== previous.today || utcOffset !== previous.utcOffset) {
+        queueReload();
+      }
+    }),
+    appLifecycle.addListener(state => {
+      updateEachMinute();
+      // The device's clock or language can have changed meanwhile.
+      if (state === 'foreground') {
+        queueReload();
+      }
+    }),
+    () => cancelTimer?.(),
+  ]);
+  updateEachMinute();
+  return unsubscribe;
+}
