@@ -5,7 +5,10 @@ import {
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
 import type {z} from 'zod';
-import {deleteDataQuerySchema} from '../src/account/schemas.js';
+import {
+  deleteDataQuerySchema,
+  deleteDataResponseSchema,
+} from '../src/account/schemas.js';
 import {
   refreshTokenRequestSchema,
   signInRequestSchema,
@@ -14,6 +17,7 @@ import {
 } from '../src/auth/schemas.js';
 import {healthResponseSchema} from '../src/health/schemas.js';
 import {apiErrorSchema} from '../src/http/errors.js';
+import {protocolHeadersSchema} from '../src/sync/protocolVersion.js';
 import {
   epochMismatchErrorSchema,
   pullQuerySchema,
@@ -36,6 +40,7 @@ function describeResponse(
 }
 
 const security = [{accessToken: []}];
+const headers = protocolHeadersSchema;
 const errorResponse = describeResponse('A coded error.', apiErrorSchema);
 const epochMismatchResponse = describeResponse(
   'dataEpoch is not the current epoch.',
@@ -73,7 +78,7 @@ const ROUTES: RouteConfig[] = [
     operationId: 'pushRecords',
     summary: 'Store changed records',
     security,
-    request: describeBody(pushRequestSchema),
+    request: {headers, ...describeBody(pushRequestSchema)},
     responses: {
       200: describeResponse('The records not stored.', pushResponseSchema),
       409: epochMismatchResponse,
@@ -85,7 +90,7 @@ const ROUTES: RouteConfig[] = [
     operationId: 'pullRecords',
     summary: 'Read the records changed since a cursor',
     security,
-    request: {query: pullQuerySchema},
+    request: {headers, query: pullQuerySchema},
     responses: {
       200: describeResponse('One page, in revision order.', pullResponseSchema),
       409: epochMismatchResponse,
@@ -95,10 +100,17 @@ const ROUTES: RouteConfig[] = [
     method: 'delete',
     path: '/me/data',
     operationId: 'deleteData',
-    summary: 'Delete the records up to requestedAt (epoch milliseconds)',
+    summary: 'Delete the records that were received before the user asked',
+    description:
+      'Protocol version 1 sends only requestedAt, in epoch milliseconds, and receives 204.',
     security,
-    request: {query: deleteDataQuerySchema},
-    responses: {204: {description: 'The records are deleted.'}},
+    request: {headers, query: deleteDataQuerySchema},
+    responses: {
+      200: describeResponse(
+        'The records are deleted.',
+        deleteDataResponseSchema,
+      ),
+    },
   },
   {
     method: 'delete',
@@ -112,7 +124,7 @@ const ROUTES: RouteConfig[] = [
     method: 'get',
     path: '/health',
     operationId: 'getHealth',
-    summary: 'Check the database connection',
+    summary: 'Check that the database responds and is migrated',
     responses: {
       200: describeResponse('The database responds.', healthResponseSchema),
     },
@@ -135,7 +147,7 @@ export function renderOpenApiDocument(): string {
   const generator = new OpenApiGeneratorV31(registry.definitions);
   const document = generator.generateDocument({
     openapi: '3.1.0',
-    info: {title: 'Dhakir API', version: '1.0.0'},
+    info: {title: 'Dhakir API', version: '2.0.0'},
   });
   return `${JSON.stringify(document, null, 2)}\n`;
 }

@@ -10,7 +10,7 @@ import {createAccountStore} from './account/store.js';
 import {createAccessTokens} from './auth/accessTokens.js';
 import {createAppleIdentityVerifier} from './auth/appleIdentityVerifier.js';
 import {createAppleTokenClient} from './auth/appleTokenClient.js';
-import {createAuthenticator, getUserId} from './auth/authenticate.js';
+import {createAuthenticator} from './auth/authenticate.js';
 import {createAuthRouter} from './auth/router.js';
 import {createAuthService} from './auth/service.js';
 import {createAuthStore} from './auth/store.js';
@@ -45,8 +45,9 @@ export function createApp({
   const accessTokens = createAccessTokens(config.ACCESS_TOKEN_SECRET, clock);
   const tokenCipher = createTokenCipher(config.APPLE_TOKEN_ENCRYPTION_KEY);
   const appleTokenClient = createAppleTokenClient(appleBaseUrl, config, clock);
+  const authStore = createAuthStore(database);
   const authService = createAuthService({
-    store: createAuthStore(database),
+    store: authStore,
     accessTokens,
     appleIdentityVerifier: createAppleIdentityVerifier(
       appleBaseUrl,
@@ -57,7 +58,10 @@ export function createApp({
     tokenCipher,
     clock,
   });
-  const syncService = createSyncService(createSyncStore(database), clock);
+  const syncService = createSyncService(
+    createSyncStore(database, config.ACCOUNT_QUOTA_BYTES),
+    clock,
+  );
   const accountService = createAccountService({
     store: createAccountStore(database),
     appleTokenClient,
@@ -65,12 +69,12 @@ export function createApp({
     clock,
   });
 
-  const authenticate = createAuthenticator(accessTokens);
-  const limitByAddress = createRateLimiter(config.AUTH_RATE_LIMIT_PER_MINUTE);
-  const limitByUser = createRateLimiter(
+  const authenticate = createAuthenticator(
+    accessTokens,
+    authStore,
     config.SYNC_RATE_LIMIT_PER_MINUTE,
-    (_request, response) => getUserId(response),
   );
+  const limitByAddress = createRateLimiter(config.AUTH_RATE_LIMIT_PER_MINUTE);
 
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
@@ -95,11 +99,11 @@ export function createApp({
     response.set('Cache-Control', 'no-store');
     next();
   });
-  app.use('/sync', authenticate, limitByUser, createSyncRouter(syncService));
+  app.use('/sync', authenticate, createSyncRouter(syncService));
   app.use(
     '/me',
     authenticate,
-    limitByUser,
+
     createAccountRouter(accountService),
   );
   app.use('/auth', limitByAddress, createAuthRouter(authService));

@@ -39,6 +39,7 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   AUTH_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(120),
   SYNC_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1200),
+  ACCOUNT_QUOTA_BYTES: positiveIntegerSchema.default(2 * 1024 ** 3),
   ACCESS_TOKEN_SECRET: secretSchema,
   APPLE_TOKEN_ENCRYPTION_KEY: secretSchema,
 });

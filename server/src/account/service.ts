@@ -2,6 +2,7 @@ import type {AppleTokenClient} from '../auth/appleTokenClient.js';
 import {createDeletedAccountError} from '../auth/authenticate.js';
 import type {TokenCipher} from '../auth/tokenCipher.js';
 import type {Clock} from '../clock.js';
+import type {DeleteDataQuery, DeleteDataResponse} from './schemas.js';
 import type {AccountStore} from './store.js';
 
 interface AccountDependencies {
@@ -12,8 +13,13 @@ interface AccountDependencies {
 }
 
 export interface AccountService {
-  deleteData(userId: string, requestedAt: number): Promise<void>;
-  /** Also succeeds if the account is already deleted, so a retry is safe. */
+  deleteData(
+    userId: string,
+    protocolVersion: number,
+    query: DeleteDataQuery,
+  ): Promise<DeleteDataResponse>;
+  deleteVersion1Data(userId: string, requestedAt: number): Promise<void>;
+  /** Throws a 401 unless this call deleted the account. */
   deleteAccount(userId: string): Promise<void>;
 }
 
@@ -24,21 +30,34 @@ export function createAccountService({
   clock,
 }: AccountDependencies): AccountService {
   return {
-    async deleteData(userId, requestedAt): Promise<void> {
-      const userExists = await store.deleteRecords({
+    async deleteData(
+      userId,
+      protocolVersion,
+      {deletionId, ageMs, notBefore},
+    ): Promise<DeleteDataResponse> {
+      const now = clock.now();
+      const deletedBefore = await store.deleteRecords({
         userId,
-        requestedAt,
+        protocolVersion,
+        deletionId,
+        cutoff: Math.min(now, Math.max(now - ageMs, notBefore)),
+      });
+      return {deletedBefore};
+    },
+
+    async deleteVersion1Data(userId, requestedAt): Promise<void> {
+      await store.deleteRecords({
+        userId,
+        protocolVersion: 1,
+        deletionId: String(requestedAt),
         cutoff: Math.min(requestedAt, clock.now()),
       });
-      if (!userExists) {
-        throw createDeletedAccountError();
-      }
     },
 
     async deleteAccount(userId): Promise<void> {
       const encryptedToken = await store.findEncryptedAppleToken(userId);
       if (encryptedToken === undefined) {
-        return;
+        throw createDeletedAccountError();
       }
       // Revocation goes first: if it fails, the token is still stored for a retry.
       await appleTokenClient.revokeToken(

@@ -1,59 +1,134 @@
 import type {Knex} from 'knex';
+import {createDeletedAccountError} from '../auth/authenticate.js';
+import {assertVersionAccepted} from '../sync/protocolVersion.js';
+import {deleteRecordBatches} from './deleteRecordBatches.js';
+
+const REMEMBERED_DELETION_COUNT = 1000;
 
 interface Deletion {
   userId: string;
-  requestedAt: number;
+  protocolVersion: number;
+  deletionId: string;
   cutoff: number;
+}
+
+interface UserRow {
+  deleted_before: number;
+  protocol_version: number;
+  byte_count: number;
 }
 
 export interface AccountStore {
   /**
    * Deletes the user's history up to `cutoff` and assigns a new epoch, unless
-   * an earlier call covers it. Returns false if the user does not exist.
+   * `deletionId` is repeated or a later cutoff is in effect. Returns the
+   * deletion's deletedBefore. Throws a 401 or a 426 if the account refuses it.
    */
-  deleteRecords(deletion: Deletion): Promise<boolean>;
+  deleteRecords(deletion: Deletion): Promise<number>;
   findEncryptedAppleToken(userId: string): Promise<string | undefined>;
+  /** Throws a 401 if the user does not exist. */
   deleteUser(userId: string): Promise<void>;
   /** Assigns every user a new epoch and returns the user count. */
   assignNewEpochs(): Promise<number>;
 }
 
-const DELETE_RECORDS_SQL = `
-  DELETE FROM records
-  WHERE user_id = :userId
-    AND NOT (updated_at > :cutoff AND received_at > :cutoff)
-    AND NOT (type IN ('counterSession', 'sequenceRun') AND id IN (
-      SELECT data ->> 'parentId' FROM records
-      WHERE user_id = :userId AND type = 'tally'
-        AND updated_at > :cutoff AND received_at > :cutoff
-    ))`;
+/** Returns the size of the deleted records in bytes. */
+async function deleteCoveredRecords(
+  transaction: Knex.Transaction,
+  {userId, protocolVersion, cutoff}: Deletion,
+): Promise<number> {
+  // Protocol version 1 also deletes by the device's updatedAt.
+  const isCovered = transaction.raw(
+    protocolVersion === 1
+      ? 'least(received_at, updated_at) <= ?'
+      : 'received_at <= ?',
+    [cutoff],
+  );
+  const parents = await transaction('records')
+    .distinct<{id: string}[]>(transaction.raw("data ->> 'parentId' AS id"))
+    .where({user_id: userId, type: 'tally', deleted: false})
+    .whereRaw('NOT (?)', [isCovered]);
+  return deleteRecordBatches(
+    transaction,
+    userId,
+    transaction.raw(
+      "? AND NOT (type IN ('counterSession', 'sequenceRun') AND id = ANY(?))",
+      [isCovered, parents.map(parent => parent.id)],
+    ),
+  );
+}
+
+async function rememberDeletion(
+  transaction: Knex.Transaction,
+  {userId, deletionId}: Deletion,
+  deletedBefore: number,
+): Promise<void> {
+  await transaction('deletions').insert({
+    user_id: userId,
+    id: deletionId,
+    deleted_before: deletedBefore,
+  });
+  const selectDeletions = (): Knex.QueryBuilder =>
+    transaction('deletions').where({user_id: userId});
+  await selectDeletions()
+    .whereIn(
+      'id',
+      selectDeletions()
+        .select('id')
+        .orderBy('sequence_number', 'desc')
+        .offset(REMEMBERED_DELETION_COUNT),
+    )
+    .delete();
+}
+
+async function applyDeletion(
+  transaction: Knex.Transaction,
+  deletion: Deletion,
+): Promise<number> {
+  const {userId, deletionId, cutoff} = deletion;
+  const user = await transaction('users')
+    .where({id: userId})
+    .forUpdate()
+    .first<UserRow | undefined>(
+      'deleted_before',
+      'protocol_version',
+      'byte_count',
+    );
+  if (!user) {
+    throw createDeletedAccountError();
+  }
+  assertVersionAccepted(deletion.protocolVersion, user.protocol_version);
+
+  const firstAttempt = await transaction('deletions')
+    .where({user_id: userId, id: deletionId})
+    .first<{deleted_before: number} | undefined>('deleted_before');
+  if (firstAttempt) {
+    return firstAttempt.deleted_before;
+  }
+
+  let deletedBefore = cutoff;
+  if (cutoff >= user.deleted_before) {
+    // A device tells a deletion from a restore by a greater deleted_before.
+    deletedBefore = Math.max(cutoff, user.deleted_before + 1);
+    const deletedBytes = await deleteCoveredRecords(transaction, deletion);
+    await transaction('users')
+      .where({id: userId})
+      .update({
+        deleted_before: deletedBefore,
+        data_epoch: transaction.fn.uuid(),
+        byte_count: user.byte_count - deletedBytes,
+      });
+  }
+  await rememberDeletion(transaction, deletion, deletedBefore);
+  return deletedBefore;
+}
 
 export function createAccountStore(database: Knex): AccountStore {
   return {
-    deleteRecords({userId, requestedAt, cutoff}): Promise<boolean> {
-      return database.transaction(async transaction => {
-        const user = await transaction('users')
-          .where({id: userId})
-          .forUpdate()
-          .first<
-            {deleted_before: number; deletion_requested_at: number} | undefined
-          >('deleted_before', 'deletion_requested_at');
-        if (!user) {
-          return false;
-        }
-        // A retry from a device whose clock is ahead has a later cutoff than
-        // its first attempt, so it is recognized by requestedAt.
-        const isRetry = requestedAt === user.deletion_requested_at;
-        if (cutoff > user.deleted_before && !isRetry) {
-          await transaction.raw(DELETE_RECORDS_SQL, {userId, cutoff});
-          await transaction('users').where({id: userId}).update({
-            deleted_before: cutoff,
-            deletion_requested_at: requestedAt,
-            data_epoch: database.fn.uuid(),
-          });
-        }
-        return true;
-      });
+    deleteRecords(deletion): Promise<number> {
+      return database.transaction(transaction =>
+        applyDeletion(transaction, deletion),
+      );
     },
 
     async findEncryptedAppleToken(userId): Promise<string | undefined> {
@@ -68,8 +143,13 @@ export function createAccountStore(database: Knex): AccountStore {
     deleteUser(userId): Promise<void> {
       return database.transaction(async transaction => {
         // The user's row goes first: its lock waits for a push in progress.
-        await transaction('users').where({id: userId}).delete();
-        await transaction('records').where({user_id: userId}).delete();
+        const userCount = await transaction('users')
+          .where({id: userId})
+          .delete();
+        if (userCount === 0) {
+          throw createDeletedAccountError();
+        }
+        await deleteRecordBatches(transaction, userId, transaction.raw('true'));
       });
     },
 

@@ -1,5 +1,5 @@
 import {subtle} from 'node:crypto';
-import {jwtVerify, SignJWT} from 'jose';
+import {errors, jwtVerify, SignJWT} from 'jose';
 import type {Clock} from '../clock.js';
 import {ApiError} from '../http/errors.js';
 
@@ -7,10 +7,22 @@ const ALGORITHM = 'HS256';
 const AUDIENCE = 'dhakir-api';
 const LIFETIME_MS = 15 * 60_000;
 
+export interface VerifiedToken {
+  userId: string;
+  isExpired: boolean;
+}
+
 export interface AccessTokens {
   issueToken(userId: string): Promise<string>;
-  /** Returns the user id, or throws a 401. */
-  verifyToken(token: string): Promise<string>;
+  /** Throws a 401 unless this server signed `token`. */
+  verifyToken(token: string): Promise<VerifiedToken>;
+}
+
+export function createInvalidTokenError(): ApiError {
+  return new ApiError(
+    'invalid_access_token',
+    'The bearer token is missing, invalid or expired.',
+  );
 }
 
 export function createAccessTokens(secret: Buffer, clock: Clock): AccessTokens {
@@ -33,7 +45,7 @@ export function createAccessTokens(secret: Buffer, clock: Clock): AccessTokens {
         .sign(await keyPromise);
     },
 
-    async verifyToken(token): Promise<string> {
+    async verifyToken(token): Promise<VerifiedToken> {
       const key = await keyPromise;
       try {
         const {payload} = await jwtVerify<{sub: string}>(token, key, {
@@ -42,12 +54,13 @@ export function createAccessTokens(secret: Buffer, clock: Clock): AccessTokens {
           requiredClaims: ['sub', 'exp'],
           currentDate: new Date(clock.now()),
         });
-        return payload.sub;
-      } catch {
-        throw new ApiError(
-          'invalid_access_token',
-          'The bearer token is missing, invalid or expired.',
-        );
+        return {userId: payload.sub, isExpired: false};
+      } catch (error) {
+        // jose checks the expiry after the signature and the other claims.
+        if (error instanceof errors.JWTExpired && error.payload.sub) {
+          return {userId: error.payload.sub, isExpired: true};
+        }
+        throw createInvalidTokenError();
       }
     },
   };

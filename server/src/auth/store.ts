@@ -26,6 +26,7 @@ export interface AuthStore {
   /** Returns the user id, or undefined if `tokenHash` has no unexpired session. */
   rotateRefreshToken(rotation: Rotation): Promise<string | undefined>;
   deleteSession(tokenHash: string): Promise<void>;
+  hasUser(userId: string): Promise<boolean>;
 }
 
 function selectSessionId(database: Knex, tokenHash: string): Knex.QueryBuilder {
@@ -103,6 +104,11 @@ export function createAuthStore(database: Knex): AuthStore {
       await database('sessions')
         .whereIn('id', selectSessionId(database, tokenHash))
         .delete();
+    },
+
+    async hasUser(userId): Promise<boolean> {
+      const ids = await database('users').where({id: userId}).pluck('id');
+      return ids.length > 0;
     },
   };
 }

@@ -1,5 +1,6 @@
 import type {Knex} from 'knex';
 import * as createTables from '../../migrations/001-create-tables.js';
+import * as addProtocol2 from '../../migrations/002-add-protocol-2.js';
 
 interface NamedMigration extends Knex.Migration {
   name: string;
@@ -9,6 +10,7 @@ interface NamedMigration extends Knex.Migration {
 // TypeScript source and the compiled build can migrate the same database.
 const MIGRATIONS: NamedMigration[] = [
   {name: '001-create-tables', ...createTables},
+  {name: '002-add-protocol-2', ...addProtocol2},
 ];
 
 const migrationSource: Knex.MigrationSource<NamedMigration> = {

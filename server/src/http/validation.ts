@@ -8,11 +8,21 @@ export const parseJsonBody = express.json({limit: MAX_BODY_BYTES});
 
 export const nonNegativeIntegerSchema = z.int().min(0);
 
-/** Accepts decimal digits only; z.coerce would read an empty parameter as 0. */
+/** Converts decimal digits only; z.coerce would read an empty parameter as 0. */
+function convertQueryInteger(value: unknown): unknown {
+  return typeof value === 'string' && /^-?\d+$/.test(value)
+    ? Number(value)
+    : value;
+}
+
 export const queryIntegerSchema = z.preprocess(
-  value =>
-    typeof value === 'string' && /^\d+$/.test(value) ? Number(value) : value,
+  convertQueryInteger,
   nonNegativeIntegerSchema,
+);
+
+export const signedQueryIntegerSchema = z.preprocess(
+  convertQueryInteger,
+  z.int(),
 );
 
 /** Returns the parsed body or query, or throws a 400 that names each invalid field. */

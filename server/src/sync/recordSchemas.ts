@@ -1,33 +1,23 @@
 import {z} from 'zod';
 import {nonNegativeIntegerSchema} from '../http/validation.js';
+import {
+  createTextSchema,
+  deviceIdSchema,
+  goalSchema,
+  slugSchema,
+  timeOfDaySchema,
+  timestampSchema,
+} from './fieldSchemas.js';
+import {formatTallyId, tallyIdSchema, tallyKeySchema} from './tallyId.js';
 
-const MAX_LABEL_LENGTH = 60;
-
-// With the u flag, the quantifier counts code points and \p{Cs} matches only
-// a surrogate that has no pair.
-const LABEL_PATTERN = new RegExp(`^[^\\0\\p{Cs}]{1,${MAX_LABEL_LENGTH}}$`, 'u');
-
-const timestampSchema = nonNegativeIntegerSchema.meta({
-  description: 'Epoch milliseconds.',
-});
-const slugSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);
-const deviceIdSchema = z.string().regex(/^[A-Za-z0-9._-]{1,128}$/);
-const goalSchema = z.int().min(1).max(100_000);
-const labelSchema = z
-  .string()
-  .refine(label => LABEL_PATTERN.test(label))
-  .meta({
-    minLength: 1,
-    maxLength: MAX_LABEL_LENGTH,
-    description: 'Contains no NUL and no lone surrogate.',
-  });
-const reminderTimesSchema = z
-  .array(z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/))
-  .max(5)
-  .refine(times => new Set(times).size === times.length)
-  .meta({uniqueItems: true});
-
-const versionFields = {updatedAt: timestampSchema, deleted: z.boolean()};
+const versionFields = {
+  updatedAt: timestampSchema,
+  deleted: z.boolean(),
+  importAgeMs: nonNegativeIntegerSchema.optional().meta({
+    description:
+      'In a push only: the record came from a backup that was imported this long ago.',
+  }),
+};
 
 const counterSessionRecordSchema = z
   .object({
@@ -36,7 +26,7 @@ const counterSessionRecordSchema = z
     ...versionFields,
     data: z.strictObject({
       dhikrId: slugSchema.nullable(),
-      label: labelSchema.nullable(),
+      label: createTextSchema(60).nullable(),
       target: goalSchema.nullable(),
       status: z.enum(['open', 'closed']),
       startedAt: timestampSchema,
@@ -44,6 +34,15 @@ const counterSessionRecordSchema = z
     }),
   })
   .meta({id: 'CounterSessionRecord'});
+
+const counterTargetRecordSchema = z
+  .object({
+    type: z.literal('counterTarget'),
+    id: slugSchema,
+    ...versionFields,
+    data: z.strictObject({target: goalSchema.nullable()}),
+  })
+  .meta({id: 'CounterTargetRecord'});
 
 const sequenceRunRecordSchema = z
   .object({
@@ -64,13 +63,9 @@ const sequenceRunRecordSchema = z
 const tallyRecordSchema = z
   .object({
     type: z.literal('tally'),
-    id: z.string().meta({description: 'parentId:stepIndex:deviceId:date'}),
+    id: z.string().meta({description: tallyIdSchema.description}),
     ...versionFields,
-    data: z.strictObject({
-      parentId: z.uuid(),
-      stepIndex: z.int().min(0).max(999),
-      deviceId: deviceIdSchema,
-      date: z.iso.date(),
+    data: tallyKeySchema.extend({
       dhikrId: slugSchema.nullable(),
       count: z
         .int()
@@ -79,11 +74,7 @@ const tallyRecordSchema = z
       lastTapAt: timestampSchema,
     }),
   })
-  .refine(
-    ({id, data}) =>
-      id === `${data.parentId}:${data.stepIndex}:${data.deviceId}:${data.date}`,
-    {path: ['id']},
-  )
+  .refine(({id, data}) => id === formatTallyId(data), {path: ['id']})
   .meta({id: 'TallyRecord'});
 
 const dayGoalRecordSchema = z
@@ -91,7 +82,7 @@ const dayGoalRecordSchema = z
     type: z.literal('dayGoal'),
     id: z.iso.date(),
     ...versionFields,
-    data: z.strictObject({goal: goalSchema}),
+    data: z.strictObject({goal: goalSchema, isChosen: z.boolean().optional()}),
   })
   .meta({id: 'DayGoalRecord'});
 
@@ -103,6 +94,15 @@ const favouriteRecordSchema = z
     data: z.strictObject({createdAt: timestampSchema}),
   })
   .meta({id: 'FavouriteRecord'});
+
+const reminderTimeRecordSchema = z
+  .object({
+    type: z.literal('reminderTime'),
+    id: timeOfDaySchema,
+    ...versionFields,
+    data: z.strictObject({createdAt: timestampSchema}),
+  })
+  .meta({id: 'ReminderTimeRecord'});
 
 const settingFields = {type: z.literal('setting'), ...versionFields};
 
@@ -116,7 +116,13 @@ const settingRecordSchema = z.discriminatedUnion('id', [
   z.object({
     ...settingFields,
     id: z.literal('reminderTimes'),
-    data: z.strictObject({value: reminderTimesSchema}),
+    data: z.strictObject({
+      value: z
+        .array(timeOfDaySchema)
+        .max(5)
+        .refine(times => new Set(times).size === times.length)
+        .meta({uniqueItems: true}),
+    }),
   }),
   z.object({
     ...settingFields,
@@ -125,15 +131,39 @@ const settingRecordSchema = z.discriminatedUnion('id', [
   }),
 ]);
 
+// A new record type needs only its schema in this list.
+const PLAIN_RECORD_SCHEMAS = [
+  counterSessionRecordSchema,
+  counterTargetRecordSchema,
+  sequenceRunRecordSchema,
+  dayGoalRecordSchema,
+  favouriteRecordSchema,
+  reminderTimeRecordSchema,
+] as const;
+
+/** A record with its data, which a tombstone of protocol version 1 also has. */
+export const dataRecordSchema = z.discriminatedUnion('type', [
+  ...PLAIN_RECORD_SCHEMAS,
+  tallyRecordSchema,
+  settingRecordSchema,
+]);
+
+const tombstoneFields = {...versionFields, deleted: z.literal(true)};
+
+export const tombstoneSchema = z.discriminatedUnion('type', [
+  z.object({type: z.literal('tally'), id: tallyIdSchema, ...tombstoneFields}),
+  z.object({
+    type: z.literal('setting'),
+    id: z.enum(settingRecordSchema.options.map(({shape}) => shape.id.value)),
+    ...tombstoneFields,
+  }),
+  ...PLAIN_RECORD_SCHEMAS.map(({shape: {type, id}}) =>
+    z.object({type, id, ...tombstoneFields}),
+  ),
+]);
+
 export const syncRecordSchema = z
-  .discriminatedUnion('type', [
-    counterSessionRecordSchema,
-    sequenceRunRecordSchema,
-    tallyRecordSchema,
-    dayGoalRecordSchema,
-    favouriteRecordSchema,
-    settingRecordSchema,
-  ])
+  .union([dataRecordSchema, tombstoneSchema])
   .meta({id: 'SyncRecord'});
 
 export type SyncRecord = z.infer<typeof syncRecordSchema>;

@@ -9,6 +9,10 @@ export const MAX_PAGE_SIZE = 1000;
 
 const dataEpochSchema = z.string().regex(/^[ -~]{0,128}$/);
 const recordPageSchema = z.array(syncRecordSchema).max(MAX_PAGE_SIZE);
+const serverTimeSchema = nonNegativeIntegerSchema.meta({
+  description:
+    'Epoch milliseconds; not earlier than the receipt of any record that this request pushed or returned.',
+});
 
 export const epochStateSchema = z.object({
   dataEpoch: dataEpochSchema,
@@ -22,6 +26,9 @@ export const epochMismatchErrorSchema = z
     code: z.literal('epoch_mismatch'),
     message: z.string(),
     ...epochStateSchema.shape,
+    deletionAgeMs: nonNegativeIntegerSchema.meta({
+      description: "The time since deletedBefore, by the server's clock.",
+    }),
   })
   .meta({id: 'EpochMismatchError'});
 
@@ -47,8 +54,7 @@ const rejectedRecordSchema = z
 export const pushResponseSchema = z
   .object({
     conflictRecords: recordPageSchema.meta({
-      description:
-        'The stored copy of each record whose updatedAt was not later than the stored one.',
+      description: 'The stored copy of each record that did not win over it.',
     }),
     rejectedRecords: z.array(rejectedRecordSchema),
     previousCursor: nonNegativeIntegerSchema.meta({
@@ -58,6 +64,7 @@ export const pushResponseSchema = z
       description:
         'The revision after this push. A device whose cursor equals previousCursor can adopt it, and so skips its own records in the next pull.',
     }),
+    serverTime: serverTimeSchema,
   })
   .meta({id: 'PushResponse'});
 
@@ -71,6 +78,7 @@ export const pullResponseSchema = z
     records: recordPageSchema,
     cursor: nonNegativeIntegerSchema,
     hasMore: z.boolean(),
+    serverTime: serverTimeSchema,
   })
   .meta({id: 'PullResponse'});
 

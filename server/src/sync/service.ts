@@ -1,42 +1,59 @@
 import {createDeletedAccountError} from '../auth/authenticate.js';
 import type {Clock} from '../clock.js';
 import {ApiError} from '../http/errors.js';
+import {assertVersionAccepted} from './protocolVersion.js';
 import {
   MAX_PAGE_SIZE,
-  type EpochState,
   type PullQuery,
   type PullResponse,
   type PushEnvelope,
   type PushResponse,
 } from './schemas.js';
-import type {SyncStore} from './store.js';
+import type {AccountState, SyncStore} from './store.js';
 import {validateBatch} from './validateBatch.js';
 
-export interface SyncService {
-  pushRecords(userId: string, envelope: PushEnvelope): Promise<PushResponse>;
-  pullRecords(userId: string, query: PullQuery): Promise<PullResponse>;
-}
+const MAX_PAGE_BYTES = 1024 * 1024;
 
-function assertEpochMatches(
-  state: EpochState | undefined,
-  requestEpoch: string,
-): asserts state is EpochState {
-  if (!state) {
-    throw createDeletedAccountError();
-  }
-  const {dataEpoch, deletedBefore} = state;
-  if (dataEpoch !== requestEpoch) {
-    throw new ApiError(
-      'epoch_mismatch',
-      'dataEpoch is not the current epoch of this account.',
-      {dataEpoch, deletedBefore},
-    );
-  }
+export interface SyncService {
+  pushRecords(
+    userId: string,
+    protocolVersion: number,
+    envelope: PushEnvelope,
+  ): Promise<PushResponse>;
+  pullRecords(
+    userId: string,
+    protocolVersion: number,
+    query: PullQuery,
+  ): Promise<PullResponse>;
 }
 
 export function createSyncService(store: SyncStore, clock: Clock): SyncService {
+  function assertRequestAccepted(
+    account: AccountState | undefined,
+    requestVersion: number,
+    requestEpoch: string,
+  ): asserts account is AccountState {
+    if (!account) {
+      throw createDeletedAccountError();
+    }
+    assertVersionAccepted(requestVersion, account.protocolVersion);
+    const {dataEpoch, deletedBefore} = account;
+    if (dataEpoch !== requestEpoch) {
+      const deletionAgeMs = Math.max(0, clock.now() - deletedBefore);
+      throw new ApiError(
+        'epoch_mismatch',
+        'dataEpoch is not the current epoch of this account.',
+        {dataEpoch, deletedBefore, deletionAgeMs},
+      );
+    }
+  }
+
   return {
-    async pushRecords(userId, {dataEpoch, records}): Promise<PushResponse> {
+    async pushRecords(
+      userId,
+      protocolVersion,
+      {dataEpoch, records},
+    ): Promise<PushResponse> {
       if (records.length > MAX_PAGE_SIZE) {
         throw new ApiError(
           'payload_too_large',
@@ -46,29 +63,38 @@ export function createSyncService(store: SyncStore, clock: Clock): SyncService {
       const {validRecords, rejectedRecords} = validateBatch(records);
       const result = await store.upsertRecords({
         userId,
+        protocolVersion,
         dataEpoch,
         records: validRecords,
-        receivedAt: clock.now(),
+        now: clock.now(),
       });
-      assertEpochMatches(result, dataEpoch);
+      assertRequestAccepted(result, protocolVersion, dataEpoch);
       return {
         conflictRecords: result.conflictRecords,
         rejectedRecords,
         previousCursor: result.previousRevision,
         cursor: result.previousRevision + validRecords.length,
+        serverTime: Math.max(clock.now(), result.lastReceivedAt),
       };
     },
 
-    async pullRecords(userId, {since, dataEpoch}): Promise<PullResponse> {
-      // The additional row shows whether another page follows.
-      const limit = MAX_PAGE_SIZE + 1;
-      const result = await store.findChanges({userId, since, limit});
-      assertEpochMatches(result, dataEpoch);
-      const page = result.changes.slice(0, MAX_PAGE_SIZE);
+    async pullRecords(
+      userId,
+      protocolVersion,
+      {since, dataEpoch},
+    ): Promise<PullResponse> {
+      const page = await store.findChanges({
+        userId,
+        since,
+        maxRecordCount: MAX_PAGE_SIZE,
+        maxByteCount: MAX_PAGE_BYTES,
+      });
+      assertRequestAccepted(page, protocolVersion, dataEpoch);
       return {
-        records: page.map(change => change.record),
-        cursor: page.at(-1)?.revision ?? since,
-        hasMore: result.changes.length > MAX_PAGE_SIZE,
+        records: page.records,
+        cursor: page.lastRevision,
+        hasMore: page.hasMore,
+        serverTime: Math.max(clock.now(), page.lastReceivedAt),
       };
     },
   };

@@ -1,105 +1,73 @@
 import type {Knex} from 'knex';
-import type {QueryResult} from 'pg';
+import pg, {type QueryResult} from 'pg';
+import {ApiError} from '../http/errors.js';
 import type {SyncRecord} from './recordSchemas.js';
 import type {EpochState} from './schemas.js';
+import {FIND_CHANGES_SQL, UPSERT_RECORDS_SQL} from './statements.js';
+
+export interface AccountState extends EpochState {
+  /** The highest version that had pushed before this request. */
+  protocolVersion: number;
+}
 
 interface Batch {
   userId: string;
+  protocolVersion: number;
   dataEpoch: string;
   records: SyncRecord[];
-  receivedAt: number;
+  now: number;
 }
 
-interface UpsertResult extends EpochState {
-  /** The stored copy of each record that was not later than it. */
+interface UpsertResult extends AccountState {
+  /** The stored copy of each record that did not win over it. */
   conflictRecords: SyncRecord[];
   /** The batch has the revisions after this one, one for each record. */
   previousRevision: number;
+  lastReceivedAt: number;
 }
 
 interface ChangeQuery {
   userId: string;
   since: number;
-  limit: number;
+  maxRecordCount: number;
+  /** The page ends with the record that reaches this size. */
+  maxByteCount: number;
 }
 
-interface ChangeResult extends EpochState {
+interface ChangePage extends AccountState {
   /** In ascending order of revision. */
-  changes: {revision: number; record: SyncRecord}[];
+  records: SyncRecord[];
+  /** Equals `since` if the page is empty. */
+  lastRevision: number;
+  lastReceivedAt: number;
+  hasMore: boolean;
 }
 
 /** Each method is one statement, and returns undefined if the user does not exist. */
 export interface SyncStore {
-  /** Writes each record that is later than its stored copy, if `dataEpoch` is current. */
+  /**
+   * Writes each record that wins over its stored copy, if the account accepts
+   * `dataEpoch` and `protocolVersion`. Throws a 403 and writes nothing if the
+   * batch would grow the account past its quota.
+   */
   upsertRecords(batch: Batch): Promise<UpsertResult | undefined>;
-  findChanges(query: ChangeQuery): Promise<ChangeResult | undefined>;
+  findChanges(query: ChangeQuery): Promise<ChangePage | undefined>;
 }
 
-const RECORD_JSON_SQL = `json_build_object(
-  'type', type, 'id', id, 'updatedAt', updated_at, 'deleted', deleted, 'data', data
-)`;
+export function createSyncStore(database: Knex, quotaBytes: number): SyncStore {
+  function convertQuotaError(error: unknown): never {
+    if (
+      error instanceof pg.DatabaseError &&
+      error.constraint === 'users_quota'
+    ) {
+      throw new ApiError(
+        'quota_exceeded',
+        `The push would grow the account past its quota of ${quotaBytes} bytes.`,
+      );
+    }
+    throw error;
+  }
 
-// The UPDATE reserves a range of revisions and holds the user's row lock until
-// the statement commits. Revisions therefore become visible in ascending
-// order, and a pull cannot move its cursor past an uncommitted record.
-//
-// On a conflict the later version is kept, and on a tie the stored one, whose
-// revision is lower. A winning stored version is rewritten unchanged so that
-// RETURNING includes it: a SELECT here would use a snapshot older than the lock.
-const UPSERT_RECORDS_SQL = `
-  WITH locked_user AS (
-    UPDATE users SET revision = revision + :recordCount
-    WHERE id = :userId
-    RETURNING id, data_epoch, deleted_before,
-      revision - :recordCount AS previous_revision
-  ), pushed AS (
-    SELECT * FROM ROWS FROM (
-      json_to_recordset(:records)
-        AS (type text, id text, "updatedAt" bigint, deleted boolean, data json)
-    ) WITH ORDINALITY
-  ), stored AS (
-    INSERT INTO records
-      (user_id, type, id, updated_at, deleted, data, revision, received_at)
-    SELECT locked_user.id, type, pushed.id, "updatedAt", deleted, data,
-      previous_revision + ordinality, :receivedAt
-    FROM locked_user, pushed
-    WHERE data_epoch = :dataEpoch
-    ON CONFLICT (user_id, type, id) DO UPDATE
-    SET (updated_at, deleted, data, revision, received_at) = (
-      SELECT updated_at, deleted, data, revision, received_at
-      FROM (SELECT records.* UNION ALL SELECT excluded.*) AS versions
-      ORDER BY updated_at DESC, revision
-      LIMIT 1
-    )
-    RETURNING *
-  )
-  SELECT data_epoch AS "dataEpoch", deleted_before AS "deletedBefore", (
-    SELECT coalesce(json_agg(${RECORD_JSON_SQL}), '[]')
-    FROM stored
-    WHERE revision <= previous_revision
-  ) AS "conflictRecords", previous_revision AS "previousRevision"
-  FROM locked_user`;
-
-// The epoch and the records come from one snapshot.
-//
-// The limit is a subquery so that the planner reads the index in order. With a
-// constant limit and statistics that predate a first sync, it sorts the user's
-// whole history for every page.
-const FIND_CHANGES_SQL = `
-  WITH changes AS (
-    SELECT revision, ${RECORD_JSON_SQL} AS record
-    FROM records
-    WHERE user_id = :userId AND revision > :since
-    ORDER BY revision
-    LIMIT (SELECT CAST(:limit AS integer))
-  )
-  SELECT data_epoch AS "dataEpoch", deleted_before AS "deletedBefore", (
-    SELECT coalesce(json_agg(changes ORDER BY revision), '[]') FROM changes
-  ) AS changes
-  FROM users
-  WHERE id = :userId`;
-
-export function createSyncStore(database: Knex): SyncStore {
   return {
     async upsertRecords(batch): Promise<UpsertResult | undefined> {
       const {rows} = await database
@@ -107,17 +75,18 @@ export function createSyncStore(database: Knex): SyncStore {
           ...batch,
           records: JSON.stringify(batch.records),
           recordCount: batch.records.length,
+          quotaBytes,
         })
         // A named statement is parsed once per connection.
-        .options({name: 'upsert_records'});
+        .options({name: 'upsert_records'})
+        .catch(convertQuotaError);
       return rows[0];
     },
 
-    async findChanges(query): Promise<ChangeResult | undefined> {
-      const {rows} = await database.raw<QueryResult<ChangeResult>>(
-        FIND_CHANGES_SQL,
-        {...query},
-      );
+    async findChanges(query): Promise<ChangePage | undefined> {
+      const {rows} = await database
+        .raw<QueryResult<ChangePage>>(FIND_CHANGES_SQL, {...query})
+        .options({name: 'find_changes'});
       return rows[0];
     },
   };

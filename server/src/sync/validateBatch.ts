@@ -1,5 +1,9 @@
 import {z} from 'zod';
-import {syncRecordSchema, type SyncRecord} from './recordSchemas.js';
+import {
+  dataRecordSchema,
+  tombstoneSchema,
+  type SyncRecord,
+} from './recordSchemas.js';
 import type {RejectedRecord} from './schemas.js';
 
 interface ValidatedBatch {
@@ -24,29 +28,33 @@ function getRejectionCode(error: z.ZodError): RejectedRecord['code'] {
   }
 }
 
-/**
- * Validates each of `inputs` separately. Of valid records with the same type
- * and id, only the latest is returned, since an upsert cannot repeat a key.
- */
+function isTombstone(input: unknown): boolean {
+  return (
+    input instanceof Object &&
+    'deleted' in input &&
+    input.deleted === true &&
+    !('data' in input)
+  );
+}
+
+/** Validates each of `inputs` separately. */
 export function validateBatch(inputs: unknown[]): ValidatedBatch {
-  const recordsByKey = new Map<string, SyncRecord>();
+  const validRecords: SyncRecord[] = [];
   const rejectedRecords: RejectedRecord[] = [];
 
   for (const input of inputs) {
-    const {data: record, error} = syncRecordSchema.safeParse(input);
+    // The union of the two schemas would accept invalid data by stripping it.
+    const schema = isTombstone(input) ? tombstoneSchema : dataRecordSchema;
+    const {data: record, error} = schema.safeParse(input);
     if (error) {
       rejectedRecords.push({
         ...rejectedKeySchema.parse(input),
         code: getRejectionCode(error),
       });
-      continue;
-    }
-    const key = `${record.type}/${record.id}`;
-    const duplicate = recordsByKey.get(key);
-    if (!duplicate || record.updatedAt > duplicate.updatedAt) {
-      recordsByKey.set(key, record);
+    } else {
+      validRecords.push(record);
     }
   }
 
-  return {validRecords: [...recordsByKey.values()], rejectedRecords};
+  return {validRecords, rejectedRecords};
 }
