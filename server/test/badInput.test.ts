@@ -3,20 +3,25 @@ import supertest from 'supertest';
 import {describe, expect, test} from 'vitest';
 import {apiErrorSchema} from '../src/http/errors.js';
 import {MAX_BODY_BYTES} from '../src/http/validation.js';
+import {MAX_TIMESTAMP} from '../src/sync/fieldSchemas.js';
 import {createClient, getErrorSummary} from './support/client.js';
 import {
+  buildCounterTarget,
   buildDayGoal,
   buildFavourite,
+  buildReminderTime,
   buildRun,
   buildSession,
   buildSetting,
   buildTallies,
   buildTally,
+  buildTombstone,
 } from './support/records.js';
 import {setUpTestServer} from './support/testServer.js';
 
 const server = setUpTestServer();
 
+const TALLY = buildTally();
 const SIX_TIMES = ['01:00', '02:00', '03:00', '04:00', '05:00', '06:00'];
 
 const INVALID_RECORDS = {
@@ -35,26 +40,70 @@ const INVALID_RECORDS = {
     ['a count of 2^31', buildTally({count: 2 ** 31})],
     ['a fractional count', buildTally({count: 1.5})],
     ['a count in a string', buildTally({count: '1'})],
-    ['a stepIndex of 1000', buildTally({stepIndex: 1000})],
+    ['a stepIndex of 10^6', buildTally({stepIndex: 1e6})],
+    ['a negative segmentIndex', buildTally({segmentIndex: -1})],
+    ['a restoreIndex of 10^6', buildTally({restoreIndex: 1e6})],
+    [
+      'a lastTapAt above the maximum',
+      buildTally({lastTapAt: MAX_TIMESTAMP + 1}),
+    ],
+    ['a counter target of 0', buildCounterTarget('subhanallah', 0)],
+    ['a live record without data', {...buildTally(), data: undefined}],
     ['a colon in a deviceId', buildTally({deviceId: 'a:b'})],
     ['a goal of 100,001', buildSetting('dailyGoal', 100_001)],
     ['an unknown language', buildSetting('language', 'fr')],
     ['a time of 24:00', buildSetting('reminderTimes', ['24:00'])],
     ['a repeated time', buildSetting('reminderTimes', ['08:00', '08:00'])],
     ['six times', buildSetting('reminderTimes', SIX_TIMES)],
-    ['a tombstone without data', {...buildTally(), deleted: true, data: null}],
+    [
+      'a tombstone with null data',
+      {...buildTally(), deleted: true, data: null},
+    ],
   ],
   invalid_id: [
     ['an id that disagrees with data', {...buildTally(), id: buildTally().id}],
     ['a session id that is no UUID', {...buildSession(), id: 'session-1'}],
     ['an impossible dayGoal date', buildDayGoal('2026-13-01', 100)],
+    [
+      'an id without its segmentIndex',
+      {...TALLY, data: {...TALLY.data, segmentIndex: 1}},
+    ],
+    ['a reminder at 24:00', buildReminderTime('24:00')],
+    ...[
+      ':0',
+      ':01',
+      ':r0',
+      ':r1000000',
+      ':r1:2',
+      ':9007199254740992',
+      '\0',
+    ].map(suffix => [
+      `a tally tombstone with the suffix ${JSON.stringify(suffix)}`,
+      buildTombstone({...TALLY, id: TALLY.id + suffix}),
+    ]),
+    [
+      'a tally tombstone on 30 February',
+      buildTombstone(buildTally({date: '2026-02-30'})),
+    ],
+    [
+      'a tombstone of an unknown setting',
+      buildTombstone(buildSetting('theme')),
+    ],
+    [
+      'a tombstone with a malformed slug',
+      buildTombstone(buildFavourite('A b')),
+    ],
     ['NUL in an id', buildFavourite('a\0')],
     ['an unknown setting', buildSetting('theme', 'dark')],
   ],
   unknown_type: [['an unknown type', {...buildTally(), type: 'note'}]],
   invalid_record: [
     ['a negative updatedAt', buildTally({updatedAt: -1})],
-    ['an unsafe updatedAt', buildTally({updatedAt: 2 ** 53})],
+    [
+      'an updatedAt above the maximum',
+      buildTally({updatedAt: MAX_TIMESTAMP + 1}),
+    ],
+    ['a negative importAgeMs', {...buildTally(), importAgeMs: -1}],
     ['a missing deleted flag', {...buildTally(), deleted: undefined}],
   ],
 };
@@ -204,13 +253,29 @@ describe('request', () => {
   test.each([...INVALID_INTEGERS, undefined])(
     'requestedAt=%s gets 400',
     async requestedAt => {
-      const client = await server.signIn();
+      const client = (await server.signIn()).asVersion1();
 
-      const response = await client.deleteData(requestedAt);
+      const response = await client.deleteData({requestedAt});
 
       expect(getErrorSummary(response)).toEqual([400, 'invalid_request']);
     },
   );
+
+  test.each([
+    ['deletionId', 'abc'],
+    ['deletionId', undefined],
+    ['ageMs', '1.5'],
+    ['ageMs', ''],
+    ['notBefore', '-1'],
+    ['notBefore', undefined],
+  ])('%s=%s gets a 400 that names it', async (name, value) => {
+    const client = await server.signIn();
+
+    const response = await client.deleteData({[name]: value});
+
+    expect(getErrorSummary(response)).toEqual([400, 'invalid_request']);
+    expect(response.body.message).toMatch(new RegExp(`^${name}: `));
+  });
 
   test.each(['/auth/apple', '/auth/refresh', '/auth/sign-out'])(
     '%s without a body gets 400',

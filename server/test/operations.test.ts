@@ -72,7 +72,7 @@ describe('database outage', () => {
 
   test.each([
     ['push', client => client.pushRecords(buildTallies(1)), 200],
-    ['transaction', client => client.deleteData(server.time), 204],
+    ['transaction', client => client.deleteData(), 200],
   ])(
     'a %s whose connection drops gets 503, and its retry succeeds',
     async (_, sendRequest, expectedStatus) => {

@@ -103,6 +103,7 @@ describe('push', () => {
       records: [],
       cursor,
       hasMore: false,
+      serverTime: server.time,
     });
   });
 
@@ -157,7 +158,7 @@ describe('push', () => {
     expect(await client.pullAllRecords()).toEqual([tombstone]);
   });
 
-  test.each([0, Number.MAX_SAFE_INTEGER])(
+  test.each([0, Date.UTC(9000, 0, 1)])(
     'updatedAt %d is stored whatever the server time',
     async updatedAt => {
       const client = await server.signIn();
@@ -199,6 +200,7 @@ describe('pull', () => {
       records: [],
       cursor: 0,
       hasMore: false,
+      serverTime: server.time,
     });
   });
 

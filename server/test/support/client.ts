@@ -1,10 +1,15 @@
+import {randomUUID} from 'node:crypto';
 import supertest from 'supertest';
 import {pullResponseSchema} from '../../src/sync/schemas.js';
 
+const VERSION_2_HEADERS = {'Dhakir-Protocol-Version': '2'};
+
 /** One device's calls to the server at `url`, with the tokens and epoch of `session`. */
-export function createClient(url, session) {
-  const sendRequest = (method, path) =>
-    supertest(url)[method](path).auth(session.accessToken, {type: 'bearer'});
+export function createClient(url, session, headers = VERSION_2_HEADERS) {
+  const sendRequest = (method, path) => {
+    const request = supertest(url)[method](path);
+    return request.auth(session.accessToken, {type: 'bearer'}).set(headers);
+  };
 
   const pullPage = (since = 0) =>
     sendRequest('get', '/sync/pull').query({
@@ -14,6 +19,7 @@ export function createClient(url, session) {
 
   return {
     session,
+    asVersion1: () => createClient(url, session, {}),
     sendRequest,
     pullPage,
     pushRecords: records =>
@@ -21,14 +27,19 @@ export function createClient(url, session) {
         dataEpoch: session.dataEpoch,
         records,
       }),
-    pushBytes: (bytes, headers = {}) =>
+    pushBytes: (bytes, bodyHeaders = {}) =>
       sendRequest('post', '/sync/push')
         .type('json')
-        .set(headers)
+        .set(bodyHeaders)
         .serialize(body => body)
         .send(bytes),
-    deleteData: requestedAt =>
-      sendRequest('delete', '/me/data').query({requestedAt}),
+    deleteData: (query = {}) =>
+      sendRequest('delete', '/me/data').query({
+        deletionId: randomUUID(),
+        ageMs: 0,
+        notBefore: 0,
+        ...query,
+      }),
     deleteAccount: () => sendRequest('delete', '/me'),
     refreshSession: (refreshToken = session.refreshToken) =>
       supertest(url).post('/auth/refresh').send({refreshToken}),

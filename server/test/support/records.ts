@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {formatTallyId} from '../../src/sync/tallyId.js';
 
 const DEVICE_ID = 'device-a';
 
@@ -49,8 +50,13 @@ export function buildTally({updatedAt = 1, ...overrides} = {}) {
     lastTapAt: 1,
     ...overrides,
   };
-  const id = `${data.parentId}:${data.stepIndex}:${data.deviceId}:${data.date}`;
-  return {type: 'tally', id, updatedAt, deleted: false, data};
+  return {
+    type: 'tally',
+    id: formatTallyId(data),
+    updatedAt,
+    deleted: false,
+    data,
+  };
 }
 
 export function buildTallies(count) {
@@ -74,4 +80,22 @@ export function buildFavourite(dhikrId) {
 
 export function buildSetting(id, value, updatedAt = 1) {
   return {type: 'setting', id, updatedAt, deleted: false, data: {value}};
+}
+
+export function buildReminderTime(time) {
+  return {...buildFavourite(time), type: 'reminderTime'};
+}
+
+export function buildCounterTarget(id, target) {
+  return {
+    type: 'counterTarget',
+    id,
+    updatedAt: 1,
+    deleted: false,
+    data: {target},
+  };
+}
+
+export function buildTombstone({type, id}, updatedAt = 2) {
+  return {type, id, updatedAt, deleted: true};
 }
