@@ -19,6 +19,7 @@ import RecoveryScreen from './src/screens/RecoveryScreen';
 const StartedApp: React.FC = () => {
   const {i18n, dependencies} = useServices();
   const language = useSettings(state => state.language);
+  const region = useSettings(state => state.region);
   const appearance = useSettings(state => state.device.appearance);
   const [hasRenderFailed, setHasRenderFailed] = useState(false);
   const handleRenderError = (error: unknown): void => {
@@ -26,7 +27,11 @@ const StartedApp: React.FC = () => {
     setHasRenderFailed(true);
   };
   return (
-    <AppFrame i18nInstance={i18n} language={language} appearance={appearance}>
+    <AppFrame
+      i18nInstance={i18n}
+      language={language}
+      region={region}
+      appearance={appearance}>
       <ErrorBoundary
         onError={handleRenderError}
         renderFallback={recover => (

@@ -1,4 +1,4 @@
-import type {Language} from '../model/settings/language';
+import type {Locale} from '../model/settings/locale';
 import {getWeekday, splitDate, type LocalDate} from '../utils/dates';
 import {toHijriDate} from '../utils/hijri';
 import {getMonthEnd} from '../utils/months';
@@ -8,51 +8,58 @@ import {localizeDigits} from './formatNumber';
 function joinWeekday(
   weekday: string,
   dateText: string,
-  language: Language,
+  locale: Locale,
 ): string {
   const text =
-    language === 'tr' ? `${dateText} ${weekday}` : `${weekday} ${dateText}`;
-  return localizeDigits(text, language);
+    locale.language === 'tr'
+      ? `${dateText} ${weekday}`
+      : `${weekday} ${dateText}`;
+  return localizeDigits(text, locale);
 }
 
-/** For example "Sun 10 Jan". */
-export function formatShortDate(date: LocalDate, language: Language): string {
-  const {shortWeekdays, shortMonths} = CALENDAR_NAMES[language];
-  const {month, day} = splitDate(date);
-  const dateText = `${day} ${shortMonths[month - 1]}`;
-  return joinWeekday(shortWeekdays[getWeekday(date)], dateText, language);
+/** For example "Sun 10 Jan", or "Sun 10 Jan 2027" with `includesYear`. */
+export function formatShortDate(
+  date: LocalDate,
+  locale: Locale,
+  {includesYear = false} = {},
+): string {
+  const {shortWeekdays, shortMonths} = CALENDAR_NAMES[locale.language];
+  const {year, month, day} = splitDate(date);
+  const yearText = includesYear ? ` ${year}` : '';
+  const dateText = `${day} ${shortMonths[month - 1]}${yearText}`;
+  return joinWeekday(shortWeekdays[getWeekday(date)], dateText, locale);
 }
 
 /** For example "Sunday 10 January 2027". */
-export function formatLongDate(date: LocalDate, language: Language): string {
-  const {weekdays, months} = CALENDAR_NAMES[language];
+export function formatLongDate(date: LocalDate, locale: Locale): string {
+  const {weekdays, months} = CALENDAR_NAMES[locale.language];
   const {year, month, day} = splitDate(date);
   const dateText = `${day} ${months[month - 1]} ${year}`;
-  return joinWeekday(weekdays[getWeekday(date)], dateText, language);
+  return joinWeekday(weekdays[getWeekday(date)], dateText, locale);
 }
 
 /** For example "2 Sha‘ban 1448". */
-export function formatHijriDate(date: LocalDate, language: Language): string {
+export function formatHijriDate(date: LocalDate, locale: Locale): string {
   const {year, month, day} = toHijriDate(date);
-  const monthName = CALENDAR_NAMES[language].hijriMonths[month - 1];
-  return localizeDigits(`${day} ${monthName} ${year}`, language);
+  const monthName = CALENDAR_NAMES[locale.language].hijriMonths[month - 1];
+  return localizeDigits(`${day} ${monthName} ${year}`, locale);
 }
 
 /** For example "January 2027". */
-export function formatMonth(date: LocalDate, language: Language): string {
+export function formatMonth(date: LocalDate, locale: Locale): string {
   const {year, month} = splitDate(date);
   return localizeDigits(
-    `${CALENDAR_NAMES[language].months[month - 1]} ${year}`,
-    language,
+    `${CALENDAR_NAMES[locale.language].months[month - 1]} ${year}`,
+    locale,
   );
 }
 
 /** The Hijri months that a month spans, for example "Rajab – Sha‘ban 1448". */
 export function formatHijriMonths(
   monthStart: LocalDate,
-  language: Language,
+  locale: Locale,
 ): string {
-  const {hijriMonths} = CALENDAR_NAMES[language];
+  const {hijriMonths} = CALENDAR_NAMES[locale.language];
   const first = toHijriDate(monthStart);
   const last = toHijriDate(getMonthEnd(monthStart));
   const firstYear = first.year === last.year ? '' : ` ${first.year}`;
@@ -61,20 +68,24 @@ export function formatHijriMonths(
     first.month === last.month
       ? lastText
       : `${hijriMonths[first.month - 1]}${firstYear} – ${lastText}`;
-  return localizeDigits(text, language);
+  return localizeDigits(text, locale);
 }
 
-/** For example "20:30" or "8:30 PM". */
+/** For example "20:30", "8:30 PM" or, in Turkish, "ÖS 8:30". */
 export function formatTimeOfDay(
   minuteOfDay: number,
-  language: Language,
+  locale: Locale,
   uses24HourClock: boolean,
 ): string {
   const hour = Math.floor(minuteOfDay / 60);
   const minute = String(minuteOfDay % 60).padStart(2, '0');
-  const dayPeriod = CALENDAR_NAMES[language].dayPeriods[hour < 12 ? 0 : 1];
-  const text = uses24HourClock
-    ? `${String(hour).padStart(2, '0')}:${minute}`
-    : `${hour % 12 || 12}:${minute}\u00a0${dayPeriod}`;
-  return localizeDigits(text, language);
+  if (uses24HourClock) {
+    return localizeDigits(`${String(hour).padStart(2, '0')}:${minute}`, locale);
+  }
+  const time = localizeDigits(`${hour % 12 || 12}:${minute}`, locale);
+  const dayPeriod =
+    CALENDAR_NAMES[locale.language].dayPeriods[hour < 12 ? 0 : 1];
+  return locale.language === 'tr'
+    ? `${dayPeriod}\u00a0${time}`
+    : `${time}\u00a0${dayPeriod}`;
 }

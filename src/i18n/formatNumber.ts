@@ -1,18 +1,27 @@
-import type {Language} from '../model/settings/language';
+import type {Locale} from '../model/settings/locale';
 import {toArabicIndicDigits} from '../utils/digits';
 
-const GROUP_SEPARATORS: Record<Language, string> = {en: ',', tr: '.', ar: '٬'};
+/** The Arabic-Indic zero is a dot, which looks like a blank when it is alone. */
+const ARABIC_ZERO_WORD = 'صفر';
 
 /** Hermes on iOS ignores numbering systems, so digits are mapped here. */
-export function localizeDigits(text: string, language: Language): string {
-  return language === 'ar' ? toArabicIndicDigits(text) : text;
+export function localizeDigits(text: string, locale: Locale): string {
+  return locale.numberingSystem === 'arab' ? toArabicIndicDigits(text) : text;
 }
 
 /** Formats the integer `value` with grouped digits. */
-export function formatNumber(value: number, language: Language): string {
+export function formatNumber(value: number, locale: Locale): string {
+  if (value === 0 && locale.numberingSystem === 'arab') {
+    return ARABIC_ZERO_WORD;
+  }
   const grouped = String(value).replace(
     /\B(?=(\d{3})+$)/g,
-    GROUP_SEPARATORS[language],
+    locale.groupSeparator,
   );
-  return localizeDigits(grouped, language);
+  return localizeDigits(grouped, locale);
+}
+
+/** Formats `value` for a text field: ungrouped, so that any edit stays valid. */
+export function formatEditableNumber(value: number, locale: Locale): string {
+  return localizeDigits(String(value), locale);
 }

@@ -1,3 +1,4 @@
+import {getLocale} from '../model/settings/locale';
 import {createI18n} from './createI18n';
 import {getDayTitle} from './titles';
 
@@ -8,8 +9,8 @@ describe('getDayTitle', () => {
     ['2027-01-08', 'Fri 8 Jan'],
     ['2026-12-31', 'Thu 31 Dec 2026'],
   ])('titles %s as "%s"', (date, expectedTitle) => {
-    expect(getDayTitle(date, '2027-01-10', createI18n('en').t, 'en')).toBe(
-      expectedTitle,
-    );
+    expect(
+      getDayTitle(date, '2027-01-10', createI18n('en').t, getLocale('en')),
+    ).toBe(expectedTitle);
   });
 });

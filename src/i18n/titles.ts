@@ -3,11 +3,12 @@ import {findDhikr} from '../model/collection/catalogue';
 import type {CounterKey} from '../model/counter/counter';
 import type {Dhikr} from '../model/collection/dhikr';
 import type {Language} from '../model/settings/language';
+import type {Locale} from '../model/settings/locale';
 import type {SequenceRun} from '../model/sync/records';
 import {isAfterPrayerRoutine, isRoutineId} from '../model/routine/routines';
 import {addDays, splitDate, type LocalDate} from '../utils/dates';
 import {formatShortDate} from './formatDate';
-import {localizeDigits} from './formatNumber';
+import {isolateText} from './textDirection';
 
 /** Returns the user's label, else the dhikr's title, else "Free dhikr". */
 export function getCounterTitle(
@@ -16,7 +17,9 @@ export function getCounterTitle(
   language: Language,
 ): string {
   if (dhikrId === null) {
-    return label ?? t('counter.freeDhikr');
+    return label === null
+      ? t('counter.freeDhikr')
+      : isolateText(label, language);
   }
   return findDhikr(dhikrId)?.titles[language] ?? t('counter.unknownDhikr');
 }
@@ -74,7 +77,7 @@ export function getDayTitle(
   date: LocalDate,
   today: LocalDate,
   t: TFunction,
-  language: Language,
+  locale: Locale,
 ): string {
   if (date === today) {
     return t('common.today');
@@ -82,12 +85,6 @@ export function getDayTitle(
   if (date === addDays(today, -1)) {
     return t('common.yesterday');
   }
-  const shortDate = formatShortDate(date, language);
-  const {year} = splitDate(date);
-  return year === splitDate(today).year
-    ? shortDate
-    : t('history.dateWithYear', {
-        date: shortDate,
-        year: localizeDigits(String(year), language),
-      });
+  const includesYear = splitDate(date).year !== splitDate(today).year;
+  return formatShortDate(date, locale, {includesYear});
 }

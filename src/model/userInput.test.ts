@@ -5,6 +5,7 @@ it.each([
   '1,000',
   '1.000',
   '1 000',
+  '1’000',
   '١٬٠٠٠',
   '۱۰۰۰',
   '\u200f١٠٠٠',
@@ -14,9 +15,24 @@ it.each([
 });
 
 it.each([
+  '1,0000',
+  '1.0000',
+  '100 00',
+  '1,0,000',
+  '10,000,',
+  '١٬٠٠٠٠',
+  '١٠٠٬٠٠',
+  '١،٠٠٠٠',
+  '١٬٠٠٠0',
+])('reads "%s", whose separator is out of position, as 10000', text => {
+  expect(parseAmount(text)).toEqual({isValid: true, value: 10000});
+});
+
+it.each([
   ['', 'amountRequired'],
   ['1,5', 'amountNotWhole'],
   ['١٫٥', 'amountNotWhole'],
+  ['1,000.50', 'amountNotWhole'],
   ['1e3', 'amountNotWhole'],
   ['0.500', 'amountNotWhole'],
   ['-5', 'amountOutOfRange'],

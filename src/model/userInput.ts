@@ -15,17 +15,23 @@ export type ParsedInput<Value> =
 
 // Arabic keyboards and pasted text carry invisible direction marks.
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-const PLAIN_INTEGER = /^-?\d+$/;
-const GROUPED_INTEGER = /^[1-9]\d{0,2}([,.\s٬،]\d{3})+$/;
+/** Separators that never mark a fraction. */
+const GROUP_SEPARATORS = /[\s٬'’]/g;
+/** Digits, with either commas or full stops in any position. */
+const GROUPED_INTEGER = /^-?\d([\d,،]*|[\d.]*)$/;
+/** "1.5" and "0,500" are fractions, not 15 and 500. */
+const DECIMAL_FRACTION = /^\d+[,،.]\d{1,2}$|^0+[,،.]/;
 const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}]/u;
 
 /** Parses a goal, target or count typed in Latin, Arabic or Persian digits. */
 export function parseAmount(text: string): ParsedInput<number> {
-  const digits = toLatinDigits(text).replace(DIRECTION_MARKS, '').trim();
+  const digits = toLatinDigits(text)
+    .replace(DIRECTION_MARKS, '')
+    .replace(GROUP_SEPARATORS, '');
   if (digits === '') {
     return {isValid: false, errorCode: 'amountRequired'};
   }
-  if (!PLAIN_INTEGER.test(digits) && !GROUPED_INTEGER.test(digits)) {
+  if (!GROUPED_INTEGER.test(digits) || DECIMAL_FRACTION.test(digits)) {
     return {isValid: false, errorCode: 'amountNotWhole'};
   }
   const value = Number(digits.replace(/[^\d-]/g, ''));

@@ -6,6 +6,7 @@ export interface TimePickerProps {
   onChange: (value: string) => void;
   /** The interface language, such as `tr`. */
   language: string;
+  numberingSystem: 'latn' | 'arab';
   colorScheme: 'light' | 'dark';
   accessibilityLabel: string;
 }

@@ -23,7 +23,7 @@ import type {RootScreenProps} from '../navigation/routes';
 const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
   const {date} = route.params;
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const today = useToday();
   const dayEntries = useDayEntries(date);
   const deleteEntry = useDeleteEntry(date);
@@ -32,7 +32,7 @@ const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
 
   return (
     <StackScreen
-      title={getDayTitle(date, today, t, language)}
+      title={getDayTitle(date, today, t, locale)}
       footer={
         <Button
           title={t('history.entry.title')}
@@ -94,7 +94,7 @@ const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
           message={t('history.deletion.message', {
             value: entryToDelete.count,
             title: entryToDelete.title,
-            date: formatLongDate(date, language),
+            date: formatLongDate(date, locale),
           })}
           confirmTitle={t('history.deletion.confirm', {
             value: entryToDelete.count,

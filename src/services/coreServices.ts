@@ -129,12 +129,13 @@ export async function createCoreServices(
   }
 
   await loadStores(RECORD_TYPES);
+  const {language, region} = stores.settingsStore.getState();
   return {
     ...context,
     ...identity,
     ...stores,
     events,
-    i18n: createI18n(stores.settingsStore.getState().language),
+    i18n: createI18n(language, region),
     timeStore,
     saveStatusStore,
     reminderStore: createReminderStore(),

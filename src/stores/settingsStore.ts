@@ -1,5 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 import {selectLanguage} from '../model/settings/language';
+import {selectRegion} from '../model/settings/locale';
 import {
   DEFAULT_DAILY_GOAL,
   DEFAULT_REMINDER_TIMES,
@@ -12,6 +13,8 @@ import type {Reloadable, StoreContext} from './storeContext';
 export interface SettingsState extends SyncedSettings, Reloadable {
   /** False until the user has chosen a goal on any device. */
   hasChosenGoal: boolean;
+  /** Decides the digits of the Arabic interface. */
+  region: string;
   device: DeviceSettings;
 }
 
@@ -28,6 +31,10 @@ export function createSettingsStore(
   return createStore<SettingsState>(set => ({
     ...getDefaults(),
     hasChosenGoal: false,
+    region: selectRegion(
+      deviceLocale.getLanguageTags(),
+      deviceLocale.getRegion(),
+    ),
     device: deviceSettings,
 
     recordTypes: ['setting'],

@@ -25,11 +25,11 @@ interface ImportChangesProps {
 
 const ImportChanges: React.FC<ImportChangesProps> = ({summary}) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {language, locale} = useTheme();
   const {changedDates, changedSettingNames} = summary;
   const dateRange = changedDates
     .filter((_, index) => index === 0 || index === changedDates.length - 1)
-    .map(date => formatLongDate(date, language))
+    .map(date => formatLongDate(date, locale))
     .join(' –\n');
   const settingTitles = joinPhrases(
     changedSettingNames.map(name => t(SETTING_TITLE_KEYS[name])),
@@ -47,7 +47,7 @@ const ImportChanges: React.FC<ImportChangesProps> = ({summary}) => {
         icon={icon}
         title={title}
         caption={caption}
-        value={formatNumber(value, language)}
+        value={formatNumber(value, locale)}
       />
     );
 

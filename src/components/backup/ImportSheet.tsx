@@ -28,9 +28,9 @@ const ImportSheet: React.FC<ImportSheetProps> = ({
   onClose,
 }) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const {clock} = useServices().dependencies;
-  const date = formatLongDate(toLocalDate(backup.exportedAt, clock), language);
+  const date = formatLongDate(toLocalDate(backup.exportedAt, clock), locale);
   const isImporting = state.status === 'running';
   return (
     <Sheet

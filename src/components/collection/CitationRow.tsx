@@ -15,12 +15,12 @@ interface CitationRowProps {
 
 const CitationRow: React.FC<CitationRowProps> = ({citation}) => {
   const {t} = useTranslation();
-  const {language, direction} = useTheme();
+  const {locale, direction} = useTheme();
   const {collection, number, grade, gradedBy} = citation;
   // Without the space, "2:285-286" is reordered in right-to-left text.
   const numberText = localizeDigits(
     direction === 'rtl' ? number.replace(':', ': ') : number,
-    language,
+    locale,
   );
   return (
     <View accessible style={styles.row}>

@@ -15,11 +15,11 @@ interface DhikrCountsProps {
 
 const DhikrCounts: React.FC<DhikrCountsProps> = ({todayCount, totalCount}) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const isLargeText = useLargeText();
   const counts = [
-    {label: t('common.today'), text: formatNumber(todayCount, language)},
-    {label: t('collection.total'), text: formatNumber(totalCount, language)},
+    {label: t('common.today'), text: formatNumber(todayCount, locale)},
+    {label: t('collection.total'), text: formatNumber(totalCount, locale)},
   ];
   return (
     <View style={[styles.counts, !isLargeText && styles.row]}>

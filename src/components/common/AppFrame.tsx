@@ -23,6 +23,7 @@ const RootView: React.FC<React.PropsWithChildren> = ({children}) => {
 interface AppFrameProps extends React.PropsWithChildren {
   i18nInstance: i18n;
   language: Language;
+  region?: string;
   appearance: Appearance;
 }
 
@@ -30,11 +31,12 @@ interface AppFrameProps extends React.PropsWithChildren {
 const AppFrame: React.FC<AppFrameProps> = ({
   i18nInstance,
   language,
+  region,
   appearance,
   children,
 }) => (
   <I18nextProvider i18n={i18nInstance}>
-    <ThemeProvider language={language} appearance={appearance}>
+    <ThemeProvider language={language} region={region} appearance={appearance}>
       <RootView>{children}</RootView>
     </ThemeProvider>
   </I18nextProvider>

@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {formatNumber} from '../../i18n/formatNumber';
+import {formatEditableNumber, formatNumber} from '../../i18n/formatNumber';
 import {parseAmount} from '../../model/userInput';
 import {spacing} from '../../theme/spacing';
 import Chip from './Chip';
@@ -18,7 +18,7 @@ interface NumberFieldProps extends TextFieldProps {
 
 const NumberField: React.FC<NumberFieldProps> = ({presets, ...fieldProps}) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const amount = parseAmount(fieldProps.value);
   return (
     <View style={styles.field}>
@@ -33,10 +33,10 @@ const NumberField: React.FC<NumberFieldProps> = ({presets, ...fieldProps}) => {
         {presets.map(preset => (
           <Chip
             key={preset}
-            title={formatNumber(preset, language)}
+            title={formatNumber(preset, locale)}
             isSelected={amount.isValid && amount.value === preset}
             onPress={() =>
-              fieldProps.onChangeText(formatNumber(preset, language))
+              fieldProps.onChangeText(formatEditableNumber(preset, locale))
             }
           />
         ))}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useInputField} from '../../hooks/common/useInputField';
 import {useSubmission} from '../../hooks/common/useSubmission';
-import {formatNumber} from '../../i18n/formatNumber';
+import {formatEditableNumber} from '../../i18n/formatNumber';
 import type {ParsedInput} from '../../model/userInput';
 import Banner from './Banner';
 import Button from './Button';
@@ -31,10 +31,10 @@ function NumberSheet<Value extends number | null>({
   ...fieldProps
 }: NumberSheetProps<Value>): React.ReactNode {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const field = useInputField(
     parseText,
-    initialValue === null ? '' : formatNumber(initialValue, language),
+    initialValue === null ? '' : formatEditableNumber(initialValue, locale),
   );
   const {submit, isPending, hasFailed} = useSubmission(onClose);
 

@@ -4,7 +4,7 @@ import {formatNumber} from '../../i18n/formatNumber';
 import AppText, {type AppTextProps} from './AppText';
 
 // `maxSize` is a fraction of the ring's size; the widest digit and the vertical
-// margin are fractions of the font size. Arabic digits are small in a tall line.
+// margin are fractions of the font size. Arabic-Indic digits are small in a tall line.
 const LATIN_METRICS = {maxSize: 0.27, digitWidth: 0.72, margin: 0};
 const ARABIC_METRICS = {maxSize: 0.3, digitWidth: 0.62, margin: -0.18};
 
@@ -19,10 +19,10 @@ const RingNumber: React.FC<RingNumberProps> = ({
   ringSize,
   ...textProps
 }) => {
-  const {language} = useTheme();
-  const text = formatNumber(value, language);
+  const {locale} = useTheme();
+  const text = formatNumber(value, locale);
   const {maxSize, digitWidth, margin} =
-    language === 'ar' ? ARABIC_METRICS : LATIN_METRICS;
+    locale.numberingSystem === 'arab' ? ARABIC_METRICS : LATIN_METRICS;
   const fontSize = Math.min(
     ringSize * maxSize,
     (ringSize * 0.7) / (text.length * digitWidth),

@@ -24,7 +24,7 @@ interface CountRingProps {
 /** Takes the height that the text above it leaves, within limits. */
 const CountRing: React.FC<CountRingProps> = ({count, target, onTap}) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const {width, height} = useWindowDimensions();
   const maxSize = Math.min(MAX_RING_SIZE, width * 0.81);
   const [size, setSize] = useState(maxSize);
@@ -35,7 +35,7 @@ const CountRing: React.FC<CountRingProps> = ({count, target, onTap}) => {
   const isLaterRound = target !== null && roundNumber > 1;
   const spokenValue =
     target === null || isLaterRound
-      ? formatNumber(count, language)
+      ? formatNumber(count, locale)
       : t('common.countOfTotal', {value: count, total: target});
 
   return (

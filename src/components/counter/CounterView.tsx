@@ -19,7 +19,7 @@ import TapArea from './TapArea';
 /** The counter that the counter store has open. */
 const CounterView: React.FC = () => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {language, locale} = useTheme();
   const {counterStore} = useServices();
   const dhikrId = useFocusedStore(counterStore, ({counter}) => counter.dhikrId);
   const label = useFocusedStore(counterStore, ({counter}) => counter.label);
@@ -36,7 +36,7 @@ const CounterView: React.FC = () => {
 
   const countTap = (): void =>
     playCue(counterStore.getState().addTap(), () =>
-      formatNumber(counterStore.getState().counter.count, language),
+      formatNumber(counterStore.getState().counter.count, locale),
     );
   const undoTap = (): void => {
     counterStore.getState().undoTap();

@@ -6,6 +6,7 @@ import {useInputField} from '../../hooks/common/useInputField';
 import {useScreenQuery} from '../../hooks/common/useScreenQuery';
 import {useSubmission} from '../../hooks/common/useSubmission';
 import {formatNumber} from '../../i18n/formatNumber';
+import {getCounterTitle} from '../../i18n/titles';
 import {parseLabel} from '../../model/userInput';
 import {loadGeneralCounters} from '../../services/db/counterRepository';
 import Banner from '../common/Banner';
@@ -27,7 +28,7 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
   onClose,
 }) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {language, locale} = useTheme();
   const {openCounter, openNamedCounter} = useServices().counterStore.getState();
   const query = useScreenQuery(loadGeneralCounters);
   const field = useInputField(parseLabel);
@@ -78,8 +79,8 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
                 ].map(({label, count}) => (
                   <OptionRow
                     key={label ?? ''}
-                    title={label ?? t('counter.freeDhikr')}
-                    value={formatNumber(count, language)}
+                    title={getCounterTitle({dhikrId: null, label}, t, language)}
+                    value={formatNumber(count, locale)}
                     isSelected={label === currentLabel}
                     onPress={() =>
                       submit(() => openCounter({dhikrId: null, label}))

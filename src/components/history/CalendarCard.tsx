@@ -37,7 +37,7 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
   onSelectDate,
 }) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {language, locale} = useTheme();
   const firstWeekday = getFirstWeekday(
     useServices().dependencies.deviceLocale.getRegion(),
   );
@@ -51,7 +51,7 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
 
   const showMonth = (date: LocalDate): void => {
     setPagedDate(date < getMonthStart(today) ? date : undefined);
-    AccessibilityInfo.announceForAccessibility(formatMonth(date, language));
+    AccessibilityInfo.announceForAccessibility(formatMonth(date, locale));
   };
   return (
     <Card style={styles.card}>
@@ -64,10 +64,10 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
         />
         <View style={styles.fill}>
           <AppText role="heading" variant="bodyStrong" align="center">
-            {formatMonth(monthStart, language)}
+            {formatMonth(monthStart, locale)}
           </AppText>
           <AppText variant="caption" color="textSecondary" align="center">
-            {formatHijriMonths(monthStart, language)}
+            {formatHijriMonths(monthStart, locale)}
           </AppText>
         </View>
         <IconButton

@@ -28,18 +28,18 @@ const CalendarDay: React.FC<CalendarDayProps> = ({
   onPress,
 }) => {
   const {t} = useTranslation();
-  const {colors, language} = useTheme();
+  const {colors, locale} = useTheme();
   const isFuture = date > today;
   const level = isFuture ? 'empty' : getHeatLevel(day);
   const {fill, text} = HEAT_COLORS[level];
   const dayNumber = (
     <AppText
       variant="small"
-      fontSize={language === 'ar' ? 15 : 13}
+      fontSize={locale.numberingSystem === 'arab' ? 15 : 13}
       color={text}
       align="center"
       isCompact>
-      {formatNumber(splitDate(date).day, language)}
+      {formatNumber(splitDate(date).day, locale)}
     </AppText>
   );
   if (isFuture) {
@@ -53,7 +53,7 @@ const CalendarDay: React.FC<CalendarDayProps> = ({
   return (
     <Touchable
       aria-label={t(`history.spoken.${isToday ? 'today' : 'day'}`, {
-        date: formatLongDate(date, language),
+        date: formatLongDate(date, locale),
         status: describeDayTotal(day, t),
       })}
       onPress={onPress}

@@ -19,7 +19,7 @@ const DayChoice: React.FC<DayChoiceProps> = ({
   onOpenCalendar,
 }) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const today = useToday();
   const recentDates = [today, addDays(today, -1)];
   const isOtherDay = !recentDates.includes(date);
@@ -28,7 +28,7 @@ const DayChoice: React.FC<DayChoiceProps> = ({
       {recentDates.map(recentDate => (
         <Chip
           key={recentDate}
-          title={getDayTitle(recentDate, today, t, language)}
+          title={getDayTitle(recentDate, today, t, locale)}
           isSelected={recentDate === date}
           onPress={() => onSelectDate(recentDate)}
         />
@@ -36,7 +36,7 @@ const DayChoice: React.FC<DayChoiceProps> = ({
       <Chip
         title={
           isOtherDay
-            ? getDayTitle(date, today, t, language)
+            ? getDayTitle(date, today, t, locale)
             : t('history.entry.otherDay')
         }
         isSelected={isOtherDay}

@@ -37,9 +37,9 @@ const DayRow: React.FC<DayRowProps> = ({
   onSelectDate,
 }) => {
   const {t} = useTranslation();
-  const {colors, language} = useTheme();
+  const {colors, language, locale} = useTheme();
   const isLargeText = useLargeText();
-  const title = getDayTitle(day.date, today, t, language);
+  const title = getDayTitle(day.date, today, t, locale);
   const caption = joinPhrases(
     COUNT_NAMES.filter(name => day[name] > 0).map(name =>
       t(`history.days.${name}`, {count: day[name]}),

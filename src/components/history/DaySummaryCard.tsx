@@ -21,7 +21,7 @@ interface DaySummaryCardProps {
 
 const DaySummaryCard: React.FC<DaySummaryCardProps> = ({day}) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const isLargeText = useLargeText();
   return (
     <Card style={[styles.card, !isLargeText && styles.sideBySide]}>
@@ -46,10 +46,10 @@ const DaySummaryCard: React.FC<DaySummaryCardProps> = ({day}) => {
       <View style={[styles.details, !isLargeText && styles.fill]}>
         <View>
           <AppText variant="bodyStrong">
-            {formatLongDate(day.date, language)}
+            {formatLongDate(day.date, locale)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {formatHijriDate(day.date, language)}
+            {formatHijriDate(day.date, locale)}
           </AppText>
         </View>
         {isGoalMet(day) && <Tag title={t('common.goalReached')} />}

@@ -31,7 +31,7 @@ const EntryRow: React.FC<EntryRowProps> = ({
   deletion,
 }) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const isLargeText = useLargeText();
   const variant = isNested ? 'caption' : 'bodyStrong';
   const color = isNested ? 'textSecondary' : 'text';
@@ -51,7 +51,7 @@ const EntryRow: React.FC<EntryRowProps> = ({
           )}
         </View>
         <AppText variant={variant} color={color}>
-          {formatNumber(count, language)}
+          {formatNumber(count, locale)}
         </AppText>
       </View>
       <View style={styles.action}>

@@ -24,7 +24,7 @@ interface InsightsCardProps {
 
 const InsightsCard: React.FC<InsightsCardProps> = ({overview}) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {language, locale} = useTheme();
   const isNarrow = useWindowDimensions().width < MIN_THREE_COLUMN_WIDTH;
   const gridColumnCount = isNarrow ? 2 : 3;
   const columnCount = useLargeText() ? 1 : gridColumnCount;
@@ -42,7 +42,7 @@ const InsightsCard: React.FC<InsightsCardProps> = ({overview}) => {
       {insights.map(([name, value]) => {
         const label = t(`history.insights.${name}`);
         const isNumber = typeof value === 'number';
-        const text = isNumber ? formatNumber(value, language) : value;
+        const text = isNumber ? formatNumber(value, locale) : value;
         return (
           <View
             key={name}

@@ -20,7 +20,7 @@ interface RecentDaysChartProps {
 /** A bar for each day's total, under a line at that day's goal. */
 const RecentDaysChart: React.FC<RecentDaysChartProps> = ({days}) => {
   const {t} = useTranslation();
-  const {colors, language} = useTheme();
+  const {colors, locale} = useTheme();
   const highest = Math.max(...days.map(day => day.total));
   const scale = PLOT_HEIGHT / Math.max(highest, ...days.map(day => day.goal));
   const goalColor = {backgroundColor: colors.highlight};
@@ -71,7 +71,7 @@ const RecentDaysChart: React.FC<RecentDaysChartProps> = ({days}) => {
       </View>
       <View style={styles.captions}>
         <AppText variant="small" color="textSecondary" isCompact>
-          {formatShortDate(days[0].date, language)}
+          {formatShortDate(days[0].date, locale)}
         </AppText>
         <View style={styles.legend}>
           <View style={[styles.legendLine, goalColor]} />

@@ -24,7 +24,7 @@ const SUGGESTED_GOALS = [
 /** Shown until the user chooses a goal or dismisses the card. */
 const GoalCard: React.FC = () => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const isLargeText = useLargeText();
   const runAction = useRunAction();
   const services = useServices();
@@ -47,7 +47,7 @@ const GoalCard: React.FC = () => {
                 onPress={() => runAction(setDailyGoal(services, goal))}
                 style={[styles.goal, !isLargeText && styles.fill]}>
                 <AppText variant="title" fontSize={19} color="primary">
-                  {formatNumber(goal, language)}
+                  {formatNumber(goal, locale)}
                 </AppText>
                 <AppText variant="small" color="textSecondary" align="center">
                   {t(`home.goalCard.captions.${caption}`)}

@@ -17,11 +17,11 @@ const OVERSCROLL_HEIGHT = 1000;
 
 const HomeHeader: React.FC = () => {
   const {t} = useTranslation();
-  const {colors, language} = useTheme();
+  const {colors, language, locale} = useTheme();
   const today = useToday();
   const dates = [
-    formatHijriDate(today, language),
-    formatShortDate(today, language),
+    formatHijriDate(today, locale),
+    formatShortDate(today, locale),
   ];
   return (
     <View style={styles.header}>

@@ -21,7 +21,7 @@ interface TimeEditorProps {
 
 const TimeEditor: React.FC<TimeEditorProps> = ({edit, onChange, onSaved}) => {
   const {t} = useTranslation();
-  const {language, colorScheme} = useTheme();
+  const {language, locale, colorScheme} = useTheme();
   const {TimePicker} = useServices().dependencies;
   const {times, saveTime, removeTime} = useReminders();
   const {submit, isPending, hasFailed} = useSubmission(onSaved);
@@ -46,6 +46,7 @@ const TimeEditor: React.FC<TimeEditorProps> = ({edit, onChange, onSaved}) => {
         value={edit.time}
         onChange={changeTime}
         language={language}
+        numberingSystem={locale.numberingSystem}
         colorScheme={colorScheme}
         accessibilityLabel={t('reminders.times.picker')}
       />

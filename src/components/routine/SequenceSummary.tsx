@@ -25,7 +25,7 @@ const RING_SIZE = 196;
 
 const SequenceSummary: React.FC = () => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {language, locale} = useTheme();
   const navigation = useNavigation();
   const sequence = useFocusedStore(
     useServices().sequenceStore,
@@ -75,7 +75,7 @@ const SequenceSummary: React.FC = () => {
               value={
                 count === 0
                   ? t('sequence.skipped')
-                  : formatNumber(count, language)
+                  : formatNumber(count, locale)
               }
             />
           ))}

@@ -21,7 +21,7 @@ import StepDisplay from './StepDisplay';
 /** The unfinished sequence that the sequence store has open. */
 const SequenceView: React.FC = () => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {language, locale} = useTheme();
   const {sequenceStore} = useServices();
   const routineId = useFocusedStore(
     sequenceStore,
@@ -40,7 +40,7 @@ const SequenceView: React.FC = () => {
     }
     return step.count === 0
       ? getStepTitle(step.dhikr, language)
-      : formatNumber(step.count, language);
+      : formatNumber(step.count, locale);
   };
   const countTap = (): void => playCue(tap(), getAnnouncement);
   const undoTap = (): void => {

@@ -8,7 +8,7 @@ import ListRow from '../common/ListRow';
 
 const GoalRow: React.FC = () => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const dailyGoal = useSettings(state => state.dailyGoal);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -16,7 +16,7 @@ const GoalRow: React.FC = () => {
       <ListRow
         icon="flag-outline"
         title={t('settings.dailyGoal')}
-        value={formatNumber(dailyGoal, language)}
+        value={formatNumber(dailyGoal, locale)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <GoalSheet onClose={() => setIsSheetOpen(false)} />}

@@ -36,7 +36,7 @@ interface Reminders extends ReminderState {
 export function useReminders(): Reminders {
   const services = useServices();
   const {reminderStore, dependencies} = services;
-  const {language} = useTheme();
+  const {locale} = useTheme();
   const reminderState = useStore(reminderStore);
   const device = useSettings(state => state.device);
   const times = useSettings(state => state.reminderTimes);
@@ -56,7 +56,7 @@ export function useReminders(): Reminders {
     formatTime: time =>
       formatTimeOfDay(
         parseTimeOfDay(time),
-        language,
+        locale,
         dependencies.deviceLocale.uses24HourClock(),
       ),
   };

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
+import {useTheme} from '../../contexts/ThemeContext';
 import {formatShortDate, formatTimeOfDay} from '../../i18n/formatDate';
 import {getSyncStatus, type SyncStatus} from '../../model/sync/syncStatus';
 import type {SyncState} from '../../stores/syncStore';
@@ -29,7 +30,7 @@ export function useSyncStatus(): {status: SyncStatus; title: string} {
 export function useLastSyncTime(): string | undefined {
   const {dependencies, timeStore} = useServices();
   const {clock, deviceLocale} = dependencies;
-  const language = useSettings(state => state.language);
+  const {locale} = useTheme();
   const today = useFocusedStore(timeStore, state => state.today);
   const syncedAt = useSync(state => state.account?.lastSyncedAt ?? null);
   if (syncedAt === null) {
@@ -38,8 +39,8 @@ export function useLastSyncTime(): string | undefined {
   const date = toLocalDate(syncedAt, clock);
   const time = formatTimeOfDay(
     getMinuteOfDay(syncedAt, clock),
-    language,
+    locale,
     deviceLocale.uses24HourClock(),
   );
-  return date === today ? time : `${formatShortDate(date, language)} ${time}`;
+  return date === today ? time : `${formatShortDate(date, locale)} ${time}`;
 }

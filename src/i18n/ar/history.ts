@@ -1,7 +1,6 @@
 import type {Translation} from '../translation';
 
 export const history: Translation<'history', 'ar'> = {
-  dateWithYear: '{{date}} {{year}}',
   empty: {
     title: 'لم يُسجَّل ذكر بعد',
     message: 'ستجد هنا أيامك ومداومتك ومجموع أذكارك حين تبدأ العدّ.',

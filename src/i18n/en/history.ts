@@ -1,5 +1,4 @@
 export const history = {
-  dateWithYear: '{{date}} {{year}}',
   empty: {
     title: 'No remembrance recorded yet',
     message: 'Your days, streaks and totals will gather here as you count.',

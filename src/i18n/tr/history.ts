@@ -1,7 +1,6 @@
 import type {Translation} from '../translation';
 
 export const history: Translation<'history', 'tr'> = {
-  dateWithYear: '{{date}}, {{year}}',
   empty: {
     title: 'Henüz kayıtlı zikir yok',
     message:

@@ -5,7 +5,8 @@ import {getCounterTitle, getRunTitle} from '../../i18n/titles';
 import {BEAD_COUNT} from '../../model/counter/beads';
 import {getRound, type Counter} from '../../model/counter/counter';
 import {buildCounterUrl, buildSequenceUrl} from '../../model/deepLink';
-import {isRightToLeft, type Language} from '../../model/settings/language';
+import {isRightToLeft} from '../../model/settings/language';
+import type {Locale} from '../../model/settings/locale';
 import type {LiveActivityContent} from '../../model/widget/liveActivityContent';
 import type {DailyTotal} from '../../model/goal/progress';
 import type {Sequence} from '../../model/routine/sequence';
@@ -38,8 +39,9 @@ export function buildActivityContent(
   {source, expiresAt}: ActivitySubject,
   {total, goal}: DailyTotal,
   t: TFunction,
-  language: Language,
+  locale: Locale,
 ): LiveActivityContent {
+  const {language} = locale;
   const {count, target} = source;
   const roundLength = target ?? BEAD_COUNT;
   const todayText = t('common.todayProgress', {value: total, total: goal});
@@ -48,7 +50,7 @@ export function buildActivityContent(
       ? getRunTitle(source, t)
       : getCounterTitle(source, t, language),
     subtitle: joinPhrases([t('common.appName'), todayText], language),
-    countText: formatNumber(count, language),
+    countText: formatNumber(count, locale),
     targetText: getTargetText(source, t),
     progress: getRound(count, roundLength).countInRound / roundLength,
     isRightToLeft: isRightToLeft(language),

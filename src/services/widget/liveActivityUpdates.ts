@@ -1,6 +1,7 @@
 import type {CountingChange} from '../../model/counter/countingChanges';
 import type {LiveActivityContent} from '../../model/widget/liveActivityContent';
 import type {CancelTimer} from '../../platform/clock';
+import {getLocale} from '../../model/settings/locale';
 import {
   combineSubscriptions,
   type Unsubscribe,
@@ -71,9 +72,12 @@ export function startLiveActivityUpdates(services: CoreServices): Unsubscribe {
 
   function buildContent(): LiveActivityContent | null {
     const {progress} = progressStore.getState();
-    const {language} = settingsStore.getState();
+    const {language, region} = settingsStore.getState();
     const t = i18n.getFixedT(language);
-    return subject && buildActivityContent(subject, progress, t, language);
+    return (
+      subject &&
+      buildActivityContent(subject, progress, t, getLocale(language, region))
+    );
   }
 
   const presentSubject = createSerialTask(() => {

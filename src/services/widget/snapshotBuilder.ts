@@ -1,6 +1,7 @@
 import type {i18n, TFunction} from 'i18next';
 import {formatNumber} from '../../i18n/formatNumber';
-import {isRightToLeft, type Language} from '../../model/settings/language';
+import {isRightToLeft} from '../../model/settings/language';
+import type {Locale} from '../../model/settings/locale';
 import {
   getRemainingCount,
   getStreak,
@@ -13,7 +14,7 @@ import type {
 } from '../../model/widget/widgetSnapshot';
 import {addDays} from '../../utils/dates';
 
-const COUNT_PLACEHOLDER = '%d';
+const COUNT_PLACEHOLDER = '#';
 
 type TotalToSnapshot = (total: number) => WidgetSnapshot;
 
@@ -21,7 +22,7 @@ type TotalToSnapshot = (total: number) => WidgetSnapshot;
 function prepareEntry(
   {date, goal, streak}: Pick<WidgetEntry, 'date' | 'goal' | 'streak'>,
   t: TFunction,
-  language: Language,
+  locale: Locale,
 ): (total: number) => WidgetEntry {
   const goalText = t('common.ofTotal', {total: goal});
   const streakText =
@@ -30,12 +31,12 @@ function prepareEntry(
   const remainingTemplate = t('common.remaining', {value: COUNT_PLACEHOLDER});
 
   return total => {
-    const totalText = formatNumber(total, language);
+    const totalText = formatNumber(total, locale);
     const statusText = isGoalMet({total, goal})
       ? goalReachedText
       : remainingTemplate.replace(
           COUNT_PLACEHOLDER,
-          formatNumber(getRemainingCount({total, goal}), language),
+          formatNumber(getRemainingCount({total, goal}), locale),
         );
     return {
       date,
@@ -56,20 +57,20 @@ function prepareEntry(
 function prepareSnapshot(
   progress: Progress,
   t: TFunction,
-  language: Language,
+  locale: Locale,
 ): TotalToSnapshot {
   const {date, goal} = progress;
   const todayStreak = getStreak(progress);
   // A streak lasts through the day after its last goal day.
   const streaks = [todayStreak, isGoalMet(progress) ? todayStreak : 0, 0];
   const [buildTodayEntry, ...laterBuilders] = streaks.map((streak, dayOffset) =>
-    prepareEntry({date: addDays(date, dayOffset), goal, streak}, t, language),
+    prepareEntry({date: addDays(date, dayOffset), goal, streak}, t, locale),
   );
   const laterEntries = laterBuilders.map(buildEntry => buildEntry(0));
   const counterButtonTitle = t('home.generalCounter');
 
   return total => ({
-    isRightToLeft: isRightToLeft(language),
+    isRightToLeft: isRightToLeft(locale.language),
     counterButtonTitle,
     entries: [buildTodayEntry(total), ...laterEntries],
   });
@@ -81,16 +82,16 @@ function prepareSnapshot(
  */
 export function createSnapshotBuilder(
   i18nInstance: i18n,
-): (progress: Progress, language: Language) => WidgetSnapshot {
+): (progress: Progress, locale: Locale) => WidgetSnapshot {
   let cache: {key: string; buildSnapshot: TotalToSnapshot} | undefined;
 
-  return (progress, language) => {
+  return (progress, locale) => {
     const {date, goal, previousStreak, total} = progress;
     const isMet = isGoalMet(progress);
-    const key = [language, date, goal, previousStreak, isMet].join();
+    const key = [locale.language, date, goal, previousStreak, isMet].join();
     if (cache?.key !== key) {
-      const t = i18nInstance.getFixedT(language);
-      cache = {key, buildSnapshot: prepareSnapshot(progress, t, language)};
+      const t = i18nInstance.getFixedT(locale.language);
+      cache = {key, buildSnapshot: prepareSnapshot(progress, t, locale)};
     }
     return cache.buildSnapshot(total);
   };

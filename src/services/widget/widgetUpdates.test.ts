@@ -66,7 +66,10 @@ describe('the widget snapshot', () => {
     await flushPromises();
 
     expect(widgetStore.snapshot?.isRightToLeft).toBe(true);
-    expect(getEntries()[0]).toMatchObject({totalText: '٠', goalText: 'من ١٠٠'});
+    expect(getEntries()[0]).toMatchObject({
+      totalText: 'صفر',
+      goalText: 'من ١٠٠',
+    });
   });
 
   it('is written on every tap, with reloads coalesced', async () => {

@@ -1,3 +1,4 @@
+import {getLocale} from '../../model/settings/locale';
 import {
   combineSubscriptions,
   type Unsubscribe,
@@ -33,8 +34,10 @@ export function startWidgetUpdates({
   };
   const writeSnapshot = createSerialTask(async () => {
     const {progress} = progressStore.getState();
-    const {language} = settingsStore.getState();
-    await widgetStore.writeSnapshot(buildSnapshot(progress, language));
+    const {language, region} = settingsStore.getState();
+    await widgetStore.writeSnapshot(
+      buildSnapshot(progress, getLocale(language, region)),
+    );
     reloadThrottle.request();
     flushInBackground();
   }, reportError);

@@ -1,13 +1,13 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import React from 'react';
 import {PlatformColor, Pressable, StyleSheet, Text} from 'react-native';
-import {toArabicIndicDigits} from '../../../utils/digits';
+import {toArabicIndicDigits, toLatinDigits} from '../../../utils/digits';
 import type {TimePickerProps} from '../../timePicker';
 import {deviceLocale} from '../deviceLocale';
 import {PICKER_TIME_ZONE, toPickerDate, toTimeOfDay} from './pickerDate';
 
 function formatTime(time: string, language: string, is24Hour: boolean): string {
-  const text = is24Hour
+  return is24Hour
     ? time
     : new Intl.DateTimeFormat(language, {
         timeZone: PICKER_TIME_ZONE,
@@ -15,7 +15,6 @@ function formatTime(time: string, language: string, is24Hour: boolean): string {
         minute: '2-digit',
         hour12: true,
       }).format(toPickerDate(time));
-  return language === 'ar' ? toArabicIndicDigits(text) : text;
 }
 
 /** Android has no inline picker: this shows the time and opens the dialog. */
@@ -23,11 +22,14 @@ const DialogTimePicker: React.FC<TimePickerProps> = ({
   value,
   onChange,
   language,
+  numberingSystem,
   colorScheme,
   accessibilityLabel,
 }) => {
   const is24Hour = deviceLocale.uses24HourClock();
-  const timeText = formatTime(value, language, is24Hour);
+  const convertDigits =
+    numberingSystem === 'arab' ? toArabicIndicDigits : toLatinDigits;
+  const timeText = convertDigits(formatTime(value, language, is24Hour));
   const color = PlatformColor(`@color/primary_${colorScheme}`);
   const backgroundColor = PlatformColor(`@color/surface_tinted_${colorScheme}`);
 

@@ -6,9 +6,11 @@ import {deviceLocale} from '../deviceLocale';
 import {PICKER_TIME_ZONE, toPickerDate, toTimeOfDay} from './pickerDate';
 
 /** A bare language would replace the device's 12- or 24-hour setting. */
-function getLocaleIdentifier(language: string): string {
+function getLocaleIdentifier(
+  language: string,
+  numberingSystem: string,
+): string {
   const hourCycle = deviceLocale.uses24HourClock() ? 'h23' : 'h12';
-  const numberingSystem = language === 'ar' ? 'arab' : 'latn';
   return `${language}@hours=${hourCycle};numbers=${numberingSystem}`;
 }
 
@@ -16,6 +18,7 @@ const SpinnerTimePicker: React.FC<TimePickerProps> = ({
   value,
   onChange,
   language,
+  numberingSystem,
   colorScheme,
   accessibilityLabel,
 }) => (
@@ -25,7 +28,7 @@ const SpinnerTimePicker: React.FC<TimePickerProps> = ({
     value={toPickerDate(value)}
     timeZoneName={PICKER_TIME_ZONE}
     onValueChange={(_event, date) => onChange(toTimeOfDay(date))}
-    locale={getLocaleIdentifier(language)}
+    locale={getLocaleIdentifier(language, numberingSystem)}
     themeVariant={colorScheme}
     accessibilityLabel={accessibilityLabel}
     style={styles.picker}

@@ -8,7 +8,11 @@ import TimePicker from './TimePicker';
 
 jest.mock('react-native-localize', () => ({uses24HourClock: () => true}));
 
-function renderPicker(platform: 'ios' | 'android', language = 'en') {
+function renderPicker(
+  platform: 'ios' | 'android',
+  language = 'en',
+  numberingSystem = 'latn',
+) {
   jest.replaceProperty(Platform, 'OS', platform);
   const onChange = jest.fn();
   render(
@@ -16,6 +20,7 @@ function renderPicker(platform: 'ios' | 'android', language = 'en') {
       value="20:00"
       onChange={onChange}
       language={language}
+      numberingSystem={numberingSystem}
       colorScheme="light"
       accessibilityLabel="Reminder time"
     />,
@@ -53,8 +58,16 @@ describe('TimePicker', () => {
   });
 
   it('shows Arabic-Indic digits in Arabic on Android', () => {
-    renderPicker('android', 'ar');
+    renderPicker('android', 'ar', 'arab');
 
     expect(screen.getByText('٢٠:٠٠')).toBeOnTheScreen();
+  });
+
+  it('passes the numbering system to the iOS spinner', () => {
+    renderPicker('ios', 'ar', 'latn');
+
+    expect(screen.UNSAFE_getByType(DateTimePicker).props.locale).toBe(
+      'ar@hours=h23;numbers=latn',
+    );
   });
 });
