@@ -67,6 +67,7 @@ for (const {name, run, ...sceneOptions} of scenes) {
         deviceScaleFactor: Number(process.env.SCALE ?? 1),
         ...sceneOptions,
         language,
+        region: process.env.REGION,
         viewport: viewports[0],
         query: {
           ...sceneOptions.query,

@@ -16,6 +16,8 @@ export const VIEWPORTS = {
 
 export interface AppOptions {
   language?: keyof typeof LOCALES;
+  /** ISO 3166 code that replaces the usual region of `language`. */
+  region?: string;
   colorScheme?: 'light' | 'dark';
   viewport?: {width: number; height: number; insets?: string};
   deviceScaleFactor?: number;
@@ -50,7 +52,9 @@ export const test = baseTest.extend<{openApp: OpenApp}>({
     await provideFixture(
       async ({viewport = VIEWPORTS[390], ...options} = {}) => {
         const context = await browser.newContext({
-          locale: LOCALES[options.language ?? 'en'],
+          locale: new Intl.Locale(LOCALES[options.language ?? 'en'], {
+            region: options.region,
+          }).toString(),
           colorScheme: options.colorScheme,
           viewport: {width: viewport.width, height: viewport.height},
           deviceScaleFactor: options.deviceScaleFactor,

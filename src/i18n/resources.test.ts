@@ -42,3 +42,33 @@ describe.each(LANGUAGES)('%s', language => {
     expect(differingKeys).toEqual([]);
   });
 });
+
+it.each([
+  ['ar', 'ذِكر', /ذكر/],
+  ['ar', 'عدّاد', /(?<![أإ])عداد/],
+  ['ar', 'أعد المحاولة', /حاول مرة أخرى/],
+  ['ar', 'بياناتك', /سجلاتك/],
+  ['tr', 'tekrar dene', /yeniden dene/i],
+  ['tr', 'burayı basılı tutun', /buraya basılı/],
+  ['tr', 'Tesbih ve dualar', /uzun tesbihat/i],
+])('%s writes "%s", never %s', (language, _term, rejectedPattern) => {
+  const entries = listEntries(RESOURCES[language]);
+
+  expect(entries.filter(([, text]) => rejectedPattern.test(text))).toEqual([]);
+});
+
+it('labels no Arabic control with an imperative', () => {
+  // A sentence ends with a full stop; these headings and prompts do not.
+  const promptKeys = ['common.noStreak', 'home.goalCard.title'];
+  const imperative = /^(ابدأ|احذف|أضف|اختر|زامن|تابع) [^.]*$/;
+
+  const keys = listEntries(RESOURCES.ar)
+    .filter(([, text]) => imperative.test(text))
+    .map(([key]) => key);
+
+  expect(keys).toEqual(promptKeys);
+});
+
+it('says in Arabic that an entry is deleted from that day’s record', () => {
+  expect(RESOURCES.ar.history.deletion.message).toContain('من سجل ذلك اليوم');
+});

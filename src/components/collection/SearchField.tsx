@@ -1,6 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {radius, spacing} from '../../theme/spacing';
 import AppTextInput from '../common/AppTextInput';
 import Card from '../common/Card';
@@ -14,6 +15,7 @@ interface SearchFieldProps {
 
 const SearchField: React.FC<SearchFieldProps> = ({query, onChangeQuery}) => {
   const {t} = useTranslation();
+  const isLargeText = useLargeText();
   return (
     <Card style={styles.field}>
       <Icon name="magnify" color="textSecondary" />
@@ -21,7 +23,11 @@ const SearchField: React.FC<SearchFieldProps> = ({query, onChangeQuery}) => {
         testID="search-input"
         role="searchbox"
         aria-label={t('collection.search')}
-        placeholder={t('collection.searchPlaceholder')}
+        placeholder={t(
+          isLargeText
+            ? 'collection.shortSearchPlaceholder'
+            : 'collection.searchPlaceholder',
+        )}
         value={query}
         onChangeText={onChangeQuery}
         autoCapitalize="none"

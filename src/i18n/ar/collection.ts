@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 export const collection: Translation<'collection', 'ar'> = {
   search: 'البحث في الأذكار',
   searchPlaceholder: 'ابحث بكلمة أو معنى',
+  shortSearchPlaceholder: 'بحث',
   clearSearch: 'مسح البحث',
   filters: {
     all: 'الكل',
@@ -25,11 +26,11 @@ export const collection: Translation<'collection', 'ar'> = {
   repeatCount_many: '{{count}} مرة',
   repeatCount_other: '{{count}} مرة',
   favourite: 'في المفضلة',
-  count: 'ابدأ العدّ',
+  count: 'بدء العدّ',
   total: 'المجموع',
   furtherOccasions: 'مواضع أخرى',
   noMatch: {
-    title: 'لم نجد ذكرًا مطابقًا',
+    title: 'لم نجد ذِكرًا مطابقًا',
     message: 'جرّب كلمة أقصر، أو كتابة أخرى، أو كلمة من المعنى.',
     action: 'عرض كل الأذكار',
   },
@@ -40,7 +41,7 @@ export const collection: Translation<'collection', 'ar'> = {
   },
   noFavourites: {
     title: 'لا أذكار في المفضلة بعد',
-    message: 'افتح ذكرًا واضغط على القلب ليظهر هنا.',
-    action: 'تصفّح الأذكار',
+    message: 'افتح ذِكرًا وانقر على القلب ليظهر هنا.',
+    action: 'تصفُّح الأذكار',
   },
 };

@@ -2,12 +2,12 @@ import type {Translation} from '../translation';
 
 export const counter: Translation<'counter', 'ar'> = {
   freeDhikr: 'ذِكر مطلق',
-  unknownDhikr: 'ذكر آخر',
-  count: 'عُدّ',
+  unknownDhikr: 'ذِكر آخر',
+  count: 'العدّ',
   tapHint: 'انقر في أي مكان للعدّ',
   round: 'الدورة {{value}}',
   undo: 'تراجع',
-  target: 'الهدف',
+  target: 'هدف الدورة',
   haptics: 'الاهتزاز',
   reset: 'تصفير',
   counters: 'العدّادات',
@@ -15,9 +15,9 @@ export const counter: Translation<'counter', 'ar'> = {
   finish: 'إنهاء',
   finishCaption: 'يُنهي هذا العدّ ويحفظه في سجلك.',
   targetSheet: {
-    title: 'الهدف',
+    title: 'هدف الدورة',
     label: 'العدد في كل دورة',
-    hint: 'اتركه فارغًا للعدّ دون هدف.',
+    hint: 'اتركه فارغًا للعدّ دون دورات.',
   },
   resetDialog: {
     title: 'تصفير العدّاد؟',
@@ -28,9 +28,9 @@ export const counter: Translation<'counter', 'ar'> = {
     title: 'عدّاداتي',
     add: 'عدّاد جديد',
     label: 'الاسم',
-    placeholder: 'مثل: الصلاة على النبي',
+    placeholder: 'مثل: الاستغفار',
     hint: 'لكل اسم عدده الخاص.',
-    start: 'ابدأ العدّ',
+    start: 'بدء العدّ',
   },
   eyesClosed: {
     title: 'العدّ دون نظر',

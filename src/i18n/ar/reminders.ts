@@ -5,7 +5,7 @@ export const reminders: Translation<'reminders', 'ar'> = {
   inactivity: 'التذكير بعد الانقطاع',
   inactivityCaption: 'بعد ٣ و٧ و١٤ و٣٠ يومًا',
   permissionDenied:
-    'إشعارات ذاكر متوقفة، فلن يصلك التذكير. يمكنك مواصلة العدّ كالمعتاد.',
+    'إشعارات «ذاكر» متوقفة، فلن يصلك التذكير. يمكنك مواصلة العدّ كالمعتاد.',
   openSystemSettings: 'فتح إعدادات النظام',
   times: {
     row: 'الأوقات',
@@ -20,7 +20,7 @@ export const reminders: Translation<'reminders', 'ar'> = {
     editTime: 'تغيير الوقت {{time}}',
     switch: 'تذكير الساعة {{time}}',
     picker: 'الوقت',
-    remove: 'إزالة هذا الوقت',
+    remove: 'حذف هذا الوقت',
     duplicate: 'لديك تذكير في هذا الوقت. اختر وقتًا آخر.',
     limitReached: 'يمكنك ضبط {{maxCount}} أوقات على الأكثر.',
   },
@@ -33,17 +33,17 @@ export const reminders: Translation<'reminders', 'ar'> = {
   channelName: 'التذكير',
   notices: {
     daily: {
-      title: 'لحظة للذكر',
+      title: 'لحظة للذِّكر',
       body_zero: 'بلغت هدف اليوم',
-      body_one: 'بقي ذكر واحد لبلوغ هدف اليوم',
-      body_two: 'بقي ذكران لبلوغ هدف اليوم',
+      body_one: 'بقي ذِكر واحد لبلوغ هدف اليوم',
+      body_two: 'بقي ذِكران لبلوغ هدف اليوم',
       body_few: 'بقيت {{count}} أذكار لبلوغ هدف اليوم',
-      body_many: 'بقي {{count}} ذكرًا لبلوغ هدف اليوم',
-      body_other: 'بقي {{count}} ذكر لبلوغ هدف اليوم',
+      body_many: 'بقي {{count}} ذِكرًا لبلوغ هدف اليوم',
+      body_other: 'بقي {{count}} ذِكر لبلوغ هدف اليوم',
     },
     inactivity3: {
       title: 'لحظة سكينة',
-      body: 'كلمات يسيرة من الذكر تعيدك إلى وِردك.',
+      body: 'كلمات يسيرة من الذِّكر خير بداية للعودة.',
     },
     inactivity7: {
       title: 'متى شئت',

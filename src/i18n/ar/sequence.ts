@@ -18,7 +18,7 @@ export const sequence: Translation<'sequence', 'ar'> = {
   forms: {'post-prayer': 'التسبيح', 'post-prayer-full': 'الأذكار كاملة'},
   formCaptions: {
     'post-prayer': '٣٣ و٣٣ و٣٤',
-    'post-prayer-full': 'الاستغفار، و٣٣ من كل ذكر، والتهليل، والأدعية',
+    'post-prayer-full': 'الاستغفار، و٣٣ من كل ذِكر، والتهليل، والأدعية',
   },
   options: {
     title: 'بعد الصلاة',
@@ -30,9 +30,9 @@ export const sequence: Translation<'sequence', 'ar'> = {
   next: 'التالي: {{title}}',
   lastStep: 'الخطوة الأخيرة',
   skip: 'تخطٍّ',
-  skipped: 'تم تخطيه',
+  skipped: 'تم تخطّيه',
   summary: {
-    title: 'أتممت الذكر',
+    title: 'أتممت الذِّكر',
     message: 'تقبّل الله منك',
     skippedTitle: 'تخطّيت جميع الخطوات',
     skippedMessage: 'يمكنك البدء من جديد متى شئت',

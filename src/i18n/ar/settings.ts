@@ -17,5 +17,5 @@ export const settings: Translation<'settings', 'ar'> = {
   },
   haptics: 'الاهتزاز',
   backup: 'النسخ الاحتياطي',
-  about: 'عن ذاكر',
+  about: 'عن «ذاكر»',
 };

@@ -1,6 +1,7 @@
 export const collection = {
   search: 'Search the collection',
   searchPlaceholder: 'Search by word or meaning',
+  shortSearchPlaceholder: 'Search',
   clearSearch: 'Clear search',
   filters: {
     all: 'All',

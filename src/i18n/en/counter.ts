@@ -26,7 +26,7 @@ export const counter = {
     title: 'My counters',
     add: 'New counter',
     label: 'Name',
-    placeholder: 'For example, Salawat',
+    placeholder: 'e.g. Salawat',
     hint: 'Each name keeps its own count.',
     start: 'Start counting',
   },

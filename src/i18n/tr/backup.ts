@@ -32,7 +32,7 @@ export const backup: Translation<'backup', 'tr'> = {
   changes: {
     title: 'Neler değişecek',
     added: 'Eklenecek zikir',
-    removed: 'Çıkarılacak zikir',
+    removed: 'Silinecek zikir',
     removedCaption: 'Bu yedek kaydedilmeden önce geri alınmış veya silinmiş',
     days: 'Günler',
     addedFavourites: 'Eklenecek favoriler',
@@ -40,7 +40,7 @@ export const backup: Translation<'backup', 'tr'> = {
     settings: 'Ayarlar',
     otherRecords: 'Sayaçlar, virdler ve hedefler',
     reminderTimes: 'Hatırlatma saatleri',
-    afterPrayerForm: 'Namaz tesbihatı',
+    afterPrayerForm: 'Tesbihat türü',
   },
   recordTypes: {
     setting: 'ayarlar',
@@ -58,7 +58,7 @@ export const backup: Translation<'backup', 'tr'> = {
     foreignFile:
       'Bu dosya bir Zâkir yedeği değil; hiçbir şey içe aktarılmadı. Zâkir’in dışa aktardığı bir dosya seçin. Dosyayı düzenlediyseniz UTF-8 metni olarak kaydedin.',
     newerVersion:
-      'Bu yedek Zâkir’in daha yeni bir sürümüne ait; hiçbir şey içe aktarılmadı. Uygulamayı güncelleyip yeniden deneyin.',
+      'Bu yedek Zâkir’in daha yeni bir sürümüne ait; hiçbir şey içe aktarılmadı. Uygulamayı güncelleyip tekrar deneyin.',
     invalidField:
       'Yedeğin “{{fieldPath}}” bölümü eksik veya geçersiz; hiçbir şey içe aktarılmadı. Başka bir kopya seçin veya yedeği yeniden dışa aktarın.',
     invalidRecord:
@@ -66,14 +66,14 @@ export const backup: Translation<'backup', 'tr'> = {
     fileTooLarge:
       'Bu dosya {{megabytes}} MB sınırını aşıyor; hiçbir şey içe aktarılmadı. Bir Zâkir yedeği seçtiğinizden emin olun.',
     unreadableFile:
-      'Bu dosya okunamadı; hiçbir şey içe aktarılmadı. Dosya buluttaysa önce indirin, sonra yeniden deneyin.',
+      'Bu dosya okunamadı; hiçbir şey içe aktarılmadı. Dosya buluttaysa önce indirin, sonra tekrar deneyin.',
     unsavedTaps:
-      'Son dokunuşlarınız henüz kaydedilmediği için yedek eksik kalırdı. Cihazınızda boş yer olduğundan emin olup yeniden deneyin.',
+      'Son dokunuşlarınız henüz kaydedilmediği için yedek eksik kalırdı. Cihazınızda boş yer olduğundan emin olup tekrar deneyin.',
     exportFailed:
       'Yedek kaydedilemedi. Boş yer olduğundan emin olun veya başka bir konum seçin.',
     previewFailed:
-      'Dosya kayıtlarınızla karşılaştırılamadı; hiçbir şey içe aktarılmadı. Lütfen yeniden deneyin.',
+      'Dosya kayıtlarınızla karşılaştırılamadı; hiçbir şey içe aktarılmadı. Lütfen tekrar deneyin.',
     importFailed:
-      'İçe aktarma tamamlanamadı; kayıtlarınız güvende. Cihazınızda boş yer olduğundan emin olup yeniden deneyin: hiçbir şey iki kez sayılmaz.',
+      'İçe aktarma tamamlanamadı; kayıtlarınız güvende. Cihazınızda boş yer olduğundan emin olup tekrar deneyin: hiçbir şey iki kez sayılmaz.',
   },
 };

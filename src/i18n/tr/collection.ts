@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 export const collection: Translation<'collection', 'tr'> = {
   search: 'Zikirlerde ara',
   searchPlaceholder: 'Kelime veya anlam arayın',
+  shortSearchPlaceholder: 'Ara',
   clearSearch: 'Aramayı temizle',
   filters: {
     all: 'Tümü',

@@ -17,7 +17,7 @@ export const common: Translation<'common', 'tr'> = {
   times: '× {{value}}',
   todayProgress: 'Bugün {{value}} / {{total}}',
   remaining: '{{value}} kaldı',
-  goalReached: 'Hedef tamam',
+  goalReached: 'Hedefe ulaşıldı',
   streak_one: '{{count}} günlük seri',
   streak_other: '{{count}} günlük seri',
   noStreak: 'Seri başlatın',
@@ -46,7 +46,7 @@ export const common: Translation<'common', 'tr'> = {
   },
   errors: {
     unsavedTaps:
-      'Son dokunuşlarınız henüz kaydedilmedi. Yeniden denenirken uygulamayı açık tutun ve cihazınızda boş yer olduğundan emin olun.',
+      'Son dokunuşlarınız henüz kaydedilmedi. Tekrar denenirken uygulamayı açık tutun ve cihazınızda boş yer olduğundan emin olun.',
     saveFailed:
       'Kaydedilemedi. Cihazınızda boş yer olduğundan emin olup tekrar deneyin.',
     loadTitle: 'Yüklenemedi',

@@ -7,7 +7,7 @@ export const counter: Translation<'counter', 'tr'> = {
   tapHint: 'Saymak için ekrana dokunun',
   round: '{{value}}. tur',
   undo: 'Geri al',
-  target: 'Hedef',
+  target: 'Tur hedefi',
   haptics: 'Titreşim',
   reset: 'Sıfırla',
   counters: 'Sayaçlar',
@@ -15,9 +15,9 @@ export const counter: Translation<'counter', 'tr'> = {
   finish: 'Bitir',
   finishCaption: 'Sayımı bitirir ve geçmişinizde saklar.',
   targetSheet: {
-    title: 'Hedef',
+    title: 'Tur hedefi',
     label: 'Bir turdaki sayı',
-    hint: 'Hedefsiz saymak için boş bırakın.',
+    hint: 'Tur hedefi olmadan saymak için boş bırakın.',
   },
   resetDialog: {
     title: 'Sayaç sıfırlansın mı?',
@@ -28,14 +28,14 @@ export const counter: Translation<'counter', 'tr'> = {
     title: 'Sayaçlarım',
     add: 'Yeni sayaç',
     label: 'Ad',
-    placeholder: 'Örneğin Salavat',
+    placeholder: 'Örn. Salavat',
     hint: 'Her sayaç kaldığı yerden devam eder.',
     start: 'Saymaya başla',
   },
   eyesClosed: {
     title: 'Gözler kapalı',
     caption: 'Ekran kararır, sayımı titreşimle izlersiniz.',
-    exitHint: 'Çıkmak için buraya basılı tutun',
+    exitHint: 'Çıkmak için burayı basılı tutun',
     exit: 'Gözler kapalı modundan çık',
   },
 };

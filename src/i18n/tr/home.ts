@@ -20,7 +20,7 @@ export const home: Translation<'home', 'tr'> = {
       'Azla başlayın. Dilediğiniz zaman Ayarlar’dan değiştirebilirsiniz.',
     captions: {
       gentle: 'Kolay başlangıç',
-      steady: 'Düzenli vird',
+      steady: 'Düzenli zikir',
       everyPrayer: 'Her namaz sonrası',
     },
     custom: 'Kendim belirleyeyim',

@@ -21,7 +21,7 @@ export const reminders: Translation<'reminders', 'tr'> = {
     editTime: 'Saati değiştir: {{time}}',
     switch: '{{time}} hatırlatması',
     picker: 'Saat',
-    remove: 'Bu saati kaldır',
+    remove: 'Bu saati sil',
     duplicate: 'Bu saatte zaten bir hatırlatmanız var. Başka bir saat seçin.',
     limitReached: 'En fazla {{maxCount}} hatırlatma saati ekleyebilirsiniz.',
   },
@@ -44,7 +44,7 @@ export const reminders: Translation<'reminders', 'tr'> = {
     },
     inactivity7: {
       title: 'Ne zaman isterseniz',
-      body: 'Zikirmatiğiniz bıraktığınız gibi duruyor.',
+      body: 'Sayacınız bıraktığınız gibi duruyor.',
     },
     inactivity14: {
       title: 'Küçük bir başlangıç',

@@ -15,16 +15,19 @@ export const sequence: Translation<'sequence', 'tr'> = {
     sleep: 'Uyumadan önce',
   },
   unknownRoutine: 'Vird',
-  forms: {'post-prayer': 'Tesbih', 'post-prayer-full': 'Uzun tesbihat'},
+  forms: {
+    'post-prayer': 'Yalnızca tesbih',
+    'post-prayer-full': 'Tesbih ve dualar',
+  },
   formCaptions: {
     'post-prayer': '33, 33 ve 34',
     'post-prayer-full': 'İstiğfar, 33’er tesbih, tehlil ve dualar',
   },
   options: {
     title: 'Namaz tesbihatı',
-    open: 'Vakti veya tesbihatı değiştir',
+    open: 'Vakti veya tesbihat türünü değiştir',
     prayer: 'Vakit',
-    form: 'Tesbihat',
+    form: 'Tesbihat türü',
   },
   step: 'Adım {{step}}/{{total}}',
   next: 'Sıradaki: {{title}}',

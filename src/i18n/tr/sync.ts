@@ -23,7 +23,7 @@ export const sync: Translation<'sync', 'tr'> = {
     offline: 'Çevrimdışı',
     offlineWithChanges: 'Çevrimdışı, değişiklikler bekliyor',
     syncing: 'Eşitleniyor…',
-    retrying: 'Eşitlenemedi, yeniden denenecek',
+    retrying: 'Eşitlenemedi, tekrar denenecek',
     upToDate: 'Güncel',
   },
   failedRecords_one: '{{count}} kayıt eşitlenemedi',
@@ -43,7 +43,7 @@ export const sync: Translation<'sync', 'tr'> = {
       'Değişiklikleriniz bu cihaza kaydedildi; bağlantı gelince gönderilecek.',
     syncing: 'Bu sırada saymaya devam edebilirsiniz.',
     retrying:
-      'Son eşitleme tamamlanamadı. Sayımlarınız bu cihazda güvende; Zâkir kendiliğinden yeniden deneyecek.',
+      'Son eşitleme tamamlanamadı. Sayımlarınız bu cihazda güvende; Zâkir kendiliğinden tekrar deneyecek.',
     recordsFailed:
       'Geri kalan her şey güncel. Sunucunun kabul etmediği kayıtlar bu cihazda kalır; “Şimdi eşitle” bunları yeniden gönderir.',
     upToDate: 'Bu cihazdaki her şey hesabınıza kaydedildi.',
@@ -70,7 +70,7 @@ export const sync: Translation<'sync', 'tr'> = {
     action: 'Hesabı sil',
     title: 'Hesabınız silinsin mi?',
     message:
-      'Hesabınız ve ona eşitlenen her şey sunucudan kalıcı olarak silinir, tüm cihazlarınızda oturum kapanır. Her cihazdaki geçmiş o cihazda kalır.',
+      'Hesabınız ve ona eşitlenen her şey sunucudan kalıcı olarak silinir, tüm cihazlarınızdan çıkış yapılır. Her cihazdaki geçmiş o cihazda kalır.',
     confirm: 'Hesabımı sil',
     failure:
       'Silme işlemi doğrulanamadı. Bağlantınızı kontrol edip tekrar deneyin.',

@@ -7,11 +7,11 @@ describe('localizeNotices', () => {
     ['en', 1500, '1,500 left to reach today’s goal'],
     ['tr', 1, 'Bugünkü hedefinize yalnızca 1 zikir kaldı'],
     ['tr', 1500, 'Bugünkü hedefinize 1.500 zikir kaldı'],
-    ['ar', 1, 'بقي ذكر واحد لبلوغ هدف اليوم'],
-    ['ar', 2, 'بقي ذكران لبلوغ هدف اليوم'],
+    ['ar', 1, 'بقي ذِكر واحد لبلوغ هدف اليوم'],
+    ['ar', 2, 'بقي ذِكران لبلوغ هدف اليوم'],
     ['ar', 7, 'بقيت ٧ أذكار لبلوغ هدف اليوم'],
-    ['ar', 40, 'بقي ٤٠ ذكرًا لبلوغ هدف اليوم'],
-    ['ar', 100, 'بقي ١٠٠ ذكر لبلوغ هدف اليوم'],
+    ['ar', 40, 'بقي ٤٠ ذِكرًا لبلوغ هدف اليوم'],
+    ['ar', 100, 'بقي ١٠٠ ذِكر لبلوغ هدف اليوم'],
   ] as const)(
     'uses the %s plural form for %i',
     (language, remainingCount, expectedBody) => {
