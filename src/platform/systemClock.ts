@@ -8,6 +8,7 @@ import type {Clock} from './clock';
 export function createSystemClock(getTimeZone: () => string): Clock {
   return {
     now: () => Date.now(),
+    getTimeZone,
     getUtcOffset: createUtcOffsetReader(getTimeZone),
     startTimer: (callback, delayMs) => {
       const timerId = setTimeout(callback, delayMs);

@@ -85,6 +85,10 @@ export async function createCoreServices(
       timeStore.getState().updateTime();
       return timeStore.getState().today;
     },
+    readSchedule: () => {
+      timeStore.getState().updateTime();
+      return timeStore.getState().schedule;
+    },
   };
   const stores = {
     settingsStore: createSettingsStore(context, deviceSettings),

@@ -5,7 +5,9 @@ import {MINUTE_MS} from '../utils/dates';
 import {createSerialTask} from '../utils/serialTask';
 import type {CoreServices} from './coreServices';
 
-/** Keeps the stores current across midnight, travel and returns to the app. */
+const RELOAD_KEYS = ['today', 'utcOffset', 'schedule', 'scheduleDate'] as const;
+
+/** Keeps the stores current across midnight, Fajr, travel and returns to the app. */
 export function startTimeUpdates({
   dependencies: {appLifecycle, clock, reportError},
   reloadRecords,
@@ -27,8 +29,8 @@ export function startTimeUpdates({
   }
 
   const unsubscribe = combineSubscriptions([
-    timeStore.subscribe(({today, utcOffset}, previous) => {
-      if (today !== previous.today || utcOffset !== previous.utcOffset) {
+    timeStore.subscribe((time, previous) => {
+      if (RELOAD_KEYS.some(key => time[key] !== previous[key])) {
         queueReload();
       }
     }),

@@ -1,4 +1,5 @@
 import type {CountingChange} from '../model/counter/countingChanges';
+import type {Schedule} from '../model/schedule/schedule';
 import type {RecordType} from '../model/sync/records';
 import type {Database} from '../platform/database';
 import type {AppDependencies} from '../platform/dependencies';
@@ -12,6 +13,8 @@ export interface StoreContext {
   deviceId: string;
   /** Returns the date that a tap made at this moment belongs to. */
   readToday(): LocalDate;
+  /** Returns the prayer schedule of the device's current position. */
+  readSchedule(): Schedule;
   /** Shows `changes` in today's progress at once and queues their write. */
   recordChanges(changes: CountingChange[]): void;
 }

@@ -49,3 +49,18 @@ it('counts days across a year', () => {
 it('converts to the Umm al-Qura calendar', () => {
   expect(toHijriDate('2027-01-10')).toEqual({year: 1448, month: 8, day: 2});
 });
+
+it('matches the Umm al-Qura calendar of ICU until 2099', () => {
+  const formatter = new Intl.DateTimeFormat('en-u-ca-islamic-umalqura', {
+    timeZone: 'UTC',
+  });
+
+  const mismatchedDates = Array.from({length: 1700}, (_, index) =>
+    addDays('2020-01-01', index * 17),
+  ).filter(date => {
+    const {year, month, day} = toHijriDate(date);
+    return formatter.format(Date.parse(date)) !== `${month}/${day}/${year} AH`;
+  });
+
+  expect(mismatchedDates).toEqual([]);
+});

@@ -1,8 +1,14 @@
-import moment from 'moment-hijri';
+import {
+  IslamicUmalquraCalendar,
+  parseDate,
+  toCalendar,
+} from '@internationalized/date';
 import type {DateParts, LocalDate} from './dates';
+
+const UMM_AL_QURA = new IslamicUmalquraCalendar();
 
 /** Converts `date` to the Umm al-Qura calendar. */
 export function toHijriDate(date: LocalDate): DateParts {
-  const day = moment.utc(date, 'YYYY-MM-DD');
-  return {year: day.iYear(), month: day.iMonth() + 1, day: day.iDate()};
+  const {year, month, day} = toCalendar(parseDate(date), UMM_AL_QURA);
+  return {year, month, day};
 }

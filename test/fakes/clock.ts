@@ -21,6 +21,7 @@ export function createFakeClock(initialTime: string, initialTimeZone: string) {
 
   return {
     now: () => time,
+    getTimeZone: () => timeZone,
     getUtcOffset: createUtcOffsetReader(() => timeZone),
     startTimer,
 

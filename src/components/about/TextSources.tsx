@@ -17,6 +17,7 @@ const TOPICS = [
   {topic: 'review', icon: 'translate'},
   {topic: 'hadith', icon: 'bookshelf'},
   {topic: 'quran', icon: 'book-open-variant'},
+  {topic: 'position', icon: 'map-marker-outline'},
 ] as const;
 
 const TextSources: React.FC = () => {

@@ -33,6 +33,10 @@ export const about = {
       title: 'Qur’an',
       text: 'The text is from the Tanzil Project, unchanged (Simple 1.1, CC BY 3.0).',
     },
+    position: {
+      title: 'Time zone positions',
+      text: 'Prayer periods are estimated from the centre of your time zone’s larger cities, calculated from GeoNames (geonames.org, CC BY 4.0) and the tz database.',
+    },
     tanzilNotice: 'Tanzil copyright notice',
     linkFailed: 'The link could not be opened. Visit {{host}} in your browser.',
   },

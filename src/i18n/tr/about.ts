@@ -35,6 +35,10 @@ export const about: Translation<'about', 'tr'> = {
       title: 'Kur’an',
       text: 'Metin, Tanzil Projesi’nden değiştirilmeden alınmıştır (Simple 1.1, CC BY 3.0).',
     },
+    position: {
+      title: 'Saat dilimi konumları',
+      text: 'Namaz vakitleri, saat diliminizdeki büyük şehirlerin merkezine göre tahmin edilir. Bu merkez GeoNames (geonames.org, CC BY 4.0) ve tz veri tabanından hesaplanmıştır.',
+    },
     tanzilNotice: 'Tanzil telif bildirimi',
     linkFailed: 'Bağlantı açılamadı. Tarayıcınızda {{host}} adresine gidin.',
   },

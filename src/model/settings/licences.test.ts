@@ -24,7 +24,8 @@ describe.each(Object.keys(dependencies))('the dependency %s', packageName => {
       .filter(fileName => /^licen[cs]e/i.test(fileName))
       .flatMap(
         fileName =>
-          readText(directory, fileName).match(/Copyright .*\S/g) ?? [],
+          readText(directory, fileName).match(/Copyright (?!License).*\S/g) ??
+          [],
       );
 
     const component = findComponent(packageName);
