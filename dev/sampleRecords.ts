@@ -4,7 +4,7 @@ import {
   type SyncedRecord,
   type Tally,
 } from '../src/model/sync/records';
-import {listRoutineSteps} from '../src/model/routine/routines';
+import {getBuiltInRoutine} from '../src/model/routine/routines';
 import {HOUR_MS, listDatesEndingOn, type LocalDate} from '../src/utils/dates';
 
 const DEVICE_ID =
@@ -17,7 +17,7 @@ const DHIKR_IDS = [
   'la-ilaha-illallah',
   'astaghfirullah',
 ];
-const POST_PRAYER_STEPS = listRoutineSteps('post-prayer', 'none');
+const POST_PRAYER_STEPS = getBuiltInRoutine('post-prayer').steps;
 
 export interface SampleDay {
   goal: number;
@@ -61,12 +61,12 @@ function createRunRecords(
         deviceId: DEVICE_ID,
       },
     },
-    ...POST_PRAYER_STEPS.map(({stepIndex, dhikr, target}) =>
+    ...POST_PRAYER_STEPS.map(({number, dhikrId, target}) =>
       createTallyRecord({
         parentId: id,
-        stepIndex,
+        stepIndex: number,
         date,
-        dhikrId: dhikr.id,
+        dhikrId,
         count: target,
         lastTapAt: completedAt,
       }),

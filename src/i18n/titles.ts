@@ -6,6 +6,7 @@ import type {Language} from '../model/settings/language';
 import type {Locale} from '../model/settings/locale';
 import type {SequenceRun} from '../model/sync/records';
 import {isAfterPrayerRoutine, isRoutineId} from '../model/routine/routines';
+import type {Sequence} from '../model/routine/sequence';
 import {addDays, splitDate, type LocalDate} from '../utils/dates';
 import {formatShortDate} from './formatDate';
 import {isolateText} from './textDirection';
@@ -35,6 +36,13 @@ export function getRunTitle(
   return isRoutineId(routineId) && !isAfterPrayerRoutine(routineId)
     ? t(`sequence.routines.${routineId}`)
     : t('sequence.unknownRoutine');
+}
+
+export function getSequenceTitle(
+  {routine, prayer}: Pick<Sequence, 'routine' | 'prayer'>,
+  t: TFunction,
+): string {
+  return routine.name ?? getRunTitle({routineId: routine.id, prayer}, t);
 }
 
 /** Returns null in Arabic, whose readers need no transliteration. */

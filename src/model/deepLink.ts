@@ -16,7 +16,7 @@ export function buildCounterUrl({dhikrId}: CounterKey): string {
     : `${URL_PREFIX}counter/${dhikrId}`;
 }
 
-export function buildSequenceUrl(routineId: RoutineId): string {
+export function buildSequenceUrl(routineId: string): string {
   return `${URL_PREFIX}sequence/${routineId}`;
 }
 

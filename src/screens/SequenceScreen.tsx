@@ -6,6 +6,7 @@ import TaskResult from '../components/common/TaskResult';
 import {useServices} from '../contexts/ServicesContext';
 import {useFocusedStore} from '../hooks/common/useFocusedStore';
 import {useScreenTask} from '../hooks/common/useScreenTask';
+import {getBuiltInRoutine} from '../model/routine/routines';
 import type {RootScreenProps} from '../navigation/routes';
 import {selectVisibleStep} from '../stores/sequenceStore';
 
@@ -13,9 +14,12 @@ import {selectVisibleStep} from '../stores/sequenceStore';
 const SequenceScreen: React.FC<RootScreenProps<'Sequence'>> = ({route}) => {
   const {routineId, prayer} = route.params;
   const {sequenceStore} = useServices();
-  const {open} = sequenceStore.getState();
+  const {openSequence} = sequenceStore.getState();
   const opening = useScreenTask(
-    useCallback(() => open(routineId, prayer), [open, routineId, prayer]),
+    useCallback(
+      () => openSequence(getBuiltInRoutine(routineId), prayer),
+      [openSequence, routineId, prayer],
+    ),
   );
   const isFinished = useFocusedStore(
     sequenceStore,

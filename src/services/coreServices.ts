@@ -14,7 +14,10 @@ import {
   createSaveStatusStore,
   type SaveStatus,
 } from '../stores/saveStatusStore';
-import {createSequenceStore, type SequenceState} from '../stores/sequenceStore';
+import {
+  createSequenceStore,
+  type SequenceStoreState,
+} from '../stores/sequenceStore';
 import {createSettingsStore, type SettingsState} from '../stores/settingsStore';
 import type {Reloadable, StoreContext} from '../stores/storeContext';
 import {createTimeStore, type TimeState} from '../stores/timeStore';
@@ -35,7 +38,7 @@ export interface CoreServices extends StoreContext, DeviceIdentity {
   settingsStore: StoreApi<SettingsState>;
   progressStore: StoreApi<ProgressState>;
   counterStore: StoreApi<CounterState>;
-  sequenceStore: StoreApi<SequenceState>;
+  sequenceStore: StoreApi<SequenceStoreState>;
   reminderStore: StoreApi<ReminderState>;
   /**
    * Runs `buildStatements` and their transaction as one database task, then

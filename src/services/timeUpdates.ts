@@ -25,7 +25,7 @@ export function startTimeUpdates({
     const delayMs = MINUTE_MS - (clock.now() % MINUTE_MS);
     cancelTimer = clock.startTimer(updateEachMinute, delayMs);
     timeStore.getState().updateTime();
-    sequenceStore.getState().expireIdleRuns();
+    sequenceStore.getState().dispatchAction({type: 'expireRuns'});
   }
 
   const unsubscribe = combineSubscriptions([

@@ -1,3 +1,4 @@
+import {getBuiltInRoutine} from '../../src/model/routine/routines';
 import {STEP_ADVANCE_DELAY_MS} from '../../src/model/routine/sequence';
 import {exportFile, importFile, openBackup} from '../backupFlows';
 import {createDevice} from '../createDevice';
@@ -28,9 +29,11 @@ async function setTime(client, day, time, utcOffset = '+03:00') {
 }
 
 async function completeRoutine({sequenceStore, device}, routineId, prayer?) {
-  await sequenceStore.getState().open(routineId, prayer);
+  await sequenceStore
+    .getState()
+    .openSequence(getBuiltInRoutine(routineId), prayer);
   while (sequenceStore.getState().sequence.currentStep) {
-    if (sequenceStore.getState().tap() === null) {
+    if (sequenceStore.getState().dispatchAction({type: 'addTap'}) === null) {
       await device.clock.advance(STEP_ADVANCE_DELAY_MS);
     }
   }

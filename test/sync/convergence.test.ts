@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getBuiltInRoutine} from '../../src/model/routine/routines';
 import {STEP_ADVANCE_DELAY_MS} from '../../src/model/routine/sequence';
 import {
   addManualEntry,
@@ -82,13 +83,13 @@ describe('three devices with their own clocks', () => {
       reset: async (client: SyncClient, amount: number) =>
         (await openCounter(client, amount)).resetSession(),
       countRoutine: async (client: SyncClient, amount: number) => {
-        const {open, tap, skipStep} = client.sequenceStore.getState();
-        await open('morning');
+        const {openSequence, dispatchAction} = client.sequenceStore.getState();
+        await openSequence(getBuiltInRoutine('morning'));
         let tapCount = 0;
         for (let index = 0; index < amount; index++) {
           if (index % 3 === 1) {
-            skipStep();
-          } else if (tap() !== null) {
+            dispatchAction({type: 'skipStep'});
+          } else if (dispatchAction({type: 'addTap'}) !== null) {
             tapCount++;
           }
           await client.device.clock.advance(STEP_ADVANCE_DELAY_MS);

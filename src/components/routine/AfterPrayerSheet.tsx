@@ -29,14 +29,14 @@ interface AfterPrayerSheetProps {
 const AfterPrayerSheet: React.FC<AfterPrayerSheetProps> = ({onClose}) => {
   const {t} = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Sequence'>['navigation']>();
-  const {sequence, setPrayer} = useFocusedStore(
+  const {sequence, dispatchAction} = useFocusedStore(
     useServices().sequenceStore,
     state => state,
   );
   const [, setPreferredRoutineId] = useDeviceSetting('afterPrayerRoutineId');
 
   const choosePrayer = (prayer: PrayerChoice): void => {
-    setPrayer(prayer);
+    dispatchAction({type: 'setPrayer', prayer});
     onClose();
   };
   const chooseForm = (routineId: AfterPrayerRoutineId): void => {
@@ -65,7 +65,7 @@ const AfterPrayerSheet: React.FC<AfterPrayerSheetProps> = ({onClose}) => {
             key={routineId}
             title={t(`sequence.forms.${routineId}`)}
             caption={t(`sequence.formCaptions.${routineId}`)}
-            isSelected={routineId === sequence.routineId}
+            isSelected={routineId === sequence.routine.id}
             onPress={() => chooseForm(routineId)}
           />
         ))}

@@ -6,7 +6,7 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getRunTitle, getStepTitle} from '../../i18n/titles';
+import {getSequenceTitle, getDhikrName} from '../../i18n/titles';
 import {BEAD_COUNT} from '../../model/counter/beads';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
@@ -37,7 +37,7 @@ const SequenceSummary: React.FC = () => {
 
   return (
     <StackScreen
-      title={getRunTitle(sequence, t)}
+      title={getSequenceTitle(sequence, t)}
       footer={<Button title={t('common.done')} onPress={returnHome} />}>
       <ScrollColumn
         testID="sequence-summary"
@@ -68,10 +68,10 @@ const SequenceSummary: React.FC = () => {
           </View>
         </EnterAnimation>
         <ListGroup>
-          {sequence.steps.map(({stepIndex, dhikr, count}) => (
+          {sequence.steps.map(({number, dhikrId, count}) => (
             <ListRow
-              key={stepIndex}
-              title={getStepTitle(dhikr, language)}
+              key={number}
+              title={getDhikrName(dhikrId, t, language)}
               value={
                 count === 0
                   ? t('sequence.skipped')

@@ -5,11 +5,12 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useCountingMode} from '../../hooks/counter/useCountingMode';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getRunTitle, getStepTitle} from '../../i18n/titles';
+import {getDhikrName, getSequenceTitle} from '../../i18n/titles';
 import {
   allowsSkipping,
   isAfterPrayerRoutine,
 } from '../../model/routine/routines';
+import {selectCanUndo} from '../../stores/sequenceStore';
 import ControlBar from '../counter/ControlBar';
 import ControlButton from '../counter/ControlButton';
 import EyesClosedView from '../counter/EyesClosedView';
@@ -23,15 +24,15 @@ const SequenceView: React.FC = () => {
   const {t} = useTranslation();
   const {language, locale} = useTheme();
   const {sequenceStore} = useServices();
-  const routineId = useFocusedStore(
+  const routine = useFocusedStore(
     sequenceStore,
-    state => state.sequence.routineId,
+    state => state.sequence.routine,
   );
   const prayer = useFocusedStore(sequenceStore, state => state.sequence.prayer);
-  const canUndo = useFocusedStore(sequenceStore, state => state.canUndo);
+  const canUndo = useFocusedStore(sequenceStore, selectCanUndo);
   const {isEyesClosed, setIsEyesClosed, playCue} = useCountingMode();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {tap, undo, skipStep} = sequenceStore.getState();
+  const {dispatchAction} = sequenceStore.getState();
 
   const getAnnouncement = (): string => {
     const step = sequenceStore.getState().sequence.currentStep;
@@ -39,12 +40,13 @@ const SequenceView: React.FC = () => {
       return t('sequence.summary.title');
     }
     return step.count === 0
-      ? getStepTitle(step.dhikr, language)
+      ? getDhikrName(step.dhikrId, t, language)
       : formatNumber(step.count, locale);
   };
-  const countTap = (): void => playCue(tap(), getAnnouncement);
+  const countTap = (): void =>
+    playCue(dispatchAction({type: 'addTap'}), getAnnouncement);
   const undoTap = (): void => {
-    undo();
+    dispatchAction({type: 'undo'});
     playCue('undo');
   };
 
@@ -55,9 +57,9 @@ const SequenceView: React.FC = () => {
   }
   return (
     <StackScreen
-      title={getRunTitle({routineId, prayer}, t)}
+      title={getSequenceTitle({routine, prayer}, t)}
       titleAction={
-        isAfterPrayerRoutine(routineId)
+        isAfterPrayerRoutine(routine.id)
           ? {
               hint: t('sequence.options.open'),
               onPress: () => setIsSheetOpen(true),
@@ -71,11 +73,13 @@ const SequenceView: React.FC = () => {
             title={t('counter.eyesClosed.title')}
             onPress={() => setIsEyesClosed(true)}
           />
-          {allowsSkipping(routineId) && (
+          {allowsSkipping(routine.id) && (
             <ControlButton
               icon="skip-next-outline"
               title={t('sequence.skip')}
-              onPress={() => playCue(skipStep(), getAnnouncement)}
+              onPress={() =>
+                playCue(dispatchAction({type: 'skipStep'}), getAnnouncement)
+              }
             />
           )}
         </ControlBar>

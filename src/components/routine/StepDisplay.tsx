@@ -1,6 +1,7 @@
 import React from 'react';
 import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
+import {findDhikr, findOccasion} from '../../model/collection/catalogue';
 import {selectVisibleStep} from '../../stores/sequenceStore';
 import CountingLayout from '../counter/CountingLayout';
 import DhikrReading from '../counter/DhikrReading';
@@ -17,19 +18,24 @@ const StepDisplay: React.FC<StepDisplayProps> = ({onTap}) => {
     current => current,
   );
   const step = selectVisibleStep(state);
-  if (!step) {
+  const dhikr = findDhikr(step?.dhikrId ?? null);
+  if (!step || !dhikr) {
     return null;
   }
   // The 33/33/34 sequence has short phrases; the other routines are for reading.
-  const isTasbih = state.sequence.routineId === 'post-prayer';
+  const isTasbih = state.sequence.routine.id === 'post-prayer';
   return (
     <>
-      <StepIndicator sequence={state.sequence} step={step} />
+      <StepIndicator sequence={state.sequence} step={step} dhikr={dhikr} />
       <CountingLayout count={step.count} target={step.target} onTap={onTap}>
         <DhikrReading
-          key={step.stepIndex}
-          dhikr={step.dhikr}
-          occasion={isTasbih ? undefined : step.occasion}
+          key={step.number}
+          dhikr={dhikr}
+          occasion={
+            isTasbih || !step.occasionId
+              ? undefined
+              : findOccasion(step.occasionId)?.occasion
+          }
         />
       </CountingLayout>
     </>

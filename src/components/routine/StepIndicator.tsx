@@ -2,8 +2,8 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {getStepTitle} from '../../i18n/titles';
-import {isLongDhikr} from '../../model/collection/dhikr';
+import {getDhikrName} from '../../i18n/titles';
+import {isLongDhikr, type Dhikr} from '../../model/collection/dhikr';
 import type {Sequence, StepProgress} from '../../model/routine/sequence';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
@@ -13,9 +13,14 @@ import ProgressBar from '../common/ProgressBar';
 interface StepIndicatorProps {
   sequence: Sequence;
   step: StepProgress;
+  dhikr: Dhikr;
 }
 
-const StepIndicator: React.FC<StepIndicatorProps> = ({sequence, step}) => {
+const StepIndicator: React.FC<StepIndicatorProps> = ({
+  sequence,
+  step,
+  dhikr,
+}) => {
   const {t} = useTranslation();
   const {language} = useTheme();
   const {steps, count, target} = sequence;
@@ -27,7 +32,7 @@ const StepIndicator: React.FC<StepIndicatorProps> = ({sequence, step}) => {
       return t('sequence.lastStep');
     }
     const text = t('sequence.next', {
-      title: getStepTitle(nextStep.dhikr, language),
+      title: getDhikrName(nextStep.dhikrId, t, language),
     });
     return nextStep.target > 1
       ? `${text} ${t('common.times', {value: nextStep.target})}`
@@ -44,7 +49,7 @@ const StepIndicator: React.FC<StepIndicatorProps> = ({sequence, step}) => {
           isCompact
           numberOfLines={1}
           style={styles.title}>
-          {isLongDhikr(step.dhikr) && step.dhikr.titles[language]}
+          {isLongDhikr(dhikr) && dhikr.titles[language]}
         </AppText>
         <AppText variant="caption" color="textSecondary" isCompact>
           {t('common.countOfTotal', {value: count, total: target})}
@@ -53,7 +58,7 @@ const StepIndicator: React.FC<StepIndicatorProps> = ({sequence, step}) => {
       <View style={styles.row}>
         {steps.map(segment => (
           <ProgressBar
-            key={segment.stepIndex}
+            key={segment.number}
             fraction={segment.count / segment.target}
             style={styles.fill}
           />

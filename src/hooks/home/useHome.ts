@@ -10,6 +10,7 @@ import {
 import type {DailyTotal} from '../../model/goal/progress';
 import {
   DAILY_ROUTINE_IDS,
+  getBuiltInRoutine,
   suggestDailyRoutine,
   type DailyRoutineId,
 } from '../../model/routine/routines';
@@ -71,7 +72,12 @@ export function useHome(): ScreenTask<HomeContent> {
     );
     return {
       routineId,
-      sequence: deriveSequence(routineId, 'none', run, runRecords),
+      sequence: deriveSequence(
+        getBuiltInRoutine(routineId),
+        'none',
+        run,
+        runRecords,
+      ),
       isCompleted: completedRoutineIds.includes(routineId),
       isSuggested: routineId === suggestDailyRoutine(minuteOfDay),
     };

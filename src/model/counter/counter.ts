@@ -26,7 +26,7 @@ export interface Counter extends CounterKey {
   undoableTally: Tally | undefined;
 }
 
-type Milestone = 'step' | 'completion';
+export type Milestone = 'step' | 'completion';
 
 const FULL_TASBIH_COUNT = 100;
 

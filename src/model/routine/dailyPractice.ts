@@ -19,7 +19,7 @@ interface DailyPractice {
  * A run marks the day on which it started. A night run that started after
  * midnight keeps its mark only until dawn, since the coming night has its own.
  */
-function marksToday(
+function isRunCompletedToday(
   run: SequenceRun,
   records: CountingRecords,
   now: number,
@@ -45,7 +45,7 @@ export function deriveDailyPractice(
   timeZone: TimeZone,
 ): DailyPractice {
   const runs = records.runs.filter(run =>
-    marksToday(run, records, now, timeZone),
+    isRunCompletedToday(run, records, now, timeZone),
   );
   return {
     completedPrayers: PRAYERS.filter(prayer =>

@@ -1,29 +1,33 @@
-import {CATALOGUE} from '../collection/catalogue';
-import {listOccasions} from '../collection/dhikr';
-import {DAILY_ROUTINE_IDS, listRoutineSteps} from './routines';
+import {findDhikr, findOccasion} from '../collection/catalogue';
+import {
+  AFTER_PRAYER_ROUTINE_IDS,
+  DAILY_ROUTINE_IDS,
+  getBuiltInRoutine,
+} from './routines';
 
-it.each(DAILY_ROUTINE_IDS)(
-  '%s has every occasion of its category that follows no prayer',
+describe.each([...AFTER_PRAYER_ROUTINE_IDS, ...DAILY_ROUTINE_IDS])(
+  '%s',
   routineId => {
-    const expectedIds = CATALOGUE.flatMap(listOccasions)
-      .filter(
-        occasion =>
-          occasion.categories.includes(routineId) && !occasion.onlyAfterPrayer,
-      )
-      .map(occasion => occasion.id);
+    const {steps} = getBuiltInRoutine(routineId);
 
-    const steps = listRoutineSteps(routineId, 'none');
+    it('uses each step number once', () => {
+      expect(new Set(steps.map(step => step.number)).size).toBe(steps.length);
+    });
 
-    expect(steps.map(step => step.occasion.id).sort()).toEqual(
-      expectedIds.sort(),
-    );
+    it('names only dhikrs and occasions of the catalogue', () => {
+      expect(
+        steps.filter(
+          step => !findDhikr(step.dhikrId) || !findOccasion(step.occasionId),
+        ),
+      ).toEqual([]);
+    });
   },
 );
 
 it('has 33, 33 and 34 in the post-prayer sequence', () => {
-  const steps = listRoutineSteps('post-prayer', 'none');
+  const {steps} = getBuiltInRoutine('post-prayer');
 
-  expect(steps.map(step => [step.dhikr.id, step.target])).toEqual([
+  expect(steps.map(step => [step.dhikrId, step.target])).toEqual([
     ['subhanallah', 33],
     ['alhamdulillah', 33],
     ['allahu-akbar', 34],
@@ -31,8 +35,8 @@ it('has 33, 33 and 34 in the post-prayer sequence', () => {
 });
 
 it('cites Muslim 597 for the hundred of the full form', () => {
-  const steps = listRoutineSteps('post-prayer-full', 'none').filter(
-    step => step.occasion.source.number === '597',
+  const steps = getBuiltInRoutine('post-prayer-full').steps.filter(
+    step => findOccasion(step.occasionId).occasion.source.number === '597',
   );
 
   expect(steps.map(step => step.target)).toEqual([33, 33, 33, 1]);

@@ -8,7 +8,7 @@ import {
 } from '../counter/countingChanges';
 import type {PrayerChoice} from './prayers';
 import type {SequenceRun, Tally} from '../sync/records';
-import {listRoutineSteps, type RoutineId, type RoutineStep} from './routines';
+import type {Routine, RoutineStep} from './routines';
 
 export const STEP_ADVANCE_DELAY_MS = 250;
 const RUN_IDLE_TIMEOUT_MS = 2 * HOUR_MS;
@@ -19,7 +19,7 @@ export interface StepProgress extends RoutineStep {
 }
 
 export interface Sequence {
-  routineId: RoutineId;
+  routine: Routine;
   prayer: PrayerChoice;
   /** Undefined before the first tap or skip. */
   run: SequenceRun | undefined;
@@ -79,23 +79,25 @@ export function abandonIdleRuns(
 }
 
 export function deriveSequence(
-  routineId: RoutineId,
+  routine: Routine,
   prayer: PrayerChoice,
   run: SequenceRun | undefined,
   records: CountingRecords,
 ): Sequence {
   const tallies = listRunTallies(records, run);
-  const steps = listRoutineSteps(routineId, prayer).map(step => ({
-    ...step,
-    count: sumTallies(
-      tallies.filter(tally => tally.stepIndex === step.stepIndex),
-    ),
-    isSkipped: records.skippedSteps.some(
-      ({runId, stepIndex}) => runId === run?.id && stepIndex === step.stepIndex,
-    ),
-  }));
+  const steps = routine.steps
+    .filter(step => (step.onlyAfterPrayer ?? prayer) === prayer)
+    .map(step => ({
+      ...step,
+      count: sumTallies(
+        tallies.filter(tally => tally.stepIndex === step.number),
+      ),
+      isSkipped: records.skippedSteps.some(
+        ({runId, stepIndex}) => runId === run?.id && stepIndex === step.number,
+      ),
+    }));
   return {
-    routineId,
+    routine,
     prayer,
     run,
     steps,
@@ -113,11 +115,11 @@ export function findUndoChange(
   records: CountingRecords,
 ): CountingChange | undefined {
   const usedSteps = steps.filter(step => step.count > 0 || step.isSkipped);
-  const step = maxBy(usedSteps, usedStep => usedStep.stepIndex);
+  const step = usedSteps[usedSteps.length - 1];
   if (run?.status !== 'inProgress' || !step) {
     return undefined;
   }
-  const {stepIndex} = step;
+  const stepIndex = step.number;
   if (step.isSkipped) {
     return {kind: 'restoreStep', step: {runId: run.id, stepIndex}};
   }

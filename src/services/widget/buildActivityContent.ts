@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import {joinPhrases} from '../../i18n/joinPhrases';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getCounterTitle, getRunTitle} from '../../i18n/titles';
+import {getCounterTitle, getSequenceTitle} from '../../i18n/titles';
 import {BEAD_COUNT} from '../../model/counter/beads';
 import {getRound, type Counter} from '../../model/counter/counter';
 import {buildCounterUrl, buildSequenceUrl} from '../../model/deepLink';
@@ -20,7 +20,7 @@ export interface ActivitySubject {
 }
 
 export function isSequence(source: Counter | Sequence): source is Sequence {
-  return 'routineId' in source;
+  return 'routine' in source;
 }
 
 function getTargetText(
@@ -47,7 +47,7 @@ export function buildActivityContent(
   const todayText = t('common.todayProgress', {value: total, total: goal});
   return {
     title: isSequence(source)
-      ? getRunTitle(source, t)
+      ? getSequenceTitle(source, t)
       : getCounterTitle(source, t, language),
     subtitle: joinPhrases([t('common.appName'), todayText], language),
     countText: formatNumber(count, locale),
@@ -55,7 +55,7 @@ export function buildActivityContent(
     progress: getRound(count, roundLength).countInRound / roundLength,
     isRightToLeft: isRightToLeft(language),
     url: isSequence(source)
-      ? buildSequenceUrl(source.routineId)
+      ? buildSequenceUrl(source.routine.id)
       : buildCounterUrl(source),
     expiresAt,
   };

@@ -1,5 +1,6 @@
 import {flushPromises} from '../../../test/flushPromises';
 import {startServices} from '../../../test/startServices';
+import {getBuiltInRoutine} from '../../model/routine/routines';
 import {STEP_ADVANCE_DELAY_MS} from '../../model/routine/sequence';
 import {MINUTE_MS} from '../../utils/dates';
 
@@ -105,11 +106,13 @@ describe('the Live Activity', () => {
 
   it('ends on 100 when the sequence completes', async () => {
     const {liveActivity, sequenceStore, clock} = await startActivity();
-    await sequenceStore.getState().open('post-prayer', 'asr');
+    await sequenceStore
+      .getState()
+      .openSequence(getBuiltInRoutine('post-prayer'), 'asr');
 
     for (let index = 0; index < 100; index++) {
       await clock.advance(STEP_ADVANCE_DELAY_MS);
-      sequenceStore.getState().tap();
+      sequenceStore.getState().dispatchAction({type: 'addTap'});
       await flushPromises();
     }
 
