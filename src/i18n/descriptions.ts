@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {Dhikr, Occasion} from '../model/collection/dhikr';
+import {listCategories} from '../model/collection/groups';
 import type {Language} from '../model/settings/language';
 import {isGoalMet, type DailyTotal} from '../model/goal/progress';
 import {getTransliteration} from './titles';
@@ -12,7 +13,7 @@ export function getOpeningWords(
   language: Language,
 ): string | undefined {
   // Only the dhikr font has the Qur'an's marks, and the title names the passage.
-  if (language === 'ar' && dhikr.source.collection === 'quran') {
+  if (language === 'ar' && dhikr.source?.collection === 'quran') {
     return undefined;
   }
   const words = (getTransliteration(dhikr, language) ?? dhikr.arabic).split(
@@ -22,15 +23,16 @@ export function getOpeningWords(
   return words.length > OPENING_WORD_COUNT ? `${opening}…` : opening;
 }
 
-/** Returns when the dhikr is said and how often: "Morning", "Evening", "3 times". */
+/** Returns when the dhikr is said and how often: "Morning and evening", "3 times". */
 export function listOccasionLabels(
   {categories, onlyAfterPrayer, repeatCount}: Occasion,
   t: TFunction,
+  language: Language,
 ): string[] {
-  const categoryLabels = categories.map(category =>
-    category === 'after_prayer' && onlyAfterPrayer !== null
+  const categoryLabels = listCategories(categories).map(({titles}, index) =>
+    index === 0 && onlyAfterPrayer !== null
       ? t(`collection.onlyAfterPrayer.${onlyAfterPrayer}`)
-      : t(`collection.filters.${category}`),
+      : titles[language],
   );
   return repeatCount === null
     ? categoryLabels

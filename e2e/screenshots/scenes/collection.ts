@@ -59,14 +59,9 @@ const LONG_DHIKR_ID = 'last-two-verses-of-al-baqara';
 
 export const scenes: Scene[] = [
   createCollectionScene('collection'),
-  createCollectionScene('collection-category', {filter: 'sleep'}),
   createCollectionScene('collection-favourites', {filter: 'favourites'}),
   createCollectionScene('collection-search', {query: 'البقرة'}),
   createCollectionScene('collection-no-match', {query: 'xyzzy'}),
-  createCollectionScene('collection-no-category-match', {
-    filter: 'morning',
-    query: 'wudu',
-  }),
   {
     ...createCollectionScene('collection-no-favourites', {
       filter: 'favourites',

@@ -1,18 +1,28 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {create} from 'fontkit';
-import {CATALOGUE} from '../../model/collection/catalogue';
+import {listDhikrs, listNamesOfAllah} from '../../model/collection/catalogue';
 import {listOccasions} from '../../model/collection/dhikr';
+import {listGroups} from '../../model/collection/groups';
 import tanzilNotice from './tanzilNotice.json';
 
+const CATALOGUE = [...listDhikrs(), ...listNamesOfAllah()];
 const WEIGHTS = ['Regular', 'Medium', 'SemiBold', 'Bold'];
 
 function listLocalizedTexts(language) {
-  return CATALOGUE.flatMap(dhikr => [
-    dhikr.titles[language],
-    dhikr.translations[language],
-    ...listOccasions(dhikr).map(occasion => occasion.virtues[language]),
-  ]);
+  return [
+    ...CATALOGUE.flatMap(dhikr => [dhikr.titles, dhikr.translations]),
+    ...CATALOGUE.flatMap(listOccasions).flatMap(({titles, virtues, notes}) => [
+      titles,
+      virtues,
+      notes,
+    ]),
+    ...listGroups().flatMap(group => [
+      group.titles,
+      group.shortTitles,
+      ...group.categories.map(category => category.titles),
+    ]),
+  ].map(texts => texts?.[language] ?? '');
 }
 
 function findMissingCharacters(fontName, texts) {

@@ -2,47 +2,71 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {localizeDigits} from '../../i18n/formatNumber';
-import type {Citation} from '../../model/collection/dhikr';
+import {formatReference} from '../../i18n/citations';
+import type {Grading, Reference} from '../../model/collection/citation';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Tag from '../common/Tag';
 
 interface CitationRowProps {
-  citation: Citation;
+  reference: Reference;
+  gradings?: Grading[];
+  caption?: string;
 }
 
-const CitationRow: React.FC<CitationRowProps> = ({citation}) => {
+const CitationRow: React.FC<CitationRowProps> = ({
+  reference,
+  gradings = [],
+  caption,
+}) => {
   const {t} = useTranslation();
-  const {locale, direction} = useTheme();
-  const {collection, number, grade, gradedBy} = citation;
-  // Without the space, "2:285-286" is reordered in right-to-left text.
-  const numberText = localizeDigits(
-    direction === 'rtl' ? number.replace(':', ': ') : number,
-    locale,
-  );
+  const {locale} = useTheme();
   return (
     <View accessible style={styles.row}>
       <Icon name="book-open-variant" size={18} color="primary" />
       <View style={styles.texts}>
-        <AppText variant="caption" color="textSecondary">
-          {`${t(`sources.collections.${collection}`)} ${numberText}`}
+        <AppText variant="label">
+          {formatReference(reference, t, locale)}
         </AppText>
-        {gradedBy !== null && (
+        {caption !== undefined && (
           <AppText variant="small" color="textSecondary">
-            {t('sources.gradedBy')}
+            {caption}
           </AppText>
         )}
+        {gradings.map(
+          ({grade, gradedBy}) =>
+            grade !== 'quran' && (
+              <View key={grade} style={styles.grading}>
+                <Tag title={t(`sources.grades.${grade}`)} />
+                {gradedBy !== null && (
+                  <AppText
+                    variant="small"
+                    color="textSecondary"
+                    style={styles.grader}>
+                    {t('sources.gradedBy', {
+                      grader: t(`sources.graders.${gradedBy}`),
+                    })}
+                  </AppText>
+                )}
+              </View>
+            ),
+        )}
       </View>
-      {grade !== 'quran' && <Tag title={t(`sources.grades.${grade}`)} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  texts: {flex: 1},
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+  texts: {flex: 1, gap: spacing.xs},
+  grading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  grader: {flexShrink: 1},
 });
 
 export default CitationRow;

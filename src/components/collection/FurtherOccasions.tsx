@@ -4,6 +4,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {listOccasionLabels} from '../../i18n/descriptions';
 import {joinPhrases} from '../../i18n/joinPhrases';
 import type {Occasion} from '../../model/collection/dhikr';
+import AppText from '../common/AppText';
 import Card from '../common/Card';
 import OccasionEvidence from './OccasionEvidence';
 import SectionTitle from '../common/SectionTitle';
@@ -23,10 +24,10 @@ const FurtherOccasions: React.FC<FurtherOccasionsProps> = ({occasions}) => {
       <SectionTitle title={t('collection.furtherOccasions')} />
       {occasions.map(occasion => (
         <Card key={occasion.id}>
-          <OccasionEvidence
-            heading={joinPhrases(listOccasionLabels(occasion, t), language)}
-            occasion={occasion}
-          />
+          <AppText role="heading" variant="bodyStrong">
+            {joinPhrases(listOccasionLabels(occasion, t, language), language)}
+          </AppText>
+          <OccasionEvidence occasion={occasion} />
         </Card>
       ))}
     </>

@@ -23,17 +23,17 @@ const MeaningCard: React.FC<MeaningCardProps> = ({dhikr}) => {
   return (
     <Card style={styles.card}>
       <View style={styles.tags}>
-        {listOccasionLabels(ownOccasion, t).map(label => (
+        {listOccasionLabels(ownOccasion, t, language).map(label => (
           <Tag key={label} title={label} />
         ))}
       </View>
       <View style={styles.meaning}>
         <AppText role="heading" variant="label" color="primary">
-          {t('sources.meaning')}
+          {t(dhikr.isSummary ? 'sources.summary' : 'sources.meaning')}
         </AppText>
         <VerseText>{dhikr.translations[language]}</VerseText>
       </View>
-      <OccasionEvidence heading={t('sources.virtue')} occasion={ownOccasion} />
+      <OccasionEvidence occasion={ownOccasion} />
     </Card>
   );
 };

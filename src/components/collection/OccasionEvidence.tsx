@@ -1,36 +1,57 @@
 import React from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import type {Occasion} from '../../model/collection/dhikr';
+import {listGradings} from '../../model/collection/citation';
+import {isDisputed, type Occasion} from '../../model/collection/dhikr';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 import CitationRow from './CitationRow';
 
 interface OccasionEvidenceProps {
-  heading: string;
   occasion: Occasion;
 }
 
-/** An occasion's virtue, and the narrations that state it. */
-const OccasionEvidence: React.FC<OccasionEvidenceProps> = ({
-  heading,
-  occasion,
-}) => {
+/** What an occasion's narrations say, and their citations; or that it has none. */
+const OccasionEvidence: React.FC<OccasionEvidenceProps> = ({occasion}) => {
+  const {t} = useTranslation();
   const {colors, language} = useTheme();
+  const {source, supportingSources, wordingSource, virtues, notes} = occasion;
+  const narratedHeading = t(
+    occasion.statesVirtue ? 'sources.virtue' : 'sources.narration',
+  );
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="label" color="primary">
-        {heading}
+        {source ? narratedHeading : t('sources.customary.title')}
       </AppText>
-      <AppText>{occasion.virtues[language]}</AppText>
-      <View style={[styles.citations, {borderTopColor: colors.divider}]}>
-        {[occasion.source, ...occasion.supportingSources].map(citation => (
-          <CitationRow
-            key={`${citation.collection} ${citation.number}`}
-            citation={citation}
-          />
-        ))}
-      </View>
+      <AppText>{virtues?.[language] ?? t('sources.customary.text')}</AppText>
+      {notes && <AppText color="textSecondary">{notes[language]}</AppText>}
+      {isDisputed(occasion) && (
+        <AppText color="textSecondary">{t('sources.disputedNote')}</AppText>
+      )}
+      {source && (
+        <View style={[styles.citations, {borderTopColor: colors.divider}]}>
+          {[source, ...supportingSources].map(citation => (
+            <CitationRow
+              key={`${citation.collection} ${citation.number}`}
+              reference={citation}
+              gradings={listGradings(citation)}
+              caption={
+                occasion.isMawquf && citation.grade !== 'quran'
+                  ? t('sources.mawquf')
+                  : undefined
+              }
+            />
+          ))}
+          {wordingSource && (
+            <CitationRow
+              reference={wordingSource}
+              caption={t('sources.wording')}
+            />
+          )}
+        </View>
+      )}
     </View>
   );
 };
@@ -38,7 +59,7 @@ const OccasionEvidence: React.FC<OccasionEvidenceProps> = ({
 const styles = StyleSheet.create({
   section: {gap: spacing.xs},
   citations: {
-    gap: spacing.sm,
+    gap: spacing.md,
     marginTop: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: 1,

@@ -1,5 +1,4 @@
 import React from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getTransliteration} from '../../i18n/titles';
@@ -25,7 +24,6 @@ interface DhikrReadingProps {
 
 /** The text that the user recites. It scrolls when it outgrows its space. */
 const DhikrReading: React.FC<DhikrReadingProps> = ({dhikr, occasion}) => {
-  const {t} = useTranslation();
   const {language} = useTheme();
   const transliteration = getTransliteration(dhikr, language);
   return (
@@ -46,10 +44,7 @@ const DhikrReading: React.FC<DhikrReadingProps> = ({dhikr, occasion}) => {
         </View>
         {occasion && (
           <Card>
-            <OccasionEvidence
-              heading={t('sources.virtue')}
-              occasion={occasion}
-            />
+            <OccasionEvidence occasion={occasion} />
           </Card>
         )}
       </ReadingScrollView>

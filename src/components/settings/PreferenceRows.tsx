@@ -4,7 +4,6 @@ import {setLanguage} from '../../services/settings/settingsActions';
 import {useServices} from '../../contexts/ServicesContext';
 import {useRunAction} from '../../hooks/common/useRunAction';
 import {useDeviceSetting, useSettings} from '../../hooks/settings/useSettings';
-import {CATALOGUE} from '../../model/collection/catalogue';
 import {LANGUAGES, type Language} from '../../model/settings/language';
 import {APPEARANCES, ARABIC_TEXT_SIZES} from '../../model/settings/settings';
 import ArabicText from '../common/ArabicText';
@@ -18,6 +17,8 @@ const LANGUAGE_NAMES: Record<Language, string> = {
   tr: 'Türkçe',
   ar: 'العربية',
 };
+
+const ARABIC_SAMPLE = 'سُبْحَانَ اللَّهِ';
 
 const PreferenceRows: React.FC = () => {
   const {t} = useTranslation();
@@ -54,7 +55,7 @@ const PreferenceRows: React.FC = () => {
         onSelect={setTextSize}
         preview={
           <Card isTinted>
-            <ArabicText>{CATALOGUE[0].arabic}</ArabicText>
+            <ArabicText>{ARABIC_SAMPLE}</ArabicText>
           </Card>
         }
       />

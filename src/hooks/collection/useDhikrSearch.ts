@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTheme} from '../../contexts/ThemeContext';
-import {CATALOGUE} from '../../model/collection/catalogue';
+import {listDhikrs} from '../../model/collection/catalogue';
 import type {Dhikr} from '../../model/collection/dhikr';
 import {createDhikrSearch} from '../../model/collection/dhikrSearch';
 
@@ -8,7 +8,7 @@ import {createDhikrSearch} from '../../model/collection/dhikrSearch';
 export function useDhikrSearch(query: string): readonly Dhikr[] {
   const {language} = useTheme();
   const searchDhikrs = useMemo(
-    () => createDhikrSearch(CATALOGUE, language),
+    () => createDhikrSearch(listDhikrs(), language),
     [language],
   );
   return searchDhikrs(query);

@@ -1,6 +1,8 @@
 import {normalizeSearchText} from '../../utils/searchText';
 import {getArabicPreview, getRecitationText} from './arabicText';
-import {CATALOGUE, findDhikr} from './catalogue';
+import {findDhikr, listDhikrs} from './catalogue';
+
+const CATALOGUE = listDhikrs();
 
 describe('getRecitationText', () => {
   it('gives the basmala of a surah its own line', () => {

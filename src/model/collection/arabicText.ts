@@ -7,12 +7,13 @@ const MAX_PREVIEW_LENGTH = 31;
 /** An Arabic comma or a Qur'anic pause mark. */
 const TRAILING_PAUSE = / ?[،\u06d6-\u06dc]$/;
 
-/** Tanzil's text starts a surah's first verse with the basmala. */
+/** Tanzil's text starts a surah's first verse with the basmala, except in surah 1. */
 function splitBasmala({arabic, source}: Dhikr): {
   basmala: string;
   body: string;
 } {
-  const wordCount = /:1(-|$)/.test(source.number) ? BASMALA_WORD_COUNT : 0;
+  const startsSurah = /^(?!1:)\d+:1(-|$)/.test(source?.number ?? '');
+  const wordCount = startsSurah ? BASMALA_WORD_COUNT : 0;
   const words = arabic.split(' ');
   return {
     basmala: words.slice(0, wordCount).join(' '),
@@ -31,7 +32,7 @@ function isSafeCut(words: string[], wordCount: number): boolean {
   const [lastWord, nextWord] = words
     .slice(wordCount - 1, wordCount + 1)
     .map(normalizeSearchText);
-  return lastWord !== 'لا' && lastWord !== 'الا' && nextWord !== 'الا';
+  return !/^و?لا$/.test(lastWord) && lastWord !== 'الا' && nextWord !== 'الا';
 }
 
 /**

@@ -1,6 +1,6 @@
-import {CATEGORIES, listOccasions, type Dhikr} from './dhikr';
+import {type Dhikr} from './dhikr';
 
-export const COLLECTION_FILTERS = ['all', 'favourites', ...CATEGORIES] as const;
+export const COLLECTION_FILTERS = ['all', 'favourites'] as const;
 
 export type CollectionFilter = (typeof COLLECTION_FILTERS)[number];
 
@@ -19,13 +19,8 @@ export function filterCollection(
 ): CollectionItem[] {
   return dhikrs.flatMap(dhikr => {
     const isFavourite = favouriteIds.includes(dhikr.id);
-    const occasion = listOccasions(dhikr).find(({categories}) =>
-      filter === 'favourites'
-        ? isFavourite
-        : filter === 'all' || categories.includes(filter),
-    );
-    return occasion
-      ? [{dhikr, repeatCount: occasion.repeatCount, isFavourite}]
+    return filter === 'all' || isFavourite
+      ? [{dhikr, repeatCount: dhikr.defaultTarget, isFavourite}]
       : [];
   });
 }

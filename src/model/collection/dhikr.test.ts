@@ -23,8 +23,8 @@ describe('dhikrSchema', () => {
 
 describe('listOccasions', () => {
   it("lists the dhikr's own occasion before the further occasions", () => {
-    expect(listOccasions(dhikr)).toMatchObject([
-      {id: 'subhanallah', repeatCount: 100, categories: ['general']},
+    expect(listOccasions(dhikr).slice(0, 3)).toMatchObject([
+      {id: 'subhanallah', repeatCount: 100, categories: ['praise']},
       {id: 'subhanallah-after-prayer', repeatCount: 33},
       {id: 'subhanallah-before-sleep', repeatCount: 33},
     ]);

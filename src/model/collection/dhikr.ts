@@ -1,75 +1,67 @@
 import {z} from 'zod';
 import {LANGUAGES} from '../settings/language';
+import {citationSchema, referenceSchema} from './citation';
 
-export const CATEGORIES = [
-  'general',
-  'morning',
-  'evening',
-  'after_prayer',
-  'sleep',
-  'forgiveness',
-  'salawat',
-  'distress',
-  'daily_life',
-] as const;
-
-const languageSchema = z.enum(LANGUAGES);
-const categorySchema = z.enum(CATEGORIES);
 const idSchema = z.string().regex(/^[a-z]+(-[a-z]+)*$/);
 const textSchema = z.string().trim().min(1);
-const localizedTextSchema = z.record(languageSchema, textSchema);
+const localizedTextSchema = z.record(z.enum(LANGUAGES), textSchema);
 const repeatCountSchema = z.int().positive().nullable();
 
-const citationSchema = z.strictObject({
-  collection: z.enum([
-    'quran',
-    'bukhari',
-    'muslim',
-    'abudawud',
-    'tirmidhi',
-    'nasai',
-    'ibnmajah',
-  ]),
-  /** A hadith number, or `surah:verse` with an optional verse range. */
-  number: z.string().regex(/^\d+(:\d+(-\d+)?)?$/),
-  grade: z.enum(['sahih', 'hasan', 'hasanIsnad', 'quran']),
-  /** Null for the Qur'an, al-Bukhari and Muslim, which need no grader. */
-  gradedBy: z.literal('al-Albani').nullable(),
-});
-
 /** The fields that a dhikr and each of its further occasions both have. */
-const narrationSchema = z.strictObject({
+const evidenceSchema = z.strictObject({
   id: idSchema,
-  categories: z.array(categorySchema).min(1),
+  /** Ids from groups.json. Empty for a Name of Allah. */
+  categories: z.array(idSchema),
   /** Set when the narration ties the dhikr to one specific prayer. */
-  onlyAfterPrayer: z.enum(['fajr', 'witr']).nullable(),
-  virtues: localizedTextSchema,
-  source: citationSchema,
-  /** Narrations that supply the virtue or the wording that `source` lacks. */
+  onlyAfterPrayer: z.enum(['fajr', 'maghrib', 'witr']).nullable(),
+  /** When false, `virtues` only says when the dhikr was said or taught. */
+  statesVirtue: z.boolean(),
+  /** Null, like `source`, for a customary formula. */
+  virtues: localizedTextSchema.nullable(),
+  source: citationSchema.nullable(),
+  /** Narrations that supply the virtue or the occasion that `source` lacks. */
   supportingSources: z.array(citationSchema),
+  /** The narration that spells out a dhikr which `source` only names. */
+  wordingSource: referenceSchema.optional(),
+  /** The words are a Companion's, not the Prophet's. */
+  isMawquf: z.literal(true).optional(),
+  /** A caveat or an instruction that is shown with the source. */
+  notes: localizedTextSchema.optional(),
+  /** Search terms in any language, which are never displayed. */
+  keywords: z.array(textSchema).optional(),
 });
 
-const occasionSchema = narrationSchema.extend({
+const occasionSchema = evidenceSchema.extend({
+  /** Replaces the dhikr's titles where those name another occasion. */
+  titles: localizedTextSchema.optional(),
   /** Null when the narration states no count. */
   repeatCount: repeatCountSchema,
 });
 
-export const dhikrSchema = narrationSchema.extend({
+export const dhikrSchema = evidenceSchema.extend({
   sortOrder: z.int().positive(),
   arabic: textSchema,
   titles: localizedTextSchema,
   transliteration: textSchema,
   turkishTransliteration: textSchema,
   translations: localizedTextSchema,
+  /** `translations` summarize a long passage instead of translating it. */
+  isSummary: z.literal(true).optional(),
+  /** Words of `arabic` that the reciter replaces with a name or a need. */
+  placeholder: textSchema.optional(),
   /** The repeat count of the dhikr's own occasion. */
   defaultTarget: repeatCountSchema,
   furtherOccasions: z.array(occasionSchema),
 });
 
-export type Category = z.infer<typeof categorySchema>;
-export type Citation = z.infer<typeof citationSchema>;
+export type LocalizedText = z.infer<typeof localizedTextSchema>;
 export type Occasion = z.infer<typeof occasionSchema>;
 export type Dhikr = z.infer<typeof dhikrSchema>;
+
+export interface OccasionEntry {
+  dhikr: Dhikr;
+  occasion: Occasion;
+}
 
 /** Returns the dhikr's own occasion, whose id is `dhikr.id`, then the others. */
 export function listOccasions(dhikr: Dhikr): Occasion[] {
@@ -78,11 +70,31 @@ export function listOccasions(dhikr: Dhikr): Occasion[] {
     categories: dhikr.categories,
     repeatCount: dhikr.defaultTarget,
     onlyAfterPrayer: dhikr.onlyAfterPrayer,
+    statesVirtue: dhikr.statesVirtue,
     virtues: dhikr.virtues,
     source: dhikr.source,
     supportingSources: dhikr.supportingSources,
+    wordingSource: dhikr.wordingSource,
+    isMawquf: dhikr.isMawquf,
+    notes: dhikr.notes,
+    keywords: dhikr.keywords,
   };
   return [ownOccasion, ...dhikr.furtherOccasions];
+}
+
+export function listOccasionEntries(dhikr: Dhikr): OccasionEntry[] {
+  return listOccasions(dhikr).map(occasion => ({dhikr, occasion}));
+}
+
+export function getEntryTitles({
+  dhikr,
+  occasion,
+}: OccasionEntry): LocalizedText {
+  return occasion.titles ?? dhikr.titles;
+}
+
+export function isDisputed(occasion: Occasion): boolean {
+  return occasion.source?.opposing !== undefined;
 }
 
 const MAX_SHORT_TEXT_LENGTH = 45;

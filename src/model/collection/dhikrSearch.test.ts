@@ -1,17 +1,15 @@
-import {CATALOGUE, findDhikr} from './catalogue';
-import {filterCollection} from './collection';
-import type {Category} from './dhikr';
+import {findDhikr, listDhikrs} from './catalogue';
 import {createDhikrSearch} from './dhikrSearch';
 import {LANGUAGES, type Language} from '../settings/language';
 import {DHIKR_KEYWORDS} from './searchKeywords';
 
 function searchIds(query: string, language: Language = 'en') {
-  return createDhikrSearch(CATALOGUE, language)(query).map(({id}) => id);
+  return createDhikrSearch(listDhikrs(), language)(query).map(({id}) => id);
 }
 
 describe('createDhikrSearch', () => {
   it.each(['', '   ', '.*('])('lists every dhikr for "%s"', query => {
-    expect(searchIds(query)).toHaveLength(CATALOGUE.length);
+    expect(searchIds(query)).toHaveLength(listDhikrs().length);
   });
 
   it.each([
@@ -44,16 +42,16 @@ describe('createDhikrSearch', () => {
     expect(searchIds(query, language)).toContain(expectedId);
   });
 
-  it.each<[string, Language, Category]>([
-    ['sleep', 'en', 'sleep'],
+  it.each<[string, Language, string]>([
+    ['sleep', 'en', 'before-sleep'],
     ['morning adhkar', 'en', 'morning'],
     ['istighfar', 'en', 'forgiveness'],
-    ['namaz tesbihatı', 'tr', 'after_prayer'],
+    ['namaz tesbihatı', 'tr', 'after-prayer'],
     ['أذكار المساء', 'ar', 'evening'],
   ])('finds for "%s" in %s the category %s', (query, language, category) => {
-    const expectedIds = filterCollection(CATALOGUE, category, []).map(
-      ({dhikr}) => dhikr.id,
-    );
+    const expectedIds = listDhikrs()
+      .filter(dhikr => dhikr.categories.includes(category))
+      .map(({id}) => id);
 
     expect(searchIds(query, language)).toEqual(
       expect.arrayContaining(expectedIds),
@@ -93,9 +91,9 @@ describe('createDhikrSearch', () => {
   });
 
   it.each(LANGUAGES)('finds each dhikr by its full texts in %s', language => {
-    const searchDhikrs = createDhikrSearch(CATALOGUE, language);
+    const searchDhikrs = createDhikrSearch(listDhikrs(), language);
 
-    const missedDhikrs = CATALOGUE.filter(dhikr =>
+    const missedDhikrs = listDhikrs().filter(dhikr =>
       [dhikr.titles[language], dhikr.arabic, dhikr.transliteration].some(
         query => !searchDhikrs(query).includes(dhikr),
       ),
@@ -105,8 +103,8 @@ describe('createDhikrSearch', () => {
   });
 
   it('reads no text before the first non-blank query', () => {
-    const getArabic = jest.fn(() => CATALOGUE[0].arabic);
-    const dhikr = Object.defineProperty({...CATALOGUE[0]}, 'arabic', {
+    const getArabic = jest.fn(() => listDhikrs()[0].arabic);
+    const dhikr = Object.defineProperty({...listDhikrs()[0]}, 'arabic', {
       get: getArabic,
     });
 

@@ -4,13 +4,9 @@ import {
   reduceToConsonants,
 } from '../../utils/searchText';
 import {listOccasions, type Dhikr} from './dhikr';
+import {listCategories} from './groups';
 import type {Language} from '../settings/language';
-import {
-  CATEGORY_KEYWORDS,
-  DHIKR_KEYWORDS,
-  SOURCE_KEYWORDS,
-  STOP_WORDS,
-} from './searchKeywords';
+import {DHIKR_KEYWORDS, SOURCE_KEYWORDS, STOP_WORDS} from './searchKeywords';
 
 /** With fewer consonants, unrelated words match by chance. */
 const MIN_CONSONANT_COUNT = 5;
@@ -30,13 +26,16 @@ function createIndexEntry(dhikr: Dhikr, language: Language): IndexEntry {
     // An id spells the customary name, such as "sayyid-al-istighfar".
     [dhikr.id, ...Object.values(dhikr.titles), DHIKR_KEYWORDS[dhikr.id] ?? ''],
     occasions.flatMap(({categories}) =>
-      categories.map(category => CATEGORY_KEYWORDS[category]),
+      listCategories(categories).flatMap(({keywords}) => keywords),
     ),
     [dhikr.translations[language]],
     occasions
-      .flatMap(({source, supportingSources}) => [source, ...supportingSources])
+      .flatMap(({source, supportingSources}) =>
+        source ? [source, ...supportingSources] : [],
+      )
       .map(
-        ({collection, number}) => `${SOURCE_KEYWORDS[collection]} ${number}`,
+        ({collection, number}) =>
+          `${SOURCE_KEYWORDS[collection] ?? collection} ${number}`,
       ),
   ];
   return {

@@ -1,4 +1,4 @@
-import type {Category, Citation} from './dhikr';
+import type {Citation} from './citation';
 
 // Search terms that the catalogue's texts lack. Every language's terms apply in
 // every interface language, and none is displayed.
@@ -34,29 +34,16 @@ export const DHIKR_KEYWORDS: Record<string, string> = {
   'breaking-the-fast': 'iftar fasting ramadan oruç ramazan الصيام رمضان',
 };
 
-export const CATEGORY_KEYWORDS: Record<Category, string> = {
-  general: '',
-  morning: 'morning sabah الصباح',
-  evening: 'evening akşam المساء',
-  after_prayer:
-    'after prayer after salah namazdan sonra tesbihatı بعد الصلاة دبر الصلاة',
-  sleep:
-    'before sleeping bedtime uyumadan önce uykudan önce yatmadan önce yatarken قبل النوم',
-  forgiveness: 'forgiveness istighfar istiğfar الاستغفار',
-  salawat: 'salawat durood darood salavatı şerife الصلاة على النبي',
-  distress: 'hardship distress sıkıntı الكرب',
-  daily_life: '',
-};
-
-export const SOURCE_KEYWORDS: Record<Citation['collection'], string> = {
-  quran: 'Qur’an Kur’an القرآن',
-  bukhari: 'Bukhari Buhârî البخاري',
-  muslim: 'Muslim مسلم',
-  abudawud: 'Abu Dawud Ebû Dâvûd أبو داود',
-  tirmidhi: 'Tirmidhi Tirmizî الترمذي',
-  nasai: 'Nasa’i Nesâî النسائي',
-  ibnmajah: 'Ibn Majah İbn Mâce ابن ماجه',
-};
+export const SOURCE_KEYWORDS: Partial<Record<Citation['collection'], string>> =
+  {
+    quran: 'Qur’an Kur’an القرآن',
+    bukhari: 'Bukhari Buhârî البخاري',
+    muslim: 'Muslim مسلم',
+    abudawud: 'Abu Dawud Ebû Dâvûd أبو داود',
+    tirmidhi: 'Tirmidhi Tirmizî الترمذي',
+    nasai: 'Nasa’i Nesâî النسائي',
+    ibnmajah: 'Ibn Majah İbn Mâce ابن ماجه',
+  };
 
 /** Words that a query can add to any subject, as in "dua for sleep". */
 export const STOP_WORDS = `dua duas dhikr dhikrs adhkar azkar for the when

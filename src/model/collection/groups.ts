@@ -1,0 +1,43 @@
+import {groups} from '../../assets/catalogue/groups.json';
+import type {LocalizedText} from './dhikr';
+
+export type GroupId =
+  | 'daily-routines'
+  | 'purification-and-mosque'
+  | 'prayer'
+  | 'home-and-food'
+  | 'hardship'
+  | 'illness-and-death'
+  | 'family-and-people'
+  | 'nature'
+  | 'travel'
+  | 'hajj-and-umra'
+  | 'praise-and-forgiveness'
+  | 'supplications';
+
+/** A heading within a group, such as "Visiting the sick". */
+export interface Category {
+  id: string;
+  titles: LocalizedText;
+  /** Search terms in any language, which are never displayed. */
+  keywords: string[];
+}
+
+export interface Group {
+  id: GroupId;
+  titles: LocalizedText;
+  /** Fit under the group's icon. */
+  shortTitles: LocalizedText;
+  categories: Category[];
+}
+
+export function listGroups(): readonly Group[] {
+  return groups as Group[];
+}
+
+export function listCategories(categoryIds: readonly string[]): Category[] {
+  const categories = listGroups().flatMap(group => group.categories);
+  return categoryIds.flatMap(id =>
+    categories.filter(category => category.id === id),
+  );
+}
