@@ -200,9 +200,9 @@ describe('dhikr detail', () => {
   });
 
   it('shows the grade and the grader', async () => {
-    const app = await openDetail('la-ilaha-illallah');
+    const app = await openDetail('ya-muqallibal-qulub');
 
-    expect(app.getByText('Hasan')).toBeOnTheScreen();
+    expect(app.getByText('Sahih')).toBeOnTheScreen();
     expect(app.getByText('Graded by al-Albani')).toBeOnTheScreen();
   });
 

@@ -97,14 +97,14 @@ describe('a manual entry', () => {
     const app = await launchCounterChoice();
 
     await actAndFlush(() =>
-      fireEvent.changeText(app.getByRole('searchbox'), 'HAWLA treasure'),
+      fireEvent.changeText(app.getByRole('searchbox'), 'HAWLA power'),
     );
-    await app.press(/^A treasure of Paradise/, 'radio');
+    await app.press(/^La hawla wa la quwwata/, 'radio');
     await saveCount(app, '10');
     await app.pressTestId(`day-row-${TODAY}`);
 
     expect(
-      app.getByLabelText('Delete A treasure of Paradise, 10'),
+      app.getByLabelText('Delete La hawla wa la quwwata, 10'),
     ).toBeOnTheScreen();
   });
 
