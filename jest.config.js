@@ -5,7 +5,7 @@ module.exports = {
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/server/'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|@notifee|@invertase|@sayem314|uuid|standard-navigation|fontkit|brotli|dfa|fflate|restructure|unicode-))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@formatjs|@notifee|@invertase|@sayem314|uuid|standard-navigation|fontkit|brotli|dfa|fflate|restructure|unicode-))',
   ],
   testTimeout: 60_000,
   // A worker's heap grows with each test file. Above about 1 GB, freeing it

@@ -1,5 +1,8 @@
 // Hermes lacks Intl.PluralRules; without it i18next drops four Arabic forms.
-import 'intl-pluralrules';
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/tr.js';
+import '@formatjs/intl-pluralrules/locale-data/ar.js';
 import {createInstance, type FormatterModule, type i18n} from 'i18next';
 import {
   LANGUAGES,
