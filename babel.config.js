@@ -8,6 +8,8 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
+    // The plural rules polyfill uses static blocks, which the preset rejects.
+    '@babel/plugin-transform-class-static-block',
     'react-native-worklets/plugin',
   ],
 };

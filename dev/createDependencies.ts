@@ -4,6 +4,7 @@ import type {AppDependencies} from '../src/platform/dependencies';
 import {createSystemClock} from '../src/platform/systemClock';
 import type {DeviceStore} from './deviceStore';
 import type {WebStorage} from './memoryStorage';
+import AppleButton from './standIns/AppleButton';
 import {createAppLifecycle} from './standIns/appLifecycle';
 import {connectivity} from './standIns/connectivity';
 import {createDatabaseAccess} from './standIns/database';
@@ -15,6 +16,7 @@ import {createKeyValueStorage} from './standIns/keyValueStorage';
 import {createLinks} from './standIns/links';
 import {createLiveActivity} from './standIns/liveActivity';
 import {createNotifier} from './standIns/notifier';
+import {sounds} from './standIns/sounds';
 import TimePicker from './standIns/TimePicker';
 import {createWidgetStore} from './standIns/widgetStore';
 
@@ -36,14 +38,19 @@ export function createDependencies({
 }: PreviewEnvironment): AppDependencies {
   return {
     appVersion: version,
+    privacyPolicyUrl: new URL('../docs/privacy.md', import.meta.url).href,
     ...createDatabaseAccess(isSample ? 'memory' : 'localStorage'),
     keyValueStorage: createKeyValueStorage(storage, 'app'),
     secureStorage: createKeyValueStorage(storage, 'keychain'),
-    clock: createSystemClock(getTimeZone),
+    clock: createSystemClock(
+      getTimeZone,
+      timestamp => -new Date(timestamp).getTimezoneOffset(),
+    ),
     generateId: () => crypto.randomUUID(),
     getHardwareId: async () => deviceStore.getState().hardwareId,
     deviceLocale,
     haptics,
+    sounds,
     keepAwake: {activate: () => {}, deactivate: () => {}},
     notifier: createNotifier(deviceStore),
     liveActivity: createLiveActivity(deviceStore),
@@ -56,6 +63,7 @@ export function createDependencies({
     appLifecycle: createAppLifecycle(deviceStore),
     links: createLinks(query.get('link')),
     fileAccess,
+    AppleButton,
     TimePicker,
     httpClient: axios.create({baseURL: API_PATH}),
     reportError: error => console.error(error),

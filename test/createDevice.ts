@@ -1,5 +1,6 @@
 import type {AxiosInstance} from 'axios';
 import {randomUUID} from 'node:crypto';
+import {FakeAppleButton} from './fakes/appleButton';
 import {createFakeClock, type FakeClock} from './fakes/clock';
 import {createFakeDatabase} from './fakes/database';
 import {createFakeFileAccess} from './fakes/fileAccess';
@@ -9,7 +10,7 @@ import {createFakeNotifier} from './fakes/notifier';
 import {createFakeStorage} from './fakes/storage';
 import {
   createFakeConnectivity,
-  createFakeHaptics,
+  createFakeCuePlayer,
   createFakeKeepAwake,
   createFakeLifecycle,
   createFakeLinks,
@@ -48,6 +49,7 @@ export function createDevice({
   const reportedErrors: unknown[] = [];
   return {
     appVersion: '1.0.0',
+    privacyPolicyUrl: null as string | null,
     database,
     openDatabase: database.open,
     setDatabaseAside: database.setAside,
@@ -61,7 +63,8 @@ export function createDevice({
       getRegion: () => region,
       uses24HourClock: () => true,
     },
-    haptics: createFakeHaptics(),
+    haptics: {...createFakeCuePlayer(), isSupported: true},
+    sounds: createFakeCuePlayer(),
     keepAwake: createFakeKeepAwake(),
     notifier: createFakeNotifier(),
     liveActivity: createFakeLiveActivity(),
@@ -71,6 +74,7 @@ export function createDevice({
     appLifecycle: createFakeLifecycle(),
     links: createFakeLinks(),
     fileAccess: createFakeFileAccess(),
+    AppleButton: FakeAppleButton,
     TimePicker: FakeTimePicker,
     httpClient: httpClient ?? null,
     reportedErrors,

@@ -9,5 +9,6 @@ const VIBRATION_PATTERNS: Record<HapticCue, number[]> = {
 };
 
 export const haptics: Haptics = {
+  isSupported: 'vibrate' in navigator,
   play: cue => navigator.vibrate?.(VIBRATION_PATTERNS[cue]),
 };

@@ -1,4 +1,5 @@
 import type {AxiosInstance} from 'axios';
+import type {AppleButton} from './appleButton';
 import type {AppLifecycle} from './appLifecycle';
 import type {Clock} from './clock';
 import type {Connectivity} from './connectivity';
@@ -12,12 +13,15 @@ import type {KeyValueStorage} from './keyValueStorage';
 import type {Links} from './links';
 import type {LiveActivity} from './liveActivity';
 import type {Notifier} from './notifier';
+import type {Sounds} from './sounds';
 import type {TimePicker} from './timePicker';
 import type {WidgetStore} from './widgetStore';
 
 /** Everything that `App` needs from the device. */
 export interface AppDependencies {
   appVersion: string;
+  /** `null` in a build without `DHAKIR_PRIVACY_POLICY_URL`. */
+  privacyPolicyUrl: string | null;
   openDatabase: OpenDatabase;
   /**
    * Closes the database and renames its files, so that the next `openDatabase`
@@ -34,6 +38,7 @@ export interface AppDependencies {
   getHardwareId: () => Promise<string>;
   deviceLocale: DeviceLocale;
   haptics: Haptics;
+  sounds: Sounds;
   keepAwake: KeepAwake;
   notifier: Notifier;
   liveActivity: LiveActivity;
@@ -43,6 +48,7 @@ export interface AppDependencies {
   appLifecycle: AppLifecycle;
   links: Links;
   fileAccess: FileAccess;
+  AppleButton: AppleButton;
   TimePicker: TimePicker;
   /** Has the API's address as `baseURL`; `null` in a build without a server. */
   httpClient: AxiosInstance | null;

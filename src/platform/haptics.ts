@@ -2,5 +2,7 @@
 export type HapticCue = 'tap' | 'undo' | 'step' | 'completion';
 
 export interface Haptics {
+  /** `false` on a device without a vibration motor, such as an iPad. */
+  isSupported: boolean;
   play(cue: HapticCue): void;
 }

@@ -1,15 +1,14 @@
-import {createUtcOffsetReader} from '../utils/utcOffset';
 import type {Clock} from './clock';
 
-/**
- * Hermes caches the zone offset inside `Date`, so offsets are computed from
- * the IANA name that `getTimeZone` returns at each call.
- */
-export function createSystemClock(getTimeZone: () => string): Clock {
+/** `getUtcOffset` is passed in, because Hermes caches the offset inside `Date`. */
+export function createSystemClock(
+  getTimeZone: Clock['getTimeZone'],
+  getUtcOffset: Clock['getUtcOffset'],
+): Clock {
   return {
     now: () => Date.now(),
     getTimeZone,
-    getUtcOffset: createUtcOffsetReader(getTimeZone),
+    getUtcOffset,
     startTimer: (callback, delayMs) => {
       const timerId = setTimeout(callback, delayMs);
       return () => clearTimeout(timerId);

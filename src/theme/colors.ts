@@ -24,9 +24,6 @@ export const LIGHT_COLORS = {
   shadow: 'rgba(23, 60, 30, 0.06)',
   eyesClosedBackground: '#000000',
   onEyesClosed: '#7A7A7A',
-  /** Apple allows only black and white on its sign-in button. */
-  appleButton: '#000000',
-  onAppleButton: '#FFFFFF',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -53,6 +50,4 @@ export const DARK_COLORS: Colors = {
   switchTrack: '#5C7261',
   scrim: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.2)',
-  appleButton: '#FFFFFF',
-  onAppleButton: '#000000',
 };

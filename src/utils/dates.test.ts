@@ -6,7 +6,7 @@ import {
   toTimestamp,
 } from './dates';
 import {toHijriDate} from './hijri';
-import {createUtcOffsetReader} from './utcOffset';
+import {createUtcOffsetReader} from '../../test/utcOffset';
 
 function createZone(name) {
   return {getUtcOffset: createUtcOffsetReader(() => name)};

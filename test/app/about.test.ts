@@ -22,6 +22,21 @@ describe('About', () => {
     expect(app.getByText(/stores no name or email address/)).toBeOnTheScreen();
   });
 
+  it('opens the privacy policy at the address of the build', async () => {
+    const privacyPolicyUrl = 'https://example.com/privacy';
+    const app = await openAbout({...createDevice(), privacyPolicyUrl});
+
+    await app.press('Privacy policy', 'link');
+
+    expect(app.device.links.openedUrls).toEqual([privacyPolicyUrl]);
+  });
+
+  it('has no privacy policy link in a build without its address', async () => {
+    const app = await openAbout();
+
+    expect(app.queryByText('Privacy policy')).toBeNull();
+  });
+
   it('states that no scholar reviewed the model’s texts', async () => {
     const app = await openAbout();
 

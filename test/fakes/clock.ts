@@ -1,4 +1,4 @@
-import {createUtcOffsetReader} from '../../src/utils/utcOffset';
+import {createUtcOffsetReader} from '../utcOffset';
 import {flushPromises} from '../flushPromises';
 
 interface Timer {

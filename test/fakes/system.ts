@@ -2,7 +2,7 @@ import type {LifecycleState} from '../../src/platform/appLifecycle';
 import type {HapticCue} from '../../src/platform/haptics';
 import {createListeners} from './listeners';
 
-export function createFakeHaptics() {
+export function createFakeCuePlayer() {
   const cues: HapticCue[] = [];
   return {cues, play: (cue: HapticCue) => cues.push(cue)};
 }

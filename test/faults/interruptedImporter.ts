@@ -9,7 +9,10 @@ import {createDevice} from '../createDevice';
 
 async function importUntilKilled(databasePath: string, backupPath: string) {
   const device = createDevice({databasePath});
-  const clock = createSystemClock(() => 'UTC');
+  const clock = createSystemClock(
+    () => 'UTC',
+    () => 0,
+  );
   const services = await createAppServices({...device, clock});
   const {connection} = device.database;
   connection.function('kill_process', () =>

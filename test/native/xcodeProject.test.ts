@@ -123,6 +123,39 @@ describe('Xcode project', () => {
     );
   });
 
+  it('bundles a sound for every cue', () => {
+    expect(listPhaseFiles('Dhakir', 'PBXResourcesBuildPhase')).toContain(
+      'src/assets/sounds',
+    );
+    expect(
+      listFiles('src/assets/sounds', /\.wav$/).map(
+        filePath => path.parse(filePath).name,
+      ),
+    ).toEqual(['completion', 'step', 'tap', 'undo']);
+  });
+
+  it('defines each app setting of Info.plist in both configurations', () => {
+    const names = listCaptures(
+      readFile('ios/Dhakir/Info.plist'),
+      /\$\((DHAKIR_\w+)\)/g,
+    );
+
+    expect(names.map(name => [name, listBuildSettings(name).length])).toEqual([
+      ['DHAKIR_API_BASE_URL', 2],
+      ['DHAKIR_PRIVACY_POLICY_URL', 2],
+    ]);
+  });
+
+  it.each(['en', 'tr', 'ar'])('has each purpose string in %s', language => {
+    const pattern = /(NS\w+UsageDescription)/g;
+
+    const strings = readFile(`ios/Dhakir/${language}.lproj/InfoPlist.strings`);
+
+    expect(listCaptures(strings, pattern)).toEqual(
+      listCaptures(readFile('ios/Dhakir/Info.plist'), pattern),
+    );
+  });
+
   it('registers the fonts of the app and the icon font of its pod', () => {
     expect(listRegisteredFonts('Dhakir')).toEqual(
       [...listBundledFonts('Dhakir'), 'MaterialDesignIcons.ttf'].sort(),

@@ -12,7 +12,10 @@ import {createMemoryServer} from './support/memoryServer';
 import {startRealServer} from './support/realServer';
 import type {TestServer} from './support/testServer';
 
-const clock = createSystemClock(() => 'UTC');
+const clock = createSystemClock(
+  () => 'UTC',
+  () => 0,
+);
 
 describe.each([
   [

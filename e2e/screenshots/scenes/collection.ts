@@ -49,7 +49,7 @@ function createAboutScene(name: string, run?: Scene['run']): Scene {
     run: async (page, t) => {
       await page.getByTestId('tab-settings').click();
       await page.getByRole('button', {name: t('settings.about')}).click();
-      await page.getByRole('link').waitFor();
+      await page.getByRole('link').first().waitFor();
       await run?.(page, t);
     },
   };
@@ -73,6 +73,11 @@ export const scenes: Scene[] = [
   createDetailScene('detail-long', LONG_DHIKR_ID),
   createDetailScene('detail-long-end', LONG_DHIKR_ID, 5000),
   createAboutScene('about'),
+  createAboutScene('about-privacy-policy', (page, t) =>
+    page
+      .getByRole('link', {name: t('about.privacy.policy')})
+      .scrollIntoViewIfNeeded(),
+  ),
   createAboutScene('about-sources', page => scrollDown(page, 650)),
   createAboutScene('about-tanzil-notice', (page, t) =>
     page.getByRole('button', {name: t('about.sources.tanzilNotice')}).click(),

@@ -20,6 +20,9 @@ function createSettingsScene(
 
 export const scenes: Scene[] = [
   createSettingsScene('settings'),
+  createSettingsScene('settings-sound', undefined, (page, t) =>
+    page.getByRole('switch', {name: t('settings.sound')}).click(),
+  ),
   createSettingsScene('settings-language', 'settings.language'),
   createSettingsScene('settings-appearance', 'settings.appearance'),
   createSettingsScene('settings-text-size', 'settings.arabicTextSize'),

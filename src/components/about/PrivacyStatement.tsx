@@ -1,7 +1,9 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {useServices} from '../../contexts/ServicesContext';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
+import LinkRow from './LinkRow';
 
 const TOPICS = [
   {topic: 'tracking', icon: 'eye-off-outline'},
@@ -12,6 +14,7 @@ const TOPICS = [
 
 const PrivacyStatement: React.FC = () => {
   const {t} = useTranslation();
+  const {privacyPolicyUrl} = useServices().dependencies;
   return (
     <ListGroup title={t('about.privacy.title')}>
       {TOPICS.map(({topic, icon}) => (
@@ -22,6 +25,13 @@ const PrivacyStatement: React.FC = () => {
           caption={t(`about.privacy.${topic}.text`)}
         />
       ))}
+      {privacyPolicyUrl !== null && (
+        <LinkRow
+          icon="shield-lock-outline"
+          title={t('about.privacy.policy')}
+          url={privacyPolicyUrl}
+        />
+      )}
     </ListGroup>
   );
 };

@@ -28,6 +28,7 @@ const PreferenceRows: React.FC = () => {
   const [appearance, setAppearance] = useDeviceSetting('appearance');
   const [textSize, setTextSize] = useDeviceSetting('arabicTextSize');
   const [hapticsOn, setHapticsOn] = useDeviceSetting('hapticsOn');
+  const [soundOn, setSoundOn] = useDeviceSetting('soundOn');
   return (
     <>
       <ChoiceRow
@@ -64,6 +65,13 @@ const PreferenceRows: React.FC = () => {
         title={t('settings.haptics')}
         isOn={hapticsOn}
         onChange={setHapticsOn}
+      />
+      <SwitchRow
+        icon="volume-high"
+        title={t('settings.sound')}
+        caption={t('settings.soundCaption')}
+        isOn={soundOn}
+        onChange={setSoundOn}
       />
     </>
   );

@@ -5,53 +5,30 @@ import {useServices} from '../../contexts/ServicesContext';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useSubmission} from '../../hooks/common/useSubmission';
-import {useSync} from '../../hooks/sync/useSync';
-import {radius, spacing} from '../../theme/spacing';
-import AppText from '../common/AppText';
+import {radius} from '../../theme/spacing';
 import Banner from '../common/Banner';
-import Icon from '../common/Icon';
-import Touchable from '../common/Touchable';
 
 const AppleSignInButton: React.FC = () => {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, colorScheme} = useTheme();
   const services = useServices();
+  const {AppleButton} = services.dependencies;
   const {submit, isPending, hasFailed} = useSubmission();
   return (
     <>
       {hasFailed && <Banner tone="error" message={t('sync.signInFailure')} />}
-      <Touchable
-        aria-busy={isPending}
+      <AppleButton
+        accessibilityLabel={t('sync.signIn')}
+        colorScheme={colorScheme}
+        cornerRadius={radius.md}
         onPress={() => submit(() => signIn(services))}
-        style={[styles.button, {backgroundColor: colors.appleButton}]}>
-        {isPending ? (
-          <ActivityIndicator aria-hidden color={colors.onAppleButton} />
-        ) : (
-          <Icon name="apple" size={24} color="onAppleButton" />
-        )}
-        <AppText
-          variant="bodyStrong"
-          color="onAppleButton"
-          align="center"
-          style={styles.title}>
-          {t('sync.signIn')}
-        </AppText>
-      </Touchable>
+        style={styles.button}
+      />
+      {isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
     </>
   );
 };
 
-const styles = StyleSheet.create({
-  button: {
-    minHeight: 52,
-    flexDirection: 'row',
-    justifyContent: 'center',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    borderRadius: radius.md,
-  },
-  title: {flexShrink: 1},
-});
+const styles = StyleSheet.create({button: {height: 52}});
 
 export default AppleSignInButton;

@@ -18,7 +18,7 @@ interface CountingMode {
 /** What the counter and the sequence share: keep-awake, cues and eyes closed. */
 export function useCountingMode(): CountingMode {
   const {dependencies, settingsStore} = useServices();
-  const {haptics, keepAwake} = dependencies;
+  const {haptics, sounds, keepAwake} = dependencies;
   const navigation = useNavigation();
   const [isEyesClosed, setIsEyesClosed] = useState(false);
 
@@ -43,8 +43,12 @@ export function useCountingMode(): CountingMode {
   }, [navigation, isEyesClosed]);
 
   const playCue: CountingMode['playCue'] = (cue, getAnnouncement) => {
-    if (cue && (isEyesClosed || settingsStore.getState().device.hapticsOn)) {
+    const {hapticsOn, soundOn} = settingsStore.getState().device;
+    if (cue && (hapticsOn || isEyesClosed)) {
       haptics.play(cue);
+    }
+    if (cue && (soundOn || (isEyesClosed && !haptics.isSupported))) {
+      sounds.play(cue);
     }
     if (getAnnouncement && (cue === 'step' || cue === 'completion')) {
       AccessibilityInfo.announceForAccessibility(getAnnouncement());

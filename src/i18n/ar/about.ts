@@ -2,8 +2,10 @@ import type {Translation} from '../translation';
 
 export const about: Translation<'about', 'ar'> = {
   version: 'الإصدار {{version}}',
+  linkFailed: 'تعذّر فتح الرابط. افتح {{address}} في متصفحك.',
   privacy: {
     title: 'الخصوصية',
+    policy: 'سياسة الخصوصية',
     tracking: {
       title: 'بلا تتبّع',
       text: 'ليس في «ذاكر» تحليلات استخدام ولا إعلانات.',
@@ -40,7 +42,6 @@ export const about: Translation<'about', 'ar'> = {
       text: 'تُقدَّر أوقات الصلاة من مركز المدن الكبرى في منطقتك الزمنية، وهو محسوب من بيانات GeoNames ‏(geonames.org، بترخيص CC BY 4.0) وقاعدة بيانات tz.',
     },
     tanzilNotice: 'إشعار حقوق «تنزيل»',
-    linkFailed: 'تعذّر فتح الرابط. افتح {{host}} في متصفحك.',
   },
   licences: {
     title: 'تراخيص الخطوط والبرمجيات',

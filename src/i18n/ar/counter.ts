@@ -34,7 +34,7 @@ export const counter: Translation<'counter', 'ar'> = {
   },
   eyesClosed: {
     title: 'العدّ دون نظر',
-    caption: 'تُظلم الشاشة وتشعر باهتزاز مع كل نقرة.',
+    caption: 'تُظلم الشاشة، ومع كل نقرة اهتزاز أو صوت.',
     exitHint: 'اضغط هنا مطولًا للخروج',
     exit: 'الخروج من العدّ دون نظر',
   },

@@ -16,6 +16,8 @@ export const settings: Translation<'settings', 'ar'> = {
     extraLarge: 'كبير جدًا',
   },
   haptics: 'الاهتزاز',
+  sound: 'الصوت',
+  soundCaption: 'صوت خفيف مع كل نقرة، ولا يُسمع في الوضع الصامت.',
   backup: 'النسخ الاحتياطي',
   about: 'عن «ذاكر»',
 };

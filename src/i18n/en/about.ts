@@ -1,7 +1,10 @@
 export const about = {
   version: 'Version {{version}}',
+  linkFailed:
+    'The link could not be opened. Visit {{address}} in your browser.',
   privacy: {
     title: 'Privacy',
+    policy: 'Privacy policy',
     tracking: {
       title: 'No tracking',
       text: 'Dhakir has no analytics and no advertising.',
@@ -38,7 +41,6 @@ export const about = {
       text: 'Prayer periods are estimated from the centre of your time zone’s larger cities, calculated from GeoNames (geonames.org, CC BY 4.0) and the tz database.',
     },
     tanzilNotice: 'Tanzil copyright notice',
-    linkFailed: 'The link could not be opened. Visit {{host}} in your browser.',
   },
   licences: {
     title: 'Font and software licences',

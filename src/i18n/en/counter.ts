@@ -32,7 +32,7 @@ export const counter = {
   },
   eyesClosed: {
     title: 'Eyes closed',
-    caption: 'A black screen that counts with haptics only.',
+    caption: 'A black screen. You feel or hear each tap.',
     exitHint: 'Hold here to leave',
     exit: 'Leave eyes-closed mode',
   },

@@ -18,6 +18,8 @@ export const settings = {
     extraLarge: 'Extra large',
   },
   haptics: 'Haptics',
+  sound: 'Sound',
+  soundCaption: 'A soft click for each tap. Muted in silent mode.',
   backup: 'Backup',
   about: 'About Dhakir',
 } as const;

@@ -2,8 +2,10 @@ import type {Translation} from '../translation';
 
 export const about: Translation<'about', 'tr'> = {
   version: 'Sürüm {{version}}',
+  linkFailed: 'Bağlantı açılamadı. Tarayıcınızda {{address}} adresine gidin.',
   privacy: {
     title: 'Gizlilik',
+    policy: 'Gizlilik politikası',
     tracking: {
       title: 'Takip yok',
       text: 'Zâkir’de kullanım analizi ve reklam yoktur.',
@@ -40,7 +42,6 @@ export const about: Translation<'about', 'tr'> = {
       text: 'Namaz vakitleri, saat diliminizdeki büyük şehirlerin merkezine göre tahmin edilir. Bu merkez GeoNames (geonames.org, CC BY 4.0) ve tz veri tabanından hesaplanmıştır.',
     },
     tanzilNotice: 'Tanzil telif bildirimi',
-    linkFailed: 'Bağlantı açılamadı. Tarayıcınızda {{host}} adresine gidin.',
   },
   licences: {
     title: 'Yazı tipi ve yazılım lisansları',

@@ -34,7 +34,7 @@ export const counter: Translation<'counter', 'tr'> = {
   },
   eyesClosed: {
     title: 'Gözler kapalı',
-    caption: 'Ekran kararır, sayımı titreşimle izlersiniz.',
+    caption: 'Ekran kararır, sayımı titreşimle veya sesle izlersiniz.',
     exitHint: 'Çıkmak için burayı basılı tutun',
     exit: 'Gözler kapalı modundan çık',
   },

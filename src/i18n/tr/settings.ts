@@ -20,6 +20,8 @@ export const settings: Translation<'settings', 'tr'> = {
     extraLarge: 'Çok büyük',
   },
   haptics: 'Titreşim',
+  sound: 'Ses',
+  soundCaption: 'Her dokunuşta hafif bir tık. Sessiz modda çalmaz.',
   backup: 'Yedekleme',
   about: 'Zâkir hakkında',
 };

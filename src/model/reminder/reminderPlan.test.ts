@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {HOUR_MS, toLocalDate} from '../../utils/dates';
-import {createUtcOffsetReader} from '../../utils/utcOffset';
+import {createUtcOffsetReader} from '../../../test/utcOffset';
 import {planNotices, type ReminderPlanInput} from './reminderPlan';
 
 const DAY_MS = 24 * HOUR_MS;

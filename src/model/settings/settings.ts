@@ -27,6 +27,7 @@ export const deviceSettingsSchema = z.object({
   arabicTextSize: z.enum(ARABIC_TEXT_SIZES).catch('medium'),
   afterPrayerRoutineId: z.enum(AFTER_PRAYER_ROUTINE_IDS).catch('post-prayer'),
   hapticsOn: z.boolean().catch(true),
+  soundOn: z.boolean().catch(false),
   remindersOn: z.boolean().catch(false),
   inactivityOn: z.boolean().catch(false),
   /** The entries of `reminderTimes` whose own switch is off. */

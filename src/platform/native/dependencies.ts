@@ -2,6 +2,7 @@ import {getUniqueId, getVersion} from 'react-native-device-info';
 import {getTimeZone} from 'react-native-localize';
 import type {AppDependencies} from '../dependencies';
 import {createSystemClock} from '../systemClock';
+import AppleButton from './AppleButton';
 import {appLifecycle} from './appLifecycle';
 import {createConnectivity} from './connectivity';
 import {createDatabaseAccess} from './database';
@@ -18,15 +19,19 @@ import {links} from './links';
 import {liveActivity} from './liveActivity';
 import {createNotifier} from './notifier';
 import {secureStorage} from './secureStorage';
+import NativeAppSupport from './specs/NativeAppSupport';
 import TimePicker from './timePicker/TimePicker';
 import {widgetStore} from './widgetStore';
 
 /** Call once, while the bundle loads: it registers process-wide handlers. */
 export function createNativeDependencies(): AppDependencies {
-  const clock = createSystemClock(getTimeZone);
+  const clock = createSystemClock(getTimeZone, timestamp =>
+    NativeAppSupport.getUtcOffset(timestamp),
+  );
 
   return {
     appVersion: getVersion(),
+    privacyPolicyUrl: NativeAppSupport.getPrivacyPolicyUrl() || null,
     ...createDatabaseAccess(clock),
     keyValueStorage,
     secureStorage,
@@ -35,6 +40,7 @@ export function createNativeDependencies(): AppDependencies {
     getHardwareId: getUniqueId,
     deviceLocale,
     haptics,
+    sounds: {play: cue => NativeAppSupport.playSound(cue)},
     keepAwake,
     notifier: createNotifier({clock, keyValueStorage, reportError}),
     liveActivity,
@@ -44,6 +50,7 @@ export function createNativeDependencies(): AppDependencies {
     appLifecycle,
     links,
     fileAccess,
+    AppleButton,
     TimePicker,
     httpClient: createHttpClient(),
     reportError,

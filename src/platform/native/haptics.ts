@@ -26,6 +26,7 @@ const PATTERNS: Record<Exclude<HapticCue, 'tap'>, HapticEvent[]> = {
 };
 
 export const haptics: Haptics = {
+  isSupported: HapticFeedback.isSupported(),
   play: cue => {
     if (cue === 'tap') {
       HapticFeedback.trigger('impactLight', OPTIONS);

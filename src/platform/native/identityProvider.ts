@@ -1,13 +1,6 @@
 import {appleAuth} from '@invertase/react-native-apple-authentication';
 import type {IdentityCredential, IdentityProvider} from '../identityProvider';
-
-function isCancellation(error: unknown): boolean {
-  return (
-    error instanceof Object &&
-    'code' in error &&
-    error.code === appleAuth.Error.CANCELED
-  );
-}
+import {hasErrorCode} from './errorCode';
 
 async function signIn(): Promise<IdentityCredential | null> {
   try {
@@ -22,7 +15,7 @@ async function signIn(): Promise<IdentityCredential | null> {
     }
     return {identityToken, authorizationCode, nonce, subject: user};
   } catch (error) {
-    if (isCancellation(error)) {
+    if (hasErrorCode(error, appleAuth.Error.CANCELED)) {
       return null;
     }
     throw error;
@@ -30,10 +23,18 @@ async function signIn(): Promise<IdentityCredential | null> {
 }
 
 async function isCredentialRevoked(subject: string): Promise<boolean> {
-  const state = await appleAuth.getCredentialStateForUser(subject);
-  return (
-    state === appleAuth.State.REVOKED || state === appleAuth.State.NOT_FOUND
-  );
+  try {
+    const state = await appleAuth.getCredentialStateForUser(subject);
+    return (
+      state === appleAuth.State.REVOKED || state === appleAuth.State.NOT_FOUND
+    );
+  } catch (error) {
+    // A simulator always rejects with UNKNOWN, so that code proves nothing.
+    if (hasErrorCode(error, appleAuth.Error.UNKNOWN)) {
+      return false;
+    }
+    throw error;
+  }
 }
 
 export const identityProvider: IdentityProvider = {

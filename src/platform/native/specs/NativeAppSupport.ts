@@ -4,6 +4,12 @@ import {TurboModuleRegistry} from 'react-native';
 export interface Spec extends TurboModule {
   /** The build's API address; empty in a build without a server. */
   getApiBaseUrl(): string;
+  /** Empty unless the build sets it. */
+  getPrivacyPolicyUrl(): string;
+  /** Minutes east of UTC at `timestamp`, in the device's current time zone. */
+  getUtcOffset(timestamp: number): number;
+  /** Plays the bundled file `sounds/<name>.wav`. */
+  playSound(name: string): void;
   /** Rejects with code `ENCODING_ERROR` unless the file is valid UTF-8. */
   readTextFile(uri: string): Promise<string>;
   /** Writes `text` as UTF-8 and resolves to the `file:` URI. */

@@ -1,4 +1,4 @@
-import {MINUTE_MS} from './dates';
+import {MINUTE_MS} from '../src/utils/dates';
 
 function createFormatter(timeZone: string): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat('en-US-u-ca-gregory', {

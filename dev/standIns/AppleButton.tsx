@@ -1,0 +1,36 @@
+import React from 'react';
+import {Pressable, StyleSheet, Text} from 'react-native';
+import type {AppleButtonProps} from '../../src/platform/appleButton';
+
+/** The system button's shape and colours, without Apple's logo. */
+const AppleButton: React.FC<AppleButtonProps> = ({
+  onPress,
+  colorScheme,
+  cornerRadius,
+  accessibilityLabel,
+  style,
+}) => {
+  const [backgroundColor, color] =
+    colorScheme === 'dark' ? ['white', 'black'] : ['black', 'white'];
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={[
+        styles.button,
+        {backgroundColor, borderRadius: cornerRadius},
+        style,
+      ]}>
+      <Text allowFontScaling={false} style={[styles.title, {color}]}>
+        {accessibilityLabel}
+      </Text>
+    </Pressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {alignItems: 'center', justifyContent: 'center'},
+  title: {fontSize: 17, fontWeight: '600'},
+});
+
+export default AppleButton;
