@@ -1,5 +1,8 @@
+import {randomBytes} from 'node:crypto';
 import {
   parseConfig,
+  productionConfigSchema,
+  type AppleConfig,
   serverConfigSchema,
   type ServerConfig,
 } from '../src/config.js';
@@ -11,14 +14,33 @@ export const DEVELOPMENT_SECRETS = {
   APPLE_TOKEN_ENCRYPTION_KEY: '1'.repeat(64),
 };
 
+const DEFAULT_VARIABLES = {...DEVELOPMENT_SECRETS, LOG_LEVEL: 'warn'};
+
 export const ENVIRONMENT_FILE = new URL('../.env', import.meta.url);
 
 export function parseDevelopmentConfig(
   environment: NodeJS.ProcessEnv,
 ): ServerConfig {
   return parseConfig(serverConfigSchema, {
-    ...DEVELOPMENT_SECRETS,
-    LOG_LEVEL: 'warn',
+    ...DEFAULT_VARIABLES,
     ...environment,
+  });
+}
+
+/**
+ * Returns `null` without APPLE_PRIVATE_KEY. With it, a phone on the network
+ * signs in to a real account, so access tokens get a random secret by default.
+ */
+export function parseAppleSignInConfig(
+  environment: NodeJS.ProcessEnv,
+): (ServerConfig & AppleConfig) | null {
+  if (!environment.APPLE_PRIVATE_KEY) {
+    return null;
+  }
+  return parseConfig(productionConfigSchema, {
+    ...DEFAULT_VARIABLES,
+    ...environment,
+    ACCESS_TOKEN_SECRET:
+      environment.ACCESS_TOKEN_SECRET || randomBytes(32).toString('hex'),
   });
 }

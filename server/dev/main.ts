@@ -1,5 +1,7 @@
+import type {Express} from 'express';
 import {pino} from 'pino';
 import {createApp} from '../src/app.js';
+import {APPLE_ORIGIN} from '../src/auth/appleIdentityVerifier.js';
 import {systemClock} from '../src/clock.js';
 import {loadEnvironment} from '../src/config.js';
 import {createDatabase} from '../src/database/createDatabase.js';
@@ -8,34 +10,46 @@ import {
   waitForShutdownSignal,
 } from '../src/http/httpServer.js';
 import {runMain} from '../src/runMain.js';
-import {startAppleStandIn} from './appleStandIn.js';
-import {ENVIRONMENT_FILE, parseDevelopmentConfig} from './config.js';
+import {startAppleStandIn, type AppleStandIn} from './appleStandIn.js';
+import {
+  ENVIRONMENT_FILE,
+  parseAppleSignInConfig,
+  parseDevelopmentConfig,
+} from './config.js';
 import {createDevelopmentApp} from './createDevelopmentApp.js';
 import {prepareDatabase} from './databases.js';
 
 await runMain(async () => {
-  const config = parseDevelopmentConfig(loadEnvironment(ENVIRONMENT_FILE));
+  const environment = loadEnvironment(ENVIRONMENT_FILE);
+  const appleSignInConfig = parseAppleSignInConfig(environment);
+  const config = appleSignInConfig ?? parseDevelopmentConfig(environment);
   await prepareDatabase(config.DATABASE_URL);
 
   const logger = pino({level: config.LOG_LEVEL});
   const database = createDatabase(config, logger);
-  const apple = await startAppleStandIn(systemClock);
-  const api = createApp({
-    config: {...config, ...apple.config},
-    appleBaseUrl: apple.url,
-    database,
-    logger,
-    clock: systemClock,
-  });
-  const server = await startHttpServer(
-    createDevelopmentApp(api, apple, logger),
-    config.HOST,
-    config.PORT,
-  );
+  const dependencies = {database, logger, clock: systemClock};
+  let standIn: AppleStandIn | undefined;
+  let app: Express;
+  if (appleSignInConfig) {
+    app = createApp({
+      ...dependencies,
+      config: appleSignInConfig,
+      appleBaseUrl: APPLE_ORIGIN,
+    });
+  } else {
+    standIn = await startAppleStandIn(systemClock);
+    const api = createApp({
+      ...dependencies,
+      config: {...config, ...standIn.config},
+      appleBaseUrl: standIn.url,
+    });
+    app = createDevelopmentApp(api, standIn, logger);
+  }
+  const server = await startHttpServer(app, config.HOST, config.PORT);
   const shutdownSignal = waitForShutdownSignal();
   console.log(`Dhakir API listening on ${server.url}`);
 
   await shutdownSignal;
   await server.close();
-  await Promise.all([apple.close(), database.destroy()]);
+  await Promise.all([standIn?.close(), database.destroy()]);
 });

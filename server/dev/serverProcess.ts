@@ -20,7 +20,14 @@ export async function startServerProcess(
   const loaderArguments = entryPath.endsWith('.ts') ? ['--import', 'tsx'] : [];
   const child = spawn(process.execPath, [...loaderArguments, entryPath], {
     cwd: SERVER_DIRECTORY,
-    env: {...process.env, ...environment, HOST: '127.0.0.1', PORT: '0'},
+    // The empty key keeps the test login when server/.env has Apple's.
+    env: {
+      ...process.env,
+      APPLE_PRIVATE_KEY: '',
+      ...environment,
+      HOST: '127.0.0.1',
+      PORT: '0',
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');

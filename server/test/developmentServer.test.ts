@@ -1,5 +1,6 @@
 import supertest from 'supertest';
 import {expect, test} from 'vitest';
+import {createProductionEnvironment} from '../dev/serverProcess.js';
 import {signInWithTestLogin} from '../dev/signInWithTestLogin.js';
 import {startHttpServer} from '../src/http/httpServer.js';
 import {createClient} from './support/client.js';
@@ -12,6 +13,46 @@ const database = setUpDatabase();
 function startDevelopmentServer() {
   return startTestProcess('dev/main.ts', {DATABASE_URL: database.url});
 }
+
+function startServerWithApple() {
+  return startTestProcess('dev/main.ts', {
+    ...createProductionEnvironment(database.url),
+    ACCESS_TOKEN_SECRET: '',
+  });
+}
+
+test('with APPLE_PRIVATE_KEY, there is no test login', async () => {
+  const {url} = await startServerWithApple();
+
+  const response = await supertest(url)
+    .post('/dev/identity')
+    .send({subject: 'anyone'});
+
+  expect(response.status).toBe(404);
+});
+
+test('with APPLE_PRIVATE_KEY, the constant secret signs no valid access token', async () => {
+  const session = await signInWithTestLogin(
+    (
+      await startDevelopmentServer()
+    ).url,
+    'constant-secret',
+  );
+
+  const client = createClient((await startServerWithApple()).url, session);
+
+  expect((await client.pullPage()).status).toBe(401);
+});
+
+test('with APPLE_PRIVATE_KEY, a missing Apple variable is named', () => {
+  const {status, stderr} = runCommand('dev', {
+    ...createProductionEnvironment(database.url),
+    APPLE_TEAM_ID: '',
+  });
+
+  expect(status).toBe(1);
+  expect(stderr).toContain('APPLE_TEAM_ID: is not set');
+});
 
 test('concurrent pushes to two processes lose nothing from a pull', async () => {
   const servers = await Promise.all([

@@ -1,3 +1,5 @@
+import {createNativeError} from '../../../test/native/nativeError';
+
 const nativeModule = {
   isSupported: true,
   addListener: jest.fn(),
@@ -6,14 +8,11 @@ const nativeModule = {
   getCredentialStateForUser: jest.fn(),
 };
 
-// The library reads its native module when it loads.
+// The library's JavaScript runs unchanged, and reads its module when it loads.
 function loadProvider(module: object | undefined) {
-  let provider;
-  jest.isolateModules(() => {
-    require('react-native').NativeModules.RNAppleAuthModule = module;
-    provider = require('./identityProvider').identityProvider;
-  });
-  return provider;
+  jest.resetModules();
+  require('react-native').NativeModules.RNAppleAuthModule = module;
+  return require('./identityProvider').identityProvider;
 }
 
 describe('identityProvider', () => {
@@ -29,6 +28,29 @@ describe('identityProvider', () => {
       ...tokens,
       subject: '001',
     });
+  });
+
+  it('requests a nonce, and neither name nor email address', async () => {
+    nativeModule.performRequest.mockRejectedValue(createNativeError('1001'));
+
+    await loadProvider(nativeModule).signIn();
+
+    expect(nativeModule.performRequest.mock.lastCall[0]).toMatchObject({
+      nonceEnabled: true,
+      requestedScopes: [],
+    });
+  });
+
+  it('rejects a reply without an identity token', async () => {
+    nativeModule.performRequest.mockResolvedValue({
+      identityToken: null,
+      authorizationCode: 'code',
+      user: '001',
+    });
+
+    await expect(loadProvider(nativeModule).signIn()).rejects.toThrow(
+      'no identityToken',
+    );
   });
 
   it('resolves to null when the user cancels', async () => {
@@ -59,6 +81,38 @@ describe('identityProvider', () => {
       );
     },
   );
+
+  it('does not take the UNKNOWN error for a revocation', async () => {
+    nativeModule.getCredentialStateForUser.mockRejectedValue(
+      createNativeError('1000'),
+    );
+
+    expect(await loadProvider(nativeModule).isCredentialRevoked('001')).toBe(
+      false,
+    );
+  });
+
+  it('rejects when the credential check fails otherwise', async () => {
+    const error = createNativeError('1004');
+    nativeModule.getCredentialStateForUser.mockRejectedValue(error);
+
+    await expect(
+      loadProvider(nativeModule).isCredentialRevoked('001'),
+    ).rejects.toBe(error);
+  });
+
+  it('reports a revocation until the listener is removed', () => {
+    const listener = jest.fn();
+    const unsubscribe =
+      loadProvider(nativeModule).addRevocationListener(listener);
+    const {DeviceEventEmitter} = require('react-native');
+
+    DeviceEventEmitter.emit('RNAppleAuth.onCredentialRevoked');
+    unsubscribe();
+    DeviceEventEmitter.emit('RNAppleAuth.onCredentialRevoked');
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
 
   it('accepts a revocation listener where sign-in is unsupported', () => {
     const provider = loadProvider(undefined);

@@ -1,13 +1,15 @@
-import notifee, {AuthorizationStatus, EventType} from '@notifee/react-native';
-import {Platform} from 'react-native';
 import {createFakeStorage} from '../../../test/fakes/storage';
+import {flushPromises} from '../../../test/flushPromises';
+import {createNativeError} from '../../../test/native/nativeError';
+import {
+  AUTHORIZATION_STATUSES,
+  createNotifeeModule,
+  EVENT_TYPES,
+} from '../../../test/native/notifeeModule';
 import type {ScheduledNotice} from '../../model/reminder/notice';
-import {createNotifier} from './notifier';
 
-jest.mock('@notifee/react-native', () =>
-  require('@notifee/react-native/jest-mock'),
-);
-
+const FOREGROUND_EVENT = 'app.notifee.notification-event';
+const BACKGROUND_EVENT = 'app.notifee.notification-event-background';
 const NOW = Date.UTC(2027, 0, 10, 12);
 const NOTICE: ScheduledNotice = {
   id: 'daily-2027-01-10-20:00',
@@ -19,74 +21,112 @@ const NOTICE: ScheduledNotice = {
 };
 const NOTICE_DETAIL = {notification: {data: {notice: JSON.stringify(NOTICE)}}};
 
-const mockNotifee = jest.mocked(notifee);
+const reportError = jest.fn();
+let nativeModule: ReturnType<typeof createNotifeeModule>;
 
-function setUpNotifier(authorizationStatus = AuthorizationStatus.AUTHORIZED) {
-  mockNotifee.getNotificationSettings.mockResolvedValue({authorizationStatus});
-  return createNotifier({
+/** Notifee's JavaScript runs unchanged, and reads the platform when it loads. */
+function loadNotifier(platform = 'ios') {
+  jest.resetModules();
+  const {NativeModules, Platform} = require('react-native');
+  Platform.OS = platform;
+  NativeModules.NotifeeApiModule = nativeModule;
+  return require('./notifier').createNotifier({
     clock: {now: () => NOW},
     keyValueStorage: createFakeStorage(),
-    reportError: jest.fn(),
+    reportError,
   });
 }
 
-function emitBackgroundEvent(type: EventType) {
-  const [handleEvent] = mockNotifee.onBackgroundEvent.mock.calls[0];
-  return handleEvent({type, detail: NOTICE_DETAIL});
-}
-
-async function waitForInitialNotification() {
-  await mockNotifee.getInitialNotification.mock.results[0].value;
+function emitEvent(eventName: string, type: number) {
+  require('react-native').DeviceEventEmitter.emit(eventName, {
+    type,
+    detail: NOTICE_DETAIL,
+  });
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
-  jest.replaceProperty(Platform, 'OS', 'ios');
-  mockNotifee.getInitialNotification.mockResolvedValue(null);
+  // Notifee compares a trigger with the system time.
+  jest.useFakeTimers({now: NOW, doNotFake: ['setImmediate']});
+  reportError.mockClear();
+  nativeModule = createNotifeeModule();
 });
 
-describe('scheduling', () => {
+afterEach(() => jest.useRealTimers());
+
+describe.each(['ios', 'android'])('scheduling on %s', platform => {
   it('lists a scheduled notice unchanged', async () => {
-    const notifier = setUpNotifier();
+    const notifier = loadNotifier(platform);
+
     await notifier.schedule(NOTICE);
-    const [notification, trigger] =
-      mockNotifee.createTriggerNotification.mock.calls[0];
-    mockNotifee.getTriggerNotifications.mockResolvedValue([
-      {notification, trigger},
-    ]);
 
     expect(await notifier.listPendingNotices()).toEqual([NOTICE]);
   });
 
-  it.each([
-    ['android', 1],
-    ['ios', 0],
-  ])(
-    'on %s, reschedules a notice of an earlier launch %i time(s)',
-    async (platform, expectedCount) => {
-      jest.replaceProperty(Platform, 'OS', platform);
-      mockNotifee.getTriggerNotifications.mockResolvedValue([NOTICE_DETAIL]);
-      const notifier = setUpNotifier();
+  it('fires once, at the time of the notice', async () => {
+    await loadNotifier(platform).schedule(NOTICE);
 
-      await notifier.listPendingNotices();
-      await notifier.listPendingNotices();
+    expect(nativeModule.createTriggerNotification).toHaveBeenCalledWith(
+      expect.objectContaining({title: 'ذاكر', body: '60 kaldı'}),
+      expect.objectContaining({timestamp: NOTICE.fireAt, repeatFrequency: -1}),
+    );
+  });
 
-      expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(
-        expectedCount,
-      );
-    },
-  );
+  it('cancels only the notice with the given id', async () => {
+    const notifier = loadNotifier(platform);
+    await notifier.schedule(NOTICE);
+    await notifier.schedule({...NOTICE, id: 'other'});
+
+    await notifier.cancel('other');
+
+    expect(await notifier.listPendingNotices()).toEqual([NOTICE]);
+  });
+
+  it('cancels every notice', async () => {
+    const notifier = loadNotifier(platform);
+    await notifier.schedule(NOTICE);
+
+    await notifier.cancelAll();
+
+    expect(await notifier.listPendingNotices()).toEqual([]);
+  });
 
   it('skips a notice whose time has passed', async () => {
-    await setUpNotifier().schedule({...NOTICE, fireAt: NOW});
+    await loadNotifier(platform).schedule({...NOTICE, fireAt: NOW});
 
-    expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+    expect(nativeModule.createTriggerNotification).not.toHaveBeenCalled();
   });
 
   it('schedules nothing without permission', async () => {
-    await setUpNotifier(AuthorizationStatus.DENIED).schedule(NOTICE);
+    nativeModule.authorizationStatus = AUTHORIZATION_STATUSES.DENIED;
 
-    expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+    await loadNotifier(platform).schedule(NOTICE);
+
+    expect(nativeModule.createTriggerNotification).not.toHaveBeenCalled();
+  });
+
+  it('rejects when the system refuses the request', async () => {
+    const error = createNativeError('unknown');
+    nativeModule.createTriggerNotification.mockRejectedValue(error);
+
+    await expect(loadNotifier(platform).schedule(NOTICE)).rejects.toBe(error);
+  });
+});
+
+describe('a notice of an earlier launch', () => {
+  it.each([
+    ['android', 1],
+    ['ios', 0],
+  ])('on %s, is rescheduled %i time(s)', async (platform, expectedCount) => {
+    await loadNotifier(platform).schedule(NOTICE);
+    nativeModule.createTriggerNotification.mockClear();
+    const notifier = loadNotifier(platform);
+
+    await notifier.listPendingNotices();
+    await notifier.listPendingNotices();
+
+    expect(nativeModule.createTriggerNotification).toHaveBeenCalledTimes(
+      expectedCount,
+    );
   });
 });
 
@@ -97,14 +137,22 @@ describe('permission', () => {
     ['AUTHORIZED', 'granted'],
     ['PROVISIONAL', 'granted'],
   ])('maps %s to %s on iOS', async (status, expected) => {
-    const notifier = setUpNotifier(AuthorizationStatus[status]);
+    nativeModule.authorizationStatus = AUTHORIZATION_STATUSES[status];
 
-    expect(await notifier.permission()).toBe(expected);
+    expect(await loadNotifier().permission()).toBe(expected);
+  });
+
+  it('asks iOS for alerts and sound, without a badge', async () => {
+    await loadNotifier().requestPermission();
+
+    expect(nativeModule.requestPermission).toHaveBeenCalledWith(
+      expect.objectContaining({alert: true, sound: true, badge: false}),
+    );
   });
 
   it('is denied on Android only after a request', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const notifier = setUpNotifier(AuthorizationStatus.DENIED);
+    nativeModule.authorizationStatus = AUTHORIZATION_STATUSES.DENIED;
+    const notifier = loadNotifier('android');
 
     expect(await notifier.permission()).toBe('undetermined');
     expect(await notifier.requestPermission()).toBe('denied');
@@ -112,10 +160,10 @@ describe('permission', () => {
 });
 
 describe('presses', () => {
-  it('reports an earlier press to the first listener only', async () => {
-    const notifier = setUpNotifier();
+  it('reports an earlier press to the first listener only', () => {
+    const notifier = loadNotifier();
     const [firstListener, secondListener] = [jest.fn(), jest.fn()];
-    await emitBackgroundEvent(EventType.PRESS);
+    emitEvent(BACKGROUND_EVENT, EVENT_TYPES.PRESS);
 
     notifier.addPressListener(firstListener);
     notifier.addPressListener(secondListener);
@@ -125,31 +173,44 @@ describe('presses', () => {
   });
 
   it('reports the initial notification as a press', async () => {
-    mockNotifee.getInitialNotification.mockResolvedValue(NOTICE_DETAIL);
+    nativeModule.getInitialNotification.mockResolvedValue(NOTICE_DETAIL);
     const listener = jest.fn();
 
-    setUpNotifier().addPressListener(listener);
-    await waitForInitialNotification();
+    loadNotifier('android').addPressListener(listener);
+    await flushPromises();
 
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
   it('reports a press once when it is also the initial notification', async () => {
-    mockNotifee.getInitialNotification.mockResolvedValue(NOTICE_DETAIL);
+    nativeModule.getInitialNotification.mockResolvedValue(NOTICE_DETAIL);
     const listener = jest.fn();
 
-    setUpNotifier().addPressListener(listener);
-    await waitForInitialNotification();
-    await emitBackgroundEvent(EventType.PRESS);
+    loadNotifier('android').addPressListener(listener);
+    await flushPromises();
+    emitEvent(FOREGROUND_EVENT, EVENT_TYPES.PRESS);
 
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
-  it('ignores the delivery of a notice', async () => {
+  it('reports a failed read of the initial notification, and later presses', async () => {
+    const error = createNativeError('unknown');
+    nativeModule.getInitialNotification.mockRejectedValue(error);
     const listener = jest.fn();
-    setUpNotifier().addPressListener(listener);
 
-    await emitBackgroundEvent(EventType.DELIVERED);
+    loadNotifier().addPressListener(listener);
+    await flushPromises();
+    emitEvent(FOREGROUND_EVENT, EVENT_TYPES.PRESS);
+
+    expect(reportError).toHaveBeenCalledWith(error);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores the delivery of a notice', () => {
+    const listener = jest.fn();
+    loadNotifier().addPressListener(listener);
+
+    emitEvent(FOREGROUND_EVENT, EVENT_TYPES.DELIVERED);
 
     expect(listener).not.toHaveBeenCalled();
   });

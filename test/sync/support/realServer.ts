@@ -45,6 +45,8 @@ export async function startServerProcess(databaseUrl: string, port = '0') {
     HOST: '127.0.0.1',
     PORT: port,
     LOG_LEVEL: 'silent',
+    // Keeps the test login when server/.env has Apple's key.
+    APPLE_PRIVATE_KEY: '',
   });
   // Jest loads axios's React Native build, which has no `http` adapter.
   const httpClient = axios.create({
