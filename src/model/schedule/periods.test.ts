@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import timeZoneCoordinates from '../../assets/schedule/timeZoneCoordinates.json';
 import {addDays, getMinuteOfDay, toLocalDate} from '../../utils/dates';
-import {createUtcOffsetReader} from '../../utils/utcOffset';
+import {createUtcOffsetReader} from '../../../test/utcOffset';
 import {PRAYERS} from '../routine/prayers';
 import {
   findPeriod,
