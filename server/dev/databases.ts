@@ -6,7 +6,7 @@ import {
   loadEnvironment,
   parseConfig,
 } from '../src/config.js';
-import {createDatabase} from '../src/database/createDatabase.js';
+import {createMaintenanceDatabase} from '../src/database/createDatabase.js';
 import {migrateDatabase} from '../src/database/migrateDatabase.js';
 import {getErrorMessage} from '../src/runMain.js';
 import {ENVIRONMENT_FILE} from './config.js';
@@ -45,8 +45,14 @@ export async function runAdminAction(
   }
 }
 
-/** Creates the database at `databaseUrl` if it is missing, and migrates it. */
-export function prepareDatabase(databaseUrl: string): Promise<void> {
+/**
+ * Creates the database at `databaseUrl` if it is missing, and migrates it. A
+ * new database is first filled from `dumpSql`.
+ */
+export function prepareDatabase(
+  databaseUrl: string,
+  dumpSql = '',
+): Promise<void> {
   const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   return runAdminAction(databaseUrl, async client => {
     // Serializes processes that start together; released on disconnection.
@@ -60,8 +66,11 @@ export function prepareDatabase(databaseUrl: string): Promise<void> {
       await client.query(
         `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`,
       );
+      const newClient = new pg.Client(databaseUrl);
+      await newClient.connect();
+      await newClient.query(dumpSql).finally(() => newClient.end());
     }
-    const database = createDatabase(
+    const database = createMaintenanceDatabase(
       parseConfig(databaseConfigSchema, {DATABASE_URL: databaseUrl}),
       pino({level: 'silent'}),
     );

@@ -17,8 +17,8 @@ import {createAuthStore} from './auth/store.js';
 import {createTokenCipher} from './auth/tokenCipher.js';
 import type {Clock} from './clock.js';
 import type {AppleConfig, ServerConfig} from './config.js';
+import {createWriteQueue} from './database/writeQueue.js';
 import {createHealthRouter} from './health/router.js';
-import {createRateLimiter} from './http/createRateLimiter.js';
 import {createRequestLogger} from './http/createRequestLogger.js';
 import {ApiError} from './http/errors.js';
 import {handleError} from './http/handleError.js';
@@ -45,7 +45,8 @@ export function createApp({
   const accessTokens = createAccessTokens(config.ACCESS_TOKEN_SECRET, clock);
   const tokenCipher = createTokenCipher(config.APPLE_TOKEN_ENCRYPTION_KEY);
   const appleTokenClient = createAppleTokenClient(appleBaseUrl, config, clock);
-  const authStore = createAuthStore(database);
+  const writeQueue = createWriteQueue(config.DATABASE_TIMEOUT_MS);
+  const authStore = createAuthStore(database, writeQueue);
   const authService = createAuthService({
     store: authStore,
     accessTokens,
@@ -59,11 +60,11 @@ export function createApp({
     clock,
   });
   const syncService = createSyncService(
-    createSyncStore(database, config.ACCOUNT_QUOTA_BYTES),
+    createSyncStore(database, writeQueue, config.ACCOUNT_QUOTA_BYTES),
     clock,
   );
   const accountService = createAccountService({
-    store: createAccountStore(database),
+    store: createAccountStore(database, writeQueue),
     appleTokenClient,
     tokenCipher,
     clock,
@@ -74,7 +75,6 @@ export function createApp({
     authStore,
     config.SYNC_RATE_LIMIT_PER_MINUTE,
   );
-  const limitByAddress = createRateLimiter(config.AUTH_RATE_LIMIT_PER_MINUTE);
 
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
@@ -106,7 +106,10 @@ export function createApp({
 
     createAccountRouter(accountService),
   );
-  app.use('/auth', limitByAddress, createAuthRouter(authService));
+  app.use(
+    '/auth',
+    createAuthRouter(authService, config.AUTH_RATE_LIMIT_PER_MINUTE),
+  );
   app.use('/health', createHealthRouter(database));
   app.use(() => {
     throw new ApiError('not_found', 'No route matches this method and path.');

@@ -28,6 +28,10 @@ export const databaseConfigSchema = z.object({
     error: 'must be a URL such as postgres://user:password@host:5432/dhakir',
   }),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
+  DATABASE_TIMEOUT_MS: positiveIntegerSchema
+    .min(1000)
+    .max(600_000)
+    .default(5000),
 });
 
 export const serverConfigSchema = databaseConfigSchema.extend({

@@ -3,7 +3,7 @@ import {beforeEach, describe, expect, test} from 'vitest';
 import {getErrorSummary} from './support/client.js';
 import {buildTallies} from './support/records.js';
 import {DAY_MS, setUpTestServer} from './support/testServer.js';
-import {lockUser, startRequest} from './support/userLock.js';
+import {sendConcurrently} from './support/userLock.js';
 
 const server = setUpTestServer();
 
@@ -45,17 +45,10 @@ test('removes the records and the subject', async () => {
 });
 
 test('removes the records of a push in progress', async () => {
-  const lock = await lockUser(
-    server.temporaryDatabase.url,
-    client.session.userId,
-  );
-  const push = startRequest(client.pushRecords(buildTallies(2)));
-  await lock.waitForBlockedQueries(1);
-  const deletion = startRequest(client.deleteAccount());
-  await lock.waitForBlockedQueries(2);
-
-  await lock.release();
-  await Promise.all([push, deletion]);
+  await sendConcurrently(server, client, [
+    device => device.pushRecords(buildTallies(2)).expect(200),
+    device => device.deleteAccount(),
+  ]);
 
   expect(await findStoredRecords()).toEqual([]);
 });

@@ -11,7 +11,7 @@ import {
   buildTombstone,
 } from './support/records.js';
 import {DAY_MS, setUpTestServer, START_TIME} from './support/testServer.js';
-import {lockUser, startRequest} from './support/userLock.js';
+import {sendConcurrently} from './support/userLock.js';
 
 const server = setUpTestServer();
 
@@ -196,15 +196,13 @@ describe('deletionId', () => {
   test('the latest 1,000 ids are kept', async () => {
     const client = await server.signIn();
     const user = {user_id: client.session.userId};
-    await server
-      .database('deletions')
-      .insert(
-        Array.from({length: 1000}, (_, id) => ({
-          ...user,
-          id,
-          deleted_before: 1,
-        })),
-      );
+    await server.database('deletions').insert(
+      Array.from({length: 1000}, (_, id) => ({
+        ...user,
+        id,
+        deleted_before: 1,
+      })),
+    );
 
     await client.deleteData().expect(200);
 
@@ -248,19 +246,13 @@ describe('epoch', () => {
   test('a push that waits for the deletion stores nothing', async () => {
     const account = createAccount();
     const client = await account.signIn();
-    const lock = await lockUser(
-      server.temporaryDatabase.url,
-      client.session.userId,
-    );
-    const deletion = startRequest(client.deleteData());
-    await lock.waitForBlockedQueries(1);
-    const push = startRequest(client.pushRecords(buildTallies(2)));
-    await lock.waitForBlockedQueries(2);
 
-    await lock.release();
-    await deletion;
+    const [, push] = await sendConcurrently(server, client, [
+      device => device.deleteData(),
+      device => device.pushRecords(buildTallies(2)),
+    ]);
 
-    expect((await push).status).toBe(409);
+    expect(push.status).toBe(409);
     expect(await account.pullAll()).toEqual([]);
   });
 });

@@ -25,6 +25,28 @@ test('/health responds when the database does', async () => {
   expect([response.status, response.body]).toEqual([200, {status: 'ok'}]);
 });
 
+test.each([
+  [
+    'no migration',
+    'ALTER TABLE knex_migrations RENAME TO hidden',
+    'ALTER TABLE hidden RENAME TO knex_migrations',
+  ],
+  [
+    'a pending migration',
+    'UPDATE knex_migrations SET name = upper(name) WHERE id = 2',
+    'UPDATE knex_migrations SET name = lower(name)',
+  ],
+])(
+  '/health gets 503 on a database with %s',
+  async (_, changeSql, revertSql) => {
+    await server.database.raw(changeSql);
+    const response = await getHealth();
+    await server.database.raw(revertSql);
+
+    expect(getErrorSummary(response)).toEqual([503, 'database_not_migrated']);
+  },
+);
+
 test('responses carry security headers and no CORS header', async () => {
   const {headers} = await getHealth().set('Origin', 'http://localhost:5173');
 
@@ -99,6 +121,7 @@ describe('database outage', () => {
       {
         DATABASE_URL: `postgres://user@127.0.0.1:${listener.address().port}/db`,
         DATABASE_POOL_SIZE: 1,
+        DATABASE_TIMEOUT_MS: 5000,
       },
       pino({level: 'silent'}),
     );

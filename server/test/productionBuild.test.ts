@@ -11,18 +11,25 @@ import {createClient, getErrorSummary} from './support/client.js';
 import {buildTallies} from './support/records.js';
 import {runCommand} from './support/runCommand.js';
 import {setUpTestServer, startTestProcess} from './support/testServer.js';
-import {lockUser, startRequest} from './support/userLock.js';
+import {lockUser} from './support/userLock.js';
 
 const server = setUpTestServer();
 const databaseUrl = server.temporaryDatabase.url;
-const environment = createProductionEnvironment(databaseUrl);
+const environment = {
+  ...createProductionEnvironment(databaseUrl),
+  NODE_ENV: 'production',
+  DATABASE_TIMEOUT_MS: '600000',
+};
 
 function startProductionServer() {
   return startTestProcess('dist/src/main.js', environment);
 }
 
 beforeAll(() => {
-  expect(runCommand('build')).toMatchObject({status: 0, stdout: ''});
+  expect(runCommand('build', environment)).toMatchObject({
+    status: 0,
+    stdout: '',
+  });
 });
 
 test('the build contains no test login', () => {
@@ -57,16 +64,28 @@ test('the server does not start without its secret', () => {
   expect(stderr).toContain('ACCESS_TOKEN_SECRET: is not set');
 });
 
-test('SIGTERM lets a push in progress finish', async () => {
+async function startBlockedPush() {
   // The production entry point verifies tokens against the system clock.
   server.time = Date.now();
   const {session} = await server.signIn();
   const production = await startProductionServer();
   const lock = await lockUser(databaseUrl, session.userId);
-  const push = startRequest(
-    createClient(production.url, session).pushRecords(buildTallies(1)),
-  );
+  const push = createClient(production.url, session)
+    .pushRecords(buildTallies(1))
+    .catch(error => error);
   await lock.waitForBlockedQueries(1);
+  return {production, lock, push};
+}
+
+test('SIGTERM ends the process although a query stays blocked', async () => {
+  const {production, push} = await startBlockedPush();
+
+  expect(await production.stop()).toBe(1);
+  expect((await push).code).toBe('ECONNRESET');
+});
+
+test('SIGTERM lets a push in progress finish', async () => {
+  const {production, lock, push} = await startBlockedPush();
 
   const exitCode = production.stop();
   await expect

@@ -8,7 +8,7 @@ import {
   buildTombstone,
 } from './support/records.js';
 import {setUpTestServer} from './support/testServer.js';
-import {lockUser, startRequest} from './support/userLock.js';
+import {sendConcurrently} from './support/userLock.js';
 
 const SAMPLE = buildTally();
 const TALLY_BYTES = 300 + SAMPLE.id.length + JSON.stringify(SAMPLE.data).length;
@@ -88,18 +88,13 @@ test.each([
 ])('in concurrent pushes, %s', async (_, getSecondBatch, expectedStatus) => {
   const client = await server.signIn();
   const records = buildTallies(6);
-  const lock = await lockUser(
-    server.temporaryDatabase.url,
-    client.session.userId,
-  );
-  const first = startRequest(client.pushRecords(records));
-  await lock.waitForBlockedQueries(1);
-  const second = startRequest(client.pushRecords(getSecondBatch(records)));
-  await lock.waitForBlockedQueries(2);
 
-  await lock.release();
+  const responses = await sendConcurrently(server, client, [
+    device => device.pushRecords(records),
+    device => device.pushRecords(getSecondBatch(records)),
+  ]);
 
-  expect([(await first).status, (await second).status]).toEqual([
+  expect(responses.map(response => response.status)).toEqual([
     200,
     expectedStatus,
   ]);

@@ -11,7 +11,7 @@ import {
   buildTally,
 } from './support/records.js';
 import {setUpTestServer} from './support/testServer.js';
-import {lockUser, startRequest} from './support/userLock.js';
+import {sendConcurrently} from './support/userLock.js';
 
 const server = setUpTestServer();
 
@@ -74,21 +74,13 @@ describe('push', () => {
   test('a push that waits for a concurrent winner receives its copy', async () => {
     const client = await server.signIn();
     const winner = buildSetting('dailyGoal', 200, 20);
-    const lock = await lockUser(
-      server.temporaryDatabase.url,
-      client.session.userId,
-    );
-    const first = startRequest(client.pushRecords([winner]));
-    await lock.waitForBlockedQueries(1);
-    const second = startRequest(
-      client.pushRecords([buildSetting('dailyGoal', 100, 10)]),
-    );
-    await lock.waitForBlockedQueries(2);
 
-    await lock.release();
-    await first;
+    const [, second] = await sendConcurrently(server, client, [
+      device => device.pushRecords([winner]),
+      device => device.pushRecords([buildSetting('dailyGoal', 100, 10)]),
+    ]);
 
-    expect((await second).body.conflictRecords).toEqual([winner]);
+    expect(second.body.conflictRecords).toEqual([winner]);
   });
 
   test('a repeated push gives other devices nothing new to pull', async () => {

@@ -1,5 +1,6 @@
 import type {Knex} from 'knex';
 import {createDeletedAccountError} from '../auth/authenticate.js';
+import type {WriteQueue} from '../database/writeQueue.js';
 import {assertVersionAccepted} from '../sync/protocolVersion.js';
 import {deleteRecordBatches} from './deleteRecordBatches.js';
 
@@ -28,8 +29,6 @@ export interface AccountStore {
   findEncryptedAppleToken(userId: string): Promise<string | undefined>;
   /** Throws a 401 if the user does not exist. */
   deleteUser(userId: string): Promise<void>;
-  /** Assigns every user a new epoch and returns the user count. */
-  assignNewEpochs(): Promise<number>;
 }
 
 /** Returns the size of the deleted records in bytes. */
@@ -123,11 +122,28 @@ async function applyDeletion(
   return deletedBefore;
 }
 
-export function createAccountStore(database: Knex): AccountStore {
+async function deleteUserRows(
+  transaction: Knex.Transaction,
+  userId: string,
+): Promise<void> {
+  // The user's row goes first: its lock waits for a push in progress.
+  const userCount = await transaction('users').where({id: userId}).delete();
+  if (userCount === 0) {
+    throw createDeletedAccountError();
+  }
+  await deleteRecordBatches(transaction, userId, transaction.raw('true'));
+}
+
+export function createAccountStore(
+  database: Knex,
+  writeQueue: WriteQueue,
+): AccountStore {
   return {
     deleteRecords(deletion): Promise<number> {
-      return database.transaction(transaction =>
-        applyDeletion(transaction, deletion),
+      return writeQueue.runWrite(deletion.userId, () =>
+        database.transaction(transaction =>
+          applyDeletion(transaction, deletion),
+        ),
       );
     },
 
@@ -141,20 +157,11 @@ export function createAccountStore(database: Knex): AccountStore {
     },
 
     deleteUser(userId): Promise<void> {
-      return database.transaction(async transaction => {
-        // The user's row goes first: its lock waits for a push in progress.
-        const userCount = await transaction('users')
-          .where({id: userId})
-          .delete();
-        if (userCount === 0) {
-          throw createDeletedAccountError();
-        }
-        await deleteRecordBatches(transaction, userId, transaction.raw('true'));
-      });
-    },
-
-    async assignNewEpochs(): Promise<number> {
-      return await database('users').update({data_epoch: database.fn.uuid()});
+      return writeQueue.runWrite(userId, () =>
+        database.transaction(transaction =>
+          deleteUserRows(transaction, userId),
+        ),
+      );
     },
   };
 }

@@ -1,24 +1,58 @@
-import {Router} from 'express';
+import {Router, type RequestHandler, type Response} from 'express';
+import {createRateLimiter} from '../http/createRateLimiter.js';
+import {getAddressKey} from '../http/getAddressKey.js';
 import {parseJsonBody, parseRequest} from '../http/validation.js';
 import {refreshTokenRequestSchema, signInRequestSchema} from './schemas.js';
-import type {AuthService} from './service.js';
+import type {AuthService, RefreshToken} from './service.js';
 
-export function createAuthRouter(service: AuthService): Router {
-  const router = Router().use(parseJsonBody);
+function getRefreshToken(response: Response): RefreshToken {
+  return response.locals.refreshToken as RefreshToken;
+}
 
-  router.post('/apple', async (request, response) => {
-    const body = parseRequest(signInRequestSchema, request.body);
-    response.json(await service.signIn(body));
+export function createAuthRouter(
+  service: AuthService,
+  limitPerMinute: number,
+): Router {
+  const limitByAddress = createRateLimiter(limitPerMinute, getAddressKey);
+  // Many users can share a carrier's address, so only an unknown token counts
+  // against the address.
+  const limitByTokenOwner = createRateLimiter(
+    limitPerMinute,
+    (request, response) =>
+      getRefreshToken(response).userId ?? `address:${getAddressKey(request)}`,
+  );
+  const resolveToken: RequestHandler = async (request, response, next) => {
+    const body = parseRequest(refreshTokenRequestSchema, request.body);
+    response.locals.refreshToken = await service.resolveRefreshToken(
+      body.refreshToken,
+    );
+    next();
+  };
+  const router = Router();
+
+  router.post(
+    '/apple',
+    limitByAddress,
+    parseJsonBody,
+    async (request, response) => {
+      const body = parseRequest(signInRequestSchema, request.body);
+      response.json(await service.signIn(body));
+    },
+  );
+
+  router.use(
+    ['/refresh', '/sign-out'],
+    parseJsonBody,
+    resolveToken,
+    limitByTokenOwner,
+  );
+
+  router.post('/refresh', async (_request, response) => {
+    response.json(await service.refreshSession(getRefreshToken(response)));
   });
 
-  router.post('/refresh', async (request, response) => {
-    const body = parseRequest(refreshTokenRequestSchema, request.body);
-    response.json(await service.refreshSession(body.refreshToken));
-  });
-
-  router.post('/sign-out', async (request, response) => {
-    const body = parseRequest(refreshTokenRequestSchema, request.body);
-    await service.signOut(body.refreshToken);
+  router.post('/sign-out', async (_request, response) => {
+    await service.signOut(getRefreshToken(response));
     response.status(204).end();
   });
 

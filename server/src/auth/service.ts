@@ -20,10 +20,17 @@ interface AuthDependencies {
   clock: Clock;
 }
 
+export interface RefreshToken {
+  tokenHash: string;
+  /** Undefined if no session has this token. */
+  userId: string | undefined;
+}
+
 export interface AuthService {
   signIn(request: SignInRequest): Promise<SignInResponse>;
-  refreshSession(refreshToken: string): Promise<TokenPair>;
-  signOut(refreshToken: string): Promise<void>;
+  resolveRefreshToken(refreshToken: string): Promise<RefreshToken>;
+  refreshSession(token: RefreshToken): Promise<TokenPair>;
+  signOut(token: RefreshToken): Promise<void>;
 }
 
 function generateRefreshToken(): string {
@@ -62,16 +69,24 @@ export function createAuthService({
       return {...user, accessToken, refreshToken};
     },
 
-    async refreshSession(refreshToken): Promise<TokenPair> {
+    async resolveRefreshToken(refreshToken): Promise<RefreshToken> {
+      const tokenHash = hashValue(refreshToken);
+      return {tokenHash, userId: await store.findTokenOwner(tokenHash)};
+    },
+
+    async refreshSession({userId, tokenHash}): Promise<TokenPair> {
       const successor = generateRefreshToken();
       const now = clock.now();
-      const userId = await store.rotateRefreshToken({
-        tokenHash: hashValue(refreshToken),
-        successorHash: hashValue(successor),
-        now,
-        expiresAt: now + SESSION_IDLE_TIMEOUT_MS,
-      });
-      if (!userId) {
+      const isRotated =
+        userId !== undefined &&
+        (await store.rotateRefreshToken({
+          userId,
+          tokenHash,
+          successorHash: hashValue(successor),
+          now,
+          expiresAt: now + SESSION_IDLE_TIMEOUT_MS,
+        }));
+      if (!isRotated) {
         throw new ApiError(
           'invalid_refresh_token',
           'refreshToken is unknown, superseded or expired.',
@@ -81,8 +96,10 @@ export function createAuthService({
       return {accessToken, refreshToken: successor};
     },
 
-    signOut(refreshToken): Promise<void> {
-      return store.deleteSession(hashValue(refreshToken));
+    async signOut({userId, tokenHash}): Promise<void> {
+      if (userId !== undefined) {
+        await store.deleteSession(userId, tokenHash);
+      }
     },
   };
 }

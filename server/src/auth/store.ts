@@ -1,4 +1,5 @@
 import type {Knex} from 'knex';
+import type {WriteQueue} from '../database/writeQueue.js';
 import type {EpochState} from '../sync/schemas.js';
 
 interface NewSession {
@@ -10,6 +11,7 @@ interface NewSession {
 }
 
 interface Rotation {
+  userId: string;
   tokenHash: string;
   successorHash: string;
   now: number;
@@ -23,9 +25,11 @@ interface User extends EpochState {
 export interface AuthStore {
   /** Creates the user too, on the first sign-in of `appleSubject`. */
   createSession(session: NewSession): Promise<User>;
-  /** Returns the user id, or undefined if `tokenHash` has no unexpired session. */
-  rotateRefreshToken(rotation: Rotation): Promise<string | undefined>;
-  deleteSession(tokenHash: string): Promise<void>;
+  /** Returns the id of the user whose session has `tokenHash`. */
+  findTokenOwner(tokenHash: string): Promise<string | undefined>;
+  /** Returns false if `tokenHash` has no unexpired session. */
+  rotateRefreshToken(rotation: Rotation): Promise<boolean>;
+  deleteSession(userId: string, tokenHash: string): Promise<void>;
   hasUser(userId: string): Promise<boolean>;
 }
 
@@ -35,10 +39,20 @@ function selectSessionId(database: Knex, tokenHash: string): Knex.QueryBuilder {
     .where({token_hash: tokenHash});
 }
 
-export function createAuthStore(database: Knex): AuthStore {
+export function createAuthStore(
+  database: Knex,
+  writeQueue: WriteQueue,
+): AuthStore {
+  function runTransaction<Result>(
+    userKey: string,
+    write: (transaction: Knex.Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return writeQueue.runWrite(userKey, () => database.transaction(write));
+  }
+
   return {
     createSession(session): Promise<User> {
-      return database.transaction(async transaction => {
+      return runTransaction(session.appleSubject, async transaction => {
         const [user] = (await transaction('users')
           .insert({
             apple_subject: session.appleSubject,
@@ -66,20 +80,27 @@ export function createAuthStore(database: Knex): AuthStore {
       });
     },
 
-    rotateRefreshToken(rotation): Promise<string | undefined> {
-      const {tokenHash, successorHash, now, expiresAt} = rotation;
-      return database.transaction(async transaction => {
+    async findTokenOwner(tokenHash): Promise<string | undefined> {
+      const session = await database('sessions')
+        .whereIn('id', selectSessionId(database, tokenHash))
+        .first<{user_id: string} | undefined>('user_id');
+      return session?.user_id;
+    },
+
+    rotateRefreshToken(rotation): Promise<boolean> {
+      const {userId, tokenHash, successorHash, now, expiresAt} = rotation;
+      return runTransaction(userId, async transaction => {
         const session = await transaction('sessions')
           .whereIn('id', selectSessionId(transaction, tokenHash))
           .where('expires_at', '>', now)
           .forUpdate()
-          .first<{id: string; user_id: string} | undefined>('id', 'user_id');
+          .first<{id: string} | undefined>('id');
         // The previous holder of the row lock can have deleted the token.
         if (
           !session ||
           !(await selectSessionId(transaction, tokenHash).first())
         ) {
-          return undefined;
+          return false;
         }
         // The token and its earlier successors stay valid, because the server
         // cannot know which response, if any, reached the device.
@@ -96,14 +117,16 @@ export function createAuthStore(database: Knex): AuthStore {
         await transaction('sessions')
           .where({id: session.id})
           .update({expires_at: expiresAt});
-        return session.user_id;
+        return true;
       });
     },
 
-    async deleteSession(tokenHash): Promise<void> {
-      await database('sessions')
-        .whereIn('id', selectSessionId(database, tokenHash))
-        .delete();
+    deleteSession(userId, tokenHash): Promise<void> {
+      return runTransaction(userId, async transaction => {
+        await transaction('sessions')
+          .whereIn('id', selectSessionId(transaction, tokenHash))
+          .delete();
+      });
     },
 
     async hasUser(userId): Promise<boolean> {

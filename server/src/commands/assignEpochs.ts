@@ -1,7 +1,8 @@
-import {createAccountStore} from '../account/store.js';
 import {runDatabaseCommand} from './runDatabaseCommand.js';
 
 await runDatabaseCommand(async database => {
-  const userCount = await createAccountStore(database).assignNewEpochs();
+  const userCount = await database('users').update({
+    data_epoch: database.fn.uuid(),
+  });
   return `Users with a new epoch: ${userCount}`;
 });

@@ -1,7 +1,7 @@
 import type {Knex} from 'knex';
 import {pino} from 'pino';
 import {databaseConfigSchema, loadEnvironment, parseConfig} from '../config.js';
-import {createDatabase} from '../database/createDatabase.js';
+import {createMaintenanceDatabase} from '../database/createDatabase.js';
 import {runMain} from '../runMain.js';
 
 /** Runs `command` on the database at DATABASE_URL and prints its result. */
@@ -10,7 +10,7 @@ export function runDatabaseCommand(
 ): Promise<void> {
   return runMain(async () => {
     const config = parseConfig(databaseConfigSchema, loadEnvironment());
-    const database = createDatabase(config, pino({level: 'silent'}));
+    const database = createMaintenanceDatabase(config, pino({level: 'silent'}));
     console.log(await command(database));
     await database.destroy();
   });

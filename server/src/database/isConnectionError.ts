@@ -1,14 +1,15 @@
 import pg from 'pg';
 
-// Connection exception, insufficient resources, operator intervention, and a
-// server that is read-only after a failover.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57|25006)/;
+// Connection exception, insufficient resources, operator intervention (which
+// includes the statement timeout), the lock timeout, and a server that is
+// read-only after a failover.
+const UNAVAILABLE_SQLSTATE = /^(08|53|57|55P03|25006)/;
 
 // pg and Knex report a lost connection with a message and no code.
 const LOST_CONNECTION_MESSAGE =
   /Connection terminated|Connection ended|not queryable|timeout expired/;
 
-/** Whether `error` means that PostgreSQL is unreachable, so a retry can succeed. */
+/** Whether `error` means that PostgreSQL is unreachable or busy, so a retry can succeed. */
 export function isConnectionError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) {
     return (

@@ -1,4 +1,5 @@
 import type {Knex} from 'knex';
+import pg from 'pg';
 import * as createTables from '../../migrations/001-create-tables.js';
 import * as addProtocol2 from '../../migrations/002-add-protocol-2.js';
 
@@ -13,6 +14,8 @@ const MIGRATIONS: NamedMigration[] = [
   {name: '002-add-protocol-2', ...addProtocol2},
 ];
 
+const UNDEFINED_TABLE_SQLSTATE = '42P01';
+
 const migrationSource: Knex.MigrationSource<NamedMigration> = {
   getMigrations: () => Promise.resolve(MIGRATIONS),
   getMigrationName: migration => migration.name,
@@ -25,4 +28,22 @@ export async function migrateDatabase(database: Knex): Promise<string[]> {
     migrationSource,
   })) as [number, string[]];
   return appliedNames;
+}
+
+/** Returns the names of the pending migrations. Knex's own list would create its tables. */
+export async function findPendingMigrations(database: Knex): Promise<string[]> {
+  const appliedNames = await database('knex_migrations')
+    .pluck<string[]>('name')
+    .catch((error: unknown): string[] => {
+      if (
+        error instanceof pg.DatabaseError &&
+        error.code === UNDEFINED_TABLE_SQLSTATE
+      ) {
+        return [];
+      }
+      throw error;
+    });
+  return MIGRATIONS.map(({name}) => name).filter(
+    name => !appliedNames.includes(name),
+  );
 }

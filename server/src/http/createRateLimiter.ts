@@ -2,10 +2,10 @@ import type {Request, RequestHandler, Response} from 'express';
 import {rateLimit} from 'express-rate-limit';
 import {ApiError} from './errors.js';
 
-/** Limits requests per key, which is the client's address unless `getKey` is given. */
+/** Limits the requests for each key that `getKey` returns. */
 export function createRateLimiter(
   limitPerMinute: number,
-  getKey?: (request: Request, response: Response) => string,
+  getKey: (request: Request, response: Response) => string,
 ): RequestHandler {
   return rateLimit({
     windowMs: 60_000,

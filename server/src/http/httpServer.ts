@@ -2,7 +2,9 @@ import {once} from 'node:events';
 import {createServer, type RequestListener} from 'node:http';
 import type {AddressInfo} from 'node:net';
 
-const SHUTDOWN_TIMEOUT_MS = 10_000;
+// Both are below the 10 s after which a supervisor usually sends SIGKILL.
+const DRAIN_TIMEOUT_MS = 9_000;
+const EXIT_TIMEOUT_MS = 9_500;
 
 // Longer than the usual 60 s of a proxy, so the proxy closes idle connections.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -32,7 +34,7 @@ export async function startHttpServer(
       const idleTimer = setInterval(() => server.closeIdleConnections(), 100);
       const timeoutTimer = setTimeout(
         () => server.closeAllConnections(),
-        SHUTDOWN_TIMEOUT_MS,
+        DRAIN_TIMEOUT_MS,
       );
       await once(server.close(), 'close');
       clearInterval(idleTimer);
@@ -41,10 +43,16 @@ export async function startHttpServer(
   };
 }
 
-/** Resolves on the first SIGINT or SIGTERM, and ignores later ones. */
-export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
-  return new Promise(resolve => {
+/**
+ * Resolves on the first SIGINT or SIGTERM, and ignores later ones. The process
+ * exits with code 1 if it still runs EXIT_TIMEOUT_MS later, as it does while
+ * the pool waits for a blocked query.
+ */
+export async function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  const signal = await new Promise<NodeJS.Signals>(resolve => {
     process.on('SIGINT', resolve);
     process.on('SIGTERM', resolve);
   });
+  setTimeout(() => process.exit(1), EXIT_TIMEOUT_MS).unref();
+  return signal;
 }

@@ -1,5 +1,6 @@
 import type {Knex} from 'knex';
 import pg, {type QueryResult} from 'pg';
+import type {WriteQueue} from '../database/writeQueue.js';
 import {ApiError} from '../http/errors.js';
 import type {SyncRecord} from './recordSchemas.js';
 import type {EpochState} from './schemas.js';
@@ -54,7 +55,11 @@ export interface SyncStore {
   findChanges(query: ChangeQuery): Promise<ChangePage | undefined>;
 }
 
-export function createSyncStore(database: Knex, quotaBytes: number): SyncStore {
+export function createSyncStore(
+  database: Knex,
+  writeQueue: WriteQueue,
+  quotaBytes: number,
+): SyncStore {
   function convertQuotaError(error: unknown): never {
     if (
       error instanceof pg.DatabaseError &&
@@ -70,7 +75,7 @@ export function createSyncStore(database: Knex, quotaBytes: number): SyncStore {
 
   return {
     async upsertRecords(batch): Promise<UpsertResult | undefined> {
-      const {rows} = await database
+      const statement = database
         .raw<QueryResult<UpsertResult>>(UPSERT_RECORDS_SQL, {
           ...batch,
           records: JSON.stringify(batch.records),
@@ -78,8 +83,10 @@ export function createSyncStore(database: Knex, quotaBytes: number): SyncStore {
           quotaBytes,
         })
         // A named statement is parsed once per connection.
-        .options({name: 'upsert_records'})
-        .catch(convertQuotaError);
+        .options({name: 'upsert_records'});
+      const {rows} = await writeQueue.runWrite(batch.userId, () =>
+        statement.catch(convertQuotaError),
+      );
       return rows[0];
     },
 

@@ -18,6 +18,7 @@ export function createClient(url, session, headers = VERSION_2_HEADERS) {
     });
 
   return {
+    url,
     session,
     asVersion1: () => createClient(url, session, {}),
     sendRequest,

@@ -37,14 +37,16 @@ export async function startTestProcess(entryPath, environment) {
 }
 
 /** Gives the test file a database, and each of its tests a new app and clock. */
-export function setUpTestServer(environment = {}) {
+export function setUpTestServer(environment = {}, dumpSql = '') {
   const temporaryDatabase = setUpDatabase();
   const config = parseDevelopmentConfig({
     DATABASE_URL: temporaryDatabase.url,
+    // Long enough for a test to hold a lock on a busy machine.
+    DATABASE_TIMEOUT_MS: '60000',
     ...environment,
   });
   const clock = {now: () => server.time};
-  let httpServer;
+  let instances;
 
   const server = {
     temporaryDatabase,
@@ -55,6 +57,10 @@ export function setUpTestServer(environment = {}) {
     url: undefined,
     postIdentity: identity =>
       supertest(server.url).post('/auth/apple').send(identity),
+    /** Returns a client of another app on the same database, as in a second process. */
+    async connectToNewInstance({session}, overrides = {}) {
+      return createClient((await startInstance(overrides)).url, session);
+    },
     async signIn(subject = randomUUID()) {
       const identity = await server.apple.createIdentity(subject);
       const response = await server.postIdentity(identity).expect(200);
@@ -66,8 +72,26 @@ export function setUpTestServer(environment = {}) {
   };
   const logger = pino({}, {write: line => server.logLines.push(line)});
 
+  async function startInstance(overrides = {}) {
+    const instanceConfig = {...config, ...server.apple.config, ...overrides};
+    const database = createDatabase(instanceConfig, logger);
+    const app = createApp({
+      config: instanceConfig,
+      appleBaseUrl: server.apple.url,
+      database,
+      logger,
+      clock,
+    });
+    const instance = {
+      ...(await startHttpServer(app, '127.0.0.1', 0)),
+      database,
+    };
+    instances.push(instance);
+    return instance;
+  }
+
   beforeAll(async () => {
-    await prepareDatabase(temporaryDatabase.url);
+    await prepareDatabase(temporaryDatabase.url, dumpSql);
     server.apple = await startAppleStandIn(clock);
   });
 
@@ -75,21 +99,16 @@ export function setUpTestServer(environment = {}) {
     server.time = START_TIME;
     server.logLines = [];
     server.apple.failingPaths.clear();
-    server.database = createDatabase(config, logger);
-    const app = createApp({
-      config: {...config, ...server.apple.config},
-      appleBaseUrl: server.apple.url,
-      database: server.database,
-      logger,
-      clock,
-    });
-    httpServer = await startHttpServer(app, '127.0.0.1', 0);
-    server.url = httpServer.url;
+    instances = [];
+    const {database, url} = await startInstance();
+    Object.assign(server, {database, url});
   });
 
   afterEach(async () => {
-    await httpServer.close();
-    await server.database.destroy();
+    for (const instance of instances) {
+      await instance.close();
+      await instance.database.destroy();
+    }
   });
 
   afterAll(() => server.apple?.close());

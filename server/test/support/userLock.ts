@@ -1,13 +1,13 @@
 import pg from 'pg';
 import {expect, onTestFinished} from 'vitest';
 
-/** Holds the row lock of `userId`, so that a test can act on a request in progress. */
-export async function lockUser(databaseUrl, userId) {
+/** Holds the lock that `sql` takes, so that a test can act on a request in progress. */
+export async function holdLock(databaseUrl, sql, values = []) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   onTestFinished(() => client.end());
   await client.query('BEGIN');
-  await client.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
+  await client.query(sql, values);
 
   async function findBlockedProcessIds() {
     await client.query('SELECT pg_stat_clear_snapshot()');
@@ -32,7 +32,32 @@ export async function lockUser(databaseUrl, userId) {
   };
 }
 
+export function lockUser(databaseUrl, userId) {
+  return holdLock(databaseUrl, 'SELECT FROM users WHERE id = $1 FOR UPDATE', [
+    userId,
+  ]);
+}
+
 /** Sends a supertest request now; by default it is sent when it is awaited. */
 export function startRequest(request) {
   return request.then(response => response);
+}
+
+/**
+ * Sends each request of `sendRequests` from its own instance, so that all wait
+ * in that order for the row lock of `client`'s user. Returns the responses.
+ */
+export async function sendConcurrently(server, client, sendRequests) {
+  const lock = await lockUser(
+    server.temporaryDatabase.url,
+    client.session.userId,
+  );
+  const requests = [];
+  for (const sendRequest of sendRequests) {
+    const instanceClient = await server.connectToNewInstance(client);
+    requests.push(startRequest(sendRequest(instanceClient)));
+    await lock.waitForBlockedQueries(requests.length);
+  }
+  await lock.release();
+  return Promise.all(requests);
 }
