@@ -10,7 +10,9 @@ LAYERS.stores = ['services/db', 'platform', ...LAYERS.platform];
 LAYERS.services = ['stores', 'i18n', 'theme', ...LAYERS.stores];
 LAYERS.contexts = ['services', ...LAYERS.services];
 LAYERS.hooks = ['contexts', 'navigation/routes.ts', ...LAYERS.contexts];
-LAYERS.components = ['hooks', ...LAYERS.hooks];
+LAYERS.components = ['hooks', ...LAYERS.hooks].filter(
+  path => !path.startsWith('services'),
+);
 LAYERS.screens = ['components', ...LAYERS.components];
 LAYERS.navigation = ['screens', ...LAYERS.screens];
 
@@ -90,6 +92,16 @@ const COLOR_LITERALS = [
   `JSXAttribute[name.name=/(color|fill|stroke)$/i] > Literal[value=${COLOR_NAME}]`,
 ].map(selector => ({selector, message: 'Define colours in src/theme.'}));
 
+const DIRECT_DATA_ACCESS = [
+  'ImportDeclaration[source.value=/services/]:not([source.value=/(Actions|Repository|appServices|dataDeletion)$/])',
+  'ImportDeclaration[source.value=/Repository$/] > ImportSpecifier[imported.name!=/^(load|[A-Z])/]',
+  'Identifier[name=/^(saveEdit|recordChanges|enqueueChanges|executeBatch)$/]',
+  'CallExpression[callee.property.name="query"]',
+].map(selector => ({
+  selector,
+  message: 'Write through a named action, and read through a repository.',
+}));
+
 // The `lib` of tsconfig.json excludes the other APIs that Hermes lacks.
 const INTL_MISSING_IN_HERMES = [
   'DisplayNames',
@@ -149,6 +161,17 @@ module.exports = {
       files: ['App.tsx', 'src/**'],
       excludedFiles: ['src/theme/**', ...TEST_FILES],
       rules: {'no-restricted-syntax': ['error', ...COLOR_LITERALS]},
+    },
+    {
+      files: ['src/{hooks,components,screens,navigation}/**'],
+      excludedFiles: TEST_FILES,
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          ...COLOR_LITERALS,
+          ...DIRECT_DATA_ACCESS,
+        ],
+      },
     },
     {
       files: ['App.tsx', 'src/**'],

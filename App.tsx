@@ -1,3 +1,4 @@
+import {QueryClientProvider} from '@tanstack/react-query';
 import React, {useMemo, useState} from 'react';
 import {
   initialWindowMetrics,
@@ -8,6 +9,7 @@ import AppFrame from './src/components/common/AppFrame';
 import ErrorBoundary from './src/components/common/ErrorBoundary';
 import SaveFailureBanner from './src/components/common/SaveFailureBanner';
 import {ServicesContext, useServices} from './src/contexts/ServicesContext';
+import {createQueryClient} from './src/hooks/common/createQueryClient';
 import {useAppStartup} from './src/hooks/common/useAppStartup';
 import {useSettings} from './src/hooks/settings/useSettings';
 import {createI18n} from './src/i18n/createI18n';
@@ -17,7 +19,9 @@ import type {AppDependencies} from './src/platform/dependencies';
 import RecoveryScreen from './src/screens/RecoveryScreen';
 
 const StartedApp: React.FC = () => {
-  const {i18n, dependencies} = useServices();
+  const services = useServices();
+  const {i18n, dependencies} = services;
+  const [queryClient] = useState(() => createQueryClient(services));
   const language = useSettings(state => state.language);
   const region = useSettings(state => state.region);
   const appearance = useSettings(state => state.device.appearance);
@@ -37,7 +41,9 @@ const StartedApp: React.FC = () => {
         renderFallback={recover => (
           <RecoveryScreen failure="render" onRecover={recover} />
         )}>
-        <RootNavigator shouldOpenInitialUrl={!hasRenderFailed} />
+        <QueryClientProvider client={queryClient}>
+          <RootNavigator shouldOpenInitialUrl={!hasRenderFailed} />
+        </QueryClientProvider>
       </ErrorBoundary>
       <SaveFailureBanner />
     </AppFrame>

@@ -4,3 +4,4 @@ export const MAX_AMOUNT = 100_000;
 export const MAX_LABEL_LENGTH = 60;
 export const MAX_TALLY_COUNT = 2 ** 31 - 1;
 export const MAX_REMINDER_TIME_COUNT = 5;
+export const MAX_FILE_MEGABYTES = 100;

@@ -11,17 +11,9 @@ import {useBackup} from '../hooks/backup/useBackup';
 
 const BackupScreen: React.FC = () => {
   const {t} = useTranslation();
-  const {
-    isBusy,
-    getState,
-    preview,
-    startExport,
-    startPreview,
-    startImport,
-    closePreview,
-  } = useBackup();
-  const isExporting = getState('export').status === 'running';
-  const isReading = getState('preview').status === 'running';
+  const {isBusy, getState, preview, startOperation, closePreview} = useBackup();
+  const isExporting = getState('export').isPending;
+  const isReading = getState('preview').isPending;
   return (
     <ScrollScreen title={t('settings.backup')}>
       <OperationCard
@@ -29,7 +21,7 @@ const BackupScreen: React.FC = () => {
         title={t('backup.export.title')}
         description={t('backup.export.description')}>
         <FailureBanner state={getState('export')} />
-        {getState('export').status === 'succeeded' && (
+        {getState('export').isSuccess && (
           <SuccessBanner message={t('backup.export.succeeded')} />
         )}
         <Button
@@ -38,7 +30,7 @@ const BackupScreen: React.FC = () => {
           )}
           isBusy={isExporting}
           disabled={isBusy && !isExporting}
-          onPress={startExport}
+          onPress={() => startOperation({operation: 'export'})}
         />
       </OperationCard>
       <OperationCard
@@ -46,7 +38,7 @@ const BackupScreen: React.FC = () => {
         title={t('backup.import.title')}
         description={t('backup.import.description')}>
         <FailureBanner state={getState('preview')} />
-        {getState('import').status === 'succeeded' && (
+        {getState('import').isSuccess && (
           <SuccessBanner message={t('backup.import.succeeded')} />
         )}
         <Button
@@ -54,7 +46,7 @@ const BackupScreen: React.FC = () => {
           title={t(isReading ? 'backup.import.running' : 'backup.import.start')}
           isBusy={isReading}
           disabled={isBusy && !isReading}
-          onPress={startPreview}
+          onPress={() => startOperation({operation: 'preview'})}
         />
       </OperationCard>
       <AppText variant="caption" color="textSecondary" align="center">
@@ -64,7 +56,9 @@ const BackupScreen: React.FC = () => {
         <ImportSheet
           preview={preview}
           state={getState('import')}
-          onConfirm={() => startImport(preview.backup)}
+          onConfirm={() =>
+            startOperation({operation: 'import', backup: preview.backup})
+          }
           onClose={closePreview}
         />
       )}

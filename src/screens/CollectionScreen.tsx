@@ -8,7 +8,7 @@ import FilterChips from '../components/collection/FilterChips';
 import SearchField from '../components/collection/SearchField';
 import Column, {columnStyle} from '../components/common/Column';
 import TabScreen from '../components/common/TabScreen';
-import TaskResult from '../components/common/TaskResult';
+import QueryResult from '../components/common/QueryResult';
 import {useCollection} from '../hooks/collection/useCollection';
 import {findDhikr} from '../model/collection/catalogue';
 import type {
@@ -35,14 +35,12 @@ const CollectionScreen: React.FC = () => {
     setFilterResetCount(count => count + 1);
   };
   const emptyState =
-    filter === 'favourites' && favourites.status !== 'loaded' ? (
-      <TaskResult task={favourites} />
+    filter === 'favourites' && !favourites.isSuccess ? (
+      <QueryResult query={favourites} />
     ) : (
       <CollectionEmptyState
         filter={filter}
-        hasFavourites={
-          favourites.status === 'loaded' && favourites.data.some(findDhikr)
-        }
+        hasFavourites={favourites.isSuccess && favourites.data.some(findDhikr)}
         onClearQuery={() => setQuery('')}
         onClearFilter={clearFilter}
       />

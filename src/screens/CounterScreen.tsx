@@ -1,9 +1,9 @@
-import React, {useCallback, useMemo} from 'react';
+import React from 'react';
 import CounterView from '../components/counter/CounterView';
 import StackScreen from '../components/common/StackScreen';
-import TaskResult from '../components/common/TaskResult';
+import QueryResult from '../components/common/QueryResult';
 import {useServices} from '../contexts/ServicesContext';
-import {useScreenTask} from '../hooks/common/useScreenTask';
+import {useStoreQuery} from '../hooks/common/queries';
 import {FREE_DHIKR_KEY} from '../model/counter/counter';
 import type {RootScreenProps} from '../navigation/routes';
 
@@ -12,15 +12,14 @@ const CounterScreen: React.FC<
   RootScreenProps<'Counter' | 'GeneralCounter'>
 > = ({route: {params}}) => {
   const {openCounter} = useServices().counterStore.getState();
-  const key = useMemo(() => params && {...FREE_DHIKR_KEY, ...params}, [params]);
-  const opening = useScreenTask(
-    useCallback(() => openCounter(key), [openCounter, key]),
+  const opening = useStoreQuery(params, () =>
+    openCounter(params && {...FREE_DHIKR_KEY, ...params}),
   );
-  return opening.status === 'loaded' ? (
+  return opening.isSuccess ? (
     <CounterView />
   ) : (
     <StackScreen title="">
-      <TaskResult task={opening} />
+      <QueryResult query={opening} />
     </StackScreen>
   );
 };

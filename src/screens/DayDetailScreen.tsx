@@ -12,7 +12,7 @@ import RunCard from '../components/history/RunCard';
 import ScrollColumn from '../components/common/ScrollColumn';
 import SectionTitle from '../components/common/SectionTitle';
 import StackScreen from '../components/common/StackScreen';
-import TaskResult from '../components/common/TaskResult';
+import QueryResult from '../components/common/QueryResult';
 import {useTheme} from '../contexts/ThemeContext';
 import {useDayEntries, useDeleteEntry} from '../hooks/history/useDayEntries';
 import {useToday} from '../hooks/goal/useProgress';
@@ -41,7 +41,7 @@ const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
         />
       }>
       <ScrollColumn>
-        <TaskResult task={dayEntries}>
+        <QueryResult query={dayEntries}>
           {({day, counterGroups, runEntries}) => (
             <>
               <DaySummaryCard day={day} />
@@ -77,7 +77,7 @@ const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
               ))}
             </>
           )}
-        </TaskResult>
+        </QueryResult>
       </ScrollColumn>
       {isAdding && (
         <AddEntrySheet

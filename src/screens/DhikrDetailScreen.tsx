@@ -8,9 +8,12 @@ import RecitationCard from '../components/collection/RecitationCard';
 import IconButton from '../components/common/IconButton';
 import ScrollColumn from '../components/common/ScrollColumn';
 import StackScreen from '../components/common/StackScreen';
-import TaskResult from '../components/common/TaskResult';
+import QueryResult from '../components/common/QueryResult';
 import {useTheme} from '../contexts/ThemeContext';
-import {useDhikrDetail} from '../hooks/collection/useDhikrDetail';
+import {
+  useDhikrDetail,
+  useSetFavourite,
+} from '../hooks/collection/useDhikrDetail';
 import {findDhikr} from '../model/collection/catalogue';
 import type {RootScreenProps} from '../navigation/routes';
 
@@ -21,13 +24,14 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
   const {dhikrId} = route.params;
   const {t} = useTranslation();
   const {language} = useTheme();
-  const {task, setFavourite} = useDhikrDetail(dhikrId);
+  const detail = useDhikrDetail(dhikrId);
+  const setFavourite = useSetFavourite(dhikrId);
   const dhikr = findDhikr(dhikrId);
   if (!dhikr) {
     throw new Error(`dhikrId "${dhikrId}" is not in the catalogue`);
   }
 
-  const isFavourite = task.status === 'loaded' && task.data.isFavourite;
+  const isFavourite = detail.isSuccess && detail.data.isFavourite;
   return (
     <StackScreen
       title={dhikr.titles[language]}
@@ -38,7 +42,7 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
           icon={isFavourite ? 'heart' : 'heart-outline'}
           color={isFavourite ? 'primary' : 'text'}
           label={t('collection.favourite')}
-          disabled={task.status !== 'loaded'}
+          disabled={!detail.isSuccess}
           onPress={() => setFavourite(!isFavourite)}
         />
       }
@@ -51,11 +55,11 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
       <ScrollColumn>
         <RecitationCard dhikr={dhikr} />
         <MeaningCard dhikr={dhikr} />
-        <TaskResult task={task}>
+        <QueryResult query={detail}>
           {({todayCount, totalCount}) => (
             <DhikrCounts todayCount={todayCount} totalCount={totalCount} />
           )}
-        </TaskResult>
+        </QueryResult>
         <FurtherOccasions occasions={dhikr.furtherOccasions} />
       </ScrollColumn>
     </StackScreen>

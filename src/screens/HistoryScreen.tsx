@@ -9,8 +9,8 @@ import HistoryList from '../components/history/HistoryList';
 import IconButton from '../components/common/IconButton';
 import ScrollColumn from '../components/common/ScrollColumn';
 import TabScreen from '../components/common/TabScreen';
-import TaskResult from '../components/common/TaskResult';
-import {useHistory} from '../hooks/history/useHistory';
+import QueryResult from '../components/common/QueryResult';
+import {useHistoryOverview} from '../hooks/history/useHistory';
 import {useToday} from '../hooks/goal/useProgress';
 import {spacing} from '../theme/spacing';
 
@@ -18,7 +18,7 @@ const HistoryScreen: React.FC = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const history = useHistory();
+  const overviewQuery = useHistoryOverview();
   const [isAdding, setIsAdding] = useState(false);
   return (
     <TabScreen
@@ -31,10 +31,10 @@ const HistoryScreen: React.FC = () => {
           onPress={() => setIsAdding(true)}
         />
       }>
-      <TaskResult task={history}>
-        {content =>
-          content.overview ? (
-            <HistoryList {...content} overview={content.overview} />
+      <QueryResult query={overviewQuery}>
+        {overview =>
+          overview ? (
+            <HistoryList overview={overview} />
           ) : (
             <ScrollColumn>
               <EmptyState
@@ -56,7 +56,7 @@ const HistoryScreen: React.FC = () => {
             </ScrollColumn>
           )
         }
-      </TaskResult>
+      </QueryResult>
       {isAdding && (
         <AddEntrySheet initialDate={today} onClose={() => setIsAdding(false)} />
       )}

@@ -10,7 +10,7 @@ import ProgressCard from '../components/home/ProgressCard';
 import RoutineList from '../components/home/RoutineList';
 import Shortcuts from '../components/home/Shortcuts';
 import ReminderOffer from '../components/reminder/ReminderOffer';
-import TaskResult from '../components/common/TaskResult';
+import QueryResult from '../components/common/QueryResult';
 import {useTheme} from '../contexts/ThemeContext';
 import {useHome} from '../hooks/home/useHome';
 import {spacing} from '../theme/spacing';
@@ -30,14 +30,10 @@ const HomeScreen: React.FC = () => {
         contentContainerStyle={styles.content}>
         <HomeHeader />
         <Column>
-          <ProgressCard
-            previousDays={
-              home.status === 'loaded' ? home.data.previousDays : []
-            }
-          />
+          <ProgressCard previousDays={home.data?.previousDays ?? []} />
           <GoalCard />
           <Shortcuts />
-          <TaskResult task={home}>
+          <QueryResult query={home}>
             {({
               completedPrayers,
               suggestedPrayer,
@@ -54,7 +50,7 @@ const HomeScreen: React.FC = () => {
                 <RoutineList offers={routineOffers} />
               </>
             )}
-          </TaskResult>
+          </QueryResult>
         </Column>
       </ScrollView>
     </View>

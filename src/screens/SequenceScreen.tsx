@@ -1,11 +1,11 @@
-import React, {useCallback} from 'react';
+import React from 'react';
 import SequenceSummary from '../components/routine/SequenceSummary';
 import SequenceView from '../components/routine/SequenceView';
 import StackScreen from '../components/common/StackScreen';
-import TaskResult from '../components/common/TaskResult';
+import QueryResult from '../components/common/QueryResult';
 import {useServices} from '../contexts/ServicesContext';
 import {useFocusedStore} from '../hooks/common/useFocusedStore';
-import {useScreenTask} from '../hooks/common/useScreenTask';
+import {useStoreQuery} from '../hooks/common/queries';
 import {getBuiltInRoutine} from '../model/routine/routines';
 import type {RootScreenProps} from '../navigation/routes';
 import {selectVisibleStep} from '../stores/sequenceStore';
@@ -15,21 +15,18 @@ const SequenceScreen: React.FC<RootScreenProps<'Sequence'>> = ({route}) => {
   const {routineId, prayer} = route.params;
   const {sequenceStore} = useServices();
   const {openSequence} = sequenceStore.getState();
-  const opening = useScreenTask(
-    useCallback(
-      () => openSequence(getBuiltInRoutine(routineId), prayer),
-      [openSequence, routineId, prayer],
-    ),
+  const opening = useStoreQuery(route.params, () =>
+    openSequence(getBuiltInRoutine(routineId), prayer),
   );
   const isFinished = useFocusedStore(
     sequenceStore,
     state => selectVisibleStep(state) === undefined,
   );
 
-  if (opening.status !== 'loaded') {
+  if (!opening.isSuccess) {
     return (
       <StackScreen title="">
-        <TaskResult task={opening} />
+        <QueryResult query={opening} />
       </StackScreen>
     );
   }

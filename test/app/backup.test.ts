@@ -9,7 +9,7 @@ import {
   VERSION_1_BACKUP,
 } from '../backupFlows';
 import {createPickedFile} from '../fakes/fileAccess';
-import {launchApp, type LaunchedApp} from '../launchApp';
+import {actAndFlush, launchApp, type LaunchedApp} from '../launchApp';
 import {
   completeSequence,
   countOnGeneralCounter,
@@ -150,6 +150,7 @@ describe('export', () => {
 
     fireEvent.press(button);
     fireEvent.press(button);
+    await actAndFlush();
     await app.advanceTime(0);
 
     expect(app.device.fileAccess.savedFiles).toHaveLength(1);

@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
-import {useSubmission} from '../../hooks/common/useSubmission';
+import {useFormMutation} from '../../hooks/common/mutations';
 import {spacing} from '../../theme/spacing';
 import Banner from '../common/Banner';
 import Icon, {type IconName} from '../common/Icon';
@@ -18,7 +18,7 @@ interface LinkRowProps {
 const LinkRow: React.FC<LinkRowProps> = ({icon, title, url}) => {
   const {t} = useTranslation();
   const {links} = useServices().dependencies;
-  const {submit, hasFailed} = useSubmission();
+  const {mutate: openUrl, isError} = useFormMutation(links.openUrl);
   const address = url.replace(/^https:\/\//, '');
   return (
     <>
@@ -27,9 +27,9 @@ const LinkRow: React.FC<LinkRowProps> = ({icon, title, url}) => {
         icon={icon}
         title={title}
         accessory={<Icon name="open-in-new" size={18} color="textSecondary" />}
-        onPress={() => submit(() => links.openUrl(url))}
+        onPress={() => openUrl(url)}
       />
-      {hasFailed && (
+      {isError && (
         <View style={styles.banner}>
           <Banner tone="error" message={t('about.linkFailed', {address})} />
         </View>

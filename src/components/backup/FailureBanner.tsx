@@ -2,8 +2,8 @@ import type {TFunction} from 'i18next';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import type {OperationState} from '../../hooks/backup/useBackup';
-import type {BackupFailure} from '../../services/backup/backupError';
-import {MAX_FILE_MEGABYTES} from '../../services/backup/backupFormat';
+import type {BackupFailure} from '../../model/backup/backupError';
+import {MAX_FILE_MEGABYTES} from '../../model/limits';
 import Banner from '../common/Banner';
 
 function describeFailure(failure: BackupFailure, t: TFunction): string {
@@ -30,7 +30,7 @@ interface FailureBannerProps {
 /** Names the cause of a failed operation; renders nothing in other states. */
 const FailureBanner: React.FC<FailureBannerProps> = ({state}) => {
   const {t} = useTranslation();
-  return state.status === 'failed' ? (
+  return state.failure ? (
     <Banner tone="error" message={describeFailure(state.failure, t)} />
   ) : null;
 };

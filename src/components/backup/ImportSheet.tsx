@@ -4,7 +4,7 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {OperationState} from '../../hooks/backup/useBackup';
 import {formatLongDate} from '../../i18n/formatDate';
-import type {ImportPreview} from '../../services/backup/backupActions';
+import type {ImportPreview} from '../../model/backup/importSummary';
 import {toLocalDate} from '../../utils/dates';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
@@ -31,7 +31,7 @@ const ImportSheet: React.FC<ImportSheetProps> = ({
   const {locale} = useTheme();
   const {clock} = useServices().dependencies;
   const date = formatLongDate(toLocalDate(backup.exportedAt, clock), locale);
-  const isImporting = state.status === 'running';
+  const isImporting = state.isPending;
   return (
     <Sheet
       title={t(

@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useSubmission} from '../../hooks/common/useSubmission';
+import {useFormMutation} from '../../hooks/common/mutations';
 import {spacing} from '../../theme/spacing';
 import AppText from './AppText';
 import Banner from './Banner';
@@ -37,7 +37,7 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
 }) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {submit, isPending, hasFailed} = useSubmission(onClose);
+  const {mutate, isPending, isError} = useFormMutation(onConfirm, onClose);
   const cancel = (): void => (isPending ? undefined : onClose());
   return (
     <Overlay position="center" onRequestClose={cancel} onBackdropPress={cancel}>
@@ -64,7 +64,7 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
               {message}
             </AppText>
           </View>
-          {hasFailed && (
+          {isError && (
             <Banner
               tone="error"
               message={failureMessage ?? t('common.errors.saveFailed')}
@@ -74,7 +74,7 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
             title={confirmTitle}
             variant={isDestructive ? 'danger' : 'primary'}
             isBusy={isPending}
-            onPress={() => submit(onConfirm)}
+            onPress={() => mutate()}
           />
           <Button
             title={t('common.cancel')}

@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useInputField} from '../../hooks/common/useInputField';
-import {useSubmission} from '../../hooks/common/useSubmission';
+import {useFormMutation} from '../../hooks/common/mutations';
 import {formatEditableNumber} from '../../i18n/formatNumber';
 import type {ParsedInput} from '../../model/userInput';
 import Banner from './Banner';
@@ -36,12 +36,12 @@ function NumberSheet<Value extends number | null>({
     parseText,
     initialValue === null ? '' : formatEditableNumber(initialValue, locale),
   );
-  const {submit, isPending, hasFailed} = useSubmission(onClose);
+  const {mutate, isPending, isError} = useFormMutation(onSave, onClose);
 
   const saveValue = (): void => {
     const input = field.validate();
     if (input.isValid) {
-      submit(() => onSave(input.value));
+      mutate(input.value);
     }
   };
   return (
@@ -51,7 +51,7 @@ function NumberSheet<Value extends number | null>({
         {...field.fieldProps}
         onSubmitEditing={saveValue}
       />
-      {hasFailed && (
+      {isError && (
         <Banner tone="error" message={t('common.errors.saveFailed')} />
       )}
       <Button title={t('common.save')} isBusy={isPending} onPress={saveValue} />

@@ -3,18 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useInputField} from '../../hooks/common/useInputField';
-import {useScreenQuery} from '../../hooks/common/useScreenQuery';
-import {useSubmission} from '../../hooks/common/useSubmission';
+import {useGeneralCounters} from '../../hooks/counter/useNamedCounters';
+import {useFormMutation} from '../../hooks/common/mutations';
 import {formatNumber} from '../../i18n/formatNumber';
 import {getCounterTitle} from '../../i18n/titles';
 import {parseLabel} from '../../model/userInput';
-import {loadGeneralCounters} from '../../services/db/counterRepository';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ListGroup from '../common/ListGroup';
 import OptionRow from '../common/OptionRow';
 import Sheet from '../common/Sheet';
-import TaskResult from '../common/TaskResult';
+import QueryResult from '../common/QueryResult';
 import TextField from '../common/TextField';
 
 interface NamedCountersSheetProps {
@@ -30,15 +29,16 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
   const {t} = useTranslation();
   const {language, locale} = useTheme();
   const {openCounter, openNamedCounter} = useServices().counterStore.getState();
-  const query = useScreenQuery(loadGeneralCounters);
+  const query = useGeneralCounters();
   const field = useInputField(parseLabel);
-  const {submit, isPending, hasFailed} = useSubmission(onClose);
+  const selection = useFormMutation(openCounter, onClose);
+  const creation = useFormMutation(openNamedCounter, onClose);
   const [isAdding, setIsAdding] = useState(false);
 
   const startCounter = (): void => {
     const input = field.validate();
     if (input.isValid) {
-      submit(() => openNamedCounter(input.value));
+      creation.mutate(input.value);
     }
   };
   return (
@@ -46,7 +46,7 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
       title={t(isAdding ? 'counter.named.add' : 'counter.named.title')}
       isDirty={field.isDirty}
       onClose={onClose}>
-      {hasFailed && (
+      {(selection.isError || creation.isError) && (
         <Banner tone="error" message={t('common.errors.loadMessage')} />
       )}
       {isAdding ? (
@@ -61,13 +61,13 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
           />
           <Button
             title={t('counter.named.start')}
-            isBusy={isPending}
+            isBusy={creation.isPending}
             onPress={startCounter}
           />
         </>
       ) : (
         <>
-          <TaskResult task={query}>
+          <QueryResult query={query}>
             {counters => (
               <ListGroup>
                 {[
@@ -82,14 +82,12 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
                     title={getCounterTitle({dhikrId: null, label}, t, language)}
                     value={formatNumber(count, locale)}
                     isSelected={label === currentLabel}
-                    onPress={() =>
-                      submit(() => openCounter({dhikrId: null, label}))
-                    }
+                    onPress={() => selection.mutate({dhikrId: null, label})}
                   />
                 ))}
               </ListGroup>
             )}
-          </TaskResult>
+          </QueryResult>
           <Button
             title={t('counter.named.add')}
             icon="plus"

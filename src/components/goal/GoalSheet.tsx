@@ -1,7 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {setDailyGoal} from '../../services/goal/goalActions';
-import {useServices} from '../../contexts/ServicesContext';
+import {useSetDailyGoal} from '../../hooks/goal/useSetDailyGoal';
 import {useSettings} from '../../hooks/settings/useSettings';
 import {parseAmount} from '../../model/userInput';
 import NumberSheet from '../common/NumberSheet';
@@ -13,7 +12,7 @@ interface GoalSheetProps {
 const GoalSheet: React.FC<GoalSheetProps> = ({onClose}) => {
   const {t} = useTranslation();
   const dailyGoal = useSettings(state => state.dailyGoal);
-  const services = useServices();
+  const setDailyGoal = useSetDailyGoal();
   return (
     <NumberSheet
       title={t('settings.dailyGoal')}
@@ -22,7 +21,7 @@ const GoalSheet: React.FC<GoalSheetProps> = ({onClose}) => {
       presets={[100, 300, 500, 1000]}
       initialValue={dailyGoal}
       parseText={parseAmount}
-      onSave={goal => setDailyGoal(services, goal)}
+      onSave={setDailyGoal}
       onClose={onClose}
     />
   );

@@ -2,9 +2,8 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useSaveEntry} from '../../hooks/history/useDayEntries';
+import {useAddEntry} from '../../hooks/history/useDayEntries';
 import {useInputField} from '../../hooks/common/useInputField';
-import {useSubmission} from '../../hooks/common/useSubmission';
 import {getCounterTitle} from '../../i18n/titles';
 import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter/counter';
 import {parseAmount, parseLabel} from '../../model/userInput';
@@ -43,8 +42,7 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
 }) => {
   const {t} = useTranslation();
   const {language} = useTheme();
-  const saveEntry = useSaveEntry();
-  const {submit, isPending, hasFailed} = useSubmission(onClose);
+  const {mutate, isPending, isError} = useAddEntry(onClose);
   const countField = useInputField(parseAmount);
   const labelField = useInputField(parseLabel);
   const [page, setPage] = useState<keyof typeof PAGE_TITLE_KEYS>('form');
@@ -62,7 +60,7 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
     const key = counterKey ?? validateNewLabel();
     const count = countField.validate();
     if (key && count.isValid) {
-      submit(() => saveEntry({...key, date, count: count.value}));
+      mutate({...key, date, count: count.value});
     }
   };
   const showForm = (): void => setPage('form');
@@ -136,7 +134,7 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
             onSubmitEditing={submitEntry}
             {...countField.fieldProps}
           />
-          {hasFailed && (
+          {isError && (
             <Banner tone="error" message={t('common.errors.saveFailed')} />
           )}
           <Button

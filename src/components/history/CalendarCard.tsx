@@ -19,7 +19,7 @@ import {
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
-import TaskResult from '../common/TaskResult';
+import QueryResult from '../common/QueryResult';
 import CalendarDay from './CalendarDay';
 
 interface CalendarCardProps {
@@ -47,7 +47,7 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
   const monthStart = getMonthStart(pagedDate ?? today);
   const monthEnd = getMonthEnd(monthStart);
   const totals = useMonthTotals(monthStart);
-  const days = totals.status === 'loaded' ? totals.data : [];
+  const days = totals.data ?? [];
 
   const showMonth = (date: LocalDate): void => {
     setPagedDate(date < getMonthStart(today) ? date : undefined);
@@ -77,8 +77,8 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
           onPress={() => showMonth(addDays(monthEnd, 1))}
         />
       </View>
-      {totals.status === 'failed' ? (
-        <TaskResult task={totals} />
+      {totals.isError ? (
+        <QueryResult query={totals} />
       ) : (
         <View>
           <View aria-hidden testID="calendar-weekdays" style={styles.weekdays}>

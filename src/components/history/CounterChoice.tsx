@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useDhikrSearch} from '../../hooks/collection/useDhikrSearch';
-import {useScreenQuery} from '../../hooks/common/useScreenQuery';
+import {useLabels} from '../../hooks/counter/useNamedCounters';
 import {getOpeningWords} from '../../i18n/descriptions';
 import {getCounterTitle} from '../../i18n/titles';
 import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter/counter';
-import {loadLabels} from '../../services/db/entryRepository';
 import {spacing} from '../../theme/spacing';
 import {normalizeSearchText} from '../../utils/searchText';
 import AppText from '../common/AppText';
@@ -15,7 +14,7 @@ import SearchField from '../collection/SearchField';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import OptionRow from '../common/OptionRow';
-import TaskResult from '../common/TaskResult';
+import QueryResult from '../common/QueryResult';
 
 interface CounterChoiceProps {
   selectedKey: CounterKey | null;
@@ -34,7 +33,7 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
   const {language} = useTheme();
   // A sheet that shrank with the results would move the search field.
   const minHeight = useWindowDimensions().height;
-  const labelsQuery = useScreenQuery(loadLabels);
+  const labelsQuery = useLabels();
   const [query, setQuery] = useState('');
   const dhikrs = useDhikrSearch(query);
 
@@ -56,7 +55,7 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
   return (
     <View style={[styles.choice, {minHeight}]}>
       <SearchField query={query} onChangeQuery={setQuery} />
-      <TaskResult task={labelsQuery}>
+      <QueryResult query={labelsQuery}>
         {labels => (
           <>
             <ListGroup title={t('counter.named.title')}>
@@ -88,7 +87,7 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
             )}
           </>
         )}
-      </TaskResult>
+      </QueryResult>
     </View>
   );
 };

@@ -2,7 +2,7 @@ import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import React, {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import type {HistoryContent} from '../../hooks/history/useHistory';
+import {useDaySummaries} from '../../hooks/history/useHistory';
 import {useToday} from '../../hooks/goal/useProgress';
 import type {DaySummary, HistoryOverview} from '../../model/history/history';
 import {spacing} from '../../theme/spacing';
@@ -15,20 +15,24 @@ import DayRow from './DayRow';
 import InsightsCard from './InsightsCard';
 import RecentDaysChart from './RecentDaysChart';
 
-interface HistoryListProps extends HistoryContent {
+interface HistoryListProps {
   overview: HistoryOverview;
 }
 
 /** The list of days, with the calendar, insights and chart as its header. */
-const HistoryList: React.FC<HistoryListProps> = ({
-  overview,
-  days,
-  hasPageFailed,
-  loadNextPage,
-}) => {
+const HistoryList: React.FC<HistoryListProps> = ({overview}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const {
+    data: days = [],
+    isError,
+    isRefetchError,
+    fetchNextPage,
+    refetch,
+  } = useDaySummaries();
+  const loadNextPage = (): unknown =>
+    isRefetchError ? refetch() : fetchNextPage({cancelRefetch: false});
   const listRef = useRef<FlatList<DaySummary>>(null);
   useScrollToTop(listRef);
   const openDay = useCallback(
@@ -64,7 +68,7 @@ const HistoryList: React.FC<HistoryListProps> = ({
         </View>
       }
       ListFooterComponent={
-        hasPageFailed ? (
+        isError ? (
           <View style={styles.footer}>
             <Banner
               tone="error"

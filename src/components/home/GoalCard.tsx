@@ -1,11 +1,10 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {setDailyGoal} from '../../services/goal/goalActions';
-import {useServices} from '../../contexts/ServicesContext';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useLargeText} from '../../hooks/common/useLargeText';
-import {useRunAction} from '../../hooks/common/useRunAction';
+import {useControlMutation} from '../../hooks/common/mutations';
+import {useSetDailyGoal} from '../../hooks/goal/useSetDailyGoal';
 import {useDeviceSetting, useSettings} from '../../hooks/settings/useSettings';
 import {formatNumber} from '../../i18n/formatNumber';
 import {radius, spacing} from '../../theme/spacing';
@@ -26,8 +25,7 @@ const GoalCard: React.FC = () => {
   const {t} = useTranslation();
   const {locale} = useTheme();
   const isLargeText = useLargeText();
-  const runAction = useRunAction();
-  const services = useServices();
+  const setDailyGoal = useControlMutation(useSetDailyGoal());
   const hasChosenGoal = useSettings(state => state.hasChosenGoal);
   const [isDismissed, setIsDismissed] = useDeviceSetting('isGoalCardDismissed');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -44,7 +42,7 @@ const GoalCard: React.FC = () => {
               <Card
                 key={goal}
                 isTinted
-                onPress={() => runAction(setDailyGoal(services, goal))}
+                onPress={() => setDailyGoal(goal)}
                 style={[styles.goal, !isLargeText && styles.fill]}>
                 <AppText variant="title" fontSize={19} color="primary">
                   {formatNumber(goal, locale)}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {useReminders} from '../../hooks/reminder/useReminders';
-import {useRunAction} from '../../hooks/common/useRunAction';
+import {useControlMutation} from '../../hooks/common/mutations';
 import {useDeviceSetting} from '../../hooks/settings/useSettings';
 import Button from '../common/Button';
 import OfferCard from '../home/OfferCard';
@@ -11,8 +11,10 @@ import OfferCard from '../home/OfferCard';
 /** Shown after the first count, until the user accepts or dismisses it. */
 const ReminderOffer: React.FC = () => {
   const {t} = useTranslation();
-  const runAction = useRunAction();
   const {isPermissionDenied, setSwitches} = useReminders();
+  const enableReminders = useControlMutation(() =>
+    setSwitches({remindersOn: true, inactivityOn: true}),
+  );
   const [isDismissed, setIsDismissed] = useDeviceSetting(
     'isReminderOfferDismissed',
   );
@@ -32,9 +34,7 @@ const ReminderOffer: React.FC = () => {
       <Button
         title={t('reminders.turnOn')}
         variant="secondary"
-        onPress={() =>
-          runAction(setSwitches({remindersOn: true, inactivityOn: true}))
-        }
+        onPress={() => enableReminders()}
       />
     </OfferCard>
   );

@@ -1,7 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useReminders} from '../../hooks/reminder/useReminders';
-import {useRunAction} from '../../hooks/common/useRunAction';
+import {useControlMutation} from '../../hooks/common/mutations';
 import ListRow from '../common/ListRow';
 import SwitchRow from '../common/SwitchRow';
 import TimesSheet from './TimesSheet';
@@ -11,9 +11,9 @@ const MAX_INLINE_TIME_COUNT = 2;
 
 const ReminderRows: React.FC = () => {
   const {t} = useTranslation();
-  const runAction = useRunAction();
   const reminders = useReminders();
-  const {isPermissionDenied, enabledTimes, formatTime, setSwitches} = reminders;
+  const {isPermissionDenied, enabledTimes, formatTime} = reminders;
+  const setSwitches = useControlMutation(reminders.setSwitches);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const timesText =
     enabledTimes.length > 0
@@ -28,7 +28,7 @@ const ReminderRows: React.FC = () => {
         title={t('reminders.daily')}
         isOn={reminders.remindersOn}
         disabled={isPermissionDenied}
-        onChange={remindersOn => runAction(setSwitches({remindersOn}))}
+        onChange={remindersOn => setSwitches({remindersOn})}
       />
       <ListRow
         icon="clock-outline"
@@ -43,7 +43,7 @@ const ReminderRows: React.FC = () => {
         caption={t('reminders.inactivityCaption')}
         isOn={reminders.inactivityOn}
         disabled={isPermissionDenied}
-        onChange={inactivityOn => runAction(setSwitches({inactivityOn}))}
+        onChange={inactivityOn => setSwitches({inactivityOn})}
       />
       {isSheetOpen && <TimesSheet onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useReminders} from '../../hooks/reminder/useReminders';
-import {useSubmission} from '../../hooks/common/useSubmission';
+import {useFormMutation} from '../../hooks/common/mutations';
 import {MAX_REMINDER_TIME_COUNT} from '../../model/limits';
 import {
   findTimeEditError,
@@ -24,7 +24,8 @@ const TimeEditor: React.FC<TimeEditorProps> = ({edit, onChange, onSaved}) => {
   const {language, locale, colorScheme} = useTheme();
   const {TimePicker} = useServices().dependencies;
   const {times, saveTime, removeTime} = useReminders();
-  const {submit, isPending, hasFailed} = useSubmission(onSaved);
+  const saving = useFormMutation(saveTime, onSaved);
+  const removal = useFormMutation(removeTime, onSaved);
   const [error, setError] = useState<ReminderTimeError>();
   const {originalTime} = edit;
 
@@ -32,11 +33,11 @@ const TimeEditor: React.FC<TimeEditorProps> = ({edit, onChange, onSaved}) => {
     setError(undefined);
     onChange({originalTime, time});
   };
-  const saveEdit = (): void => {
+  const submitTime = (): void => {
     const editError = findTimeEditError(times, edit);
     setError(editError);
     if (!editError) {
-      submit(() => saveTime(edit));
+      saving.mutate(edit);
     }
   };
 
@@ -58,16 +59,20 @@ const TimeEditor: React.FC<TimeEditorProps> = ({edit, onChange, onSaved}) => {
           })}
         />
       )}
-      {hasFailed && (
+      {(saving.isError || removal.isError) && (
         <Banner tone="error" message={t('common.errors.saveFailed')} />
       )}
-      <Button title={t('common.save')} isBusy={isPending} onPress={saveEdit} />
+      <Button
+        title={t('common.save')}
+        isBusy={saving.isPending}
+        onPress={submitTime}
+      />
       {originalTime !== null && (
         <Button
           title={t('reminders.times.remove')}
           variant="danger"
           icon="trash-can-outline"
-          onPress={() => submit(() => removeTime(originalTime))}
+          onPress={() => removal.mutate(originalTime)}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useReminders} from '../../hooks/reminder/useReminders';
-import {useSubmission} from '../../hooks/common/useSubmission';
+import {useFormMutation} from '../../hooks/common/mutations';
 import {MAX_REMINDER_TIME_COUNT} from '../../model/limits';
 import {
   suggestReminderTime,
@@ -25,7 +25,9 @@ const TimeList: React.FC<TimeListProps> = ({onEdit}) => {
   const reminders = useReminders();
   const {times, isPermissionDenied, setSwitches, setTimeEnabled} = reminders;
   // The app's failure banner would be hidden behind the sheet.
-  const {submit, hasFailed} = useSubmission();
+  const {mutate, isError} = useFormMutation((save: () => Promise<void>) =>
+    save(),
+  );
   const suggestedTime = suggestReminderTime(times);
 
   return (
@@ -40,7 +42,7 @@ const TimeList: React.FC<TimeListProps> = ({onEdit}) => {
           message={t('reminders.times.remindersOff')}
           action={{
             title: t('reminders.turnOn'),
-            onPress: () => submit(() => setSwitches({remindersOn: true})),
+            onPress: () => mutate(() => setSwitches({remindersOn: true})),
           }}
         />
       )}
@@ -53,12 +55,12 @@ const TimeList: React.FC<TimeListProps> = ({onEdit}) => {
               isOn={reminders.enabledTimes.includes(time)}
               isSwitchDisabled={isPermissionDenied}
               onEdit={() => onEdit({originalTime: time, time})}
-              onSwitch={isOn => submit(() => setTimeEnabled(time, isOn))}
+              onSwitch={isOn => mutate(() => setTimeEnabled(time, isOn))}
             />
           ))}
         </ListGroup>
       )}
-      {hasFailed && (
+      {isError && (
         <Banner tone="error" message={t('common.errors.saveFailed')} />
       )}
       {suggestedTime ? (

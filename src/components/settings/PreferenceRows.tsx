@@ -1,9 +1,9 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {setLanguage} from '../../services/settings/settingsActions';
-import {useServices} from '../../contexts/ServicesContext';
-import {useRunAction} from '../../hooks/common/useRunAction';
-import {useDeviceSetting, useSettings} from '../../hooks/settings/useSettings';
+import {
+  useDeviceSetting,
+  useLanguageSetting,
+} from '../../hooks/settings/useSettings';
 import {LANGUAGES, type Language} from '../../model/settings/language';
 import {APPEARANCES, ARABIC_TEXT_SIZES} from '../../model/settings/settings';
 import ArabicText from '../common/ArabicText';
@@ -22,9 +22,7 @@ const ARABIC_SAMPLE = 'سُبْحَانَ اللَّهِ';
 
 const PreferenceRows: React.FC = () => {
   const {t} = useTranslation();
-  const runAction = useRunAction();
-  const language = useSettings(state => state.language);
-  const services = useServices();
+  const [language, setLanguage] = useLanguageSetting();
   const [appearance, setAppearance] = useDeviceSetting('appearance');
   const [textSize, setTextSize] = useDeviceSetting('arabicTextSize');
   const [hapticsOn, setHapticsOn] = useDeviceSetting('hapticsOn');
@@ -37,7 +35,7 @@ const PreferenceRows: React.FC = () => {
         options={LANGUAGES}
         selectedOption={language}
         getOptionTitle={option => LANGUAGE_NAMES[option]}
-        onSelect={option => runAction(setLanguage(services, option))}
+        onSelect={setLanguage}
       />
       <ChoiceRow
         icon="theme-light-dark"

@@ -1,9 +1,8 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {deleteAccount, signOut} from '../../services/sync/accountActions';
-import {useServices} from '../../contexts/ServicesContext';
 import {useDeviceSetting} from '../../hooks/settings/useSettings';
 import {useLastSyncTime, useSync} from '../../hooks/sync/useSync';
+import {useSyncActions} from '../../hooks/sync/useSyncActions';
 import ConfirmationDialog from '../common/ConfirmationDialog';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
@@ -12,7 +11,7 @@ import SwitchRow from '../common/SwitchRow';
 /** The switch and the account's actions, while the user is signed in. */
 const AccountGroups: React.FC = () => {
   const {t} = useTranslation();
-  const services = useServices();
+  const {deleteAccount, signOut} = useSyncActions();
   const isSignedIn = useSync(state => state.isSignedIn);
   const [isSyncOn, setIsSyncOn] = useDeviceSetting('syncOn');
   const lastSyncTime = useLastSyncTime();
@@ -60,7 +59,7 @@ const AccountGroups: React.FC = () => {
           title={t('sync.signOut.title')}
           message={t('sync.signOut.message')}
           confirmTitle={t('sync.signOut.confirm')}
-          onConfirm={() => signOut(services)}
+          onConfirm={signOut}
           onClose={closeDialog}
         />
       )}
@@ -76,7 +75,7 @@ const AccountGroups: React.FC = () => {
               : 'sync.deleteAccount.signInFailure',
           )}
           isDestructive
-          onConfirm={() => deleteAccount(services)}
+          onConfirm={deleteAccount}
           onClose={closeDialog}
         />
       )}

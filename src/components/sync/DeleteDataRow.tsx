@@ -1,8 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {deleteAllData} from '../../services/sync/dataDeletion';
-import {useServices} from '../../contexts/ServicesContext';
 import {useSync} from '../../hooks/sync/useSync';
+import {useSyncActions} from '../../hooks/sync/useSyncActions';
 import type {SyncState} from '../../stores/syncStore';
 import ConfirmationDialog from '../common/ConfirmationDialog';
 import ListRow from '../common/ListRow';
@@ -20,7 +19,7 @@ function selectScope({
 const DeleteDataRow: React.FC = () => {
   const {t} = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const services = useServices();
+  const {deleteAllData} = useSyncActions();
   const scope = useSync(selectScope);
   const hasPendingDeletion = useSync(
     state => Object.keys(state.pendingDeletions).length > 0,
@@ -43,7 +42,7 @@ const DeleteDataRow: React.FC = () => {
           confirmTitle={t('sync.deleteData.confirm')}
           failureMessage={t('sync.deleteData.failure')}
           isDestructive
-          onConfirm={() => deleteAllData(services)}
+          onConfirm={deleteAllData}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,8 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {resolveSignIn} from '../../services/sync/accountActions';
-import {useServices} from '../../contexts/ServicesContext';
-import {useSubmission} from '../../hooks/common/useSubmission';
+import {useFormMutation} from '../../hooks/common/mutations';
+import {useSyncActions} from '../../hooks/sync/useSyncActions';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ConfirmationDialog from '../common/ConfirmationDialog';
@@ -11,21 +10,21 @@ import StatusCard from './StatusCard';
 /** Asks what becomes of the device's history on joining another account. */
 const HistoryChoiceCard: React.FC = () => {
   const {t} = useTranslation();
-  const services = useServices();
+  const {resolveSignIn} = useSyncActions();
   const [isConfirming, setIsConfirming] = useState(false);
-  const {submit, isPending, hasFailed} = useSubmission();
+  const {mutate, isPending, isError} = useFormMutation(resolveSignIn);
   return (
     <StatusCard
       icon="account-switch-outline"
       title={t('sync.otherAccount.title')}
       message={t('sync.otherAccount.message')}>
-      {hasFailed && (
+      {isError && (
         <Banner tone="error" message={t('common.errors.saveFailed')} />
       )}
       <Button
         title={t('sync.otherAccount.merge')}
         isBusy={isPending}
-        onPress={() => submit(() => resolveSignIn(services, 'merge'))}
+        onPress={() => mutate('merge')}
       />
       <Button
         title={t('sync.otherAccount.erase')}
@@ -37,7 +36,7 @@ const HistoryChoiceCard: React.FC = () => {
         title={t('common.cancel')}
         variant="plain"
         disabled={isPending}
-        onPress={() => submit(() => resolveSignIn(services, null))}
+        onPress={() => mutate(null)}
       />
       {isConfirming && (
         <ConfirmationDialog
@@ -46,7 +45,7 @@ const HistoryChoiceCard: React.FC = () => {
           message={t('sync.otherAccount.eraseMessage')}
           confirmTitle={t('sync.otherAccount.eraseConfirm')}
           isDestructive
-          onConfirm={() => resolveSignIn(services, 'erase')}
+          onConfirm={() => resolveSignIn('erase')}
           onClose={() => setIsConfirming(false)}
         />
       )}

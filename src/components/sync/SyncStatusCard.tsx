@@ -1,8 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {syncNow} from '../../services/sync/syncActions';
-import {useServices} from '../../contexts/ServicesContext';
 import {useSync, useSyncStatus} from '../../hooks/sync/useSync';
+import {useSyncActions} from '../../hooks/sync/useSyncActions';
 import type {SyncStatus} from '../../model/sync/syncStatus';
 import Button from '../common/Button';
 import AppleSignInButton from './AppleSignInButton';
@@ -14,7 +13,7 @@ const ATTENTION_STATUSES: SyncStatus[] = ['signInNeeded', 'recordsFailed'];
 const SyncStatusCard: React.FC = () => {
   const {t} = useTranslation();
   const {status, title} = useSyncStatus();
-  const services = useServices();
+  const {syncNow} = useSyncActions();
   const {account, isSignedIn, isOnline, isSyncing} = useSync(state => state);
 
   if (!account) {
@@ -44,7 +43,7 @@ const SyncStatusCard: React.FC = () => {
           icon="sync"
           isBusy={isSyncing}
           disabled={!isOnline}
-          onPress={() => syncNow(services)}
+          onPress={syncNow}
         />
       )}
     </StatusCard>

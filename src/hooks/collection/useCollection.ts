@@ -1,3 +1,4 @@
+import type {UseQueryResult} from '@tanstack/react-query';
 import {
   filterCollection,
   type CollectionFilter,
@@ -5,24 +6,26 @@ import {
 } from '../../model/collection/collection';
 import {loadFavouriteIds} from '../../services/db/collectionRepository';
 import {useDhikrSearch} from './useDhikrSearch';
-import {useScreenQuery} from '../common/useScreenQuery';
-import type {ScreenTask} from '../common/useScreenTask';
+import {useRecordQuery} from '../common/queries';
 
 interface Collection {
   /** Does not wait for `favourites`, since the catalogue is bundled. */
   items: CollectionItem[];
-  favourites: ScreenTask<string[]>;
+  favourites: UseQueryResult<string[]>;
 }
 
 export function useCollection(
   query: string,
   filter: CollectionFilter,
 ): Collection {
-  const favourites = useScreenQuery(loadFavouriteIds);
+  const favourites = useRecordQuery(
+    ['favouriteIds'],
+    ['favourite'],
+    loadFavouriteIds,
+  );
   const dhikrs = useDhikrSearch(query);
-  const favouriteIds = favourites.status === 'loaded' ? favourites.data : [];
   return {
-    items: filterCollection(dhikrs, filter, favouriteIds),
+    items: filterCollection(dhikrs, filter, favourites.data ?? []),
     favourites,
   };
 }

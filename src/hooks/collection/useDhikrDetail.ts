@@ -1,33 +1,28 @@
-import {useCallback} from 'react';
+import type {UseQueryResult} from '@tanstack/react-query';
 import {useServices} from '../../contexts/ServicesContext';
-import type {Database} from '../../platform/database';
+import {setFavourite} from '../../services/collection/favouriteActions';
 import {
   loadDhikrDetailData,
   type DhikrDetailData,
 } from '../../services/db/collectionRepository';
-import {setFavourite as storeFavourite} from '../../services/collection/favouriteActions';
-import {useToday} from '../goal/useProgress';
-import {useRunAction} from '../common/useRunAction';
-import {useScreenQuery} from '../common/useScreenQuery';
-import type {ScreenTask} from '../common/useScreenTask';
+import {useControlMutation} from '../common/mutations';
+import {useRecordQuery} from '../common/queries';
 
-interface DhikrDetail {
-  task: ScreenTask<DhikrDetailData>;
-  setFavourite: (isFavourite: boolean) => void;
+export function useDhikrDetail(
+  dhikrId: string,
+): UseQueryResult<DhikrDetailData> {
+  return useRecordQuery(
+    ['dhikrDetail', dhikrId],
+    ['favourite', 'tally'],
+    (database, today) => loadDhikrDetailData(database, dhikrId, today),
+  );
 }
 
-export function useDhikrDetail(dhikrId: string): DhikrDetail {
+export function useSetFavourite(
+  dhikrId: string,
+): (isFavourite: boolean) => void {
   const services = useServices();
-  const runAction = useRunAction();
-  const today = useToday();
-  const task = useScreenQuery(
-    useCallback(
-      (database: Database) => loadDhikrDetailData(database, dhikrId, today),
-      [dhikrId, today],
-    ),
+  return useControlMutation((isFavourite: boolean) =>
+    setFavourite(services, {dhikrId, isFavourite}),
   );
-  const setFavourite = (isFavourite: boolean): void => {
-    runAction(storeFavourite(services, {dhikrId, isFavourite}));
-  };
-  return {task, setFavourite};
 }

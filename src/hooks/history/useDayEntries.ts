@@ -1,41 +1,42 @@
-import {useCallback, useState} from 'react';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
+import type {CounterKey} from '../../model/counter/counter';
+import type {DailyTotal} from '../../model/goal/progress';
 import {
   deriveDayEntries,
   type DayEntries,
 } from '../../model/history/dayEntries';
-import type {DailyTotal} from '../../model/goal/progress';
-import type {Database} from '../../platform/database';
+import {RECORD_TYPES} from '../../model/sync/records';
 import {loadDayRecords} from '../../services/db/entryRepository';
-import {type ManualEntry} from '../../services/db/entryStatements';
 import {addManualEntry, deleteEntry} from '../../services/history/entryActions';
 import type {LocalDate} from '../../utils/dates';
-import {useToday} from '../goal/useProgress';
-import {useScreenQuery} from '../common/useScreenQuery';
-import type {ScreenTask} from '../common/useScreenTask';
+import {useFormMutation, type FormMutation} from '../common/mutations';
+import {useRecordQuery} from '../common/queries';
+
+type EntryInput = CounterKey & {date: LocalDate; count: number};
 
 export function useDayEntries(
   date: LocalDate,
-): ScreenTask<DayEntries & {day: DailyTotal}> {
-  const today = useToday();
-  return useScreenQuery(
-    useCallback(
-      async (database: Database) => {
-        const records = await loadDayRecords(database, today, date);
-        return {day: records, ...deriveDayEntries(records)};
-      },
-      [today, date],
-    ),
+): UseQueryResult<DayEntries & {day: DailyTotal}> {
+  return useRecordQuery(
+    ['dayEntries', date],
+    RECORD_TYPES,
+    async (database, today) => {
+      const records = await loadDayRecords(database, today, date);
+      return {day: records, ...deriveDayEntries(records)};
+    },
   );
 }
 
 /** Saves one manual entry per mount, so a retried save cannot double it. */
-export function useSaveEntry(): (
-  entry: Omit<ManualEntry, 'sessionId' | 'deviceId'>,
-) => Promise<void> {
+export function useAddEntry(onSuccess: () => void): FormMutation<EntryInput> {
   const services = useServices();
   const [sessionId] = useState(services.dependencies.generateId);
-  return entry => addManualEntry(services, {...entry, sessionId});
+  return useFormMutation(
+    (entry: EntryInput) => addManualEntry(services, {...entry, sessionId}),
+    onSuccess,
+  );
 }
 
 export function useDeleteEntry(

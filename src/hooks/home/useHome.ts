@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import type {UseQueryResult} from '@tanstack/react-query';
 import {useServices} from '../../contexts/ServicesContext';
 import type {Counter} from '../../model/counter/counter';
 import {deriveDailyPractice} from '../../model/routine/dailyPractice';
@@ -19,12 +19,10 @@ import {
   findResumableRun,
   type Sequence,
 } from '../../model/routine/sequence';
-import type {Database} from '../../platform/database';
-import {loadHomeData} from '../../services/db/homeRepository';
+import {RECORD_TYPES} from '../../model/sync/records';
+import {loadHomeData, type HomeData} from '../../services/db/homeRepository';
 import {useFocusedStore} from '../common/useFocusedStore';
-import {useToday} from '../goal/useProgress';
-import {useScreenQuery} from '../common/useScreenQuery';
-import type {ScreenTask} from '../common/useScreenTask';
+import {useRecordQuery} from '../common/queries';
 
 export interface RoutineOffer {
   routineId: DailyRoutineId;
@@ -42,54 +40,52 @@ interface HomeContent {
   lastUsedCounter: Counter | undefined;
 }
 
-export function useHome(): ScreenTask<HomeContent> {
+export function useHome(): UseQueryResult<HomeContent> {
   const {deviceId, timeStore, dependencies} = useServices();
-  const today = useToday();
   const minuteOfDay = useFocusedStore(timeStore, state => state.minuteOfDay);
-  const query = useScreenQuery(
-    useCallback(
-      (database: Database) => loadHomeData(database, deviceId, today),
-      [deviceId, today],
-    ),
-  );
-  if (query.status !== 'loaded') {
-    return query;
-  }
 
-  const {previousDays, lastUsedCounter, runRecords} = query.data;
-  const now = dependencies.clock.now();
-  const {completedPrayers, completedRoutineIds} = deriveDailyPractice(
+  const selectContent = ({
+    previousDays,
+    lastUsedCounter,
     runRecords,
-    now,
-    dependencies.clock,
-  );
-  const routineOffers = DAILY_ROUTINE_IDS.map(routineId => {
-    const run = findResumableRun(
+  }: HomeData): HomeContent => {
+    const now = dependencies.clock.now();
+    const {completedPrayers, completedRoutineIds} = deriveDailyPractice(
       runRecords,
-      deviceId,
       now,
-      candidate => candidate.routineId === routineId,
+      dependencies.clock,
     );
-    return {
-      routineId,
-      sequence: deriveSequence(
-        getBuiltInRoutine(routineId),
-        'none',
-        run,
+    const routineOffers = DAILY_ROUTINE_IDS.map(routineId => {
+      const run = findResumableRun(
         runRecords,
-      ),
-      isCompleted: completedRoutineIds.includes(routineId),
-      isSuggested: routineId === suggestDailyRoutine(minuteOfDay),
-    };
-  });
-  return {
-    ...query,
-    data: {
+        deviceId,
+        now,
+        candidate => candidate.routineId === routineId,
+      );
+      return {
+        routineId,
+        sequence: deriveSequence(
+          getBuiltInRoutine(routineId),
+          'none',
+          run,
+          runRecords,
+        ),
+        isCompleted: completedRoutineIds.includes(routineId),
+        isSuggested: routineId === suggestDailyRoutine(minuteOfDay),
+      };
+    });
+    return {
       previousDays,
       completedPrayers,
       suggestedPrayer: suggestPrayer(minuteOfDay, completedPrayers),
       routineOffers,
       lastUsedCounter,
-    },
+    };
   };
+  return useRecordQuery(
+    ['home'],
+    RECORD_TYPES,
+    (database, today) => loadHomeData(database, deviceId, today),
+    selectContent,
+  );
 }

@@ -1,9 +1,13 @@
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts/ServicesContext';
+import type {Language} from '../../model/settings/language';
 import type {DeviceSettings} from '../../model/settings/settings';
-import {updateDeviceSettings} from '../../services/settings/settingsActions';
+import {
+  setLanguage,
+  updateDeviceSettings,
+} from '../../services/settings/settingsActions';
 import type {SettingsState} from '../../stores/settingsStore';
-import {useRunAction} from '../common/useRunAction';
+import {useControlMutation} from '../common/mutations';
 
 export function useSettings<Slice>(
   selectSlice: (state: SettingsState) => Slice,
@@ -15,10 +19,19 @@ export function useSettings<Slice>(
 export function useDeviceSetting<Name extends keyof DeviceSettings>(
   name: Name,
 ): [DeviceSettings[Name], (value: DeviceSettings[Name]) => void] {
-  const runAction = useRunAction();
   const services = useServices();
   return [
     useSettings(state => state.device[name]),
-    value => runAction(updateDeviceSettings(services, {[name]: value})),
+    useControlMutation((value: DeviceSettings[Name]) =>
+      updateDeviceSettings(services, {[name]: value}),
+    ),
+  ];
+}
+
+export function useLanguageSetting(): [Language, (language: Language) => void] {
+  const services = useServices();
+  return [
+    useSettings(state => state.language),
+    useControlMutation((language: Language) => setLanguage(services, language)),
   ];
 }

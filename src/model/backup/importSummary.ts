@@ -21,6 +21,12 @@ export interface ImportSummary {
   otherRecordCount: number;
 }
 
+export interface ImportPreview {
+  fileName: string;
+  backup: Backup;
+  summary: ImportSummary;
+}
+
 interface RecordChange {
   record: SyncedRecord;
   storedRecord?: SyncedRecord;

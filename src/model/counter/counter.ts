@@ -14,6 +14,11 @@ export interface CounterKey {
   label: string | null;
 }
 
+export interface GeneralCounterSummary {
+  label: string | null;
+  count: number;
+}
+
 export const FREE_DHIKR_KEY: CounterKey = {dhikrId: null, label: null};
 
 export interface Counter extends CounterKey {

@@ -5,12 +5,12 @@ import {
 } from '../../model/backup/backup';
 import {
   summarizeImport,
-  type ImportSummary,
+  type ImportPreview,
 } from '../../model/backup/importSummary';
+import {MAX_FILE_MEGABYTES} from '../../model/limits';
 import {RECORD_TYPES, type SyncedRecord} from '../../model/sync/records';
 import type {AppDependencies} from '../../platform/dependencies';
-import {BackupError} from './backupError';
-import {MAX_FILE_MEGABYTES} from './backupFormat';
+import {BackupError} from '../../model/backup/backupError';
 import {parseBackup} from './parseBackup';
 import {serializeBackup} from './serializeBackup';
 import {yieldToEventLoop} from './yieldToEventLoop';
@@ -24,12 +24,6 @@ import {syncNow} from '../sync/syncActions';
 import type {AppServices} from '../appServices';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
-
-export interface ImportPreview {
-  fileName: string;
-  backup: Backup;
-  summary: ImportSummary;
-}
 
 /** Rejects instead of omitting taps whose write keeps failing. */
 function loadExportedRecords(queue: DatabaseQueue): Promise<SyncedRecord[]> {

@@ -5,7 +5,6 @@ import {RECORD_TYPES} from '../db/recordTables';
 export const FORMAT_MARKER = 'dhakir-backup';
 /** Increase it whenever an older release could not import the whole file. */
 export const FORMAT_VERSION = 1;
-export const MAX_FILE_MEGABYTES = 100;
 
 /** The fields that every format version has. */
 export const headerSchema = z.object({

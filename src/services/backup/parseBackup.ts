@@ -9,7 +9,7 @@ import {
 } from '../../model/sync/records';
 import type {Clock} from '../../platform/clock';
 import {RECORD_TYPES} from '../db/recordTables';
-import {BackupError} from './backupError';
+import {BackupError} from '../../model/backup/backupError';
 import {
   backupFileSchema,
   FORMAT_MARKER,

@@ -1,4 +1,7 @@
-import type {CounterKey} from '../../model/counter/counter';
+import type {
+  CounterKey,
+  GeneralCounterSummary,
+} from '../../model/counter/counter';
 import {
   EMPTY_RECORDS,
   sumTallies,
@@ -49,11 +52,6 @@ export async function loadCounterRecords(
     return session;
   });
   return {...EMPTY_RECORDS, sessions, tallies, unlistedCounts};
-}
-
-interface GeneralCounterSummary {
-  label: string | null;
-  count: number;
 }
 
 /** Returns the open general counters, the most recently used one first. */

@@ -7,7 +7,7 @@ import {loadCounterRecords, loadLastUsedCounterKey} from './counterRepository';
 import {loadDailyTotals} from './dailyTotalRepository';
 import {loadCurrentRunRecords} from './runRepository';
 
-interface HomeData {
+export interface HomeData {
   /** The days with counts among the six before today. */
   previousDays: DailyTotal[];
   runRecords: CountingRecords;

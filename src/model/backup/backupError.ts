@@ -1,4 +1,4 @@
-import type {RecordType} from '../../model/sync/records';
+import type {RecordType} from '../sync/records';
 
 export type BackupFailure =
   | {
