@@ -74,7 +74,7 @@ for (const {name, run, ...sceneOptions} of scenes) {
           fontScale: process.env.FONT_SCALE ?? '1',
         },
       });
-      await run(page, createTranslate(language));
+      await run(page, createTranslate(language, process.env.REGION));
 
       for (const viewport of viewports) {
         await resizeWindow(page, viewport);

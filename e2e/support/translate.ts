@@ -7,8 +7,11 @@ export type Translate = (
   values?: Record<string, string | number>,
 ) => string;
 
-export function createTranslate(language: Language): Translate {
-  const i18n = createI18n(language);
+export function createTranslate(
+  language: Language,
+  region?: string,
+): Translate {
+  const i18n = createI18n(language, region);
   i18n.options.parseMissingKeyHandler = key => {
     throw new Error(`Translation key "${key}" is missing in "${language}".`);
   };

@@ -17,7 +17,7 @@ export const common: Translation<'common', 'tr'> = {
   times: '× {{value}}',
   todayProgress: 'Bugün {{value}} / {{total}}',
   remaining: '{{value}} kaldı',
-  goalReached: 'Hedefe ulaşıldı',
+  goalReached: 'Hedef tamam',
   streak_one: '{{count}} günlük seri',
   streak_other: '{{count}} günlük seri',
   noStreak: 'Seri başlatın',
