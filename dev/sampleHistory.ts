@@ -1,8 +1,7 @@
-import type {SyncedRecord} from '../src/model/sync/records';
+import type {LiveRecord} from '../src/model/sync/records';
 import type {AppDependencies} from '../src/platform/dependencies';
 import {migrateDatabase} from '../src/services/db/migrateDatabase';
 import {buildLocalWrite, buildMerge} from '../src/services/db/recordStatements';
-import {buildSettingWrite} from '../src/services/db/settingsRepository';
 import {toLocalDate} from '../src/utils/dates';
 import {createSampleRecords, type SampleDay} from './sampleRecords';
 
@@ -26,7 +25,7 @@ function planDay(dayAge: number): SampleDay {
 }
 
 /** Today's sample taps follow a fixed timetable, part of which is still ahead. */
-function clampTimestamps(record: SyncedRecord, now: number): SyncedRecord {
+function clampTimestamps(record: LiveRecord, now: number): LiveRecord {
   const updatedAt = Math.min(record.updatedAt, now);
   return record.type === 'tally'
     ? {...record, updatedAt, data: {...record.data, lastTapAt: updatedAt}}
@@ -51,9 +50,9 @@ export async function seedSampleHistory({
   await database.executeBatch([
     ...buildMerge(
       records.map(record => clampTimestamps(record, now)),
-      'backup',
+      'device',
+      now,
     ),
-    buildSettingWrite('dailyGoal', 500, now),
     ...FAVOURITE_IDS.map(id =>
       buildLocalWrite({
         type: 'favourite',

@@ -1,10 +1,7 @@
 import {PRAYERS} from '../src/model/routine/prayers';
-import {
-  getTallyId,
-  type SyncedRecord,
-  type Tally,
-} from '../src/model/sync/records';
+import {type LiveRecord, type Tally} from '../src/model/sync/records';
 import {getBuiltInRoutine} from '../src/model/routine/routines';
+import {getTallyId} from '../src/model/sync/tally';
 import {HOUR_MS, listDatesEndingOn, type LocalDate} from '../src/utils/dates';
 
 const DEVICE_ID =
@@ -33,8 +30,13 @@ interface SampleOptions {
   generateId: () => string;
 }
 
-function createTallyRecord(tally: Omit<Tally, 'deviceId'>): SyncedRecord {
-  const data = {...tally, deviceId: DEVICE_ID};
+function createTallyRecord(tally: Omit<Tally, 'deviceId'>): LiveRecord {
+  const data = {
+    ...tally,
+    deviceId: DEVICE_ID,
+    segmentIndex: 0,
+    restoreIndex: 0,
+  };
   const id = getTallyId(data);
   return {type: 'tally', id, updatedAt: data.lastTapAt, deleted: false, data};
 }
@@ -43,7 +45,7 @@ function createRunRecords(
   id: string,
   date: LocalDate,
   index: number,
-): SyncedRecord[] {
+): LiveRecord[] {
   const startedAt = Date.parse(date) + (5 + index * 3.5) * HOUR_MS;
   const completedAt = startedAt + 120_000;
   return [
@@ -79,7 +81,7 @@ function createSessionRecords(
   date: LocalDate,
   index: number,
   dayAge: number,
-): SyncedRecord[] {
+): LiveRecord[] {
   const startedAt = Date.parse(date) + (13 + index) * HOUR_MS;
   const dhikrId = DHIKR_IDS[(index + dayAge) % DHIKR_IDS.length];
   const count = 40 + ((dayAge * 37 + index * 11) % 61);
@@ -97,6 +99,7 @@ function createSessionRecords(
         status,
         startedAt,
         deviceId: DEVICE_ID,
+        isManual: false,
       },
     },
     createTallyRecord({
@@ -116,19 +119,19 @@ export function createSampleRecords({
   dayCount,
   planDay,
   generateId,
-}: SampleOptions): SyncedRecord[] {
+}: SampleOptions): LiveRecord[] {
   return listDatesEndingOn(endDate, dayCount).flatMap((date, dayIndex) => {
     const dayAge = dayCount - 1 - dayIndex;
     const {goal, runCount, sessionCount} = planDay(dayAge);
-    const dayGoal: SyncedRecord = {
+    const dayGoal: LiveRecord = {
       type: 'dayGoal',
       id: date,
       updatedAt: Date.parse(date),
       deleted: false,
-      data: {goal},
+      data: {goal, isChosen: true},
     };
     return [
-      ...(runCount + sessionCount > 0 ? [dayGoal] : []),
+      ...(dayIndex === 0 || goal !== planDay(dayAge + 1).goal ? [dayGoal] : []),
       ...Array.from({length: runCount}, (_, index) =>
         createRunRecords(generateId(), date, index),
       ).flat(),

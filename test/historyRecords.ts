@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {
-  getTallyId,
   type CounterSession,
   type SequenceRun,
   type SyncedRecord,
   type Tally,
 } from '../src/model/sync/records';
+import {getTallyId} from '../src/model/sync/tally';
 import {migrateDatabase} from '../src/services/db/migrateDatabase';
 import {buildMerge} from '../src/services/db/recordStatements';
 import {createDevice, type DeviceOptions} from './createDevice';
@@ -29,6 +29,8 @@ export function createTallyRecord(
     date,
     count,
     stepIndex: 0,
+    segmentIndex: 0,
+    restoreIndex: 0,
     deviceId: DEVICE_ID,
     dhikrId: null,
     lastTapAt: getTimestamp(date),
@@ -47,6 +49,7 @@ export function createSessionRecords(
     dhikrId,
     label: null,
     target: null,
+    isManual: false,
     status: 'closed' as const,
     startedAt: getTimestamp(date),
     deviceId: DEVICE_ID,
@@ -91,7 +94,7 @@ export function createRunRecords(
 }
 
 export function createGoalRecord(date: string, goal: number): SyncedRecord {
-  return {...ENVELOPE, type: 'dayGoal', id: date, data: {goal}};
+  return {...ENVELOPE, type: 'dayGoal', id: date, data: {goal, isChosen: true}};
 }
 
 export async function createSyncedDevice(
@@ -100,6 +103,8 @@ export async function createSyncedDevice(
 ) {
   const device = createDevice(options);
   await migrateDatabase(device.database);
-  await device.database.executeBatch(buildMerge(records, 'server'));
+  await device.database.executeBatch(
+    buildMerge(records, 'server', device.clock.now()),
+  );
   return device;
 }

@@ -3,5 +3,8 @@ export const MAX_AMOUNT = 100_000;
 /** In Unicode code points. */
 export const MAX_LABEL_LENGTH = 60;
 export const MAX_TALLY_COUNT = 2 ** 31 - 1;
+/** Epoch milliseconds of 1 January 9000. */
+export const MAX_TIMESTAMP = Date.UTC(9000, 0, 1);
+/** A user can add this many; two devices' additions can total more. */
 export const MAX_REMINDER_TIME_COUNT = 5;
 export const MAX_FILE_MEGABYTES = 100;

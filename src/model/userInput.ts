@@ -1,5 +1,5 @@
 import {toLatinDigits} from '../utils/digits';
-import {amountSchema, labelSchema} from './sync/records';
+import {amountSchema, labelSchema} from './sync/fieldSchemas';
 
 export type InputErrorCode =
   | 'amountRequired'

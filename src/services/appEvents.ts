@@ -14,6 +14,7 @@ export type AppEventMap = {
   editStored: undefined;
   /** The stores have reread these types after an edit, a pull or a new date. */
   recordsReloaded: readonly RecordType[];
+  countingScreenClosed: undefined;
   deviceSettingsChanged: undefined;
 };
 

@@ -26,6 +26,7 @@ import {createDatabaseQueue} from './db/databaseQueue';
 import {migrateDatabase} from './db/migrateDatabase';
 import {loadDeviceIdentity, type DeviceIdentity} from './deviceIdentity';
 import {loadDeviceSettings} from './settings/deviceSettingsStorage';
+import {convertStoredSettings} from './sync/historyJoin';
 
 const RELOAD_RETRY_DELAY_MS = 1000;
 
@@ -135,6 +136,7 @@ export async function createCoreServices(
       .then(() => events.emit('recordsReloaded', types));
   }
 
+  await convertStoredSettings(database, context.readToday(), clock);
   await loadStores(RECORD_TYPES);
   const {language, region} = stores.settingsStore.getState();
   return {

@@ -1,16 +1,29 @@
-import type {CountingChange} from '../model/counter/countingChanges';
+import type {
+  CountingChange,
+  ParentChange,
+} from '../model/counter/countingChanges';
 import type {Tally} from '../model/sync/records';
 import type {StoreContext} from './storeContext';
 
 /** Returns the change for one tap of this device, at this moment. */
 export function createTap(
   {dependencies: {clock}, deviceId, readToday}: StoreContext,
-  subject: Pick<Tally, 'parentId' | 'stepIndex' | 'dhikrId'>,
+  parent: ParentChange,
+  step: Pick<Tally, 'stepIndex' | 'dhikrId'>,
 ): CountingChange {
-  const now = clock.now();
+  const parentId =
+    parent.kind === 'saveRun' ? parent.run.id : parent.session.id;
   const date = readToday();
   return {
     kind: 'addTaps',
-    tally: {...subject, deviceId, date, count: 1, lastTapAt: now},
+    parent,
+    tally: {
+      ...step,
+      parentId,
+      deviceId,
+      date,
+      count: 1,
+      lastTapAt: clock.now(),
+    },
   };
 }

@@ -5,7 +5,7 @@ import {
   getChangedDate,
   type Progress,
 } from '../model/goal/progress';
-import {DEFAULT_DAILY_GOAL} from '../model/settings/settings';
+import {DEFAULT_DAILY_GOAL} from '../model/goal/goalHistory';
 import {loadProgress} from '../services/db/dailyTotalRepository';
 import type {Reloadable, StoreContext} from './storeContext';
 
@@ -18,6 +18,7 @@ export interface ProgressState extends Reloadable {
 
 export function createProgressStore({
   databaseQueue,
+  dependencies: {clock},
   readToday,
 }: StoreContext): StoreApi<ProgressState> {
   return createStore<ProgressState>((set, get) => ({
@@ -29,9 +30,9 @@ export function createProgressStore({
       lastActiveAt: null,
     },
 
-    recordTypes: ['tally', 'dayGoal', 'setting'],
+    recordTypes: ['tally', 'dayGoal'],
     load: async database => {
-      const stored = await loadProgress(database, readToday());
+      const stored = await loadProgress(database, readToday(), clock.now());
       const unsavedChanges = databaseQueue.listUnsavedChanges();
       set({progress: applyChangesToProgress(stored, unsavedChanges)});
     },

@@ -45,7 +45,11 @@ export function createSequenceStore(
       deviceId,
       generateId,
       createTap: (run, {number, dhikrId}) =>
-        createTap(context, {parentId: run.id, stepIndex: number, dhikrId}),
+        createTap(
+          context,
+          {kind: 'saveRun', run},
+          {stepIndex: number, dhikrId},
+        ),
     };
   }
 

@@ -1,16 +1,23 @@
 import {createStore, type StoreApi} from 'zustand';
+import {DEFAULT_DAILY_GOAL} from '../model/goal/goalHistory';
 import {selectLanguage} from '../model/settings/language';
 import {selectRegion} from '../model/settings/locale';
 import {
-  DEFAULT_DAILY_GOAL,
-  DEFAULT_REMINDER_TIMES,
   type DeviceSettings,
   type SyncedSettings,
 } from '../model/settings/settings';
-import {loadSyncedSettings} from '../services/db/settingsRepository';
+import {loadCurrentGoal} from '../services/db/goalRepository';
+import {
+  loadReminderTimes,
+  loadSyncedSettings,
+} from '../services/db/settingsRepository';
 import type {Reloadable, StoreContext} from './storeContext';
 
 export interface SettingsState extends SyncedSettings, Reloadable {
+  /** Today's goal. */
+  dailyGoal: number;
+  /** HH:mm, ascending. */
+  reminderTimes: string[];
   /** False until the user has chosen a goal on any device. */
   hasChosenGoal: boolean;
   /** Decides the digits of the Arabic interface. */
@@ -19,17 +26,17 @@ export interface SettingsState extends SyncedSettings, Reloadable {
 }
 
 export function createSettingsStore(
-  {dependencies: {deviceLocale}}: StoreContext,
+  {dependencies: {deviceLocale}, readToday}: StoreContext,
   deviceSettings: DeviceSettings,
 ): StoreApi<SettingsState> {
   const getDefaults = (): SyncedSettings => ({
-    dailyGoal: DEFAULT_DAILY_GOAL,
-    reminderTimes: DEFAULT_REMINDER_TIMES,
     language: selectLanguage(deviceLocale.getLanguageTags()),
   });
 
   return createStore<SettingsState>(set => ({
     ...getDefaults(),
+    dailyGoal: DEFAULT_DAILY_GOAL,
+    reminderTimes: [],
     hasChosenGoal: false,
     region: selectRegion(
       deviceLocale.getLanguageTags(),
@@ -37,10 +44,14 @@ export function createSettingsStore(
     ),
     device: deviceSettings,
 
-    recordTypes: ['setting'],
+    recordTypes: ['setting', 'dayGoal', 'reminderTime'],
     load: async database => {
-      const stored = await loadSyncedSettings(database);
-      set({...getDefaults(), ...stored, hasChosenGoal: 'dailyGoal' in stored});
+      set({
+        ...getDefaults(),
+        ...(await loadSyncedSettings(database)),
+        ...(await loadCurrentGoal(database, readToday())),
+        reminderTimes: await loadReminderTimes(database),
+      });
     },
   }));
 }

@@ -21,8 +21,8 @@ describe('1. First launch', () => {
   it('stores no record', async () => {
     const {device} = await launchApp();
 
-    const rows = Object.values(RECORD_TABLES).flatMap(({tableName}) =>
-      device.database.selectRows(`SELECT * FROM ${tableName}`),
+    const rows = RECORD_TABLES.flatMap(({name}) =>
+      device.database.selectRows(`SELECT * FROM ${name}`),
     );
 
     expect(rows).toEqual([]);

@@ -1,5 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
-import {loadAllRecords} from '../../src/services/db/backupRepository';
+import {loadAllRecords} from '../../src/services/db/recordRepository';
 import {
   chooseFile,
   exportFile,

@@ -1,4 +1,4 @@
-import {SYNC_DEBOUNCE_MS} from '../../src/services/sync/syncScheduler';
+import {EDIT_PUSH_DELAY_MS} from '../../src/services/sync/syncScheduler';
 import {launchApp, type LaunchedApp} from '../launchApp';
 import {createSyncFixture, SUBJECT} from '../sync/support/syncClient';
 import {
@@ -19,7 +19,7 @@ async function launchWithTaps(fixture = createSyncFixture()) {
   const app = await launchSignedIn(fixture);
   await app.press('Back');
   await countOnGeneralCounter(app, 7);
-  await app.advanceTime(SYNC_DEBOUNCE_MS);
+  await app.advanceTime(EDIT_PUSH_DELAY_MS);
   await openSyncScreen(app);
   return {...fixture, fixture, app};
 }

@@ -1,6 +1,6 @@
 import {spawnSync} from 'node:child_process';
 import path from 'node:path';
-import {loadAllRecords} from '../../src/services/db/backupRepository';
+import {loadAllRecords} from '../../src/services/db/recordRepository';
 import {importFile, openBackup, VERSION_1_BACKUP} from '../backupFlows';
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';

@@ -49,7 +49,7 @@ describe('a first sign-in', () => {
     for (const client of [first, second]) {
       expect(client.progressStore.getState().progress).toMatchObject({
         previousStreak: 3,
-        goal: 500,
+        goal: 10,
       });
     }
   });

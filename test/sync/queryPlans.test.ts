@@ -1,10 +1,12 @@
 import type {SqlStatement} from '../../src/platform/database';
-import {TABLE_NAMES} from '../../src/services/db/syncStatements';
+import {RECORD_TABLES} from '../../src/services/db/recordTables';
 import {createSyncFixture, type SyncClient} from './support/syncClient';
 
 /** A scan of a partial index names it, and reads only the rows that it holds. */
 const FULL_SCAN_PATTERN = new RegExp(
-  `^SCAN (${TABLE_NAMES.join('|')})\\b(?! USING .*INDEX pending_)`,
+  `^SCAN (${RECORD_TABLES.map(({name}) => name).join(
+    '|',
+  )})\\b(?! USING .*INDEX pending_)`,
 );
 
 function listPlanSteps({device}: SyncClient, {sql, params = []}: SqlStatement) {

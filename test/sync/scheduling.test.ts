@@ -2,7 +2,10 @@ import {REQUEST_TIMEOUT_MS} from '../../src/services/api/sendRequest';
 import {
   FIRST_RETRY_DELAY_MS,
   getRetryDelay,
-  SYNC_DEBOUNCE_MS,
+  EDIT_PUSH_DELAY_MS,
+  MAX_TAP_PUSH_DELAY_MS,
+  PULL_INTERVAL_MS,
+  TAP_PUSH_DELAY_MS,
 } from '../../src/services/sync/syncScheduler';
 import {HOUR_MS, MINUTE_MS} from '../../src/utils/dates';
 import {flushPromises} from '../flushPromises';
@@ -43,16 +46,61 @@ describe('triggers', () => {
   });
 
   it('waits until counting pauses', async () => {
-    const {client, clock, server, getServerTotal} = await startSignedIn();
+    const {client, clock, getServerTotal} = await startSignedIn();
     for (let index = 0; index < 5; index++) {
       await client.tap(1);
-      await clock.advance(SYNC_DEBOUNCE_MS - 1);
+      await clock.advance(TAP_PUSH_DELAY_MS - 1);
     }
-    expect([client.getStatus(), server.requests]).toEqual(['syncing', []]);
+    expect([client.getStatus(), getServerTotal()]).toEqual(['syncing', 0]);
 
     await clock.advance(1);
 
     expect([client.getStatus(), getServerTotal()]).toEqual(['upToDate', 5]);
+  });
+
+  it('pushes five minutes after the first tap of continuous counting', async () => {
+    const {client, getServerTotal} = await startSignedIn();
+
+    await client.tapCounter(MAX_TAP_PUSH_DELAY_MS / 10_000, 10_000);
+
+    expect(getServerTotal()).toBe(30);
+  });
+
+  it('pushes an edit after three seconds', async () => {
+    const {client, clock, server} = await startSignedIn();
+    await client.setFavourite('subhanallah', true);
+
+    await clock.advance(EDIT_PUSH_DELAY_MS);
+
+    expect(server.takeRoutes()).toEqual(['POST /sync/push', PULL]);
+  });
+
+  it('keeps one tally across pulls', async () => {
+    const {client} = await startSignedIn();
+
+    await client.tapCounter(10, PULL_INTERVAL_MS);
+
+    expect(await client.listRecords()).toMatchObject([
+      {type: 'counterSession'},
+      {type: 'tally', data: {count: 10}},
+    ]);
+  });
+
+  it('pulls every 20 seconds in the foreground', async () => {
+    const {clock, server} = await startSignedIn();
+
+    await clock.advance(MINUTE_MS);
+
+    expect(server.takeRoutes()).toEqual([PULL, PULL, PULL]);
+  });
+
+  it('does not pull in the background', async () => {
+    const {client, clock, server} = await startSignedIn();
+    await client.setLifecycleState('background');
+
+    await clock.advance(MINUTE_MS);
+
+    expect(server.takeRoutes()).toEqual([]);
   });
 
   it('syncs on returning to the foreground', async () => {
@@ -98,7 +146,7 @@ describe('triggers', () => {
     }
     expect(server.takeRoutes()).toEqual([PULL]);
 
-    await clock.advance(MINUTE_MS);
+    await clock.advance(PULL_INTERVAL_MS);
 
     expect(server.takeRoutes()).toEqual([PULL]);
   });

@@ -31,6 +31,7 @@ const counterSessionRecordSchema = z
       status: z.enum(['open', 'closed']),
       startedAt: timestampSchema,
       deviceId: deviceIdSchema,
+      isManual: z.boolean().optional(),
     }),
   })
   .meta({id: 'CounterSessionRecord'});

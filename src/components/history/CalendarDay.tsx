@@ -20,7 +20,7 @@ interface CalendarDayProps {
   onPress: () => void;
 }
 
-/** One bead of the calendar. A day after today is only its number. */
+/** One bead of the calendar. A day after today without counts is only its number. */
 const CalendarDay: React.FC<CalendarDayProps> = ({
   date,
   today,
@@ -29,8 +29,8 @@ const CalendarDay: React.FC<CalendarDayProps> = ({
 }) => {
   const {t} = useTranslation();
   const {colors, locale} = useTheme();
-  const isFuture = date > today;
-  const level = isFuture ? 'empty' : getHeatLevel(day);
+  const isUpcoming = date > today && day === undefined;
+  const level = getHeatLevel(day);
   const {fill, text} = HEAT_COLORS[level];
   const dayNumber = (
     <AppText
@@ -42,7 +42,7 @@ const CalendarDay: React.FC<CalendarDayProps> = ({
       {formatNumber(splitDate(date).day, locale)}
     </AppText>
   );
-  if (isFuture) {
+  if (isUpcoming) {
     return (
       <View aria-hidden style={styles.cell}>
         {dayNumber}

@@ -17,7 +17,7 @@ interface CountingMode {
 
 /** What the counter and the sequence share: keep-awake, cues and eyes closed. */
 export function useCountingMode(): CountingMode {
-  const {dependencies, settingsStore} = useServices();
+  const {dependencies, events, settingsStore} = useServices();
   const {haptics, sounds, keepAwake} = dependencies;
   const navigation = useNavigation();
   const [isEyesClosed, setIsEyesClosed] = useState(false);
@@ -25,8 +25,11 @@ export function useCountingMode(): CountingMode {
   useFocusEffect(
     useCallback(() => {
       keepAwake.activate();
-      return () => keepAwake.deactivate();
-    }, [keepAwake]),
+      return () => {
+        keepAwake.deactivate();
+        events.emit('countingScreenClosed');
+      };
+    }, [events, keepAwake]),
   );
 
   usePreventRemove(isEyesClosed, ({data: {action}}) => {

@@ -19,14 +19,10 @@ type EntryInput = CounterKey & {date: LocalDate; count: number};
 export function useDayEntries(
   date: LocalDate,
 ): UseQueryResult<DayEntries & {day: DailyTotal}> {
-  return useRecordQuery(
-    ['dayEntries', date],
-    RECORD_TYPES,
-    async (database, today) => {
-      const records = await loadDayRecords(database, today, date);
-      return {day: records, ...deriveDayEntries(records)};
-    },
-  );
+  return useRecordQuery(['dayEntries', date], RECORD_TYPES, async database => {
+    const records = await loadDayRecords(database, date);
+    return {day: records, ...deriveDayEntries(records)};
+  });
 }
 
 /** Saves one manual entry per mount, so a retried save cannot double it. */

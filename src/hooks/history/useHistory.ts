@@ -14,7 +14,7 @@ import {
   loadDaySummaries,
   loadHistoryOverview,
 } from '../../services/db/historyRepository';
-import {addDays, type LocalDate} from '../../utils/dates';
+import type {LocalDate} from '../../utils/dates';
 import {getMonthEnd} from '../../utils/months';
 import {useRecordQuery} from '../common/queries';
 
@@ -25,18 +25,14 @@ export function useHistoryOverview(): UseQueryResult<HistoryOverview | null> {
 
 /** The days with counts, newest first, a page at a time. */
 export function useDaySummaries(): UseInfiniteQueryResult<DaySummary[]> {
-  const {databaseQueue, readToday} = useServices();
+  const {databaseQueue} = useServices();
   return useInfiniteQuery({
     queryKey: ['daySummaries'],
-    queryFn: ({pageParam: endDate}) =>
-      databaseQueue.runTask(database =>
-        loadDaySummaries(database, readToday(), endDate ?? readToday()),
-      ),
+    queryFn: ({pageParam: nextDate}) =>
+      databaseQueue.runTask(database => loadDaySummaries(database, nextDate)),
     initialPageParam: null as LocalDate | null,
     getNextPageParam: days =>
-      days.length === DAY_PAGE_SIZE
-        ? addDays(days[DAY_PAGE_SIZE - 1].date, -1)
-        : null,
+      days.length === DAY_PAGE_SIZE ? days[DAY_PAGE_SIZE - 1].date : null,
     select: ({pages}) => pages.flat(),
     meta: {recordTypes: RECORD_TYPES},
     enabled: useIsFocused(),
@@ -47,10 +43,7 @@ export function useDaySummaries(): UseInfiniteQueryResult<DaySummary[]> {
 export function useMonthTotals(
   monthStart: LocalDate,
 ): UseQueryResult<DailyTotal[]> {
-  return useRecordQuery(
-    ['monthTotals', monthStart],
-    RECORD_TYPES,
-    (database, today) =>
-      loadDailyTotals(database, today, monthStart, getMonthEnd(monthStart)),
+  return useRecordQuery(['monthTotals', monthStart], RECORD_TYPES, database =>
+    loadDailyTotals(database, monthStart, getMonthEnd(monthStart)),
   );
 }

@@ -85,7 +85,8 @@ export function useHome(): UseQueryResult<HomeContent> {
   return useRecordQuery(
     ['home'],
     RECORD_TYPES,
-    (database, today) => loadHomeData(database, deviceId, today),
+    (database, today) =>
+      loadHomeData(database, deviceId, today, dependencies.clock.now()),
     selectContent,
   );
 }

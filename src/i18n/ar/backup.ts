@@ -43,6 +43,9 @@ export const backup: Translation<'backup', 'ar'> = {
   recordTypes: {
     setting: 'الإعدادات',
     favourite: 'المفضلة',
+    reminderTime: 'أوقات التذكير',
+    counterTarget: 'أهداف العدّادات',
+    tombstone: 'العناصر المحذوفة',
     dayGoal: 'الأهداف اليومية',
     counterSession: 'العدّادات',
     sequenceRun: 'الأوراد',

@@ -43,6 +43,9 @@ export const backup = {
   recordTypes: {
     setting: 'settings',
     favourite: 'favourites',
+    reminderTime: 'reminder times',
+    counterTarget: 'counter targets',
+    tombstone: 'deleted items',
     dayGoal: 'daily goals',
     counterSession: 'counters',
     sequenceRun: 'routines',

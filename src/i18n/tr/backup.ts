@@ -45,6 +45,9 @@ export const backup: Translation<'backup', 'tr'> = {
   recordTypes: {
     setting: 'ayarlar',
     favourite: 'favoriler',
+    reminderTime: 'hatırlatma saatleri',
+    counterTarget: 'sayaç hedefleri',
+    tombstone: 'silinen kayıtlar',
     dayGoal: 'günlük hedefler',
     counterSession: 'sayaçlar',
     sequenceRun: 'virdler',

@@ -17,7 +17,7 @@ export type BackupFailure =
   | {code: 'invalidField'; fieldPath: string}
   | {
       code: 'invalidRecord';
-      recordType: RecordType;
+      recordType: RecordType | 'tombstone';
       /** Starts at 1 in each table. */
       rowNumber: number;
       columnName: string;

@@ -1,10 +1,15 @@
 import {sumBy} from '../../utils/arrays';
 import type {LocalDate} from '../../utils/dates';
 import {selectPreferenceChanges, type Backup, type Preferences} from './backup';
-import {getRecordKey, type SyncedRecord} from '../sync/records';
-import type {DeviceSettings, SyncedSettings} from '../settings/settings';
+import {
+  getRecordKey,
+  type LiveRecord,
+  type SyncedRecord,
+} from '../sync/records';
+import {isLaterVersion} from '../sync/recordVersions';
+import type {DeviceSettings} from '../settings/settings';
 
-export type SettingName = keyof SyncedSettings | keyof Preferences;
+export type SettingName = LiveRecord<'setting'>['id'] | keyof Preferences;
 
 /** What merging a backup would change on this device. */
 export interface ImportSummary {
@@ -51,7 +56,7 @@ function listRecordChanges(
     }))
     .filter(({record, storedRecord}) =>
       storedRecord
-        ? record.updatedAt > storedRecord.updatedAt &&
+        ? isLaterVersion(record, storedRecord) &&
           serializeContent(record) !== serializeContent(storedRecord)
         : !record.deleted,
     );
@@ -76,8 +81,9 @@ export function summarizeImport(
   for (const {record, storedRecord} of changes) {
     const difference = getTallyCount(record) - getTallyCount(storedRecord);
     const isAddition = !storedRecord || storedRecord.deleted;
-    if (record.type === 'tally' && difference !== 0) {
-      countChanges.push({date: record.data.date, difference});
+    const tally = record.deleted ? storedRecord : record;
+    if (tally?.type === 'tally' && !tally.deleted && difference !== 0) {
+      countChanges.push({date: tally.data.date, difference});
     } else if (record.type === 'setting') {
       changedSettingNames.push(record.id);
     } else if (record.type === 'favourite' && record.deleted) {

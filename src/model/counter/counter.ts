@@ -50,7 +50,11 @@ export function deriveCounter(
     openSessions.some(session => session.id === tally.parentId),
   );
   const activeSession = maxBy(openSessions, session => session.startedAt);
-  const dhikr = findDhikr(key.dhikrId);
+  const chosenTarget =
+    key.dhikrId === null ? null : records.targets[key.dhikrId];
+  const initialTarget = activeSession
+    ? activeSession.target
+    : findDhikr(key.dhikrId)?.defaultTarget ?? null;
   return {
     dhikrId: key.dhikrId,
     label: key.label,
@@ -59,7 +63,7 @@ export function deriveCounter(
     count:
       sumTallies(tallies) +
       sumBy(openSessions, ({id}) => records.unlistedCounts[id] ?? 0),
-    target: activeSession ? activeSession.target : dhikr?.defaultTarget ?? null,
+    target: chosenTarget === undefined ? initialTarget : chosenTarget,
     undoableTally: findUndoableTally(tallies, deviceId),
   };
 }

@@ -1,4 +1,4 @@
-import {maxBy, sumBy} from '../../utils/arrays';
+import {sumBy} from '../../utils/arrays';
 import type {
   CounterSession,
   SequenceRun,
@@ -15,22 +15,29 @@ export interface SkippedStep {
 export interface CountingRecords {
   sessions: CounterSession[];
   runs: SequenceRun[];
+  /** In the order of their writing. */
   tallies: Tally[];
   skippedSteps: SkippedStep[];
+  /** By dhikr id, the target that the user chose; null for none. */
+  targets: Partial<Record<string, number | null>>;
   /** By session id, the sum of the tallies that `tallies` leaves out. */
   unlistedCounts: Partial<Record<string, number>>;
 }
+
+export type ParentChange =
+  | {kind: 'saveSession'; session: CounterSession}
+  | {kind: 'saveRun'; run: SequenceRun};
 
 /**
  * One effect of counting. The same change is applied to the records on screen
  * at once, and to the database when its write runs.
  */
 export type CountingChange =
-  /** `tally.count` is the number of taps to add. */
-  | {kind: 'addTaps'; tally: Tally}
+  /** Adds `tally.count` taps, and stores `parent` unless it is stored. */
+  | {kind: 'addTaps'; tally: Tally; parent: ParentChange}
   | {kind: 'removeTap'; tallyKey: TallyKey}
-  | {kind: 'saveSession'; session: CounterSession}
-  | {kind: 'saveRun'; run: SequenceRun}
+  | ParentChange
+  | {kind: 'saveTarget'; dhikrId: string; target: number | null}
   | {kind: 'skipStep' | 'restoreStep'; step: SkippedStep};
 
 export const EMPTY_RECORDS: CountingRecords = {
@@ -38,6 +45,7 @@ export const EMPTY_RECORDS: CountingRecords = {
   runs: [],
   tallies: [],
   skippedSteps: [],
+  targets: {},
   unlistedCounts: {},
 };
 
@@ -51,18 +59,19 @@ export function hasSameTallyKey(first: TallyKey, second: TallyKey): boolean {
 }
 
 function addTaps(tallies: Tally[], added: Tally): Tally[] {
-  const existing = tallies.find(tally => hasSameTallyKey(tally, added));
-  return [
-    ...tallies.filter(tally => tally !== existing),
-    {...added, count: (existing?.count ?? 0) + added.count},
-  ];
+  const latest = tallies[tallies.length - 1];
+  return latest && hasSameTallyKey(latest, added)
+    ? [...tallies.slice(0, -1), {...added, count: latest.count + added.count}]
+    : [...tallies, added];
 }
 
 function removeTap(tallies: Tally[], tallyKey: TallyKey): Tally[] {
+  const lowered = findUndoableTally(
+    tallies.filter(tally => hasSameTallyKey(tally, tallyKey)),
+    tallyKey.deviceId,
+  );
   return tallies.map(tally =>
-    hasSameTallyKey(tally, tallyKey)
-      ? {...tally, count: Math.max(0, tally.count - 1)}
-      : tally,
+    tally === lowered ? {...tally, count: tally.count - 1} : tally,
   );
 }
 
@@ -89,6 +98,11 @@ function applyChange(
       };
     case 'saveRun':
       return {...records, runs: replaceById(records.runs, change.run)};
+    case 'saveTarget':
+      return {
+        ...records,
+        targets: {...records.targets, [change.dhikrId]: change.target},
+      };
     case 'skipStep':
       return {...records, skippedSteps: [...records.skippedSteps, change.step]};
     case 'restoreStep':
@@ -118,8 +132,7 @@ export function findUndoableTally(
   tallies: readonly Tally[],
   deviceId: string,
 ): Tally | undefined {
-  return maxBy(
-    tallies.filter(tally => tally.deviceId === deviceId && tally.count > 0),
-    tally => tally.lastTapAt,
-  );
+  return tallies
+    .filter(tally => tally.deviceId === deviceId && tally.count > 0)
+    .pop();
 }

@@ -1,6 +1,13 @@
 import {MAX_REMINDER_TIME_COUNT} from '../limits';
 
-const SUGGESTED_TIMES = ['20:00', '07:00', '13:30', '17:00', '22:00'];
+export const DEFAULT_REMINDER_TIME = '20:00';
+const SUGGESTED_TIMES = [
+  DEFAULT_REMINDER_TIME,
+  '07:00',
+  '13:30',
+  '17:00',
+  '22:00',
+];
 
 export interface ReminderTimeEdit {
   /** The HH:mm time to replace; null when adding one. */
@@ -9,6 +16,15 @@ export interface ReminderTimeEdit {
 }
 
 export type ReminderTimeError = 'duplicate' | 'limitReached';
+
+/** The default time is listed until it has a tombstone. Returns HH:mm, ascending. */
+export function listReminderTimes(
+  records: readonly {id: string; deleted: boolean}[],
+): string[] {
+  const times = records.filter(record => !record.deleted).map(({id}) => id);
+  const hasDefaultRecord = records.some(({id}) => id === DEFAULT_REMINDER_TIME);
+  return (hasDefaultRecord ? times : [...times, DEFAULT_REMINDER_TIME]).sort();
+}
 
 /** Returns the times whose own switch is on, in ascending order. */
 export function listEnabledTimes(
@@ -27,22 +43,14 @@ export function suggestReminderTime(
     : undefined;
 }
 
-export function applyTimeEdit(
-  times: readonly string[],
-  {originalTime, time}: ReminderTimeEdit,
-): string[] {
-  return [...times.filter(other => other !== originalTime), time].sort();
-}
-
 export function findTimeEditError(
   times: readonly string[],
-  edit: ReminderTimeEdit,
+  {originalTime, time}: ReminderTimeEdit,
 ): ReminderTimeError | undefined {
-  const editedTimes = applyTimeEdit(times, edit);
-  if (new Set(editedTimes).size < editedTimes.length) {
+  if (time !== originalTime && times.includes(time)) {
     return 'duplicate';
   }
-  return editedTimes.length > MAX_REMINDER_TIME_COUNT
+  return originalTime === null && times.length >= MAX_REMINDER_TIME_COUNT
     ? 'limitReached'
     : undefined;
 }

@@ -2,14 +2,8 @@ import {z} from 'zod';
 import type {Language} from './language';
 import {AFTER_PRAYER_ROUTINE_IDS} from '../routine/routines';
 
-export const DEFAULT_DAILY_GOAL = 100;
-export const DEFAULT_REMINDER_TIMES = ['20:00'];
-
 /** Settings that are records, and so follow the user to other devices. */
 export interface SyncedSettings {
-  dailyGoal: number;
-  /** HH:mm, unique. */
-  reminderTimes: string[];
   language: Language;
 }
 

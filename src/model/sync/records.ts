@@ -1,130 +1,139 @@
 import {z} from 'zod';
+import {MAX_REMINDER_TIME_COUNT} from '../limits';
+import {PRAYERS} from '../routine/prayers';
 import {LANGUAGES} from '../settings/language';
 import {
-  MAX_AMOUNT,
-  MAX_LABEL_LENGTH,
-  MAX_REMINDER_TIME_COUNT,
-  MAX_TALLY_COUNT,
-} from '../limits';
-import {PRAYERS} from '../routine/prayers';
+  amountSchema,
+  dateSchema,
+  deviceIdSchema,
+  labelSchema,
+  slugSchema,
+  timeOfDaySchema,
+  timestampSchema,
+} from './fieldSchemas';
+import {getTallyId, tallyIdSchema, tallySchema} from './tally';
 
-const timestampSchema = z.int().min(0);
-const slugSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);
-const deviceIdSchema = z.string().regex(/^[A-Za-z0-9._-]{1,128}$/);
-const dateSchema = z.iso.date();
+export type {Tally, TallyKey} from './tally';
 
-export const amountSchema = z.int().min(1).max(MAX_AMOUNT);
-
-export const labelSchema = z
-  .string()
-  .min(1)
-  .refine(label => [...label].length <= MAX_LABEL_LENGTH)
-  .refine(label => !/[\0\p{Cs}]/u.test(label));
-
-const reminderTimesSchema = z
-  .array(z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/))
-  .max(MAX_REMINDER_TIME_COUNT)
-  .refine(times => new Set(times).size === times.length);
-
-const sessionDataSchema = z.object({
-  dhikrId: slugSchema.nullable(),
-  label: labelSchema.nullable(),
-  target: amountSchema.nullable(),
-  status: z.enum(['open', 'closed']),
-  startedAt: timestampSchema,
-  deviceId: deviceIdSchema,
-});
-
-const runDataSchema = z.object({
-  routineId: slugSchema,
-  prayer: z.enum([...PRAYERS, 'none']),
-  status: z.enum(['inProgress', 'completed', 'abandoned']),
-  startedAt: timestampSchema,
-  completedAt: timestampSchema.nullable(),
-  deviceId: deviceIdSchema,
-});
-
-const tallySchema = z.object({
-  parentId: z.uuid(),
-  stepIndex: z.int().min(0).max(999),
-  deviceId: deviceIdSchema,
-  date: dateSchema,
-  dhikrId: slugSchema.nullable(),
-  count: z.int().min(0).max(MAX_TALLY_COUNT),
-  lastTapAt: timestampSchema,
-});
-
-export type CounterSession = z.infer<typeof sessionDataSchema> & {id: string};
-export type SequenceRun = z.infer<typeof runDataSchema> & {id: string};
-/** One device's taps on one step of a session or run, on one local date. */
-export type Tally = z.infer<typeof tallySchema>;
-export type TallyKey = Pick<
-  Tally,
-  'parentId' | 'stepIndex' | 'deviceId' | 'date'
->;
-
-export function getTallyId(key: TallyKey): string {
-  return `${key.parentId}:${key.stepIndex}:${key.deviceId}:${key.date}`;
-}
+/** Increase it with each released change to a schema of this file. */
+export const PROTOCOL_VERSION = 2;
 
 const envelopeSchema = z.object({
   updatedAt: timestampSchema,
-  deleted: z.boolean(),
+  deleted: z.literal(false),
 });
-const settingSchema = envelopeSchema.extend({type: z.literal('setting')});
 
-/** A record as sync and backup files carry it. */
-export const syncedRecordSchema = z.discriminatedUnion('type', [
+const SETTING_SCHEMAS = [
   envelopeSchema.extend({
-    type: z.literal('counterSession'),
-    id: z.uuid(),
-    data: sessionDataSchema,
+    type: z.literal('setting'),
+    id: z.literal('language'),
+    data: z.object({value: z.enum(LANGUAGES)}),
+  }),
+  // Format 1 stored these two; `convertLegacySettings` replaces them.
+  envelopeSchema.extend({
+    type: z.literal('setting'),
+    id: z.literal('dailyGoal'),
+    data: z.object({value: amountSchema}),
   }),
   envelopeSchema.extend({
-    type: z.literal('sequenceRun'),
-    id: z.uuid(),
-    data: runDataSchema,
+    type: z.literal('setting'),
+    id: z.literal('reminderTimes'),
+    data: z.object({
+      value: z
+        .array(timeOfDaySchema)
+        .max(MAX_REMINDER_TIME_COUNT)
+        .refine(times => new Set(times).size === times.length),
+    }),
   }),
-  envelopeSchema
-    .extend({type: z.literal('tally'), id: z.string(), data: tallySchema})
-    .refine(record => record.id === getTallyId(record.data), {path: ['id']}),
-  envelopeSchema.extend({
-    type: z.literal('dayGoal'),
-    id: dateSchema,
-    data: z.object({goal: amountSchema}),
-  }),
+] as const;
+
+/** Parents precede their tallies. */
+const OTHER_SCHEMAS = [
   envelopeSchema.extend({
     type: z.literal('favourite'),
     id: slugSchema,
     data: z.object({createdAt: timestampSchema}),
   }),
-  z.discriminatedUnion('id', [
-    settingSchema.extend({
-      id: z.literal('dailyGoal'),
-      data: z.object({value: amountSchema}),
+  envelopeSchema.extend({
+    type: z.literal('reminderTime'),
+    id: timeOfDaySchema,
+    data: z.object({createdAt: timestampSchema}),
+  }),
+  envelopeSchema.extend({
+    type: z.literal('counterTarget'),
+    id: slugSchema,
+    data: z.object({target: amountSchema.nullable()}),
+  }),
+  envelopeSchema.extend({
+    type: z.literal('dayGoal'),
+    id: dateSchema,
+    data: z.object({
+      goal: amountSchema,
+      /** False when the app wrote it to keep another day's goal. */
+      isChosen: z.boolean().default(false),
     }),
-    settingSchema.extend({
-      id: z.literal('reminderTimes'),
-      data: z.object({value: reminderTimesSchema}),
+  }),
+  envelopeSchema.extend({
+    type: z.literal('counterSession'),
+    id: z.uuid(),
+    data: z.object({
+      dhikrId: slugSchema.nullable(),
+      label: labelSchema.nullable(),
+      /** The counter's target at `startedAt`; a `counterTarget` overrides it. */
+      target: amountSchema.nullable(),
+      status: z.enum(['open', 'closed']),
+      startedAt: timestampSchema,
+      deviceId: deviceIdSchema,
+      /** True for an entry that was added by hand in History. */
+      isManual: z.boolean().default(false),
     }),
-    settingSchema.extend({
-      id: z.literal('language'),
-      data: z.object({value: z.enum(LANGUAGES)}),
+  }),
+  envelopeSchema.extend({
+    type: z.literal('sequenceRun'),
+    id: z.uuid(),
+    data: z.object({
+      routineId: slugSchema,
+      prayer: z.enum([...PRAYERS, 'none']),
+      status: z.enum(['inProgress', 'completed', 'abandoned']),
+      startedAt: timestampSchema,
+      completedAt: timestampSchema.nullable(),
+      deviceId: deviceIdSchema,
     }),
-  ]),
+  }),
+  envelopeSchema
+    .extend({type: z.literal('tally'), id: tallyIdSchema, data: tallySchema})
+    .refine(record => record.id === getTallyId(record.data), {path: ['id']}),
+] as const;
+
+const RECORD_SCHEMAS = [...SETTING_SCHEMAS, ...OTHER_SCHEMAS];
+
+const liveRecordSchema = z.discriminatedUnion('type', [
+  z.discriminatedUnion('id', SETTING_SCHEMAS),
+  ...OTHER_SCHEMAS,
 ]);
 
-export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
-export type RecordType = SyncedRecord['type'];
+type AnyLiveRecord = z.infer<typeof liveRecordSchema>;
+type ToTombstone<Live> = Live extends AnyLiveRecord
+  ? Pick<Live, 'type' | 'id' | 'updatedAt'> & {deleted: true}
+  : never;
 
-/** Parents precede their tallies. */
+export type RecordType = AnyLiveRecord['type'];
+export type LiveRecord<Type extends RecordType = RecordType> = Extract<
+  AnyLiveRecord,
+  {type: Type}
+>;
+/** A deleted record keeps its id and its version, and nothing else. */
+export type Tombstone = ToTombstone<AnyLiveRecord>;
+/** A record as sync and backup files carry it. */
+export type SyncedRecord = LiveRecord | Tombstone;
+
+export type CounterSession = LiveRecord<'counterSession'>['data'] & {
+  id: string;
+};
+export type SequenceRun = LiveRecord<'sequenceRun'>['data'] & {id: string};
+
 export const RECORD_TYPES: readonly RecordType[] = [
-  'setting',
-  'favourite',
-  'dayGoal',
-  'counterSession',
-  'sequenceRun',
-  'tally',
+  ...new Set(RECORD_SCHEMAS.map(({shape}) => shape.type.value)),
 ];
 
 /** The types that taps and entries write. */
@@ -133,6 +142,50 @@ export const COUNTING_RECORD_TYPES: readonly RecordType[] = [
   'sequenceRun',
   'tally',
 ];
+
+function listSchemas(type: RecordType): typeof RECORD_SCHEMAS {
+  return RECORD_SCHEMAS.filter(({shape}) => shape.type.value === type);
+}
+
+const tombstoneSchema = z
+  .object({
+    type: z.enum(RECORD_TYPES),
+    id: z.string(),
+    updatedAt: timestampSchema,
+    deleted: z.literal(true),
+  })
+  .refine(
+    ({type, id}) =>
+      listSchemas(type).some(({shape}) => shape.id.safeParse(id).success),
+    {path: ['id']},
+  );
+
+// The assertion states what the refinement of `id` checks.
+export const syncedRecordSchema = z.discriminatedUnion('deleted', [
+  liveRecordSchema,
+  tombstoneSchema,
+]) as z.ZodType<SyncedRecord>;
+
+export function listDataFields(type: RecordType): string[] {
+  return Object.keys(listSchemas(type)[0].shape.data.shape);
+}
+
+export function createTombstone(
+  {type, id}: Pick<SyncedRecord, 'type' | 'id'>,
+  updatedAt: number,
+): Tombstone {
+  return {type, id, updatedAt, deleted: true} as Tombstone;
+}
+
+export function filterLiveRecords<Type extends RecordType>(
+  records: readonly SyncedRecord[],
+  type: Type,
+): LiveRecord<Type>[] {
+  return records.filter(
+    (record): record is LiveRecord<Type> =>
+      record.type === type && !record.deleted,
+  );
+}
 
 /** An `id` is unique only within its `type`. */
 export function getRecordKey({type, id}: {type: string; id: string}): string {

@@ -1,10 +1,17 @@
 import {z} from 'zod';
 
+/** One moment on both clocks. */
+const serverContactSchema = z.object({
+  serverTime: z.int(),
+  deviceTime: z.int(),
+});
+
 const syncAccountSchema = z.object({
   userId: z.string(),
   /** Apple's identifier of the user. */
   subject: z.string(),
   dataEpoch: z.string(),
+  /** The server's time of the last deletion that this device has applied. */
   deletedBefore: z.int(),
   /**
    * Changes whenever the records are wiped or join another epoch or account,
@@ -13,16 +20,42 @@ const syncAccountSchema = z.object({
   generationId: z.string(),
   isSignedOut: z.boolean(),
   lastSyncedAt: z.int().nullable(),
+  lastContact: serverContactSchema.nullable().default(null),
+  /** True until the device's goals have been joined with the account's. */
+  isJoining: z.boolean().default(false),
+  /** Set from a join of two chosen goals until the user picks one. */
+  goalConflict: z
+    .object({device: z.int(), incoming: z.int()})
+    .nullable()
+    .default(null),
 });
+
+const pendingDeletionSchema = z.object({
+  id: z.uuid(),
+  /** By this device's clock. */
+  requestedAt: z.int(),
+  /** A time of the server's clock that is known to precede the request. */
+  notBefore: z.int(),
+});
+
+/** Database version 2 stored only the time, and one deletion for each user. */
+const legacyPendingDeletionSchema = z.int().transform(requestedAt => ({
+  id: '00000000-0000-4000-8000-000000000000',
+  requestedAt,
+  notBefore: 0,
+}));
 
 export const syncMetadataSchema = z.object({
   /** The account that the records belong to; it outlasts a sign-out. */
   account: syncAccountSchema.nullable().default(null),
-  /** By `userId`, the time of a deletion that the server has not confirmed. */
-  pendingDeletions: z.record(z.string(), z.int()).default({}),
+  /** By `userId`, a deletion that the server has not confirmed. */
+  pendingDeletions: z
+    .record(z.string(), pendingDeletionSchema.or(legacyPendingDeletionSchema))
+    .default({}),
 });
 
 export type SyncAccount = z.infer<typeof syncAccountSchema>;
+export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 export type SyncMetadata = z.infer<typeof syncMetadataSchema>;
 
 /** The server's answer to a sign-in, and the Apple identity that made it. */
@@ -38,6 +71,15 @@ export interface SignIn
 /** What becomes of the device's history when it joins another account. */
 export type HistoryChoice = 'merge' | 'erase';
 
+/** Changes nothing without an account. */
+export function updateAccount(
+  metadata: SyncMetadata,
+  patch: Partial<SyncAccount>,
+): SyncMetadata {
+  const {account} = metadata;
+  return {...metadata, account: account && {...account, ...patch}};
+}
+
 export function removePendingDeletion(
   metadata: SyncMetadata,
   userId: string,
@@ -47,47 +89,88 @@ export function removePendingDeletion(
   return {...metadata, pendingDeletions};
 }
 
-/**
- * Returns `metadata` after "Delete all my data". The deletion's time covers
- * every record held and follows the last deletion, even if the clock is behind.
- */
+/** Returns `metadata` after "Delete all my data", which `id` names. */
 export function recordDeletion(
   metadata: SyncMetadata,
-  deletion: {now: number; latestUpdatedAt: number; generationId: string},
+  id: string,
+  now: number,
 ): SyncMetadata {
   const {account, pendingDeletions} = metadata;
   if (!account) {
     return metadata;
   }
-  const {now, latestUpdatedAt, generationId} = deletion;
-  const deletedBefore = Math.max(
-    now,
-    latestUpdatedAt,
-    account.deletedBefore + 1,
-  );
+  const notBefore = account.lastContact?.serverTime ?? 0;
   return {
-    account: {...account, deletedBefore, generationId},
-    pendingDeletions: {...pendingDeletions, [account.userId]: deletedBefore},
+    account: {
+      ...account,
+      generationId: id,
+      isJoining: false,
+      goalConflict: null,
+    },
+    pendingDeletions: {
+      ...pendingDeletions,
+      [account.userId]: {id, requestedAt: now, notBefore},
+    },
   };
 }
 
-/** Returns `metadata` after a first sign-in to `joined`. */
+/** Returns `metadata` after the server applied `deletionId` at `deletedBefore`. */
+export function confirmDeletion(
+  metadata: SyncMetadata,
+  userId: string,
+  {deletionId, deletedBefore}: {deletionId: string; deletedBefore: number},
+): SyncMetadata {
+  const {account, pendingDeletions} = metadata;
+  // A deletion made during the request has another id and stays pending.
+  const confirmed =
+    pendingDeletions[userId]?.id === deletionId
+      ? removePendingDeletion(metadata, userId)
+      : metadata;
+  return account?.userId === userId && deletedBefore > account.deletedBefore
+    ? updateAccount(confirmed, {deletedBefore})
+    : confirmed;
+}
+
+/**
+ * Returns this device's time of a deletion that the server reported, in answer
+ * to a request sent at `sentAt`. If the clock has been set since the last
+ * contact, the earlier of its two readings applies, which keeps the later taps.
+ */
+export function getLocalCutoff(
+  {lastContact}: SyncAccount,
+  {
+    deletedBefore,
+    deletionAgeMs,
+  }: {deletedBefore: number; deletionAgeMs: number},
+  sentAt: number,
+): number {
+  const cutoffAtLastContact = lastContact
+    ? deletedBefore + lastContact.deviceTime - lastContact.serverTime
+    : Infinity;
+  return Math.min(sentAt - deletionAgeMs, cutoffAtLastContact);
+}
+
+/** Returns `metadata` after a first sign-in. */
 export function joinAccount(
   metadata: SyncMetadata,
-  joined: Omit<SyncAccount, 'isSignedOut' | 'lastSyncedAt'>,
+  {userId, subject, dataEpoch, deletedBefore}: SignIn,
+  state: Pick<SyncAccount, 'generationId' | 'isJoining'>,
 ): SyncMetadata {
   // One Apple identity gets a new userId only after its account was deleted.
   const {pendingDeletions} =
-    metadata.account?.subject === joined.subject
+    metadata.account?.subject === subject
       ? removePendingDeletion(metadata, metadata.account.userId)
       : metadata;
-  // An earlier, unsent deletion must not remove the history that joins now.
-  const deletedBefore = Math.max(
-    joined.deletedBefore,
-    pendingDeletions[joined.userId] ?? 0,
-  );
-  return {
-    account: {...joined, deletedBefore, isSignedOut: false, lastSyncedAt: null},
-    pendingDeletions,
+  const account: SyncAccount = {
+    userId,
+    subject,
+    dataEpoch,
+    deletedBefore,
+    ...state,
+    isSignedOut: false,
+    lastSyncedAt: null,
+    lastContact: null,
+    goalConflict: null,
   };
+  return {account, pendingDeletions};
 }

@@ -1,10 +1,12 @@
 import type {AxiosInstance} from 'axios';
 import type {z} from 'zod';
+import type {SyncedRecord} from '../../model/sync/records';
 import type {Clock} from '../../platform/clock';
 import {hasStatus} from './apiError';
 import {
   emptyResponseSchema,
-  epochStateSchema,
+  deletionResponseSchema,
+  epochMismatchSchema,
   pullResponseSchema,
   pushResponseSchema,
   signInResponseSchema,
@@ -19,14 +21,20 @@ type DeletionQuery = paths['/me/data']['delete']['parameters']['query'];
 
 export type SignInResponse = Schemas['SignInResponse'];
 export type TokenPair = Schemas['TokenPair'];
-export type PullResponse = Schemas['PullResponse'];
-export type EpochState = Pick<
-  Schemas['EpochMismatchError'],
-  'dataEpoch' | 'deletedBefore'
->;
+
+export interface EpochMismatch
+  extends Omit<Schemas['EpochMismatchError'], 'code' | 'message'> {
+  /** This device's time when the refused request started. */
+  sentAt: number;
+}
+
+export interface PullResult extends Omit<Schemas['PullResponse'], 'records'> {
+  records: SyncedRecord[];
+}
 
 export interface PushResult
-  extends Omit<Schemas['PushResponse'], 'rejectedRecords'> {
+  extends Omit<Schemas['PushResponse'], 'conflictRecords' | 'rejectedRecords'> {
+  conflictRecords: SyncedRecord[];
   rejectedRecords: Pick<Schemas['RejectedRecord'], 'type' | 'id'>[];
 }
 
@@ -36,8 +44,11 @@ export interface ApiClient {
   refreshTokens(body: Schemas['RefreshTokenRequest']): Promise<TokenPair>;
   signOut(body: Schemas['RefreshTokenRequest']): Promise<unknown>;
   push(accessToken: string, body: Schemas['PushRequest']): Promise<PushResult>;
-  pull(accessToken: string, query: PullQuery): Promise<PullResponse>;
-  deleteData(accessToken: string, query: DeletionQuery): Promise<unknown>;
+  pull(accessToken: string, query: PullQuery): Promise<PullResult>;
+  deleteData(
+    accessToken: string,
+    query: DeletionQuery,
+  ): Promise<Schemas['DeleteDataResponse']>;
   deleteAccount(accessToken: string): Promise<unknown>;
 }
 
@@ -78,7 +89,7 @@ export function createApiClient(
         params,
       }),
     deleteData: (accessToken, params) =>
-      callApi(emptyResponseSchema, {
+      callApi(deletionResponseSchema, {
         method: 'delete',
         url: '/me/data',
         accessToken,
@@ -89,7 +100,8 @@ export function createApiClient(
   };
 }
 
-/** Returns the server's epoch if `error` is an epoch mismatch. */
-export function findEpochState(error: unknown): EpochState | undefined {
-  return hasStatus(error, 409) ? epochStateSchema.parse(error.body) : undefined;
+export function findEpochMismatch(error: unknown): EpochMismatch | undefined {
+  return hasStatus(error, 409)
+    ? {...epochMismatchSchema.parse(error.body), sentAt: error.sentAt}
+    : undefined;
 }

@@ -4,6 +4,8 @@ export class ApiError extends Error {
     message: string,
     /** Null after a timeout or a network failure. */
     readonly status: number | null,
+    /** This device's time when the request started. */
+    readonly sentAt: number,
     readonly body: unknown = undefined,
     /** From the `Retry-After` header; 0 without one. */
     readonly retryAfterMs: number = 0,
@@ -11,6 +13,8 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+export class TimeoutError extends ApiError {}
 
 export function hasStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;

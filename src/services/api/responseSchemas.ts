@@ -4,19 +4,20 @@ import {syncedRecordSchema} from '../../model/sync/records';
 // apiClient.ts returns each result as its OpenAPI type, so a schema that
 // disagrees with the server's does not compile.
 
-/** Leaves out what this release cannot read, such as a newer record type. */
-const recordListSchema = z
-  .array(z.unknown())
-  .transform(items =>
-    items.flatMap(item => syncedRecordSchema.safeParse(item).data ?? []),
-  );
-
+const recordListSchema = z.array(syncedRecordSchema);
+const timeSchema = z.int().min(0);
 const cursorSchema = z.int().min(0);
 
-export const epochStateSchema = z.object({
+const epochStateSchema = z.object({
   dataEpoch: z.string(),
-  deletedBefore: z.int().min(0),
+  deletedBefore: timeSchema,
 });
+
+export const epochMismatchSchema = epochStateSchema.extend({
+  deletionAgeMs: timeSchema,
+});
+
+export const deletionResponseSchema = z.object({deletedBefore: timeSchema});
 
 export const tokenPairSchema = z.object({
   accessToken: z.string(),
@@ -35,11 +36,13 @@ export const pushResponseSchema = z.object({
   rejectedRecords: z.array(z.object({type: z.string(), id: z.string()})),
   previousCursor: cursorSchema,
   cursor: cursorSchema,
+  serverTime: timeSchema,
 });
 
 export const pullResponseSchema = z.object({
   records: recordListSchema,
   cursor: cursorSchema,
+  serverTime: timeSchema,
   hasMore: z.boolean(),
 });
 

@@ -1,6 +1,7 @@
 import type {AxiosInstance} from 'axios';
+import {PROTOCOL_VERSION} from '../../model/sync/records';
 import type {Clock} from '../../platform/clock';
-import {ApiError} from './apiError';
+import {ApiError, TimeoutError} from './apiError';
 import type {paths} from './schema.generated';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -20,6 +21,7 @@ export async function sendRequest(
   {accessToken, ...request}: ApiRequest,
 ): Promise<unknown> {
   const description = `${request.method.toUpperCase()} ${request.url}`;
+  const sentAt = clock.now();
   const controller = new AbortController();
   const cancelTimeout = clock.startTimer(
     () => controller.abort(),
@@ -28,18 +30,23 @@ export async function sendRequest(
   const {status, data, headers} = await httpClient
     .request<unknown>({
       ...request,
-      headers: accessToken ? {Authorization: `Bearer ${accessToken}`} : {},
+      headers: {
+        'Dhakir-Protocol-Version': PROTOCOL_VERSION,
+        ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
+      },
       signal: controller.signal,
       validateStatus: () => true,
     })
     .catch(() => {
-      throw new ApiError(`${description} got no response.`, null);
+      throw controller.signal.aborted
+        ? new TimeoutError(`${description} timed out.`, null, sentAt)
+        : new ApiError(`${description} got no response.`, null, sentAt);
     })
     .finally(cancelTimeout);
   if (status >= 300) {
     const retryAfterMs = (Number(headers['retry-after']) || 0) * 1000;
     const message = `${description} responded with status ${status}.`;
-    throw new ApiError(message, status, data, retryAfterMs);
+    throw new ApiError(message, status, sentAt, data, retryAfterMs);
   }
   return data;
 }

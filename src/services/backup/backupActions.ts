@@ -14,10 +14,9 @@ import {BackupError} from '../../model/backup/backupError';
 import {parseBackup} from './parseBackup';
 import {serializeBackup} from './serializeBackup';
 import {yieldToEventLoop} from './yieldToEventLoop';
-import {loadAllRecords} from '../db/backupRepository';
+import {loadAllRecords} from '../db/recordRepository';
 import type {DatabaseQueue} from '../db/databaseQueue';
-import {buildTodayGoalWrite} from '../db/dayGoalStatements';
-import {buildMerge} from '../db/recordStatements';
+import {buildImport, type ImportChoices} from './importStatements';
 import {toLocalDate} from '../../utils/dates';
 import {updateDeviceSettings} from '../settings/settingsActions';
 import {syncNow} from '../sync/syncActions';
@@ -32,6 +31,7 @@ function loadExportedRecords(queue: DatabaseQueue): Promise<SyncedRecord[]> {
     if (queue.listUnsavedChanges().length > 0) {
       throw new BackupError({code: 'unsavedTaps'});
     }
+    queue.closeSegment();
     return loadAllRecords(database);
   });
 }
@@ -94,15 +94,19 @@ export async function previewImport(
 export async function importBackup(
   services: AppServices,
   {records, preferences}: Backup,
+  choices: ImportChoices = {},
 ): Promise<void> {
   const {clock} = services.dependencies;
   await yieldToEventLoop(clock);
   await syncNow(services);
-  const now = clock.now();
-  await services.saveEdit(RECORD_TYPES, () => [
-    ...buildMerge(records, 'backup'),
-    buildTodayGoalWrite(toLocalDate(now, clock), now),
-  ]);
+  await services.saveEdit(RECORD_TYPES, database => {
+    services.databaseQueue.closeSegment();
+    return buildImport(database, records, {
+      ...choices,
+      today: services.readToday(),
+      clock,
+    });
+  });
   const {device} = services.settingsStore.getState();
   await updateDeviceSettings(
     services,

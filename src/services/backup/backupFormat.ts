@@ -1,10 +1,22 @@
 import {z} from 'zod';
 import {preferencesSchema} from '../../model/backup/backup';
-import {RECORD_TYPES} from '../db/recordTables';
+import {RECORD_TYPES} from '../../model/sync/records';
 
 export const FORMAT_MARKER = 'dhakir-backup';
 /** Increase it whenever an older release could not import the whole file. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
+
+export const TABLE_NAMES = [...RECORD_TYPES, 'tombstone'] as const;
+export type TableName = (typeof TABLE_NAMES)[number];
+
+const FORMAT_1_TABLE_NAMES: TableName[] = [
+  'setting',
+  'favourite',
+  'dayGoal',
+  'counterSession',
+  'sequenceRun',
+  'tally',
+];
 
 /** The fields that every format version has. */
 export const headerSchema = z.object({
@@ -25,7 +37,16 @@ export const backupFileSchema = headerSchema.extend({
   preferences: preferencesSchema,
   /** A `deviceId` column holds indexes into this list. */
   deviceIds: z.array(z.string()),
-  records: z.record(z.enum(RECORD_TYPES), tableSchema),
+  /** An earlier format lacks the tables that later ones added. */
+  records: z
+    .partialRecord(z.enum(TABLE_NAMES), tableSchema)
+    .superRefine((tables, context) => {
+      for (const name of FORMAT_1_TABLE_NAMES.filter(
+        required => !tables[required],
+      )) {
+        context.addIssue({code: 'custom', path: [name]});
+      }
+    }),
 });
 
 export type BackupFile = z.infer<typeof backupFileSchema>;

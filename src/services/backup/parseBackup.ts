@@ -1,21 +1,19 @@
+import type {ZodError} from 'zod';
 import type {Backup} from '../../model/backup/backup';
-import {
-  getRecordKey,
-  getTallyId,
-  syncedRecordSchema,
-  type RecordType,
-  type SyncedRecord,
-  type TallyKey,
-} from '../../model/sync/records';
+import {syncedRecordSchema, type SyncedRecord} from '../../model/sync/records';
+import {mapLatestVersions} from '../../model/sync/recordVersions';
+import {getTallyId, tallySchema} from '../../model/sync/tally';
 import type {Clock} from '../../platform/clock';
-import {RECORD_TYPES} from '../db/recordTables';
 import {BackupError} from '../../model/backup/backupError';
 import {
   backupFileSchema,
   FORMAT_MARKER,
   FORMAT_VERSION,
   headerSchema,
+  TABLE_NAMES,
   type BackupFile,
+  type BackupTable,
+  type TableName,
 } from './backupFormat';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
@@ -53,12 +51,25 @@ function parseFile(content: unknown): BackupFile {
   return result.data;
 }
 
-function parseRecord(
-  {records, deviceIds}: BackupFile,
-  type: RecordType,
+function createRowError(
+  tableName: TableName,
   rowIndex: number,
+  {issues: [{path}]}: ZodError,
+): BackupError {
+  return new BackupError({
+    code: 'invalidRecord',
+    recordType: tableName,
+    rowNumber: rowIndex + 1,
+    columnName: String(path[0] === 'data' ? path[1] : path[0]),
+  });
+}
+
+function parseRecord(
+  tableName: TableName,
+  {columns, rows}: BackupTable,
+  rowIndex: number,
+  deviceIds: string[],
 ): SyncedRecord {
-  const {columns, rows} = records[type];
   const fields = Object.fromEntries(
     columns.map((name, columnIndex) => [name, rows[rowIndex][columnIndex]]),
   );
@@ -68,41 +79,40 @@ function parseRecord(
     // Counters are matched by label, and `parseLabel` stores the NFC form.
     fields.label = fields.label.normalize('NFC');
   }
+  if (tableName === 'tally') {
+    const {data, error} = tallySchema.safeParse(fields);
+    if (error) {
+      throw createRowError(tableName, rowIndex, error);
+    }
+    fields.id = getTallyId(data);
+  }
+  const isTombstone = tableName === 'tombstone';
   // The schema removes the envelope's fields from `data`.
-  const result = syncedRecordSchema.safeParse({
-    type,
-    id: type === 'tally' ? getTallyId(fields as TallyKey) : fields.id,
+  const {data: record, error} = syncedRecordSchema.safeParse({
+    type: isTombstone ? fields.type : tableName,
+    id: fields.id,
     updatedAt: fields.updatedAt,
-    deleted: fields.deleted,
+    // Format 1 has a `deleted` column in place of the table of tombstones.
+    deleted: columns.includes('deleted') ? fields.deleted : isTombstone,
     data: fields,
   });
-  if (!result.success) {
-    const {path} = result.error.issues[0];
-    throw new BackupError({
-      code: 'invalidRecord',
-      recordType: type,
-      rowNumber: rowIndex + 1,
-      columnName: String(path[0] === 'data' ? path[1] : path[0]),
-    });
+  if (error) {
+    throw createRowError(tableName, rowIndex, error);
   }
-  return result.data;
+  return record;
 }
 
 /**
  * Validates the whole of `text`, or rejects with a `BackupError`. Of duplicate
- * records it keeps the one with the latest `updatedAt`.
+ * records it keeps the winning version.
  */
 export async function parseBackup(text: string, clock: Clock): Promise<Backup> {
   const file = parseFile(parseJson(text));
-  const recordsByKey = new Map<string, SyncedRecord>();
-  for (const type of RECORD_TYPES) {
-    for (const rowIndex of file.records[type].rows.keys()) {
-      const record = parseRecord(file, type, rowIndex);
-      const key = getRecordKey(record);
-      const duplicate = recordsByKey.get(key);
-      if (!duplicate || record.updatedAt > duplicate.updatedAt) {
-        recordsByKey.set(key, record);
-      }
+  const records: SyncedRecord[] = [];
+  for (const tableName of TABLE_NAMES) {
+    const table = file.records[tableName] ?? {columns: [], rows: []};
+    for (const rowIndex of table.rows.keys()) {
+      records.push(parseRecord(tableName, table, rowIndex, file.deviceIds));
       if ((rowIndex + 1) % ROWS_PER_CHUNK === 0) {
         await yieldToEventLoop(clock);
       }
@@ -111,6 +121,6 @@ export async function parseBackup(text: string, clock: Clock): Promise<Backup> {
   return {
     exportedAt: Date.parse(file.exportedAt),
     preferences: file.preferences,
-    records: [...recordsByKey.values()],
+    records: [...mapLatestVersions(records).values()],
   };
 }

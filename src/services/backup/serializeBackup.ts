@@ -1,6 +1,11 @@
 import type {Backup} from '../../model/backup/backup';
-import type {RecordType, SyncedRecord} from '../../model/sync/records';
-import {RECORD_TABLES, RECORD_TYPES} from '../db/recordTables';
+import {
+  filterLiveRecords,
+  listDataFields,
+  RECORD_TYPES,
+  type RecordType,
+  type SyncedRecord,
+} from '../../model/sync/records';
 import {
   FORMAT_MARKER,
   FORMAT_VERSION,
@@ -13,25 +18,21 @@ function buildTable(
   records: SyncedRecord[],
   deviceIds: string[],
 ): BackupTable {
+  // A tally's id is derived from its data.
   const envelopeColumns: (keyof SyncedRecord)[] =
-    // A tally's id is derived from its data.
-    type === 'tally'
-      ? ['updatedAt', 'deleted']
-      : ['id', 'updatedAt', 'deleted'];
-  const dataColumns = Object.keys(RECORD_TABLES[type].columnNames);
-  const rows = records
-    .filter(record => record.type === type)
-    .map(record => {
-      const data: Record<string, unknown> = record.data;
-      return [
-        ...envelopeColumns.map(name => record[name]),
-        ...dataColumns.map(name =>
-          name === 'deviceId'
-            ? deviceIds.indexOf(String(data[name]))
-            : data[name],
-        ),
-      ];
-    });
+    type === 'tally' ? ['updatedAt'] : ['id', 'updatedAt'];
+  const dataColumns = listDataFields(type);
+  const rows = filterLiveRecords(records, type).map(record => {
+    const data: Record<string, unknown> = record.data;
+    return [
+      ...envelopeColumns.map(name => record[name]),
+      ...dataColumns.map(name =>
+        name === 'deviceId'
+          ? deviceIds.indexOf(String(data[name]))
+          : data[name],
+      ),
+    ];
+  });
   return {columns: [...envelopeColumns, ...dataColumns], rows};
 }
 
@@ -43,7 +44,11 @@ export function serializeBackup({
 }: Backup): string {
   const deviceIds = [
     ...new Set(
-      records.flatMap(({data}) => ('deviceId' in data ? [data.deviceId] : [])),
+      records.flatMap(record =>
+        !record.deleted && 'deviceId' in record.data
+          ? [record.data.deviceId]
+          : [],
+      ),
     ),
   ];
   const file: BackupFile = {
@@ -52,9 +57,17 @@ export function serializeBackup({
     exportedAt: new Date(exportedAt).toISOString(),
     preferences,
     deviceIds,
-    records: Object.fromEntries(
-      RECORD_TYPES.map(type => [type, buildTable(type, records, deviceIds)]),
-    ) as BackupFile['records'],
+    records: {
+      ...Object.fromEntries(
+        RECORD_TYPES.map(type => [type, buildTable(type, records, deviceIds)]),
+      ),
+      tombstone: {
+        columns: ['type', 'id', 'updatedAt'],
+        rows: records
+          .filter(record => record.deleted)
+          .map(({type, id, updatedAt}) => [type, id, updatedAt]),
+      },
+    },
   };
   return JSON.stringify(file);
 }

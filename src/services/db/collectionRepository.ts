@@ -1,5 +1,7 @@
+import {createTombstone} from '../../model/sync/records';
 import type {Database, SqlStatement} from '../../platform/database';
 import type {LocalDate} from '../../utils/dates';
+import {loadLiveRecords} from './recordRepository';
 import {buildLocalWrite} from './recordStatements';
 
 export interface DhikrDetailData {
@@ -10,25 +12,20 @@ export interface DhikrDetailData {
 }
 
 export async function loadFavouriteIds(database: Database): Promise<string[]> {
-  const rows = await database.query<{id: string}>(
-    'SELECT id FROM favourites WHERE deleted = 0',
-  );
-  return rows.map(({id}) => id);
+  return (await loadLiveRecords(database, 'favourite')).map(({id}) => id);
 }
 
-/** Removal is a soft delete, so that it syncs to other devices. */
 export function buildFavouriteWrite(
   dhikrId: string,
   isFavourite: boolean,
   now: number,
 ): SqlStatement {
-  return buildLocalWrite({
-    type: 'favourite',
-    id: dhikrId,
-    updatedAt: now,
-    deleted: !isFavourite,
-    data: {createdAt: now},
-  });
+  const key = {type: 'favourite', id: dhikrId} as const;
+  return buildLocalWrite(
+    isFavourite
+      ? {...key, updatedAt: now, deleted: false, data: {createdAt: now}}
+      : createTombstone(key, now),
+  );
 }
 
 export async function loadDhikrDetailData(
@@ -42,7 +39,7 @@ export async function loadDhikrDetailData(
   }>(
     `SELECT
       (SELECT COALESCE(SUM(count), 0) FROM tallies
-        WHERE date = ? AND dhikr_id = ? AND deleted = 0) AS todayCount,
+        WHERE date = ? AND dhikr_id = ?) AS todayCount,
       (SELECT COALESCE(SUM(total), 0) FROM dhikr_totals
         WHERE dhikr_id = ?) AS totalCount`,
     [today, dhikrId, dhikrId],

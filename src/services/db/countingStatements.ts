@@ -1,37 +1,64 @@
 import {
   hasSameTallyKey,
   type CountingChange,
+  type ParentChange,
 } from '../../model/counter/countingChanges';
-import {getTallyId, type Tally} from '../../model/sync/records';
+import type {LiveRecord} from '../../model/sync/records';
+import {getTallyId, type Tally, type TallyKey} from '../../model/sync/tally';
 import type {SqlStatement} from '../../platform/database';
-import {buildTodayGoalWrite} from './dayGoalStatements';
-import {buildLocalWrite, buildLocalWriteAssignments} from './recordStatements';
+import {
+  buildLocalCreation,
+  buildLocalWrite,
+  buildLocalWriteAssignments,
+} from './recordStatements';
 
-// Taps are written as increments, so they add to a tally that sync changed.
+/** The tallies that taps go to until one of them leaves the device. */
+export interface Segment {
+  index: number;
+  /** The sessions and runs that are known to be stored. */
+  parentIds: ReadonlySet<string>;
+}
+
+export const NEXT_WRITE_INDEX_SQL = `(SELECT COALESCE(MAX(write_index), 0) + 1
+  FROM tallies WHERE write_index IS NOT NULL)`;
+
+/** Orders one device's tallies by their writing, the latest first. */
+export const LATEST_TALLY_ORDER_SQL =
+  'ORDER BY segment_index DESC, write_index DESC, last_tap_at DESC';
+
 const ADD_TAPS_SQL = `
   INSERT INTO tallies (id, parent_id, step_index, device_id, date, dhikr_id,
-    count, last_tap_at, updated_at)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
-  ON CONFLICT (id) DO UPDATE SET
-    count = count * (1 - deleted) + excluded.count, deleted = 0,
-    last_tap_at = excluded.last_tap_at,
-    ${buildLocalWriteAssignments('excluded.updated_at')}`;
+    segment_index, restore_index, count, last_tap_at, updated_at, changed_at,
+    write_index)
+  VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, 0, ?8, ?9, ?10, ?9, ${NEXT_WRITE_INDEX_SQL})
+  ON CONFLICT (id) DO UPDATE SET count = count + ?8, last_tap_at = ?9,
+    changed_at = ?9, write_index = excluded.write_index,
+    ${buildLocalWriteAssignments('?10')}`;
 
+// An undo leaves `changed_at`, so it does not shield a tally from a deletion.
 const REMOVE_TAP_SQL = `
   UPDATE tallies SET count = count - 1, ${buildLocalWriteAssignments('?')}
-  WHERE id = ? AND count > 0`;
+  WHERE id = (SELECT id FROM tallies
+    WHERE parent_id = ? AND step_index = ? AND device_id = ? AND date = ?
+      AND count > 0
+    ${LATEST_TALLY_ORDER_SQL} LIMIT 1)`;
 
-/** Adds `tally.count` to the stored tally, creating it if needed. */
-function buildTallyIncrement(tally: Tally, now: number): SqlStatement {
+function listKeyValues(key: TallyKey): (string | number)[] {
+  return [key.parentId, key.stepIndex, key.deviceId, key.date];
+}
+
+function buildTallyIncrement(
+  tally: Tally,
+  segmentIndex: number,
+  now: number,
+): SqlStatement {
   return {
     sql: ADD_TAPS_SQL,
     params: [
-      getTallyId(tally),
-      tally.parentId,
-      tally.stepIndex,
-      tally.deviceId,
-      tally.date,
+      getTallyId({...tally, segmentIndex}),
+      ...listKeyValues(tally),
       tally.dhikrId,
+      segmentIndex,
       tally.count,
       tally.lastTapAt,
       now,
@@ -39,29 +66,46 @@ function buildTallyIncrement(tally: Tally, now: number): SqlStatement {
   };
 }
 
+function toParentRecord(change: ParentChange, now: number): LiveRecord {
+  const envelope = {updatedAt: now, deleted: false} as const;
+  if (change.kind === 'saveSession') {
+    const {id, ...data} = change.session;
+    return {...envelope, type: 'counterSession', id, data};
+  }
+  const {id, ...data} = change.run;
+  return {...envelope, type: 'sequenceRun', id, data};
+}
+
 function buildChangeStatements(
   change: CountingChange,
+  segment: Segment,
   now: number,
 ): SqlStatement[] {
-  const envelope = {updatedAt: now, deleted: false};
   switch (change.kind) {
-    case 'addTaps':
-      return [
-        buildTallyIncrement(change.tally, now),
-        buildTodayGoalWrite(change.tally.date, now),
-      ];
+    case 'addTaps': {
+      const increment = buildTallyIncrement(change.tally, segment.index, now);
+      // A deletion closes the segment, and can have removed the tap's parent.
+      return segment.parentIds.has(change.tally.parentId)
+        ? [increment]
+        : [buildLocalCreation(toParentRecord(change.parent, now)), increment];
+    }
     case 'removeTap':
       return [
-        {sql: REMOVE_TAP_SQL, params: [now, getTallyId(change.tallyKey)]},
+        {sql: REMOVE_TAP_SQL, params: [now, ...listKeyValues(change.tallyKey)]},
       ];
-    case 'saveSession': {
-      const {id, ...data} = change.session;
-      return [buildLocalWrite({...envelope, type: 'counterSession', id, data})];
-    }
-    case 'saveRun': {
-      const {id, ...data} = change.run;
-      return [buildLocalWrite({...envelope, type: 'sequenceRun', id, data})];
-    }
+    case 'saveSession':
+    case 'saveRun':
+      return [buildLocalWrite(toParentRecord(change, now))];
+    case 'saveTarget':
+      return [
+        buildLocalWrite({
+          type: 'counterTarget',
+          id: change.dhikrId,
+          updatedAt: now,
+          deleted: false,
+          data: {target: change.target},
+        }),
+      ];
     case 'skipStep':
     case 'restoreStep':
       return [
@@ -89,7 +133,7 @@ function combineAdjacentTaps(
     ) {
       const count = previous.tally.count + change.tally.count;
       combined[combined.length - 1] = {
-        kind: 'addTaps',
+        ...change,
         tally: {...change.tally, count},
       };
     } else {
@@ -101,9 +145,10 @@ function combineAdjacentTaps(
 
 export function buildCountingStatements(
   changes: readonly CountingChange[],
+  segment: Segment,
   now: number,
 ): SqlStatement[] {
   return combineAdjacentTaps(changes).flatMap(change =>
-    buildChangeStatements(change, now),
+    buildChangeStatements(change, segment, now),
   );
 }

@@ -1,7 +1,7 @@
 import type {CountingChange} from '../../model/counter/countingChanges';
 import type {CancelTimer, Clock} from '../../platform/clock';
 import type {Database} from '../../platform/database';
-import {buildCountingStatements} from './countingStatements';
+import {createCountingWriter} from './countingWriter';
 
 export const WRITE_RETRY_DELAY_MS = 1000;
 
@@ -22,6 +22,11 @@ export interface DatabaseQueue {
   listUnsavedChanges(): readonly CountingChange[];
   /** Call only inside a task, when no write is in flight. */
   discardUnsavedChanges(): void;
+  /**
+   * Makes the next tap start a new tally. Call it inside any task that sends,
+   * deletes or replaces tallies.
+   */
+  closeSegment(): void;
   /** Stops retrying. */
   dispose(): void;
 }
@@ -36,6 +41,7 @@ export function createDatabaseQueue(
   clock: Clock,
   {onWriteSuccess, onWriteFailure}: WriteListeners,
 ): DatabaseQueue {
+  const {writeChanges, closeSegment} = createCountingWriter(database, clock);
   let lastTask: Promise<unknown> = Promise.resolve();
   let unsavedChanges: CountingChange[] = [];
   let isWriteQueued = false;
@@ -51,7 +57,7 @@ export function createDatabaseQueue(
   async function writeUnsavedChanges(): Promise<CountingChange[]> {
     isWriteQueued = false;
     const changes = [...unsavedChanges];
-    await database.executeBatch(buildCountingStatements(changes, clock.now()));
+    await writeChanges(changes);
     unsavedChanges = unsavedChanges.slice(changes.length);
     return changes;
   }
@@ -71,6 +77,7 @@ export function createDatabaseQueue(
 
   return {
     runTask,
+    closeSegment,
     enqueueChanges: changes => {
       unsavedChanges.push(...changes);
       queueWrite();

@@ -1,67 +1,37 @@
 import type {SqlStatement} from '../../platform/database';
-import {
-  buildRequeue,
-  buildStatusCondition,
-  TABLE_NAMES,
-} from './syncStatements';
+import {RECORD_TABLES} from './recordTables';
 
 const CACHE_TABLE_NAMES = ['daily_totals', 'dhikr_totals', 'parent_totals'];
-const PARENT_TABLE_NAMES = ['counter_sessions', 'sequence_runs'];
-const CHILDLESS_TABLE_NAMES = TABLE_NAMES.filter(
-  tableName => !PARENT_TABLE_NAMES.includes(tableName),
-);
-const UNCONFIRMED_SQL = buildStatusCondition('unconfirmed');
-const HAS_TALLY_SQL = 'id IN (SELECT parent_id FROM tallies)';
+const IS_UNUSED_SQL = `id NOT IN (SELECT parent_id FROM tallies WHERE deleted = 0)`;
+
+/** Each table with what it must also satisfy; tallies go before their parents. */
+const REMOTE_DELETION_CONDITIONS = {
+  json_records: '1',
+  day_goals: '1',
+  tallies: "(deleted = 0 OR sync_status = 'synced')",
+  counter_sessions: IS_UNUSED_SQL,
+  sequence_runs: IS_UNUSED_SQL,
+};
 
 export function buildRecordWipe(): SqlStatement[] {
-  return [...TABLE_NAMES, ...CACHE_TABLE_NAMES].map(tableName => ({
-    sql: `DELETE FROM ${tableName}`,
+  const tableNames = RECORD_TABLES.map(({name}) => name);
+  return [...tableNames, ...CACHE_TABLE_NAMES].map(name => ({
+    sql: `DELETE FROM ${name}`,
   }));
 }
 
-/** Queues what the device holds for upload to a new epoch. */
-export function buildEpochRequeue(): SqlStatement[] {
-  return buildRequeue("sync_status IN ('synced', 'failed')");
-}
-
 /**
- * Applies another device's deletion: removes what was not changed after
- * `cutoff`, except the parents of the remaining tallies.
- *
- * Only the server knows whether a synced row survived, so it stays as
- * `unconfirmed` until the next pull ends. Were it removed now, a tap before
- * that pull would restart its tally at 1 and overwrite the server's count.
+ * Applies another device's deletion, made at `cutoff` by this device's clock.
+ * It removes the synced rows, of which the next pull returns those that
+ * survived, and the older pending ones. It keeps pending tombstones of tallies,
+ * and the parents of the remaining tallies.
  */
 export function buildRemoteDeletion(cutoff: number): SqlStatement[] {
-  return [
-    ...CHILDLESS_TABLE_NAMES.map(tableName => ({
-      sql: `DELETE FROM ${tableName} WHERE updated_at <= ?`,
+  return Object.entries(REMOTE_DELETION_CONDITIONS).map(
+    ([name, conditionSql]) => ({
+      sql: `DELETE FROM ${name}
+      WHERE (sync_status = 'synced' OR changed_at < ?) AND ${conditionSql}`,
       params: [cutoff],
-    })),
-    ...PARENT_TABLE_NAMES.map(tableName => ({
-      sql: `DELETE FROM ${tableName}
-        WHERE updated_at <= ? AND NOT ${HAS_TALLY_SQL}`,
-      params: [cutoff],
-    })),
-    ...TABLE_NAMES.map(tableName => ({
-      sql: `UPDATE ${tableName} SET sync_status = 'unconfirmed'
-        WHERE sync_status = 'synced'`,
-    })),
-  ];
-}
-
-/** Removes the rows that a whole pull did not confirm, except parents in use. */
-export function buildUnconfirmedRemoval(): SqlStatement[] {
-  const buildRemoval = (tableName: string): SqlStatement => ({
-    sql: `DELETE FROM ${tableName} WHERE ${UNCONFIRMED_SQL}`,
-  });
-  return [
-    ...CHILDLESS_TABLE_NAMES.map(buildRemoval),
-    ...PARENT_TABLE_NAMES.map(tableName => ({
-      sql: `UPDATE ${tableName} SET sync_status = 'pending'
-        WHERE ${UNCONFIRMED_SQL} AND EXISTS (
-          SELECT 1 FROM tallies WHERE parent_id = ${tableName}.id)`,
-    })),
-    ...PARENT_TABLE_NAMES.map(buildRemoval),
-  ];
+    }),
+  );
 }

@@ -11,16 +11,15 @@ import {listDataColumns} from './recordTables';
 /** Includes the tallies whose session or run is absent or deleted. */
 export async function loadDayRecords(
   database: Database,
-  today: LocalDate,
   date: LocalDate,
 ): Promise<DayRecords> {
-  const [day] = await loadConsecutiveDays(database, today, date, date);
+  const [day] = await loadConsecutiveDays(database, date, date);
   const stepTotals = await database.query<StepTotal>(
     `SELECT parent_id AS parentId, step_index AS stepIndex,
         tally.dhikr_id AS dhikrId, label, SUM(count) AS count
       FROM tallies tally
       LEFT JOIN counter_sessions session ON session.id = parent_id
-      WHERE date = ? AND tally.deleted = 0 AND tally.count > 0
+      WHERE date = ? AND tally.count > 0
       GROUP BY parent_id, step_index
       ORDER BY MAX(last_tap_at), MIN(tally.rowid)`,
     [date],
@@ -30,16 +29,18 @@ export async function loadDayRecords(
         (SELECT MAX(last_tap_at) FROM tallies
           WHERE parent_id = sequence_runs.id) AS lastTapAt
       FROM sequence_runs
-      WHERE id IN (SELECT parent_id FROM tallies WHERE date = ?)`,
+      WHERE deleted = 0 AND id IN (SELECT parent_id FROM tallies WHERE date = ?)`,
     [date],
   );
   return {...day, stepTotals, runs};
 }
 
-/** Returns the labels of open and closed sessions, the newest first. */
+/** Returns the labels of the sessions that are open or have counts, newest first. */
 export async function loadLabels(database: Database): Promise<string[]> {
   const rows = await database.query<{label: string}>(
-    `SELECT label FROM counter_sessions WHERE label IS NOT NULL AND deleted = 0
+    `SELECT label FROM counter_sessions WHERE label IS NOT NULL
+        AND (status = 'open'
+          OR (SELECT total FROM parent_totals WHERE parent_id = id) > 0)
       GROUP BY label ORDER BY MAX(started_at) DESC`,
   );
   return rows.map(row => row.label);

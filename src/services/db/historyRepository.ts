@@ -12,6 +12,9 @@ import {COUNTED_DAYS_SQL, loadConsecutiveDays} from './dailyTotalRepository';
 
 export const DAY_PAGE_SIZE = 20;
 
+/** Sorts after any YYYY-MM-DD text. */
+const AFTER_EVERY_DATE = 'z';
+
 const GOAL_DAYS_SQL = `${COUNTED_DAYS_SQL} WHERE date <= ?1 AND total >= goal`;
 
 // One text value loads much faster than a row per day or a window function.
@@ -46,12 +49,7 @@ export async function loadHistoryOverview(
     return null;
   }
   const startDate = addDays(today, 1 - RECENT_DAY_COUNT);
-  const recentDays = await loadConsecutiveDays(
-    database,
-    today,
-    startDate,
-    today,
-  );
+  const recentDays = await loadConsecutiveDays(database, startDate, today);
   return {
     ...insights,
     recentDays,
@@ -61,11 +59,13 @@ export async function loadHistoryOverview(
 
 const AFTER_PRAYER_IDS_SQL = `('${AFTER_PRAYER_ROUTINE_IDS.join("', '")}')`;
 
-/** Returns up to `limit` days with counts, descending from `endDate`. */
+/**
+ * Returns up to `limit` days with counts, descending from before `nextDate`, or
+ * from the latest. Travel or a wrong clock can have put that one after today.
+ */
 export function loadDaySummaries(
   database: Database,
-  today: LocalDate,
-  endDate: LocalDate,
+  nextDate: LocalDate | null,
   limit = DAY_PAGE_SIZE,
 ): Promise<DaySummary[]> {
   return database.query<DaySummary>(
@@ -77,12 +77,12 @@ export function loadDaySummaries(
         COUNT(DISTINCT CASE WHEN run.id IS NULL
           THEN COALESCE(tally.dhikr_id, ':' || label, '') END) AS counterCount
       FROM (SELECT date, total, goal FROM ${COUNTED_DAYS_SQL}
-        WHERE date <= ?2 ORDER BY date DESC LIMIT ?3) day
+        WHERE date < ? ORDER BY date DESC LIMIT ?) day
       CROSS JOIN tallies tally ON tally.date = day.date
       LEFT JOIN sequence_runs run ON run.id = tally.parent_id
       LEFT JOIN counter_sessions session ON session.id = tally.parent_id
-      WHERE tally.deleted = 0 AND tally.count > 0
+      WHERE tally.count > 0
       GROUP BY day.date ORDER BY day.date DESC`,
-    [today, endDate, limit],
+    [nextDate ?? AFTER_EVERY_DATE, limit],
   );
 }

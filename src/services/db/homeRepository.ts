@@ -3,8 +3,9 @@ import type {CountingRecords} from '../../model/counter/countingChanges';
 import type {DailyTotal} from '../../model/goal/progress';
 import type {Database} from '../../platform/database';
 import {addDays, type LocalDate} from '../../utils/dates';
-import {loadCounterRecords, loadLastUsedCounterKey} from './counterRepository';
+import {loadCounterRecords} from './counterRepository';
 import {loadDailyTotals} from './dailyTotalRepository';
+import {loadLatestTap} from './latestTapRepository';
 import {loadCurrentRunRecords} from './runRepository';
 
 export interface HomeData {
@@ -18,12 +19,12 @@ export async function loadHomeData(
   database: Database,
   deviceId: string,
   today: LocalDate,
+  now: number,
 ): Promise<HomeData> {
-  const key = await loadLastUsedCounterKey(database);
+  const key = await loadLatestTap(database, {now, includesUndoneTaps: false});
   return {
     previousDays: await loadDailyTotals(
       database,
-      today,
       addDays(today, -6),
       addDays(today, -1),
     ),

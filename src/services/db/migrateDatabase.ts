@@ -1,9 +1,10 @@
 import type {Database} from '../../platform/database';
 import {INITIAL_SCHEMA} from './migrations/001-initialSchema';
 import {SKIPPED_STEPS} from './migrations/002-skippedSteps';
+import {FINAL_TALLIES} from './migrations/003-finalTallies';
 
 /** Entry N upgrades `user_version` N to N + 1. Released entries never change. */
-const MIGRATIONS: string[][] = [INITIAL_SCHEMA, SKIPPED_STEPS];
+const MIGRATIONS: string[][] = [INITIAL_SCHEMA, SKIPPED_STEPS, FINAL_TALLIES];
 
 /** Applies each missing migration and its version number in one transaction. */
 export async function migrateDatabase(database: Database): Promise<void> {

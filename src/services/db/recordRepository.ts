@@ -1,28 +1,94 @@
-import type {RecordType, SyncedRecord} from '../../model/sync/records';
+import {
+  filterLiveRecords,
+  type LiveRecord,
+  type RecordType,
+  type SyncedRecord,
+} from '../../model/sync/records';
 import type {Database, SqlValue} from '../../platform/database';
-import {listDataColumns, RECORD_TABLES} from './recordTables';
+import {
+  getRecordTable,
+  JSON_TABLE,
+  RECORD_TABLES,
+  type RecordTable,
+} from './recordTables';
 
-interface RecordRow extends Record<string, SqlValue> {
+export interface RecordRow extends Record<string, SqlValue> {
   id: string;
-  updatedAt: number;
+  updated_at: number;
   deleted: number;
+  imported_at: number | null;
 }
 
-/** Reads the rows of `type` that `clauseSql` (WHERE, ORDER BY, LIMIT) selects. */
-export async function selectRecords(
+/** Reads the rows that `clauseSql` (WHERE, ORDER BY, LIMIT) selects. */
+export function selectRows(
   database: Database,
-  type: RecordType,
+  {name, columnNames}: RecordTable,
   clauseSql: string,
   params: SqlValue[] = [],
-): Promise<SyncedRecord[]> {
-  const rows = await database.query<RecordRow>(
-    `SELECT id, updated_at AS updatedAt, deleted, ${listDataColumns(type)}
-      FROM ${RECORD_TABLES[type].tableName} ${clauseSql}`,
+): Promise<RecordRow[]> {
+  return database.query<RecordRow>(
+    `SELECT id, updated_at, deleted, imported_at, ${columnNames.join(', ')}
+      FROM ${name} ${clauseSql}`,
     params,
   );
-  return rows.map(({id, updatedAt, deleted, ...fields}) => {
-    const data =
-      type === 'setting' ? {value: JSON.parse(String(fields.value))} : fields;
-    return {type, id, updatedAt, deleted: deleted === 1, data} as SyncedRecord;
-  });
+}
+
+export function parseRow(table: RecordTable, row: RecordRow): SyncedRecord {
+  const {type, id} = table.parseRowId(row.id);
+  const updatedAt = row.updated_at;
+  const record = row.deleted
+    ? {type, id, updatedAt, deleted: true}
+    : {type, id, updatedAt, deleted: false, data: table.parseData(row)};
+  return record as SyncedRecord;
+}
+
+/** Includes tombstones. `conditionSql` can name the columns of `type`'s table. */
+export async function loadRecords(
+  database: Database,
+  type: RecordType,
+  conditionSql = '1',
+  params: SqlValue[] = [],
+): Promise<SyncedRecord[]> {
+  const table = getRecordTable(type);
+  const typeSql = table === JSON_TABLE ? `id GLOB '${type}/*'` : '1';
+  const clauseSql = `WHERE ${typeSql} AND (${conditionSql})`;
+  const rows = await selectRows(database, table, clauseSql, params);
+  return rows.map(row => parseRow(table, row));
+}
+
+export async function loadLiveRecords<Type extends RecordType>(
+  database: Database,
+  type: Type,
+  conditionSql?: string,
+  params?: SqlValue[],
+): Promise<LiveRecord<Type>[]> {
+  return filterLiveRecords(
+    await loadRecords(database, type, conditionSql, params),
+    type,
+  );
+}
+
+/** Includes tombstones. The records are in id order, which imports fastest. */
+export async function loadAllRecords(
+  database: Database,
+): Promise<SyncedRecord[]> {
+  const recordLists = await Promise.all(
+    RECORD_TABLES.map(async table =>
+      (
+        await selectRows(database, table, 'ORDER BY id')
+      ).map(row => parseRow(table, row)),
+    ),
+  );
+  return recordLists.flat();
+}
+
+/** Tombstones do not count. */
+export async function hasRecords(database: Database): Promise<boolean> {
+  const selectsSql = RECORD_TABLES.map(
+    ({name}) => `SELECT 1 FROM ${name} WHERE deleted = 0`,
+  );
+  const rows = await database.query(
+    `${selectsSql.join(' UNION ALL ')} LIMIT 1`,
+  );
+  return rows.length > 0;
 }

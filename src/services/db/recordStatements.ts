@@ -1,7 +1,8 @@
-import type {RecordType, SyncedRecord} from '../../model/sync/records';
+import {MAX_TIMESTAMP} from '../../model/limits';
+import type {SyncedRecord} from '../../model/sync/records';
 import type {SqlStatement, SqlValue} from '../../platform/database';
 import {splitIntoChunks} from '../../utils/arrays';
-import {RECORD_TABLES, RECORD_TYPES} from './recordTables';
+import {getRecordTable, RECORD_TABLES, type RecordTable} from './recordTables';
 
 const MAX_PARAMETER_COUNT = 999;
 
@@ -10,64 +11,109 @@ const MAX_PARAMETER_COUNT = 999;
  * current time; `updated_at` also advances when the clock went backwards.
  */
 export function buildLocalWriteAssignments(nowSql: string): string {
-  return `updated_at = MAX(${nowSql}, updated_at + 1), sync_status = 'pending'`;
+  return `sync_status = 'pending',
+    updated_at = MIN(MAX(${nowSql}, updated_at + 1), ${MAX_TIMESTAMP})`;
 }
 
-function listRowValues({type, id, data, ...record}: SyncedRecord): SqlValue[] {
-  const fields: Record<string, unknown> = data;
-  const dataValues = Object.keys(RECORD_TABLES[type].columnNames).map(
-    fieldName =>
-      type === 'setting'
-        ? JSON.stringify(fields[fieldName])
-        : (fields[fieldName] as SqlValue),
-  );
-  return [id, record.updatedAt, record.deleted ? 1 : 0, ...dataValues];
-}
-
-/** `conflictSql` completes the assignments that apply to an existing row. */
-function buildUpserts(
-  type: RecordType,
-  records: SyncedRecord[],
-  syncStatus: 'pending' | 'synced',
-  conflictSql: string,
+/** Builds one statement for each chunk of `records` that share a table. */
+export function buildChunkStatements(
+  records: readonly SyncedRecord[],
+  listParams: (record: SyncedRecord, table: RecordTable) => SqlValue[],
+  buildSql: (rowsSql: string[], table: RecordTable) => string,
 ): SqlStatement[] {
-  const {tableName, columnNames} = RECORD_TABLES[type];
-  const replacedColumns = ['deleted', ...Object.values(columnNames)];
-  const boundColumns = ['id', 'updated_at', ...replacedColumns];
-  const rowSql = `(${boundColumns.map(() => '?').join(', ')}, '${syncStatus}')`;
-  const assignments = replacedColumns.map(name => `${name} = excluded.${name}`);
-  const chunkSize = Math.floor(MAX_PARAMETER_COUNT / boundColumns.length);
-  return splitIntoChunks(records, chunkSize).map(chunk => ({
-    sql: `INSERT INTO ${tableName} (${boundColumns.join(', ')}, sync_status)
-      VALUES ${chunk.map(() => rowSql).join(', ')}
-      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}, ${conflictSql}`,
-    params: chunk.flatMap(listRowValues),
-  }));
+  return RECORD_TABLES.flatMap(table => {
+    const rows = records
+      .filter(record => getRecordTable(record.type) === table)
+      .map(record => listParams(record, table));
+    const rowSql = rows[0]?.map(() => '?').join(', ');
+    const chunkSize = Math.floor(MAX_PARAMETER_COUNT / (rows[0]?.length ?? 1));
+    return splitIntoChunks(rows, chunkSize).map(chunk => ({
+      sql: buildSql(
+        chunk.map(() => rowSql),
+        table,
+      ),
+      params: chunk.flat(),
+    }));
+  });
 }
 
-/** Writes `record` as a change made on this device at `record.updatedAt`. */
-export function buildLocalWrite(record: SyncedRecord): SqlStatement {
-  const conflictSql = buildLocalWriteAssignments('excluded.updated_at');
-  return buildUpserts(record.type, [record], 'pending', conflictSql)[0];
+function buildInserts(
+  records: readonly SyncedRecord[],
+  syncStatus: 'pending' | 'synced',
+  now: number,
+  buildConflictSql: (table: RecordTable) => string,
+): SqlStatement[] {
+  return buildChunkStatements(
+    records,
+    (record, table) => [
+      table.getRowId(record),
+      record.updatedAt,
+      now,
+      Number(record.deleted),
+      ...(record.deleted
+        ? table.columnNames.map(() => null)
+        : table.listValues(record.data)),
+    ],
+    (rowsSql, table) => `INSERT INTO ${table.name} (sync_status, id, updated_at,
+        changed_at, deleted, ${table.columnNames.join(', ')})
+      VALUES ${rowsSql.map(sql => `('${syncStatus}', ${sql})`).join(', ')}
+      ON CONFLICT (id) ${buildConflictSql(table)}`,
+  );
+}
+
+function buildReplacementSql({columnNames}: RecordTable): string {
+  const assignments = ['deleted', ...columnNames].map(
+    name => `${name} = excluded.${name}`,
+  );
+  return `DO UPDATE SET ${assignments.join(', ')}, imported_at = NULL`;
 }
 
 /**
- * Merges `records` by `updatedAt`: the later one wins. A server copy also wins
- * a tie and needs no upload; a backup's copy loses a tie and becomes pending.
+ * Writes `record` as an edit made on this device at `record.updatedAt`. It wins
+ * over any stored version except a final one.
+ */
+export function buildLocalWrite(record: SyncedRecord): SqlStatement {
+  const [statement] = buildInserts(
+    [record],
+    'pending',
+    record.updatedAt,
+    table => `${buildReplacementSql(table)}, changed_at = excluded.changed_at,
+      ${buildLocalWriteAssignments('excluded.updated_at')}
+      WHERE (${table.buildFinalSql('excluded')}) >= (${table.buildFinalSql(
+      table.name,
+    )})`,
+  );
+  return statement;
+}
+
+/** Like `buildLocalWrite`, but leaves a stored version as it is. */
+export function buildLocalCreation(record: SyncedRecord): SqlStatement {
+  return buildInserts(
+    [record],
+    'pending',
+    record.updatedAt,
+    () => 'DO NOTHING',
+  )[0];
+}
+
+/**
+ * Merges `records` in the order of `isLaterVersion`. The server's copy needs no
+ * upload, and also wins a tie with a row that needs none.
  */
 export function buildMerge(
-  records: SyncedRecord[],
-  origin: 'server' | 'backup',
+  records: readonly SyncedRecord[],
+  origin: 'server' | 'device',
+  now: number,
 ): SqlStatement[] {
-  const conflictSql = `updated_at = excluded.updated_at,
-    sync_status = excluded.sync_status
-    WHERE excluded.updated_at ${origin === 'server' ? '>=' : '>'} updated_at`;
-  return RECORD_TYPES.flatMap(type =>
-    buildUpserts(
-      type,
-      records.filter(record => record.type === type),
-      origin === 'server' ? 'synced' : 'pending',
-      conflictSql,
-    ),
+  const isFromServer = origin === 'server';
+  const tieSql = isFromServer ? "sync_status = 'synced'" : '0';
+  return buildInserts(
+    records,
+    isFromServer ? 'synced' : 'pending',
+    now,
+    table => `${buildReplacementSql(table)}, updated_at = excluded.updated_at,
+      sync_status = excluded.sync_status
+      WHERE (${table.buildFinalSql('excluded')}, excluded.updated_at, ${tieSql})
+        > (${table.buildFinalSql(table.name)}, updated_at, 0)`,
   );
 }

@@ -6,6 +6,7 @@ import {
 import type {SequenceRun, Tally} from '../../model/sync/records';
 import type {Database} from '../../platform/database';
 import type {LocalDate} from '../../utils/dates';
+import {LATEST_TALLY_ORDER_SQL} from './countingStatements';
 import {listDataColumns} from './recordTables';
 
 const CURRENT_RUN_IDS_SQL = `(
@@ -28,7 +29,8 @@ export async function loadCurrentRunRecords(
   );
   const tallies = await database.query<Tally>(
     `SELECT ${listDataColumns('tally')} FROM tallies
-      WHERE deleted = 0 AND parent_id IN ${CURRENT_RUN_IDS_SQL}`,
+      WHERE parent_id IN ${CURRENT_RUN_IDS_SQL}
+      ${LATEST_TALLY_ORDER_SQL}`,
     params,
   );
   const skippedSteps = await database.query<SkippedStep>(
@@ -36,5 +38,5 @@ export async function loadCurrentRunRecords(
       WHERE run_id IN ${CURRENT_RUN_IDS_SQL}`,
     params,
   );
-  return {...EMPTY_RECORDS, runs, tallies, skippedSteps};
+  return {...EMPTY_RECORDS, runs, tallies: tallies.reverse(), skippedSteps};
 }

@@ -6,11 +6,13 @@ import {
 import type {SyncStatusInput} from '../../model/sync/syncStatus';
 import type {Database, SqlStatement} from '../../platform/database';
 import {buildMetadataWrite, loadMetadata} from './metadataRepository';
-import {selectRecords} from './recordRepository';
-import {RECORD_TYPES} from './recordTables';
-import {buildStatusCondition, TABLE_NAMES} from './syncStatements';
+import {parseRow, selectRows} from './recordRepository';
+import {RECORD_TABLES} from './recordTables';
+import {buildStatusCondition} from './syncStatements';
 
 const METADATA_KEY = 'sync';
+
+export type PendingRecord = SyncedRecord & {importAgeMs?: number};
 
 export async function loadSyncMetadata(
   database: Database,
@@ -27,19 +29,27 @@ export function buildSyncMetadataWrite(metadata: SyncMetadata): SqlStatement {
 export async function loadPendingRecords(
   database: Database,
   limit: number,
-): Promise<SyncedRecord[]> {
-  const records: SyncedRecord[] = [];
-  for (const type of RECORD_TYPES) {
+  now: number,
+): Promise<PendingRecord[]> {
+  const records: PendingRecord[] = [];
+  for (const table of RECORD_TABLES) {
     const clauseSql = `WHERE ${buildStatusCondition('pending')}
       LIMIT ${limit - records.length}`;
-    records.push(...(await selectRecords(database, type, clauseSql)));
+    for (const row of await selectRows(database, table, clauseSql)) {
+      const record: PendingRecord = parseRow(table, row);
+      if (row.imported_at !== null) {
+        record.importAgeMs = Math.max(0, now - row.imported_at);
+      }
+      records.push(record);
+    }
   }
   return records;
 }
 
 function buildUnion(columnSql: string, conditionSql: string): string {
-  return TABLE_NAMES.map(
-    name => `SELECT ${columnSql} AS value FROM ${name} WHERE ${conditionSql}`,
+  return RECORD_TABLES.map(
+    ({name}) =>
+      `SELECT ${columnSql} AS value FROM ${name} WHERE ${conditionSql}`,
   ).join(' UNION ALL ');
 }
 
@@ -56,22 +66,4 @@ export async function loadUploadStatus(
     hasPendingRecords: row.hasPending === 1,
     failedRecordCount: row.failed,
   };
-}
-
-/** Returns null when the device holds no record. */
-export async function loadLatestUpdatedAt(
-  database: Database,
-): Promise<number | null> {
-  const [row] = await database.query<{latest: number | null}>(
-    `SELECT MAX(value) AS latest FROM (${buildUnion('MAX(updated_at)', '1')})`,
-  );
-  return row.latest;
-}
-
-export async function hasUnconfirmedRecords(
-  database: Database,
-): Promise<boolean> {
-  const unionSql = buildUnion('1', buildStatusCondition('unconfirmed'));
-  const rows = await database.query(`${unionSql} LIMIT 1`);
-  return rows.length > 0;
 }

@@ -1,61 +1,25 @@
 import type {SyncedRecord} from '../../model/sync/records';
 import type {SqlStatement} from '../../platform/database';
-import {splitIntoChunks} from '../../utils/arrays';
-import {buildMerge} from './recordStatements';
-import {RECORD_TABLES, RECORD_TYPES} from './recordTables';
-
-export const TABLE_NAMES = RECORD_TYPES.map(
-  type => RECORD_TABLES[type].tableName,
-);
-
-/** Two parameters each stay within SQLite's limit of 999. */
-const VERSIONS_PER_STATEMENT = 499;
+import {buildChunkStatements} from './recordStatements';
+import {RECORD_TABLES} from './recordTables';
 
 /** SQLite uses the partial index only if the query repeats its condition. */
-export function buildStatusCondition(
-  status: 'pending' | 'failed' | 'unconfirmed',
-): string {
+export function buildStatusCondition(status: 'pending' | 'failed'): string {
   return `sync_status != 'synced' AND sync_status = '${status}'`;
 }
 
-/** Applies a statement to the rows that have not changed since `records`. */
-function buildVersionStatements(
+/** Updates the rows that have not changed since `records` were read. */
+function buildVersionUpdate(
   records: SyncedRecord[],
-  buildActionSql: (tableName: string) => string,
+  assignmentsSql: string,
 ): SqlStatement[] {
-  return RECORD_TYPES.flatMap(type =>
-    splitIntoChunks(
-      records.filter(record => record.type === type),
-      VERSIONS_PER_STATEMENT,
-    ).map(chunk => ({
-      sql: `${buildActionSql(RECORD_TABLES[type].tableName)}
-        WHERE (id, updated_at) IN (SELECT column1, column2
-          FROM (VALUES ${chunk.map(() => '(?, ?)').join(', ')}))`,
-      params: chunk.flatMap(({id, updatedAt}) => [id, updatedAt]),
-    })),
-  );
-}
-
-function buildStatusUpdate(
-  records: SyncedRecord[],
-  status: 'synced' | 'failed',
-): SqlStatement[] {
-  return buildVersionStatements(
+  return buildChunkStatements(
     records,
-    tableName => `UPDATE ${tableName} SET sync_status = '${status}'`,
+    (record, table) => [table.getRowId(record), record.updatedAt],
+    (rowsSql, {name}) => `UPDATE ${name} SET ${assignmentsSql}
+      WHERE (id, updated_at) IN (SELECT column1, column2
+        FROM (VALUES (${rowsSql.join('), (')})))`,
   );
-}
-
-/** Removes the deleted ones of `records`, which the server has. */
-function buildPurge(records: SyncedRecord[]): SqlStatement[] {
-  return buildVersionStatements(
-    records.filter(record => record.deleted),
-    tableName => `DELETE FROM ${tableName}`,
-  );
-}
-
-export function buildServerMerge(records: SyncedRecord[]): SqlStatement[] {
-  return [...buildMerge(records, 'server'), ...buildPurge(records)];
 }
 
 /** A record that changed during its push stays pending. */
@@ -64,30 +28,52 @@ export function buildAcknowledgement(
   rejectedRecords: SyncedRecord[],
 ): SqlStatement[] {
   return [
-    ...buildStatusUpdate(acceptedRecords, 'synced'),
-    ...buildPurge(acceptedRecords),
-    ...buildStatusUpdate(rejectedRecords, 'failed'),
+    ...buildVersionUpdate(
+      acceptedRecords,
+      "sync_status = 'synced', imported_at = NULL",
+    ),
+    ...buildVersionUpdate(rejectedRecords, "sync_status = 'failed'"),
   ];
 }
 
-/** Marks the rows that match `conditionSql`, in every table, as pending. */
-export function buildRequeue(conditionSql: string): SqlStatement[] {
-  return TABLE_NAMES.map(tableName => ({
-    sql: `UPDATE ${tableName} SET sync_status = 'pending' WHERE ${conditionSql}`,
-  }));
+function buildUpdateOfEveryTable(clausesSql: string): SqlStatement[] {
+  return RECORD_TABLES.map(({name}) => ({sql: `UPDATE ${name} ${clausesSql}`}));
 }
 
 export function buildFailedRecordRequeue(): SqlStatement[] {
-  return buildRequeue(buildStatusCondition('failed'));
+  return buildUpdateOfEveryTable(
+    `SET sync_status = 'pending' WHERE ${buildStatusCondition('failed')}`,
+  );
 }
 
-/**
- * Queues the whole history for an account that the device joins. Its day goals
- * are backdated, so that they cannot replace those behind the account's streak.
- */
-export function buildAccountJoin(): SqlStatement[] {
-  return [
-    ...buildRequeue("sync_status != 'pending'"),
-    {sql: 'UPDATE day_goals SET updated_at = 0'},
-  ];
+/** Queues what the device holds for upload to a new epoch. */
+export function buildEpochRequeue(): SqlStatement[] {
+  return buildUpdateOfEveryTable(
+    "SET sync_status = 'pending' WHERE sync_status != 'pending'",
+  );
+}
+
+/** Dates rows at `now`, so that a deletion requested earlier leaves them. */
+function buildImportAssignments(now: number): string {
+  return `SET sync_status = 'pending', changed_at = ${now}, imported_at = ${now}`;
+}
+
+/** Marks the rows of `records` as imported, whichever version they hold. */
+export function buildImportMark(
+  records: readonly SyncedRecord[],
+  now: number,
+): SqlStatement[] {
+  return buildChunkStatements(
+    records,
+    (record, table) => [table.getRowId(record)],
+    (rowsSql, {name}) =>
+      `UPDATE ${name} ${buildImportAssignments(
+        now,
+      )} WHERE id IN (${rowsSql.join(', ')})`,
+  );
+}
+
+/** Imports the whole history into an account that the device joins. */
+export function buildAccountJoin(now: number): SqlStatement[] {
+  return buildUpdateOfEveryTable(buildImportAssignments(now));
 }

@@ -8,20 +8,21 @@ import {
 } from '../db/entryStatements';
 
 export function addManualEntry(
-  {dependencies: {clock}, deviceId, saveEdit}: CoreServices,
+  {dependencies: {clock}, deviceId, readToday, saveEdit}: CoreServices,
   entry: Omit<ManualEntry, 'deviceId'>,
 ): Promise<void> {
   return saveEdit(COUNTING_RECORD_TYPES, () =>
-    buildManualEntryWrite({...entry, deviceId}, clock),
+    buildManualEntryWrite({...entry, deviceId}, readToday(), clock),
   );
 }
 
 /** Deletes what the session or run `parentId` holds on `date`. */
 export function deleteEntry(
-  {dependencies: {clock}, saveEdit}: CoreServices,
+  {databaseQueue, dependencies: {clock}, saveEdit}: CoreServices,
   {parentId, date}: {parentId: string; date: LocalDate},
 ): Promise<void> {
-  return saveEdit(COUNTING_RECORD_TYPES, () =>
-    buildEntryDeletion(parentId, date, clock.now()),
-  );
+  return saveEdit(COUNTING_RECORD_TYPES, () => {
+    databaseQueue.closeSegment();
+    return buildEntryDeletion(parentId, date, clock.now());
+  });
 }

@@ -1,10 +1,11 @@
 import {
-  applyTimeEdit,
+  DEFAULT_REMINDER_TIME,
   type ReminderTimeEdit,
 } from '../../model/reminder/reminderTimes';
 import type {DeviceSettings} from '../../model/settings/settings';
 import type {CoreServices} from '../coreServices';
-import {saveSetting, updateDeviceSettings} from '../settings/settingsActions';
+import {buildReminderTimeWrite} from '../db/settingsRepository';
+import {updateDeviceSettings} from '../settings/settingsActions';
 
 export type ReminderSwitches = Partial<
   Pick<DeviceSettings, 'remindersOn' | 'inactivityOn'>
@@ -47,22 +48,29 @@ export async function saveReminderTime(
   edit: ReminderTimeEdit,
 ): Promise<void> {
   await setReminderTimeEnabled(services, {time: edit.time, isEnabled: true});
-  const {reminderTimes} = services.settingsStore.getState();
-  await saveSetting(
-    services,
-    'reminderTimes',
-    applyTimeEdit(reminderTimes, edit),
-  );
+  const {originalTime, time} = edit;
+  const now = services.dependencies.clock.now();
+  await services.saveEdit(['reminderTime'], () => [
+    ...(originalTime ? [buildReminderTimeWrite(originalTime, false, now)] : []),
+    buildReminderTimeWrite(time, true, now),
+  ]);
 }
 
 export function removeReminderTime(
-  services: CoreServices,
+  {dependencies: {clock}, saveEdit}: CoreServices,
   time: string,
 ): Promise<void> {
-  const {reminderTimes} = services.settingsStore.getState();
-  return saveSetting(
-    services,
-    'reminderTimes',
-    reminderTimes.filter(other => other !== time),
-  );
+  return saveEdit(['reminderTime'], () => [
+    buildReminderTimeWrite(time, false, clock.now()),
+  ]);
+}
+
+/** A wipe lists the default time again; it must stay silent if it was removed. */
+export async function disableUnlistedDefaultTime(
+  services: CoreServices,
+): Promise<void> {
+  const time = DEFAULT_REMINDER_TIME;
+  if (!services.settingsStore.getState().reminderTimes.includes(time)) {
+    await setReminderTimeEnabled(services, {time, isEnabled: false});
+  }
 }

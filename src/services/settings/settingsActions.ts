@@ -4,19 +4,16 @@ import type {
   SyncedSettings,
 } from '../../model/settings/settings';
 import type {CoreServices} from '../coreServices';
-import {buildTodayGoalWrite} from '../db/dayGoalStatements';
 import {buildSettingWrite} from '../db/settingsRepository';
 import {saveDeviceSettings} from './deviceSettingsStorage';
 
 export function saveSetting<Name extends keyof SyncedSettings>(
-  {dependencies, readToday, saveEdit}: CoreServices,
+  {dependencies: {clock}, saveEdit}: CoreServices,
   name: Name,
   value: SyncedSettings[Name],
 ): Promise<void> {
-  const now = dependencies.clock.now();
-  return saveEdit(['setting', 'dayGoal'], () => [
-    buildSettingWrite(name, value, now),
-    buildTodayGoalWrite(readToday(), now),
+  return saveEdit(['setting'], () => [
+    buildSettingWrite(name, value, clock.now()),
   ]);
 }
 

@@ -4,7 +4,9 @@ import type {
   SyncAccount,
 } from '../../model/sync/syncAccount';
 import type {AppServices} from '../appServices';
-import {loadLatestUpdatedAt, loadSyncMetadata} from '../db/syncRepository';
+import {hasRecords} from '../db/recordRepository';
+import {loadSyncMetadata} from '../db/syncRepository';
+import {disableUnlistedDefaultTime} from '../reminder/reminderActions';
 import {updateDeviceSettings} from '../settings/settingsActions';
 import {
   storeAccountJoin,
@@ -33,18 +35,16 @@ async function completeSignIn(
   result: SignIn,
   choice: HistoryChoice,
 ): Promise<void> {
-  const {databaseQueue, dependencies} = services;
+  const {databaseQueue} = services;
+  if (choice === 'erase') {
+    await disableUnlistedDefaultTime(services);
+  }
   await requireSyncEngine(services).session.saveTokens(result.userId, result);
   await updateDeviceSettings(services, {syncOn: true});
   if ((await loadAccount(services))?.userId === result.userId) {
     await storeSignedOut(databaseQueue, false);
   } else {
-    await storeAccountJoin(
-      databaseQueue,
-      result,
-      choice,
-      dependencies.generateId(),
-    );
+    await storeAccountJoin(services, result, choice);
   }
   if (choice === 'erase') {
     await clearDisplayedData(services);
@@ -66,7 +66,7 @@ export async function signIn(services: AppServices): Promise<void> {
   const needsChoice =
     account !== null &&
     account.userId !== result.userId &&
-    (await databaseQueue.runTask(loadLatestUpdatedAt)) !== null;
+    (await databaseQueue.runTask(hasRecords));
   if (needsChoice) {
     syncStore.setState({pendingSignIn: result});
   } else {

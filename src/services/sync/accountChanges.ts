@@ -2,23 +2,22 @@ import {
   joinAccount,
   recordDeletion,
   removePendingDeletion,
+  updateAccount,
   type HistoryChoice,
   type SignIn,
   type SyncMetadata,
 } from '../../model/sync/syncAccount';
-import type {SqlStatement} from '../../platform/database';
+import type {Database} from '../../platform/database';
+import type {CoreServices} from '../coreServices';
 import type {DatabaseQueue} from '../db/databaseQueue';
 import {buildRecordWipe} from '../db/deletionStatements';
-import {
-  buildSyncMetadataWrite,
-  loadLatestUpdatedAt,
-  loadSyncMetadata,
-} from '../db/syncRepository';
+import {hasRecords} from '../db/recordRepository';
+import {buildSyncMetadataWrite, loadSyncMetadata} from '../db/syncRepository';
 import {buildAccountJoin} from '../db/syncStatements';
 
 // Each function changes the account and the records in one transaction.
 
-function updateMetadata(
+export function updateMetadata(
   databaseQueue: DatabaseQueue,
   update: (metadata: SyncMetadata) => SyncMetadata,
 ): Promise<void> {
@@ -28,14 +27,26 @@ function updateMetadata(
   });
 }
 
+async function wipeRecords(
+  databaseQueue: DatabaseQueue,
+  database: Database,
+  metadata: SyncMetadata,
+): Promise<void> {
+  await database.executeBatch([
+    ...buildRecordWipe(),
+    buildSyncMetadataWrite(metadata),
+  ]);
+  databaseQueue.discardUnsavedChanges();
+  databaseQueue.closeSegment();
+}
+
 export function storeSignedOut(
   databaseQueue: DatabaseQueue,
   isSignedOut: boolean,
 ): Promise<void> {
-  return updateMetadata(databaseQueue, ({account, ...metadata}) => ({
-    ...metadata,
-    account: account && {...account, isSignedOut},
-  }));
+  return updateMetadata(databaseQueue, metadata =>
+    updateAccount(metadata, {isSignedOut}),
+  );
 }
 
 export function storeAccountRemoval(
@@ -49,43 +60,35 @@ export function storeAccountRemoval(
 }
 
 export function storeAccountJoin(
-  databaseQueue: DatabaseQueue,
-  {userId, subject, dataEpoch, deletedBefore}: SignIn,
+  {databaseQueue, dependencies: {clock, generateId}}: CoreServices,
+  signIn: SignIn,
   choice: HistoryChoice,
-  generationId: string,
 ): Promise<void> {
-  const joined = {userId, subject, dataEpoch, deletedBefore, generationId};
-  const statements: SqlStatement[] =
-    choice === 'erase' ? buildRecordWipe() : buildAccountJoin();
   return databaseQueue.runTask(async database => {
-    const metadata = joinAccount(await loadSyncMetadata(database), joined);
-    await database.executeBatch([
-      ...statements,
-      buildSyncMetadataWrite(metadata),
-    ]);
-    if (choice === 'erase') {
-      databaseQueue.discardUnsavedChanges();
-    }
+    const metadata = joinAccount(await loadSyncMetadata(database), signIn, {
+      generationId: generateId(),
+      isJoining: choice === 'merge' && (await hasRecords(database)),
+    });
+    await (choice === 'erase'
+      ? wipeRecords(databaseQueue, database, metadata)
+      : database.executeBatch([
+          ...buildAccountJoin(clock.now()),
+          buildSyncMetadataWrite(metadata),
+        ]));
   });
 }
 
 /** Wipes the records, and queues the deletion of the account's copy. */
-export function storeDeletion(
-  databaseQueue: DatabaseQueue,
-  now: number,
-  generationId: string,
-): Promise<void> {
+export function storeDeletion({
+  databaseQueue,
+  dependencies: {clock, generateId},
+}: CoreServices): Promise<void> {
   return databaseQueue.runTask(async database => {
-    const latestUpdatedAt = (await loadLatestUpdatedAt(database)) ?? 0;
-    const metadata = recordDeletion(await loadSyncMetadata(database), {
-      now,
-      latestUpdatedAt,
-      generationId,
-    });
-    await database.executeBatch([
-      ...buildRecordWipe(),
-      buildSyncMetadataWrite(metadata),
-    ]);
-    databaseQueue.discardUnsavedChanges();
+    const metadata = recordDeletion(
+      await loadSyncMetadata(database),
+      generateId(),
+      clock.now(),
+    );
+    await wipeRecords(databaseQueue, database, metadata);
   });
 }

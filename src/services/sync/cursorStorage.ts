@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {PROTOCOL_VERSION} from '../../model/sync/records';
 import type {SyncAccount} from '../../model/sync/syncAccount';
 import type {KeyValueStorage} from '../../platform/keyValueStorage';
 
@@ -7,7 +8,7 @@ const STORAGE_KEY = 'syncCursor';
 const storedCursorSchema = z.object({tag: z.string(), cursor: z.int()});
 
 export interface CursorStorage {
-  /** Returns 0 unless the cursor was saved for the same `account` state. */
+  /** Returns 0 unless the cursor was saved for this `account` state and protocol. */
   loadCursor(account: SyncAccount): Promise<number>;
   saveCursor(account: SyncAccount, cursor: number): Promise<void>;
 }
@@ -17,7 +18,9 @@ export function createCursorStorage(
   installationId: string,
 ): CursorStorage {
   const getTag = ({userId, dataEpoch, generationId}: SyncAccount): string =>
-    [userId, dataEpoch, installationId, generationId].join('/');
+    [PROTOCOL_VERSION, userId, dataEpoch, installationId, generationId].join(
+      '/',
+    );
 
   return {
     loadCursor: async account => {

@@ -25,8 +25,8 @@ export async function clearDisplayedData({
  * the records could not be wiped, and nothing has changed then.
  */
 export async function deleteAllData(services: AppServices): Promise<void> {
-  const {clock, generateId, notifier, reportError} = services.dependencies;
-  await storeDeletion(services.databaseQueue, clock.now(), generateId());
+  const {notifier, reportError} = services.dependencies;
+  await storeDeletion(services);
   const {syncOn} = services.settingsStore.getState().device;
   const defaults = deviceSettingsSchema.parse({syncOn});
   await updateDeviceSettings(services, defaults).catch(reportError);

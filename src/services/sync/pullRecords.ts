@@ -1,49 +1,98 @@
-import type {PullResponse} from '../api/apiClient';
-import {buildTodayGoalWrite} from '../db/dayGoalStatements';
-import {buildUnconfirmedRemoval} from '../db/deletionStatements';
-import {hasUnconfirmedRecords} from '../db/syncRepository';
-import {buildServerMerge} from '../db/syncStatements';
-import {runGuardedTask, type SyncRun} from './syncRun';
+import {addTotals, type ValuesByDate} from '../../model/goal/goalHistory';
+import {CONVERTED_RECORD_TYPES} from '../../model/sync/legacySettings';
+import type {SyncedRecord} from '../../model/sync/records';
+import type {PullResult} from '../api/apiClient';
+import {loadUnsentGoalHistory} from '../db/goalRepository';
+import {buildMerge} from '../db/recordStatements';
+import {convertStoredSettings, planHistoryJoin} from './historyJoin';
+import {
+  buildAccountUpdate,
+  readContact,
+  runGuardedTask,
+  type SyncRun,
+} from './syncRun';
 
-/** Both steps would decide wrongly on a part of the account's records. */
-function finishPull(run: SyncRun): Promise<void> {
-  return runGuardedTask(run, async database => {
-    const now = run.dependencies.clock.now();
-    const hasUnconfirmed = await hasUnconfirmedRecords(database);
-    await database.executeBatch([
-      ...(hasUnconfirmed ? buildUnconfirmedRemoval() : []),
-      buildTodayGoalWrite(run.readToday(), now),
-    ]);
-    run.needsReload ||= hasUnconfirmed;
-  });
-}
-
-function fetchPage(run: SyncRun, since: number): Promise<PullResponse> {
+function fetchPage(run: SyncRun, since: number): Promise<PullResult> {
   const {userId, dataEpoch} = run.account;
   return run.session.callAuthorized(userId, accessToken =>
     run.api.pull(accessToken, {since, dataEpoch}),
   );
 }
 
-async function storePage(run: SyncRun, page: PullResponse): Promise<void> {
-  // Set first, since a failed request can end the run during this write.
-  run.needsReload ||= page.records.length > 0;
-  await runGuardedTask(run, database =>
-    database.executeBatch(buildServerMerge(page.records)),
-  );
-  await run.cursorStorage.saveCursor(run.account, page.cursor);
-}
-
-/** Downloads each page while the previous one is stored. */
-export async function pullRecords(run: SyncRun): Promise<void> {
-  const since = await run.cursorStorage.loadCursor(run.account);
+/** Downloads each page while `handlePage` runs on the previous one. */
+async function forEachPage(
+  run: SyncRun,
+  since: number,
+  handlePage: (page: PullResult) => Promise<void>,
+): Promise<PullResult> {
   let page = await fetchPage(run, since);
   while (page.hasMore) {
-    [page] = await Promise.all([
-      fetchPage(run, page.cursor),
-      storePage(run, page),
-    ]);
+    [page] = await Promise.all([fetchPage(run, page.cursor), handlePage(page)]);
   }
-  await storePage(run, page);
-  await finishPull(run);
+  await handlePage(page);
+  return page;
+}
+
+function storePage(run: SyncRun, page: PullResult): Promise<void> {
+  const lastContact = readContact(run, page);
+  // Set first, since a failed request can end the run during this write.
+  page.records.forEach(({type}) => run.changedTypes.add(type));
+  return runGuardedTask(run, (database, metadata) =>
+    database.executeBatch([
+      ...buildMerge(page.records, 'server', lastContact.deviceTime),
+      buildAccountUpdate(metadata, {lastContact}),
+    ]),
+  );
+}
+
+export async function pullRecords(run: SyncRun): Promise<void> {
+  const {account, cursorStorage, dependencies} = run;
+  await forEachPage(
+    run,
+    await cursorStorage.loadCursor(account),
+    async page => {
+      await storePage(run, page);
+      await cursorStorage.saveCursor(account, page.cursor);
+    },
+  );
+  await runGuardedTask(run, database =>
+    convertStoredSettings(database, run.readToday(), dependencies.clock),
+  );
+  if (run.changedTypes.has('setting')) {
+    CONVERTED_RECORD_TYPES.forEach(type => run.changedTypes.add(type));
+  }
+}
+
+/**
+ * The first pull of a device that has its own history. The account's goals are
+ * held back until its totals are known, and are then joined with the device's
+ * in one transaction. After an interruption it starts again.
+ */
+export async function pullAndJoinRecords(run: SyncRun): Promise<void> {
+  const {clock} = run.dependencies;
+  const isHeldBack = ({type}: SyncedRecord): boolean =>
+    CONVERTED_RECORD_TYPES.includes(type);
+  const records: SyncedRecord[] = [];
+  const totals: ValuesByDate = new Map();
+  const {cursor} = await forEachPage(run, 0, page => {
+    addTotals(totals, page.records);
+    records.push(...page.records.filter(isHeldBack));
+    const otherRecords = page.records.filter(record => !isHeldBack(record));
+    return storePage(run, {...page, records: otherRecords});
+  });
+
+  CONVERTED_RECORD_TYPES.forEach(type => run.changedTypes.add(type));
+  await runGuardedTask(run, async (database, metadata) => {
+    const deviceHistory = await loadUnsentGoalHistory(database);
+    const {statements, goalConflict} = planHistoryJoin(
+      {deviceHistory, records, totals, today: run.readToday()},
+      clock,
+    );
+    await database.executeBatch([
+      ...buildMerge(records, 'server', clock.now()),
+      ...statements,
+      buildAccountUpdate(metadata, {isJoining: false, goalConflict}),
+    ]);
+  });
+  await run.cursorStorage.saveCursor(run.account, cursor);
 }

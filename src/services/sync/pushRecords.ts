@@ -1,30 +1,40 @@
 import {getRecordKey, type SyncedRecord} from '../../model/sync/records';
-import {hasStatus} from '../api/apiError';
-import {loadPendingRecords} from '../db/syncRepository';
-import {buildAcknowledgement, buildServerMerge} from '../db/syncStatements';
-import {runGuardedTask, type SyncRun} from './syncRun';
+import {hasStatus, TimeoutError} from '../api/apiError';
+import {buildMerge} from '../db/recordStatements';
+import {loadPendingRecords, type PendingRecord} from '../db/syncRepository';
+import {buildAcknowledgement} from '../db/syncStatements';
+import {
+  buildAccountUpdate,
+  readContact,
+  runGuardedTask,
+  type SyncRun,
+} from './syncRun';
 
-/** A valid record is under 1 kB as JSON, so a batch is also under 1 MB. */
-const MAX_BATCH_SIZE = 1000;
+export const MAX_BATCH_SIZE = 1000;
 
-async function pushBatch(run: SyncRun, records: SyncedRecord[]): Promise<void> {
+async function pushBatch(
+  run: SyncRun,
+  records: PendingRecord[],
+): Promise<void> {
   const {account, api, session, cursorStorage} = run;
-  const {conflictRecords, rejectedRecords, previousCursor, cursor} =
-    await session.callAuthorized(account.userId, accessToken =>
-      api.push(accessToken, {dataEpoch: account.dataEpoch, records}),
-    );
+  const response = await session.callAuthorized(account.userId, accessToken =>
+    api.push(accessToken, {dataEpoch: account.dataEpoch, records}),
+  );
+  const {conflictRecords, rejectedRecords, previousCursor, cursor} = response;
+  const lastContact = readContact(run, response);
   const rejectedKeys = new Set(rejectedRecords.map(getRecordKey));
   const isRejected = (record: SyncedRecord): boolean =>
     rejectedKeys.has(getRecordKey(record));
   const acceptedRecords = records.filter(record => !isRejected(record));
 
-  await runGuardedTask(run, database =>
+  await runGuardedTask(run, (database, metadata) =>
     database.executeBatch([
       ...buildAcknowledgement(acceptedRecords, records.filter(isRejected)),
-      ...buildServerMerge(conflictRecords),
+      ...buildMerge(conflictRecords, 'server', lastContact.deviceTime),
+      buildAccountUpdate(metadata, {lastContact}),
     ]),
   );
-  run.needsReload ||= conflictRecords.length > 0;
+  conflictRecords.forEach(({type}) => run.changedTypes.add(type));
   // No other device has written since the last pull, so the next one would
   // return only this batch.
   if ((await cursorStorage.loadCursor(account)) === previousCursor) {
@@ -34,23 +44,33 @@ async function pushBatch(run: SyncRun, records: SyncedRecord[]): Promise<void> {
 
 /** Ends after a partial batch, so that continuous counting cannot prolong it. */
 export async function pushRecords(run: SyncRun): Promise<void> {
-  let batchSize = MAX_BATCH_SIZE;
+  const {databaseQueue, dependencies, pushLimit} = run;
   for (;;) {
-    const records = await runGuardedTask(run, database =>
-      loadPendingRecords(database, batchSize),
-    );
+    const records = await runGuardedTask(run, database => {
+      databaseQueue.closeSegment();
+      return loadPendingRecords(
+        database,
+        pushLimit.batchSize,
+        dependencies.clock.now(),
+      );
+    });
     try {
       if (records.length > 0) {
         await pushBatch(run, records);
       }
-      if (records.length < batchSize) {
-        return;
-      }
     } catch (error) {
-      if (!hasStatus(error, 413) || records.length === 1) {
-        throw error;
+      const isTooLarge = hasStatus(error, 413) && records.length > 1;
+      if (isTooLarge || error instanceof TimeoutError) {
+        pushLimit.batchSize = Math.ceil(records.length / 2);
       }
-      batchSize = Math.ceil(records.length / 2);
+      if (isTooLarge) {
+        continue;
+      }
+      throw error;
+    }
+    if (records.length < pushLimit.batchSize) {
+      pushLimit.batchSize = MAX_BATCH_SIZE;
+      return;
     }
   }
 }

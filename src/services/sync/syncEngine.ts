@@ -6,12 +6,14 @@ import {ApiError} from '../api/apiError';
 import type {CoreServices} from '../coreServices';
 import {loadSyncMetadata, loadUploadStatus} from '../db/syncRepository';
 import {createCursorStorage} from './cursorStorage';
+import {MAX_BATCH_SIZE} from './pushRecords';
 import {createSession, SignInRequiredError} from './session';
 import {synchronize} from './synchronize';
 import {RunCancelledError, type SyncContext} from './syncRun';
 import {
   createSyncScheduler,
   type AttemptResult,
+  type SyncMode,
   type SyncScheduler,
 } from './syncScheduler';
 
@@ -41,6 +43,7 @@ export function createSyncEngine(
     api,
     session,
     cursorStorage: createCursorStorage(keyValueStorage, installationId),
+    pushLimit: {batchSize: MAX_BATCH_SIZE},
     isSyncOn: () => settingsStore.getState().device.syncOn,
   };
 
@@ -77,23 +80,23 @@ export function createSyncEngine(
     return {outcome: 'failure', retryAfterMs: 0};
   }
 
-  async function runSync(): Promise<AttemptResult> {
+  async function runSync(mode: SyncMode): Promise<AttemptResult> {
     await loadStatus();
     if (!canSync() || !connectivity.isOnline()) {
       return {outcome: 'skipped'};
     }
-    syncStore.setState({isSyncing: true});
-    await synchronize(context).finally(loadStatus);
+    syncStore.setState({isSyncing: mode === 'pushAndPull'});
+    await synchronize(context, mode).finally(loadStatus);
     return {outcome: context.isSyncOn() ? 'success' : 'skipped'};
   }
 
-  async function attemptSync(): Promise<AttemptResult> {
-    const result = await runSync().catch(classifyError);
+  async function attemptSync(mode: SyncMode): Promise<AttemptResult> {
+    const result = await runSync(mode).catch(classifyError);
     const outcome = result.outcome === 'skipped' ? null : result.outcome;
     syncStore.setState({isSyncing: false, outcome});
     return result;
   }
 
-  const scheduler = createSyncScheduler(clock, attemptSync);
+  const scheduler = createSyncScheduler(clock, attemptSync, reportError);
   return {api, session, scheduler, loadStatus, canSync};
 }

@@ -1,8 +1,13 @@
-import type {SyncAccount, SyncMetadata} from '../../model/sync/syncAccount';
-import type {Database} from '../../platform/database';
+import type {RecordType} from '../../model/sync/records';
+import {
+  updateAccount,
+  type SyncAccount,
+  type SyncMetadata,
+} from '../../model/sync/syncAccount';
+import type {Database, SqlStatement} from '../../platform/database';
 import type {ApiClient} from '../api/apiClient';
 import type {CoreServices} from '../coreServices';
-import {loadSyncMetadata} from '../db/syncRepository';
+import {buildSyncMetadataWrite, loadSyncMetadata} from '../db/syncRepository';
 import type {CursorStorage} from './cursorStorage';
 import type {Session} from './session';
 
@@ -10,15 +15,18 @@ export interface SyncContext extends CoreServices {
   api: ApiClient;
   session: Session;
   cursorStorage: CursorStorage;
+  /** Outlasts a run, so that the retry of a timed-out push is smaller. */
+  pushLimit: {batchSize: number};
   /** While false, only a pending deletion is sent. */
   isSyncOn(): boolean;
 }
 
 /** One exchange of records with one epoch of one account. */
 export interface SyncRun extends SyncContext {
+  /** As it was when the run started. */
   account: SyncAccount;
-  /** Set when the run changes records that screens show. */
-  needsReload: boolean;
+  /** The types that the run has changed, and that screens must reread. */
+  changedTypes: Set<RecordType>;
 }
 
 export class RunCancelledError extends Error {}
@@ -43,4 +51,19 @@ export function runGuardedTask<Result>(
     }
     return task(database, metadata);
   });
+}
+
+export function buildAccountUpdate(
+  metadata: SyncMetadata,
+  patch: Partial<SyncAccount>,
+): SqlStatement {
+  return buildSyncMetadataWrite(updateAccount(metadata, patch));
+}
+
+/** Pairs a response's `serverTime` with this device's time; call it on arrival. */
+export function readContact(
+  {dependencies: {clock}}: SyncRun,
+  {serverTime}: {serverTime: number},
+): NonNullable<SyncAccount['lastContact']> {
+  return {serverTime, deviceTime: clock.now()};
 }

@@ -1,9 +1,16 @@
 import type {CancelTimer, Clock} from '../../platform/clock';
-import {HOUR_MS} from '../../utils/dates';
+import {HOUR_MS, MINUTE_MS} from '../../utils/dates';
+import {createSerialTask} from '../../utils/serialTask';
 
-export const SYNC_DEBOUNCE_MS = 3000;
+export const EDIT_PUSH_DELAY_MS = 3000;
+/** Each push closes the open tallies, so taps wait for a pause in counting. */
+export const TAP_PUSH_DELAY_MS = 30_000;
+export const MAX_TAP_PUSH_DELAY_MS = 5 * MINUTE_MS;
+export const PULL_INTERVAL_MS = 20_000;
 export const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
+
+export type SyncMode = 'pull' | 'pushAndPull';
 
 /** `retryAfterMs` is the delay that the server demands, or 0. */
 export type AttemptResult =
@@ -12,14 +19,19 @@ export type AttemptResult =
 
 export interface SyncScheduler {
   /**
-   * Resolves after an attempt that starts after this call. It overrides the
-   * backoff, but not `Retry-After`, during which it resolves at once.
+   * Resolves after a push and a pull that start after this call. It overrides
+   * the backoff, but not `Retry-After`, during which it resolves at once.
    */
   requestAttempt(): Promise<void>;
-  /** Attempts once the calls pause, unless a retry is scheduled. */
-  debounceAttempt(): void;
+  scheduleEditPush(): void;
+  scheduleTapPush(): void;
+  /** Pulls repeat only while the app is in the foreground. */
+  setIsForeground(isForeground: boolean): void;
   dispose(): void;
 }
+
+const PUSH_TIMER_NAMES = ['edit', 'tapPause', 'tapDeadline'] as const;
+type TimerName = (typeof PUSH_TIMER_NAMES)[number] | 'pull' | 'retry';
 
 /** `jitter`, from 0 to 1, shortens the doubled delay by up to a quarter. */
 export function getRetryDelay(failureCount: number, jitter: number): number {
@@ -27,63 +39,96 @@ export function getRetryDelay(failureCount: number, jitter: number): number {
   return Math.round(Math.min(delayMs, MAX_RETRY_DELAY_MS) * (1 - jitter / 4));
 }
 
-/** Runs one `attemptSync` at a time. `attemptSync` must not reject. */
+/** Runs one `attemptSync` at a time. */
 export function createSyncScheduler(
   clock: Clock,
-  attemptSync: () => Promise<AttemptResult>,
+  attemptSync: (mode: SyncMode) => Promise<AttemptResult>,
+  reportError: (error: unknown) => void,
 ): SyncScheduler {
-  let lastAttempt = Promise.resolve();
-  let isAttemptQueued = false;
+  const timers = new Map<TimerName, CancelTimer>();
+  let isPushDue = false;
   let failureCount = 0;
   let isThrottled = false;
+  let isForeground = true;
   let isDisposed = false;
-  let cancelTimer: CancelTimer | undefined;
 
-  function scheduleAttempt(delayMs: number): void {
-    cancelTimer?.();
-    cancelTimer = clock.startTimer(() => {
-      isThrottled = false;
-      requestAttempt();
-    }, delayMs);
+  function cancelTimer(name: TimerName): void {
+    timers.get(name)?.();
+    timers.delete(name);
   }
 
-  async function runAttempt(): Promise<void> {
-    isAttemptQueued = false;
+  function startTimer(
+    name: TimerName,
+    delayMs: number,
+    callback: () => void,
+  ): void {
+    cancelTimer(name);
+    if (!isDisposed) {
+      timers.set(name, clock.startTimer(callback, delayMs));
+    }
+  }
+
+  function scheduleRetry(retryAfterMs: number): void {
+    isThrottled = retryAfterMs > 0;
+    const delayMs = Math.max(
+      Math.min(retryAfterMs, MAX_RETRY_DELAY_MS),
+      getRetryDelay(failureCount, Math.random()),
+    );
+    startTimer('retry', delayMs, () => {
+      isThrottled = false;
+      requestAttempt();
+    });
+  }
+
+  const queueAttempt = createSerialTask(async () => {
     if (isThrottled || isDisposed) {
       return;
     }
-    cancelTimer?.();
-    const previousFailureCount = failureCount;
-    // A change during the attempt gets its own timer, which a failure replaces.
-    failureCount = 0;
-    const result = await attemptSync();
-    if (result.outcome === 'failure' && !isDisposed) {
-      failureCount = previousFailureCount + 1;
-      isThrottled = result.retryAfterMs > 0;
-      const backoffMs = getRetryDelay(failureCount, Math.random());
-      const retryAfterMs = Math.min(result.retryAfterMs, MAX_RETRY_DELAY_MS);
-      scheduleAttempt(Math.max(retryAfterMs, backoffMs));
+    const mode = isPushDue ? 'pushAndPull' : 'pull';
+    if (isPushDue) {
+      PUSH_TIMER_NAMES.forEach(cancelTimer);
     }
-  }
+    isPushDue = false;
+    cancelTimer('pull');
+    cancelTimer('retry');
+    const result = await attemptSync(mode);
+    failureCount = result.outcome === 'failure' ? failureCount + 1 : 0;
+    if (result.outcome === 'failure') {
+      scheduleRetry(result.retryAfterMs);
+    } else if (result.outcome === 'success' && isForeground) {
+      startTimer('pull', PULL_INTERVAL_MS, queueAttempt);
+    }
+  }, reportError);
 
   function requestAttempt(): Promise<void> {
-    if (!isAttemptQueued) {
-      isAttemptQueued = true;
-      lastAttempt = lastAttempt.then(runAttempt);
+    isPushDue = true;
+    return queueAttempt();
+  }
+
+  /** A scheduled retry pushes too, and keeps its backoff. */
+  function pushUnlessRetrying(): void {
+    if (!timers.has('retry')) {
+      requestAttempt();
     }
-    return lastAttempt;
   }
 
   return {
     requestAttempt,
-    debounceAttempt: () => {
-      if (failureCount === 0) {
-        scheduleAttempt(SYNC_DEBOUNCE_MS);
+    scheduleEditPush: () =>
+      startTimer('edit', EDIT_PUSH_DELAY_MS, pushUnlessRetrying),
+    scheduleTapPush: () => {
+      startTimer('tapPause', TAP_PUSH_DELAY_MS, pushUnlessRetrying);
+      if (!timers.has('tapDeadline')) {
+        startTimer('tapDeadline', MAX_TAP_PUSH_DELAY_MS, pushUnlessRetrying);
       }
+    },
+    setIsForeground: value => {
+      isForeground = value;
+      cancelTimer('pull');
     },
     dispose: () => {
       isDisposed = true;
-      cancelTimer?.();
+      [...timers.keys()].forEach(cancelTimer);
     },
   };
 }

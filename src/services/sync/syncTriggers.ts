@@ -6,6 +6,8 @@ import {subscribeToEvent} from '../appEvents';
 import type {AppServices} from '../appServices';
 import type {SyncEngine} from './syncEngine';
 
+const TAP_CHANGE_KINDS = ['addTaps', 'removeTap', 'skipStep', 'restoreStep'];
+
 /** Starts a sync now, and after each event that calls for one. */
 export function startSyncTriggers(
   {dependencies, events, settingsStore, syncStore}: AppServices,
@@ -30,12 +32,22 @@ export function startSyncTriggers(
     endRevokedSession().catch(reportError).then(scheduler.requestAttempt);
   }
 
-  function schedulePush(): void {
+  function schedulePush(isCounting: boolean): void {
     if (canSync()) {
       syncStore.setState(state =>
         state.hasPendingRecords ? state : {hasPendingRecords: true},
       );
-      scheduler.debounceAttempt();
+      if (isCounting) {
+        scheduler.scheduleTapPush();
+      } else {
+        scheduler.scheduleEditPush();
+      }
+    }
+  }
+
+  function pushPendingRecords(): void {
+    if (syncStore.getState().hasPendingRecords) {
+      scheduler.requestAttempt();
     }
   }
 
@@ -43,17 +55,23 @@ export function startSyncTriggers(
   return combineSubscriptions([
     identityProvider.addRevocationListener(checkCredential),
     appLifecycle.addListener(state => {
-      // A suspended app's debounce timer would not fire.
-      if (state === 'foreground' || syncStore.getState().hasPendingRecords) {
+      scheduler.setIsForeground(state === 'foreground');
+      if (state === 'foreground') {
         scheduler.requestAttempt();
+      } else {
+        // A suspended app's timers would not fire.
+        pushPendingRecords();
       }
     }),
     connectivity.addListener(isOnline => {
       syncStore.setState({isOnline});
       scheduler.requestAttempt();
     }),
-    subscribeToEvent(events, 'countingStored', schedulePush),
-    subscribeToEvent(events, 'editStored', schedulePush),
+    subscribeToEvent(events, 'countingStored', changes =>
+      schedulePush(changes.some(({kind}) => TAP_CHANGE_KINDS.includes(kind))),
+    ),
+    subscribeToEvent(events, 'editStored', () => schedulePush(false)),
+    subscribeToEvent(events, 'countingScreenClosed', pushPendingRecords),
     settingsStore.subscribe(({device}, previous) => {
       if (device.syncOn !== previous.device.syncOn) {
         scheduler.requestAttempt();

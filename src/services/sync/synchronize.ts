@@ -1,94 +1,108 @@
-import {
-  removePendingDeletion,
-  type SyncAccount,
-} from '../../model/sync/syncAccount';
 import {RECORD_TYPES} from '../../model/sync/records';
-import type {SqlStatement} from '../../platform/database';
-import {findEpochState, type EpochState} from '../api/apiClient';
-import {buildEpochRequeue, buildRemoteDeletion} from '../db/deletionStatements';
-import {buildSyncMetadataWrite, loadSyncMetadata} from '../db/syncRepository';
-import {pullRecords} from './pullRecords';
+import {
+  confirmDeletion,
+  getLocalCutoff,
+  type PendingDeletion,
+} from '../../model/sync/syncAccount';
+import {findEpochMismatch, type EpochMismatch} from '../api/apiClient';
+import {buildRemoteDeletion} from '../db/deletionStatements';
+import {loadSyncMetadata} from '../db/syncRepository';
+import {buildEpochRequeue} from '../db/syncStatements';
+import {disableUnlistedDefaultTime} from '../reminder/reminderActions';
+import {updateMetadata} from './accountChanges';
+import {pullAndJoinRecords, pullRecords} from './pullRecords';
 import {pushRecords} from './pushRecords';
-import {runGuardedTask, type SyncRun, type SyncContext} from './syncRun';
+import {
+  buildAccountUpdate,
+  runGuardedTask,
+  type SyncContext,
+  type SyncRun,
+} from './syncRun';
+import type {SyncMode} from './syncScheduler';
 
 /** More mismatches in a row count as a failure, and are retried with backoff. */
 const MAX_EPOCH_CHANGE_COUNT = 2;
 
 async function sendDeletion(
-  {api, session, databaseQueue}: SyncContext,
+  {api, databaseQueue, dependencies: {clock}, session}: SyncContext,
   userId: string,
-  requestedAt: number,
+  {id: deletionId, requestedAt, notBefore}: PendingDeletion,
 ): Promise<void> {
-  await session.callAuthorized(userId, accessToken =>
-    api.deleteData(accessToken, {requestedAt}),
+  const {deletedBefore} = await session.callAuthorized(userId, accessToken => {
+    const ageMs = Math.max(0, clock.now() - requestedAt);
+    return api.deleteData(accessToken, {deletionId, ageMs, notBefore});
+  });
+  await updateMetadata(databaseQueue, metadata =>
+    confirmDeletion(metadata, userId, {deletionId, deletedBefore}),
   );
-  await databaseQueue.runTask(async database => {
-    const metadata = await loadSyncMetadata(database);
-    // A deletion made during the request has a later time and stays pending.
-    if (metadata.pendingDeletions[userId] === requestedAt) {
-      await database.executeBatch([
-        buildSyncMetadataWrite(removePendingDeletion(metadata, userId)),
-      ]);
-    }
+}
+
+/** Without a new deletion, the server was restored or applied this device's. */
+async function adoptEpoch(
+  run: SyncRun,
+  mismatch: EpochMismatch,
+): Promise<void> {
+  const {account, databaseQueue, dependencies} = run;
+  const {dataEpoch, deletedBefore, sentAt} = mismatch;
+  const isNewDeletion = deletedBefore > account.deletedBefore;
+  if (isNewDeletion) {
+    await disableUnlistedDefaultTime(run);
+    RECORD_TYPES.forEach(type => run.changedTypes.add(type));
+  }
+  await runGuardedTask(run, (database, metadata) => {
+    databaseQueue.closeSegment();
+    return database.executeBatch([
+      ...(isNewDeletion
+        ? buildRemoteDeletion(getLocalCutoff(account, mismatch, sentAt))
+        : []),
+      ...buildEpochRequeue(),
+      buildAccountUpdate(metadata, {
+        dataEpoch,
+        deletedBefore,
+        generationId: dependencies.generateId(),
+        ...(isNewDeletion && {goalConflict: null}),
+      }),
+    ]);
   });
 }
 
-function updateAccount(
-  run: SyncRun,
-  patch: Partial<SyncAccount>,
-  statements: SqlStatement[] = [],
-): Promise<void> {
-  return runGuardedTask(run, (database, metadata) =>
-    database.executeBatch([
-      ...statements,
-      buildSyncMetadataWrite({
-        ...metadata,
-        account: {...run.account, ...patch},
-      }),
-    ]),
-  );
-}
-
-async function adoptEpoch(run: SyncRun, epoch: EpochState): Promise<void> {
-  const isNewDeletion = epoch.deletedBefore > run.account.deletedBefore;
-  await updateAccount(
-    run,
-    {...epoch, generationId: run.dependencies.generateId()},
-    [
-      ...(isNewDeletion ? buildRemoteDeletion(epoch.deletedBefore) : []),
-      ...buildEpochRequeue(),
-    ],
-  );
-  run.needsReload ||= isNewDeletion;
-}
-
 /** Returns false if it adopted a new epoch instead, and has to be repeated. */
-async function exchangeRecords(run: SyncRun): Promise<boolean> {
+async function exchangeRecords(run: SyncRun, mode: SyncMode): Promise<boolean> {
   try {
-    await pushRecords(run);
+    if (run.account.isJoining) {
+      await pullAndJoinRecords(run);
+    }
+    if (run.account.isJoining || mode === 'pushAndPull') {
+      await pushRecords(run);
+    }
     await pullRecords(run);
-    // The end of a pull can write today's goal.
-    await pushRecords(run);
-    await updateAccount(run, {lastSyncedAt: run.dependencies.clock.now()});
+    const lastSyncedAt = run.dependencies.clock.now();
+    await runGuardedTask(run, (database, metadata) =>
+      database.executeBatch([buildAccountUpdate(metadata, {lastSyncedAt})]),
+    );
     return true;
   } catch (error) {
-    const epoch = findEpochState(error);
-    if (!epoch) {
+    const mismatch = findEpochMismatch(error);
+    if (!mismatch) {
       throw error;
     }
-    await adoptEpoch(run, epoch);
+    await adoptEpoch(run, mismatch);
     return false;
   } finally {
-    if (run.needsReload) {
-      await run.reloadRecords(RECORD_TYPES);
+    if (run.changedTypes.size > 0) {
+      await run.reloadRecords([...run.changedTypes]);
     }
   }
 }
 
-/** Sends the account's pending deletion, then pushes and pulls if sync is on. */
-export async function synchronize(services: SyncContext): Promise<void> {
-  for (let index = 0; index <= MAX_EPOCH_CHANGE_COUNT; index++) {
-    const {account, pendingDeletions} = await services.databaseQueue.runTask(
+/** Sends the account's pending deletion, then exchanges records if sync is on. */
+export async function synchronize(
+  context: SyncContext,
+  mode: SyncMode,
+): Promise<void> {
+  let epochChangeCount = 0;
+  while (epochChangeCount <= MAX_EPOCH_CHANGE_COUNT) {
+    const {account, pendingDeletions} = await context.databaseQueue.runTask(
       loadSyncMetadata,
     );
     if (!account || account.isSignedOut) {
@@ -96,12 +110,15 @@ export async function synchronize(services: SyncContext): Promise<void> {
     }
     const {userId} = account;
     if (userId in pendingDeletions) {
-      await sendDeletion(services, userId, pendingDeletions[userId]);
+      await sendDeletion(context, userId, pendingDeletions[userId]);
+      continue;
     }
-    const run: SyncRun = {...services, account, needsReload: false};
-    if (!services.isSyncOn() || (await exchangeRecords(run))) {
+    const run: SyncRun = {...context, account, changedTypes: new Set()};
+    const runMode = epochChangeCount > 0 ? 'pushAndPull' : mode;
+    if (!context.isSyncOn() || (await exchangeRecords(run, runMode))) {
       return;
     }
+    epochChangeCount += 1;
   }
   throw new Error(
     `dataEpoch changed more than ${MAX_EPOCH_CHANGE_COUNT} times in one sync.`,

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {getTallyId, type SyncedRecord} from '../../../src/model/sync/records';
+import type {SyncedRecord} from '../../../src/model/sync/records';
+import {getTallyId} from '../../../src/model/sync/tally';
 
 const SESSION_ID = randomUUID();
 
@@ -30,6 +31,7 @@ export function createSession(label: string): SyncedRecord {
       status: 'open',
       startedAt: 1,
       deviceId: 'a',
+      isManual: false,
     },
   };
 }
@@ -44,6 +46,8 @@ export function createTally(
     stepIndex: 0,
     deviceId,
     date: '2027-01-10',
+    segmentIndex: 1,
+    restoreIndex: 0,
     dhikrId: null,
     count,
     lastTapAt: 1,

@@ -11,6 +11,7 @@ export interface MemoryRequest {
   /** For example "POST /sync/push". */
   route: string;
   accessToken: string;
+  protocolVersion: number;
   /** The body and the query. */
   input: {
     identityToken: string;
@@ -18,7 +19,9 @@ export interface MemoryRequest {
     dataEpoch: string;
     records: SyncedRecord[];
     since: number;
-    requestedAt: number;
+    deletionId: string;
+    ageMs: number;
+    notBefore: number;
   };
 }
 
@@ -90,33 +93,46 @@ export function createMemoryApi(clock: Clock) {
     };
   }
 
-  function handleAuthorized({route, accessToken, input}: MemoryRequest) {
+  function handleAuthorized({
+    route,
+    accessToken,
+    protocolVersion,
+    input,
+  }: MemoryRequest) {
     const userId = accessTokens.get(accessToken);
     const account = accounts.get(userId ?? '');
-    if (userId && route === 'DELETE /me') {
-      accounts.delete(userId);
+    if (!account) {
+      return createErrorResponse(
+        401,
+        userId ? 'account_deleted' : 'invalid_access_token',
+      );
+    }
+    if (route === 'DELETE /me') {
+      accounts.delete(account.userId);
       return {status: 204};
     }
-    if (!account) {
-      return createErrorResponse(401, 'invalid_access_token');
+    if (protocolVersion < account.protocolVersion) {
+      return createErrorResponse(426, 'upgrade_required');
     }
     if (route === 'DELETE /me/data') {
-      account.deleteRecords(input.requestedAt, clock.now());
-      return {status: 204};
+      const deletedBefore = account.deleteRecords(input, clock.now());
+      return {status: 200, body: {deletedBefore}};
     }
     const {dataEpoch, deletedBefore} = account;
     if (input.dataEpoch !== dataEpoch) {
       return createErrorResponse(409, 'epoch_mismatch', {
         dataEpoch,
         deletedBefore,
+        deletionAgeMs: Math.max(0, clock.now() - deletedBefore),
       });
     }
     if (route === 'GET /sync/pull') {
-      return {status: 200, body: account.pullRecords(input.since)};
+      return {status: 200, body: account.pullRecords(input.since, clock.now())};
     }
     if (input.records.length > limits.maxBatchSize) {
       return createErrorResponse(413, 'payload_too_large');
     }
+    account.protocolVersion = protocolVersion;
     const body = account.pushRecords(
       input.records,
       clock.now(),

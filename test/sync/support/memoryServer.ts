@@ -11,6 +11,7 @@ function parseRequest(config: InternalAxiosRequestConfig): MemoryRequest {
   return {
     route: `${config.method?.toUpperCase()} ${config.url}`,
     accessToken: String(config.headers.Authorization).replace('Bearer ', ''),
+    protocolVersion: Number(config.headers['Dhakir-Protocol-Version'] ?? 1),
     input: {...JSON.parse(config.data ?? '{}'), ...config.params},
   };
 }

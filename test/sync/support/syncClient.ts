@@ -1,6 +1,6 @@
-import {getRecordKey} from '../../../src/model/sync/records';
+import {filterLiveRecords, getRecordKey} from '../../../src/model/sync/records';
 import {getSyncStatus} from '../../../src/model/sync/syncStatus';
-import {loadAllRecords} from '../../../src/services/db/backupRepository';
+import {loadAllRecords} from '../../../src/services/db/recordRepository';
 import type {HistoryChoice} from '../../../src/model/sync/syncAccount';
 import {setFavourite} from '../../../src/services/collection/favouriteActions';
 import {updateDeviceSettings} from '../../../src/services/settings/settingsActions';
@@ -12,6 +12,7 @@ import {
 } from '../../../src/services/sync/accountActions';
 import {deleteAllData} from '../../../src/services/sync/dataDeletion';
 import {syncNow} from '../../../src/services/sync/syncActions';
+import {sumBy} from '../../../src/utils/arrays';
 import {createDevice, type Device} from '../../createDevice';
 import {createFakeClock, type FakeClock} from '../../fakes/clock';
 import {flushPromises} from '../../flushPromises';
@@ -108,10 +109,12 @@ export function createSyncFixture() {
     /** Lets time pass without running the debounce and retry timers. */
     skipTime: (durationMs = 1000) => clock.setTime(clock.now() + durationMs),
     getServerTotal: (subject = SUBJECT) =>
-      (server.findAccount(subject)?.listRecords() ?? []).reduce(
-        (total, record) =>
-          total + (record.type === 'tally' ? record.data.count : 0),
-        0,
+      sumBy(
+        filterLiveRecords(
+          server.findAccount(subject)?.listRecords() ?? [],
+          'tally',
+        ),
+        ({data}) => data.count,
       ),
   };
 }

@@ -1,0 +1,80 @@
+import type {GoalHistory, ValuesByDate} from '../../model/goal/goalHistory';
+import {
+  findGoalConflict,
+  planGoalJoin,
+  type GoalConflict,
+  type JoinSide,
+} from '../../model/goal/goalJoin';
+import {
+  CONVERTED_RECORD_TYPES,
+  convertLegacySettings,
+  isLegacySetting,
+} from '../../model/sync/legacySettings';
+import {filterLiveRecords, type SyncedRecord} from '../../model/sync/records';
+import {mapLatestVersions} from '../../model/sync/recordVersions';
+import type {Clock} from '../../platform/clock';
+import type {Database, SqlStatement} from '../../platform/database';
+import type {LocalDate} from '../../utils/dates';
+import {loadGoalHistory} from '../db/goalRepository';
+import {loadLiveRecords, loadRecords} from '../db/recordRepository';
+import {buildLocalWrite, buildMerge} from '../db/recordStatements';
+
+interface HistoryJoin {
+  deviceHistory: GoalHistory;
+  /** The other side's goals, settings and reminder times. */
+  records: SyncedRecord[];
+  totals: ValuesByDate;
+  today: LocalDate;
+  pickedSide?: JoinSide;
+}
+
+/** Returns what follows the merge of `records`, at a first sign-in or an import. */
+export function planHistoryJoin(
+  {deviceHistory, records, totals, today, pickedSide}: HistoryJoin,
+  clock: Clock,
+): {statements: SqlStatement[]; goalConflict: GoalConflict | null} {
+  const now = clock.now();
+  const converted = convertLegacySettings({
+    records,
+    totals,
+    today,
+    timeZone: clock,
+  });
+  const latestRecords = [
+    ...mapLatestVersions([...records, ...converted]).values(),
+  ];
+  const histories = {
+    device: deviceHistory,
+    incoming: {totals, changes: filterLiveRecords(latestRecords, 'dayGoal')},
+  };
+  return {
+    goalConflict: findGoalConflict(histories, today),
+    statements: [
+      ...buildMerge(converted, 'device', now),
+      ...planGoalJoin(histories, {today, now, pickedSide}).map(buildLocalWrite),
+    ],
+  };
+}
+
+/** Converts the settings of format 1 that a migration or a pull has stored. */
+export async function convertStoredSettings(
+  database: Database,
+  today: LocalDate,
+  clock: Clock,
+): Promise<void> {
+  if (!(await loadLiveRecords(database, 'setting')).some(isLegacySetting)) {
+    return;
+  }
+  const recordLists = await Promise.all(
+    CONVERTED_RECORD_TYPES.map(type => loadRecords(database, type)),
+  );
+  const {totals} = await loadGoalHistory(database);
+  const records = recordLists.flat();
+  const converted = convertLegacySettings({
+    records,
+    totals,
+    today,
+    timeZone: clock,
+  });
+  await database.executeBatch(buildMerge(converted, 'device', clock.now()));
+}
