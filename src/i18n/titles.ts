@@ -5,7 +5,7 @@ import type {Dhikr} from '../model/collection/dhikr';
 import type {Language} from '../model/settings/language';
 import type {Locale} from '../model/settings/locale';
 import type {SequenceRun} from '../model/sync/records';
-import {isAfterPrayerRoutine, isRoutineId} from '../model/routine/routines';
+import {isAfterPrayerRoutine, isDailyRoutine} from '../model/routine/routines';
 import type {Sequence} from '../model/routine/sequence';
 import {addDays, splitDate, type LocalDate} from '../utils/dates';
 import {formatShortDate} from './formatDate';
@@ -33,7 +33,7 @@ export function getRunTitle(
   if (isAfterPrayerRoutine(routineId)) {
     return t(`sequence.afterPrayer.${prayer}`);
   }
-  return isRoutineId(routineId) && !isAfterPrayerRoutine(routineId)
+  return isDailyRoutine(routineId)
     ? t(`sequence.routines.${routineId}`)
     : t('sequence.unknownRoutine');
 }

@@ -8,7 +8,7 @@ import {useFocusedStore} from '../hooks/common/useFocusedStore';
 import {useStoreQuery} from '../hooks/common/queries';
 import {getBuiltInRoutine} from '../model/routine/routines';
 import type {RootScreenProps} from '../navigation/routes';
-import {selectVisibleStep} from '../stores/sequenceStore';
+import {selectVisibleStep} from '../model/routine/sequenceState';
 
 /** Runs the post-prayer sequence and every other routine. */
 const SequenceScreen: React.FC<RootScreenProps<'Sequence'>> = ({route}) => {

@@ -5,11 +5,12 @@ import type {
 import type {Tally} from '../model/sync/records';
 import type {StoreContext} from './storeContext';
 
-/** Returns the change for one tap of this device, at this moment. */
+/** Returns the change for `count` taps of this device, at this moment. */
 export function createTap(
   {dependencies: {clock}, deviceId, readToday}: StoreContext,
   parent: ParentChange,
   step: Pick<Tally, 'stepIndex' | 'dhikrId'>,
+  count = 1,
 ): CountingChange {
   const parentId =
     parent.kind === 'saveRun' ? parent.run.id : parent.session.id;
@@ -22,7 +23,7 @@ export function createTap(
       parentId,
       deviceId,
       date,
-      count: 1,
+      count,
       lastTapAt: clock.now(),
     },
   };

@@ -6,18 +6,15 @@ import {
 } from '../model/counter/countingChanges';
 import type {PrayerChoice} from '../model/routine/prayers';
 import {getBuiltInRoutine, type Routine} from '../model/routine/routines';
-import {
-  deriveSequence,
-  findUndoChange,
-  STEP_ADVANCE_DELAY_MS,
-  type StepProgress,
-} from '../model/routine/sequence';
+import {deriveSequence, STEP_ADVANCE_DELAY_MS} from '../model/routine/sequence';
 import {
   applySequenceAction,
   type SequenceAction,
-  type SequenceContext,
-  type SequenceState,
 } from '../model/routine/sequenceActions';
+import type {
+  SequenceContext,
+  SequenceState,
+} from '../model/routine/sequenceState';
 import type {CancelTimer} from '../platform/clock';
 import type {Database} from '../platform/database';
 import type {HapticCue} from '../platform/haptics';
@@ -41,14 +38,15 @@ export function createSequenceStore(
   function readContext(): SequenceContext {
     return {
       now: clock.now(),
-      timeZone: clock,
+      schedule: context.readSchedule(),
       deviceId,
       generateId,
-      createTap: (run, {number, dhikrId}) =>
+      createTaps: (run, {number, dhikrId}, count) =>
         createTap(
           context,
           {kind: 'saveRun', run},
           {stepIndex: number, dhikrId},
+          count,
         ),
     };
   }
@@ -87,7 +85,9 @@ export function createSequenceStore(
         undefined,
         EMPTY_RECORDS,
       ),
+      selectedAt: clock.now(),
       completedStepIndex: null,
+      changedStepNumber: null,
 
       recordTypes: ['sequenceRun', 'tally'],
       load: async database => {
@@ -108,18 +108,4 @@ export function createSequenceStore(
       },
     };
   });
-}
-
-export function selectCanUndo({sequence, records}: SequenceState): boolean {
-  return findUndoChange(sequence, records) !== undefined;
-}
-
-/** Returns the step on screen; undefined once the summary should show. */
-export function selectVisibleStep({
-  sequence,
-  completedStepIndex,
-}: SequenceState): StepProgress | undefined {
-  return completedStepIndex === null
-    ? sequence.currentStep
-    : sequence.steps[completedStepIndex];
 }

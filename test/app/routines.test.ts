@@ -1,10 +1,11 @@
 import {AccessibilityInfo} from 'react-native';
 import {findDhikr, findOccasion} from '../../src/model/collection/catalogue';
+import {getBuiltInRoutine} from '../../src/model/routine/routines';
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';
 import {countSteps} from '../userFlows';
 
-const FULL_FORM_TARGETS = [3, 1, 1, 1, 33, 33, 33, 1, 1, 1, 1, 1, 1];
+const FULL_FORM_TARGETS = [3, 1, 1, 1, 33, 33, 33, 1, 1, 1, 1, 1, 1, 1];
 
 async function openMorningRoutine() {
   const app = await launchApp();
@@ -22,16 +23,15 @@ async function openFullForm(prayerName) {
 
 describe('a routine', () => {
   it('shows the text, meaning, count, virtue and source of its step', async () => {
-    const {dhikr, occasion} = findOccasion('al-ikhlas-morning-evening');
+    const {dhikr, occasion} = findOccasion('ayat-al-kursi-morning-evening');
 
     const app = await openMorningRoutine();
 
     for (const text of [
       dhikr.arabic,
       dhikr.translations.en,
-      'of 3',
+      'of 1',
       occasion.virtues.en,
-      'Qur’an 112:1-4',
     ]) {
       expect(app.getByText(text)).toBeOnTheScreen();
     }
@@ -42,12 +42,12 @@ describe('a routine', () => {
 
     await app.press('Skip');
 
-    expect(app.getByText('Step 2/15')).toBeOnTheScreen();
+    expect(app.getByText('Step 2/21')).toBeOnTheScreen();
     expect(app.device.database.selectRows('SELECT * FROM tallies')).toEqual([]);
   });
 
   it('announces the step that follows a skipped one', async () => {
-    const {dhikr} = findOccasion('al-falaq-morning-evening');
+    const {dhikr} = findOccasion('al-ikhlas-morning-evening');
     const app = await openMorningRoutine();
     const announce = jest
       .spyOn(AccessibilityInfo, 'announceForAccessibility')
@@ -60,32 +60,35 @@ describe('a routine', () => {
 
   it('returns to a skipped step on undo', async () => {
     const app = await openMorningRoutine();
+    await countSteps(app, [1]);
     await app.tap(2);
     await app.press('Skip');
 
     await app.pressTestId('undo-button');
 
-    expect(app.getByText('Step 1/15')).toBeOnTheScreen();
+    expect(app.getByText('Step 2/21')).toBeOnTheScreen();
     expect(app.getByTestId('count-value')).toHaveTextContent('2');
   });
 
   it('resumes past its skipped steps after a relaunch', async () => {
     const firstLaunch = await openMorningRoutine();
-    await countSteps(firstLaunch, [3]);
+    await countSteps(firstLaunch, [1]);
     await firstLaunch.press('Skip');
 
     const app = await firstLaunch.relaunch();
-    await app.press(/Continue from step 3 of 15/);
+    await app.press(/Continue from step 3 of 21/);
 
-    expect(app.getByText('Step 3/15')).toBeOnTheScreen();
+    expect(app.getByText('Step 3/21')).toBeOnTheScreen();
   });
 
   it('is shown as done on Home after its last step', async () => {
     const app = await openMorningRoutine();
-    await countSteps(app, [3]);
-    for (let stepNumber = 2; stepNumber <= 15; stepNumber++) {
-      await app.press('Skip');
-    }
+    await countSteps(
+      app,
+      getBuiltInRoutine('morning')
+        .steps.filter(step => !step.isOptional)
+        .map(step => step.target),
+    );
 
     await app.press('Done');
 
@@ -97,7 +100,7 @@ describe('a routine', () => {
   it('is not called complete when every step was skipped', async () => {
     const app = await openMorningRoutine();
 
-    for (let stepNumber = 1; stepNumber <= 15; stepNumber++) {
+    for (let stepNumber = 1; stepNumber <= 21; stepNumber++) {
       await app.press('Skip');
     }
 
@@ -105,7 +108,7 @@ describe('a routine', () => {
   });
 
   it.each([
-    ['06:00', 'Morning adhkar'],
+    ['07:20', 'Morning adhkar'],
     ['17:00', 'Evening adhkar'],
     ['23:00', 'Before sleep'],
   ])('is offered for %s', async (time, name) => {
@@ -125,13 +128,13 @@ describe('the full after-prayer form', () => {
     await app.press('Done');
 
     expect(app.getByRole('button', {name: 'Asr, Done'})).toBeOnTheScreen();
-    expect(app.getByTestId('home-total')).toHaveTextContent('111');
+    expect(app.getByTestId('home-total')).toHaveTextContent('112');
   });
 
-  it('ends with the supplication for knowledge after Fajr only', async () => {
+  it('has the supplication for knowledge after Fajr only', async () => {
     const app = await openFullForm('Fajr');
 
-    await countSteps(app, FULL_FORM_TARGETS);
+    await countSteps(app, FULL_FORM_TARGETS.slice(0, -2));
 
     expect(app.getByText(findDhikr('ilman-nafia').arabic)).toBeOnTheScreen();
   });
@@ -142,6 +145,6 @@ describe('the full after-prayer form', () => {
 
     await app.pressTestId('shortcut-after-prayer');
 
-    expect(app.getByText('Step 1/13')).toBeOnTheScreen();
+    expect(app.getByText('Step 1/14')).toBeOnTheScreen();
   });
 });

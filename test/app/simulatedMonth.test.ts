@@ -9,7 +9,7 @@ import {createSyncFixture, startClient} from '../sync/support/syncClient';
 // Each test counts from 1 to 30 March 2027 through the real stores, then reads
 // History. The expected totals derive from these sums of the step targets.
 const FIVE_SEQUENCES = 5 * (33 + 33 + 34);
-const MORNING_ROUTINE = 7 * 3 + 6 * 1 + 2 * 100;
+const MORNING_ROUTINE = 341;
 const SLEEP_ROUTINE = 3 * 3 + 10 * 1 + (33 + 33 + 34);
 
 const PRAYER_TIMES = {

@@ -4,7 +4,7 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {getDhikrName, getRunTitle} from '../../i18n/titles';
 import type {RunEntry} from '../../model/history/dayEntries';
-import {getRunStatus} from '../../model/routine/sequence';
+import {getRunStatus} from '../../model/routine/runs';
 import Button from '../common/Button';
 import EntryCard from './EntryCard';
 import EntryRow, {type TitledEntry} from './EntryRow';
@@ -19,12 +19,16 @@ interface RunCardProps {
 const RunCard: React.FC<RunCardProps> = ({entry, onRequestDeletion}) => {
   const {t} = useTranslation();
   const {language} = useTheme();
-  const {clock} = useServices().dependencies;
+  const {dependencies, readSchedule} = useServices();
   const [isExpanded, setIsExpanded] = useState(false);
   const {run, steps, count} = entry;
   const title = run ? getRunTitle(run, t) : t('sequence.unknownRoutine');
   const status =
-    run && getRunStatus(run, [{lastTapAt: run.lastTapAt}], clock.now());
+    run &&
+    getRunStatus(run, run.lastTapAt, {
+      now: dependencies.clock.now(),
+      schedule: readSchedule(),
+    });
   const visibleSteps = isExpanded
     ? steps
     : steps.slice(0, COLLAPSED_STEP_COUNT);

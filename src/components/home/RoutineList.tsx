@@ -11,6 +11,7 @@ import ListRow from '../common/ListRow';
 import Tag from '../common/Tag';
 
 const ROUTINE_ICONS: Record<DailyRoutineId, IconName> = {
+  waking: 'weather-sunny',
   morning: 'weather-sunset-up',
   evening: 'weather-sunset-down',
   sleep: 'weather-night',

@@ -7,10 +7,10 @@ import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {formatNumber} from '../../i18n/formatNumber';
 import {getDhikrName, getSequenceTitle} from '../../i18n/titles';
 import {
-  allowsSkipping,
+  hasFixedSteps,
   isAfterPrayerRoutine,
 } from '../../model/routine/routines';
-import {selectCanUndo} from '../../stores/sequenceStore';
+import {findUndoableStep} from '../../model/routine/stepActions';
 import ControlBar from '../counter/ControlBar';
 import ControlButton from '../counter/ControlButton';
 import EyesClosedView from '../counter/EyesClosedView';
@@ -29,7 +29,10 @@ const SequenceView: React.FC = () => {
     state => state.sequence.routine,
   );
   const prayer = useFocusedStore(sequenceStore, state => state.sequence.prayer);
-  const canUndo = useFocusedStore(sequenceStore, selectCanUndo);
+  const canUndo = useFocusedStore(
+    sequenceStore,
+    state => findUndoableStep(state) !== undefined,
+  );
   const {isEyesClosed, setIsEyesClosed, playCue} = useCountingMode();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {dispatchAction} = sequenceStore.getState();
@@ -73,7 +76,7 @@ const SequenceView: React.FC = () => {
             title={t('counter.eyesClosed.title')}
             onPress={() => setIsEyesClosed(true)}
           />
-          {allowsSkipping(routine.id) && (
+          {!hasFixedSteps(routine.id) && (
             <ControlButton
               icon="skip-next-outline"
               title={t('sequence.skip')}

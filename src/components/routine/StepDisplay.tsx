@@ -2,7 +2,7 @@ import React from 'react';
 import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {findDhikr, findOccasion} from '../../model/collection/catalogue';
-import {selectVisibleStep} from '../../stores/sequenceStore';
+import {selectVisibleStep} from '../../model/routine/sequenceState';
 import CountingLayout from '../counter/CountingLayout';
 import DhikrReading from '../counter/DhikrReading';
 import StepIndicator from './StepIndicator';

@@ -1,24 +1,20 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useServices} from '../../contexts/ServicesContext';
 import type {Counter} from '../../model/counter/counter';
-import {deriveDailyPractice} from '../../model/routine/dailyPractice';
 import {
+  deriveDailyPractice,
   suggestPrayer,
-  type Prayer,
-  type PrayerChoice,
-} from '../../model/routine/prayers';
+} from '../../model/routine/dailyPractice';
+import {type Prayer, type PrayerChoice} from '../../model/routine/prayers';
 import type {DailyTotal} from '../../model/goal/progress';
 import {
   DAILY_ROUTINE_IDS,
   getBuiltInRoutine,
-  suggestDailyRoutine,
   type DailyRoutineId,
 } from '../../model/routine/routines';
-import {
-  deriveSequence,
-  findResumableRun,
-  type Sequence,
-} from '../../model/routine/sequence';
+import {deriveSequence, type Sequence} from '../../model/routine/sequence';
+import {findResumableRun} from '../../model/routine/runs';
+import {findPeriod, isInPeriod} from '../../model/schedule/periods';
 import {RECORD_TYPES} from '../../model/sync/records';
 import {loadHomeData, type HomeData} from '../../services/db/homeRepository';
 import {useFocusedStore} from '../common/useFocusedStore';
@@ -41,27 +37,24 @@ interface HomeContent {
 }
 
 export function useHome(): UseQueryResult<HomeContent> {
-  const {deviceId, timeStore, dependencies} = useServices();
-  const minuteOfDay = useFocusedStore(timeStore, state => state.minuteOfDay);
+  const {deviceId, timeStore} = useServices();
+  const {currentMinute: now, schedule} = useFocusedStore(
+    timeStore,
+    state => state,
+  );
 
   const selectContent = ({
     previousDays,
     lastUsedCounter,
     runRecords,
   }: HomeData): HomeContent => {
-    const now = dependencies.clock.now();
+    const context = {now, schedule, deviceId};
     const {completedPrayers, completedRoutineIds} = deriveDailyPractice(
       runRecords,
-      now,
-      dependencies.clock,
+      context,
     );
     const routineOffers = DAILY_ROUTINE_IDS.map(routineId => {
-      const run = findResumableRun(
-        runRecords,
-        deviceId,
-        now,
-        candidate => candidate.routineId === routineId,
-      );
+      const run = findResumableRun(runRecords, context, routineId);
       return {
         routineId,
         sequence: deriveSequence(
@@ -71,13 +64,13 @@ export function useHome(): UseQueryResult<HomeContent> {
           runRecords,
         ),
         isCompleted: completedRoutineIds.includes(routineId),
-        isSuggested: routineId === suggestDailyRoutine(minuteOfDay),
+        isSuggested: isInPeriod(findPeriod(schedule, routineId, now), now),
       };
     });
     return {
       previousDays,
       completedPrayers,
-      suggestedPrayer: suggestPrayer(minuteOfDay, completedPrayers),
+      suggestedPrayer: suggestPrayer(completedPrayers, context),
       routineOffers,
       lastUsedCounter,
     };

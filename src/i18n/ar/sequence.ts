@@ -10,15 +10,21 @@ export const sequence: Translation<'sequence', 'ar'> = {
     none: 'بعد الصلاة',
   },
   routines: {
+    waking: 'أذكار الاستيقاظ',
     morning: 'أذكار الصباح',
     evening: 'أذكار المساء',
     sleep: 'أذكار النوم',
   },
   unknownRoutine: 'وِرد',
-  forms: {'post-prayer': 'التسبيح', 'post-prayer-full': 'الأذكار كاملة'},
+  forms: {
+    'post-prayer': 'التسبيح',
+    'post-prayer-full': 'الأذكار كاملة',
+    'post-prayer-tesbihat': 'التسبيحات التركية',
+  },
   formCaptions: {
     'post-prayer': '٣٣ و٣٣ و٣٤',
     'post-prayer-full': 'الاستغفار، و٣٣ من كل ذِكر، والتهليل، والأدعية',
+    'post-prayer-tesbihat': 'كما تُقرأ جماعةً في مساجد تركيا',
   },
   options: {
     title: 'بعد الصلاة',

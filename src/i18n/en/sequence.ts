@@ -8,16 +8,22 @@ export const sequence = {
     none: 'After prayer',
   },
   routines: {
+    waking: 'On waking',
     morning: 'Morning adhkar',
     evening: 'Evening adhkar',
     sleep: 'Before sleep',
   },
   unknownRoutine: 'Routine',
-  forms: {'post-prayer': 'Tasbih', 'post-prayer-full': 'Full form'},
+  forms: {
+    'post-prayer': 'Tasbih',
+    'post-prayer-full': 'Full form',
+    'post-prayer-tesbihat': 'Turkish tesbihat',
+  },
   formCaptions: {
     'post-prayer': '33, 33 and 34',
     'post-prayer-full':
       'Istighfar, 33 of each, the tahlil and the supplications',
+    'post-prayer-tesbihat': 'As recited together in Turkish mosques',
   },
   options: {
     title: 'After prayer',

@@ -10,6 +10,7 @@ export const sequence: Translation<'sequence', 'tr'> = {
     none: 'Namaz tesbihatı',
   },
   routines: {
+    waking: 'Uyanınca',
     morning: 'Sabah zikirleri',
     evening: 'Akşam zikirleri',
     sleep: 'Uyumadan önce',
@@ -18,10 +19,12 @@ export const sequence: Translation<'sequence', 'tr'> = {
   forms: {
     'post-prayer': 'Yalnızca tesbih',
     'post-prayer-full': 'Tesbih ve dualar',
+    'post-prayer-tesbihat': 'Cami tesbihatı',
   },
   formCaptions: {
     'post-prayer': '33, 33 ve 34',
     'post-prayer-full': 'İstiğfar, 33’er tesbih, tehlil ve dualar',
+    'post-prayer-tesbihat': 'Salavat, Âyetü’l-Kürsî ve 33’er tesbih',
   },
   options: {
     title: 'Namaz tesbihatı',

@@ -1,51 +1,39 @@
-import {getMinuteOfDay, toLocalDate, type TimeZone} from '../../utils/dates';
+import {HOUR_MS} from '../../utils/dates';
 import {sumTallies, type CountingRecords} from '../counter/countingChanges';
-import {DAWN_MINUTE, PRAYERS, type Prayer} from './prayers';
+import {getCurrentPrayer, getScheduleDate} from '../schedule/periods';
 import type {SequenceRun} from '../sync/records';
-import {
-  DAILY_ROUTINE_IDS,
-  isAfterPrayerRoutine,
-  type DailyRoutineId,
-} from './routines';
-import {listRunTallies} from './sequence';
+import {PRAYERS, type Prayer, type PrayerChoice} from './prayers';
+import {isAfterPrayerRoutine} from './routines';
+import {getRunDate, listRunTallies, type RunTime} from './runs';
+
+/** A local timetable can start a prayer this much earlier than the estimate. */
+const MAX_ESTIMATE_ERROR_MS = HOUR_MS;
 
 /** The prayers and routines whose run was completed today, on any device. */
-interface DailyPractice {
+export interface DailyPractice {
   completedPrayers: Prayer[];
-  completedRoutineIds: DailyRoutineId[];
+  completedRoutineIds: string[];
 }
 
-/**
- * A run marks the day on which it started. A night run that started after
- * midnight keeps its mark only until dawn, since the coming night has its own.
- */
+/** A run belongs to the period in which it started, and a day ends at Fajr. */
 function isRunCompletedToday(
   run: SequenceRun,
   records: CountingRecords,
-  now: number,
-  timeZone: TimeZone,
+  {now, schedule}: RunTime,
 ): boolean {
-  const today = toLocalDate(now, timeZone);
-  const tallies = listRunTallies(records, run);
-  const isFromLastNight =
-    (run.prayer === 'isha' || run.routineId === 'sleep') &&
-    getMinuteOfDay(run.startedAt, timeZone) < DAWN_MINUTE &&
-    getMinuteOfDay(now, timeZone) >= DAWN_MINUTE;
   return (
     run.status === 'completed' &&
-    sumTallies(tallies) > 0 &&
-    tallies.every(tally => tally.date >= today) &&
-    !isFromLastNight
+    sumTallies(listRunTallies(records, run)) > 0 &&
+    getRunDate(run, schedule) >= getScheduleDate(schedule, now)
   );
 }
 
 export function deriveDailyPractice(
   records: CountingRecords,
-  now: number,
-  timeZone: TimeZone,
+  time: RunTime,
 ): DailyPractice {
   const runs = records.runs.filter(run =>
-    isRunCompletedToday(run, records, now, timeZone),
+    isRunCompletedToday(run, records, time),
   );
   return {
     completedPrayers: PRAYERS.filter(prayer =>
@@ -53,8 +41,22 @@ export function deriveDailyPractice(
         run => isAfterPrayerRoutine(run.routineId) && run.prayer === prayer,
       ),
     ),
-    completedRoutineIds: DAILY_ROUTINE_IDS.filter(routineId =>
-      runs.some(run => run.routineId === routineId),
-    ),
+    completedRoutineIds: [...new Set(runs.map(run => run.routineId))],
   };
+}
+
+/**
+ * Returns the current prayer, or the next one when the current one is in
+ * `completedPrayers` and the next one can already have begun.
+ */
+export function suggestPrayer(
+  completedPrayers: readonly Prayer[],
+  {now, schedule}: RunTime,
+): PrayerChoice {
+  const candidates = [now, now + MAX_ESTIMATE_ERROR_MS].map(timestamp =>
+    getCurrentPrayer(schedule, timestamp),
+  );
+  return (
+    candidates.find(prayer => !completedPrayers.includes(prayer)) ?? 'none'
+  );
 }

@@ -1,11 +1,17 @@
 import builtInSteps from '../../assets/routines.json';
-import {DAWN_MINUTE, type Prayer} from './prayers';
+import type {Prayer} from './prayers';
 
 export const AFTER_PRAYER_ROUTINE_IDS = [
   'post-prayer',
   'post-prayer-full',
+  'post-prayer-tesbihat',
 ] as const;
-export const DAILY_ROUTINE_IDS = ['morning', 'evening', 'sleep'] as const;
+export const DAILY_ROUTINE_IDS = [
+  'waking',
+  'morning',
+  'evening',
+  'sleep',
+] as const;
 
 export type AfterPrayerRoutineId = (typeof AFTER_PRAYER_ROUTINE_IDS)[number];
 export type DailyRoutineId = (typeof DAILY_ROUTINE_IDS)[number];
@@ -18,10 +24,12 @@ export interface RoutineStep {
    */
   number: number;
   dhikrId: string;
-  /** The catalogue occasion that supplies the virtue and the source. */
+  /** The occasion that supplies the virtue and source; by default the dhikr's. */
   occasionId?: string;
   target: number;
   onlyAfterPrayer?: Prayer;
+  /** Left out unless `Routine.enabledStepNumbers` has its number. */
+  isOptional?: boolean;
 }
 
 export interface Routine {
@@ -29,18 +37,41 @@ export interface Routine {
   /** Null for a built-in routine, whose name is translated. */
   name: string | null;
   steps: readonly RoutineStep[];
+  /** The optional steps that the user has switched on. */
+  enabledStepNumbers?: readonly number[];
 }
+
+/** `Routine.enabledStepNumbers` by routine id. */
+export type EnabledSteps = Partial<Record<string, number[]>>;
 
 // TypeScript widens JSON string literals; routines.test.ts checks the values.
 const BUILT_IN_STEPS = builtInSteps as Record<RoutineId, RoutineStep[]>;
 
-export function getBuiltInRoutine(id: RoutineId): Routine {
-  return {id, name: null, steps: BUILT_IN_STEPS[id]};
+export function getBuiltInRoutine(
+  id: RoutineId,
+  enabledSteps: EnabledSteps = {},
+): Routine {
+  return {
+    id,
+    name: null,
+    steps: BUILT_IN_STEPS[id],
+    enabledStepNumbers: enabledSteps[id],
+  };
+}
+
+export function isStepEnabled(routine: Routine, step: RoutineStep): boolean {
+  return (
+    !step.isOptional || (routine.enabledStepNumbers ?? []).includes(step.number)
+  );
+}
+
+export function isStepForPrayer(step: RoutineStep, prayer: string): boolean {
+  return (step.onlyAfterPrayer ?? prayer) === prayer;
 }
 
 /** False for a routine that a later release synced to this one. */
 export function isRoutineId(routineId: string): routineId is RoutineId {
-  return Object.keys(BUILT_IN_STEPS).includes(routineId);
+  return isAfterPrayerRoutine(routineId) || isDailyRoutine(routineId);
 }
 
 export function isAfterPrayerRoutine(
@@ -49,17 +80,11 @@ export function isAfterPrayerRoutine(
   return AFTER_PRAYER_ROUTINE_IDS.some(id => id === routineId);
 }
 
-/** A completed 33/33/34 run is exactly 100, so its steps cannot be skipped. */
-export function allowsSkipping(routineId: string): boolean {
-  return routineId !== 'post-prayer';
+export function isDailyRoutine(routineId: string): routineId is DailyRoutineId {
+  return DAILY_ROUTINE_IDS.some(id => id === routineId);
 }
 
-const EVENING_START_MINUTE = 14 * 60;
-const SLEEP_START_MINUTE = 21 * 60;
-
-export function suggestDailyRoutine(minuteOfDay: number): DailyRoutineId {
-  if (minuteOfDay < DAWN_MINUTE || minuteOfDay >= SLEEP_START_MINUTE) {
-    return 'sleep';
-  }
-  return minuteOfDay < EVENING_START_MINUTE ? 'morning' : 'evening';
+/** The steps of 33/33/34 cannot be skipped or reordered, so a run is exactly 100. */
+export function hasFixedSteps(routineId: string): boolean {
+  return routineId === 'post-prayer';
 }

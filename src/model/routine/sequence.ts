@@ -1,17 +1,20 @@
-import {maxBy, sumBy} from '../../utils/arrays';
-import {HOUR_MS} from '../../utils/dates';
+import {sumBy} from '../../utils/arrays';
 import {
   findUndoableTally,
   sumTallies,
-  type CountingChange,
   type CountingRecords,
 } from '../counter/countingChanges';
+import type {SequenceRun} from '../sync/records';
 import type {PrayerChoice} from './prayers';
-import type {SequenceRun, Tally} from '../sync/records';
-import type {Routine, RoutineStep} from './routines';
+import {
+  isStepEnabled,
+  isStepForPrayer,
+  type Routine,
+  type RoutineStep,
+} from './routines';
+import {listRunTallies} from './runs';
 
 export const STEP_ADVANCE_DELAY_MS = 250;
-const RUN_IDLE_TIMEOUT_MS = 2 * HOUR_MS;
 
 export interface StepProgress extends RoutineStep {
   count: number;
@@ -24,108 +27,110 @@ export interface Sequence {
   /** Undefined before the first tap or skip. */
   run: SequenceRun | undefined;
   steps: StepProgress[];
-  /** The first step that is neither full nor skipped; undefined at the end. */
+  /** The step that takes the next tap; undefined when no step is left. */
   currentStep: StepProgress | undefined;
   count: number;
   target: number;
 }
 
-export function listRunTallies(
-  records: CountingRecords,
-  run: SequenceRun | undefined,
-): Tally[] {
-  return records.tallies.filter(tally => tally.parentId === run?.id);
+export type StepStatus = 'open' | 'complete' | 'partial' | 'skipped';
+
+export function getStepStatus(step: StepProgress): StepStatus {
+  if (step.count >= step.target) {
+    return 'complete';
+  }
+  if (!step.isSkipped) {
+    return 'open';
+  }
+  return step.count > 0 ? 'partial' : 'skipped';
 }
 
-/** Returns `abandoned` for an unfinished run that has been idle too long. */
-export function getRunStatus(
-  run: Pick<SequenceRun, 'status' | 'startedAt'>,
-  tallies: readonly Pick<Tally, 'lastTapAt'>[],
-  now: number,
-): SequenceRun['status'] {
-  const lastTapAt = maxBy(tallies, tally => tally.lastTapAt)?.lastTapAt;
-  const isIdle = now - (lastTapAt ?? run.startedAt) >= RUN_IDLE_TIMEOUT_MS;
-  return run.status === 'inProgress' && isIdle ? 'abandoned' : run.status;
+export function isStepOpen(step: StepProgress): boolean {
+  return getStepStatus(step) === 'open';
 }
 
-/** Only the device that started a run resumes it. */
-export function findResumableRun(
-  records: CountingRecords,
-  deviceId: string,
-  now: number,
-  isMatch: (run: SequenceRun) => boolean,
-): SequenceRun | undefined {
-  const resumableRuns = records.runs.filter(
-    run =>
-      run.deviceId === deviceId &&
-      getRunStatus(run, listRunTallies(records, run), now) === 'inProgress',
+export function isStepUsed(step: StepProgress): boolean {
+  return step.count > 0 || step.isSkipped;
+}
+
+/** A finished run has no step left, whether or not it counts as completed. */
+export function isRunFinished(run: SequenceRun | undefined): boolean {
+  return run !== undefined && run.completedAt !== null;
+}
+
+/** Each step weighs the same, and a partial step counts for its fraction. */
+export function isMostlySkipped({steps}: Sequence): boolean {
+  const recitedStepCount = sumBy(steps, step =>
+    Math.min(1, step.count / step.target),
   );
-  return maxBy(resumableRuns.filter(isMatch), run => run.startedAt);
+  return recitedStepCount < steps.length / 2;
 }
 
-/** Returns the changes that store the status of `deviceId`'s idle runs. */
-export function abandonIdleRuns(
+/** Searches from `stepNumber` to the routine's end, and then from its start. */
+export function findOpenStep(
+  {routine, steps}: Pick<Sequence, 'routine' | 'steps'>,
+  stepNumber: number | undefined,
+): StepProgress | undefined {
+  const getIndex = (number: number | undefined): number =>
+    routine.steps.findIndex(step => step.number === number);
+  const startIndex = getIndex(stepNumber);
+  const openSteps = steps.filter(isStepOpen);
+  return (
+    openSteps.find(step => getIndex(step.number) >= startIndex) ?? openSteps[0]
+  );
+}
+
+function listStepProgress(
+  routine: Routine,
+  run: SequenceRun | undefined,
   records: CountingRecords,
-  deviceId: string,
-  now: number,
-): CountingChange[] {
-  return records.runs
-    .filter(
-      run =>
-        run.deviceId === deviceId &&
-        getRunStatus(run, listRunTallies(records, run), now) !== run.status,
-    )
-    .map(run => ({kind: 'saveRun', run: {...run, status: 'abandoned'}}));
+): StepProgress[] {
+  const tallies = listRunTallies(records, run);
+  return routine.steps.map(step => ({
+    ...step,
+    count: sumTallies(tallies.filter(tally => tally.stepIndex === step.number)),
+    isSkipped: records.skippedSteps.some(
+      ({runId, stepIndex}) => runId === run?.id && stepIndex === step.number,
+    ),
+  }));
 }
 
+/** Without `selectedStepNumber`, continues from the step of the latest tap. */
 export function deriveSequence(
   routine: Routine,
   prayer: PrayerChoice,
   run: SequenceRun | undefined,
   records: CountingRecords,
+  selectedStepNumber?: number,
 ): Sequence {
-  const tallies = listRunTallies(records, run);
-  const steps = routine.steps
-    .filter(step => (step.onlyAfterPrayer ?? prayer) === prayer)
-    .map(step => ({
-      ...step,
-      count: sumTallies(
-        tallies.filter(tally => tally.stepIndex === step.number),
-      ),
-      isSkipped: records.skippedSteps.some(
-        ({runId, stepIndex}) => runId === run?.id && stepIndex === step.number,
-      ),
-    }));
+  const allSteps = listStepProgress(routine, run, records);
+  const enabledSteps = allSteps.filter(step => isStepEnabled(routine, step));
+  const isForRun = (step: StepProgress): boolean =>
+    isStepForPrayer(step, prayer) || isStepUsed(step);
+  const hasOpenStep = enabledSteps.filter(isForRun).some(isStepOpen);
+  const steps = isRunFinished(run)
+    ? allSteps.filter(isStepUsed)
+    : enabledSteps.filter(
+        // A change of prayer must not remove the only step that is left.
+        step =>
+          isForRun(step) ||
+          (!hasOpenStep && step.number === selectedStepNumber),
+      );
+  const latestTally =
+    run && findUndoableTally(listRunTallies(records, run), run.deviceId);
   return {
     routine,
     prayer,
     run,
     steps,
-    currentStep: steps.find(
-      step => step.count < step.target && !step.isSkipped,
-    ),
+    currentStep: isRunFinished(run)
+      ? undefined
+      : steps.find(step => step.number === selectedStepNumber) ??
+        findOpenStep(
+          {routine, steps},
+          selectedStepNumber ?? latestTally?.stepIndex,
+        ),
     count: sumBy(steps, step => step.count),
     target: sumBy(steps, step => step.target),
   };
-}
-
-/** Returns the change that reverses the latest tap or skip, if there is one. */
-export function findUndoChange(
-  {run, steps}: Sequence,
-  records: CountingRecords,
-): CountingChange | undefined {
-  const usedSteps = steps.filter(step => step.count > 0 || step.isSkipped);
-  const step = usedSteps[usedSteps.length - 1];
-  if (run?.status !== 'inProgress' || !step) {
-    return undefined;
-  }
-  const stepIndex = step.number;
-  if (step.isSkipped) {
-    return {kind: 'restoreStep', step: {runId: run.id, stepIndex}};
-  }
-  const tallyKey = findUndoableTally(
-    listRunTallies(records, run).filter(tally => tally.stepIndex === stepIndex),
-    run.deviceId,
-  );
-  return tallyKey && {kind: 'removeTap', tallyKey};
 }

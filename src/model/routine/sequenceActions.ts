@@ -1,38 +1,26 @@
-import {getMinuteOfDay, type TimeZone} from '../../utils/dates';
-import {getMilestone, type Milestone} from '../counter/counter';
+import type {CountingChange, CountingRecords} from '../counter/countingChanges';
+import {PRAYER_LEAD_MS} from '../schedule/periods';
+import {deriveDailyPractice, suggestPrayer} from './dailyPractice';
+import type {PrayerChoice} from './prayers';
+import {hasFixedSteps, isAfterPrayerRoutine, type Routine} from './routines';
 import {
-  applyChanges,
-  type CountingChange,
-  type CountingRecords,
-} from '../counter/countingChanges';
-import type {SequenceRun} from '../sync/records';
-import {deriveDailyPractice} from './dailyPractice';
-import {suggestPrayer, type PrayerChoice} from './prayers';
-import {
-  allowsSkipping,
-  isAfterPrayerRoutine,
-  type Routine,
-  type RoutineStep,
-} from './routines';
-import {
-  abandonIdleRuns,
-  deriveSequence,
+  abandonExpiredRuns,
+  abandonRun,
   findResumableRun,
-  findUndoChange,
-  type Sequence,
-} from './sequence';
-
-export interface SequenceState {
-  /** The current runs of all routines, with their unsaved changes. */
-  records: CountingRecords;
-  /** The sequence that was opened last. */
-  sequence: Sequence;
-  /** The step that reached its target and stays on screen, ignoring taps. */
-  completedStepIndex: number | null;
-}
+  isInCurrentPrayerPeriod,
+} from './runs';
+import {isRunFinished, isStepUsed} from './sequence';
+import {
+  finishRunIfExhausted,
+  updateSequence,
+  type SequenceContext,
+  type SequenceResult,
+  type SequenceState,
+} from './sequenceState';
+import {addTap, skipStep, undoStepChange} from './stepActions';
 
 export type SequenceAction =
-  /** Resumes a matching run. Without `prayer`, suggests one from the clock. */
+  /** Resumes a matching run. Without `prayer`, suggests one from the schedule. */
   | {
       type: 'open';
       records: CountingRecords;
@@ -40,147 +28,113 @@ export type SequenceAction =
       prayer?: PrayerChoice;
     }
   | {type: 'replaceRecords'; records: CountingRecords}
-  | {type: 'addTap' | 'skipStep' | 'undo' | 'advanceStep' | 'expireRuns'}
-  | {type: 'setPrayer'; prayer: PrayerChoice};
-
-/** Everything that the rules need from outside the state. */
-export interface SequenceContext {
-  now: number;
-  timeZone: TimeZone;
-  deviceId: string;
-  generateId(): string;
-  createTap(run: SequenceRun, step: RoutineStep): CountingChange;
-}
-
-export interface SequenceResult {
-  state: SequenceState;
-  /** To be stored in one write. */
-  changes: CountingChange[];
-  /** Absent when the action is ignored or has no cue. */
-  cue?: Milestone | 'tap';
-}
-
-type Selection = Pick<Sequence, 'routine' | 'prayer' | 'run'>;
-
-/** Applies `changes`, and derives the sequence of `selection` from the result. */
-function updateState(
-  state: SequenceState,
-  changes: CountingChange[],
-  {routine, prayer, run}: Selection = state.sequence,
-): SequenceResult {
-  const records = applyChanges(state.records, changes);
-  const currentRun = records.runs.find(
-    ({id, status}) => id === run?.id && status !== 'abandoned',
-  );
-  const sequence = deriveSequence(routine, prayer, currentRun, records);
-  return {state: {...state, records, sequence}, changes};
-}
-
-/** Also completes the run, in the same write, when no step is left. */
-function updateRun(
-  state: SequenceState,
-  run: SequenceRun,
-  changes: CountingChange[],
-  now: number,
-): SequenceResult {
-  const selection = {routine: state.sequence.routine, prayer: run.prayer, run};
-  const allChanges: CountingChange[] =
-    run === state.sequence.run ? changes : [{kind: 'saveRun', run}, ...changes];
-  const result = updateState(state, allChanges, selection);
-  if (result.state.sequence.currentStep) {
-    return result;
-  }
-  const completion: CountingChange = {
-    kind: 'saveRun',
-    run: {...run, status: 'completed', completedAt: now},
-  };
-  return updateState(state, [...allChanges, completion], selection);
-}
-
-function getOrCreateRun(
-  {run, routine, prayer}: Sequence,
-  {now, deviceId, generateId}: SequenceContext,
-): SequenceRun {
-  return (
-    run ?? {
-      id: generateId(),
-      routineId: routine.id,
-      prayer,
-      status: 'inProgress',
-      startedAt: now,
-      completedAt: null,
-      deviceId,
-    }
-  );
-}
+  /** Applies a change to the open routine's steps. */
+  | {type: 'replaceRoutine'; routine: Routine}
+  | {type: 'addTap' | 'skipStep' | 'undo' | 'startOver'}
+  | {type: 'selectStep'; stepNumber: number}
+  | {type: 'setPrayer'; prayer: PrayerChoice}
+  /** Ends the pause on a step that reached its target. */
+  | {type: 'advanceStep'}
+  /** Applies the passing of time. */
+  | {type: 'expireRuns'};
 
 function choosePrayer(
   routine: Routine,
   records: CountingRecords,
-  {now, timeZone}: SequenceContext,
+  context: SequenceContext,
 ): PrayerChoice {
-  const {completedPrayers} = deriveDailyPractice(records, now, timeZone);
   return isAfterPrayerRoutine(routine.id)
-    ? suggestPrayer(getMinuteOfDay(now, timeZone), completedPrayers)
+    ? suggestPrayer(
+        deriveDailyPractice(records, context).completedPrayers,
+        context,
+      )
     : 'none';
 }
 
-function getStepEndCue({sequence}: SequenceState): Milestone {
-  return sequence.currentStep ? 'step' : 'completion';
-}
-
-function addTap(
-  state: SequenceState,
-  context: SequenceContext,
-): SequenceResult {
-  const {steps, currentStep: step} = state.sequence;
-  if (!step || state.completedStepIndex !== null) {
-    return {state, changes: []};
-  }
-  const run = getOrCreateRun(state.sequence, context);
-  const tap = context.createTap(run, step);
-  const result = updateRun(state, run, [tap], context.now);
-  if (step.count + 1 < step.target) {
-    return {...result, cue: getMilestone(step.count + 1, step.target) ?? 'tap'};
-  }
+function resetSelection(state: SequenceState, now: number): SequenceState {
   return {
-    ...result,
-    state: {...result.state, completedStepIndex: steps.indexOf(step)},
-    cue: getStepEndCue(result.state),
+    ...state,
+    selectedAt: now,
+    completedStepIndex: null,
+    changedStepNumber: null,
   };
 }
 
-function skipStep(
+/** Shows the open routine from its first step, without a run. */
+function restartSequence(
   state: SequenceState,
-  context: SequenceContext,
+  changes: CountingChange[],
+  prayer: PrayerChoice,
+  now: number,
 ): SequenceResult {
-  const {routine, currentStep} = state.sequence;
-  const isAdvancing = state.completedStepIndex !== null;
-  if (!currentStep || isAdvancing || !allowsSkipping(routine.id)) {
-    return {state, changes: []};
-  }
-  const run = getOrCreateRun(state.sequence, context);
-  const step = {runId: run.id, stepIndex: currentStep.number};
-  const result = updateRun(state, run, [{kind: 'skipStep', step}], context.now);
-  return {...result, cue: getStepEndCue(result.state)};
+  return updateSequence(resetSelection(state, now), changes, {
+    prayer,
+    run: undefined,
+    stepNumber: undefined,
+  });
 }
 
-/** Stores the status of idle runs; the open sequence then starts afresh. */
+function openSequence(
+  state: SequenceState,
+  {records, routine, prayer}: Extract<SequenceAction, {type: 'open'}>,
+  context: SequenceContext,
+): SequenceResult {
+  const run = findResumableRun(records, context, routine.id, prayer);
+  const opened = updateSequence(
+    resetSelection({...state, records}, context.now),
+    [],
+    {
+      routine,
+      prayer: run?.prayer ?? prayer ?? choosePrayer(routine, records, context),
+      run,
+      stepNumber: undefined,
+    },
+  );
+  return finishRunIfExhausted(opened, context.now);
+}
+
+/** Tells whether an unused sequence was opened in an earlier prayer's period. */
+function hasStalePrayer(
+  {sequence, selectedAt}: SequenceState,
+  context: SequenceContext,
+): boolean {
+  return (
+    isAfterPrayerRoutine(sequence.routine.id) &&
+    !sequence.steps.some(isStepUsed) &&
+    context.now - selectedAt >= PRAYER_LEAD_MS &&
+    !isInCurrentPrayerPeriod(selectedAt, context)
+  );
+}
+
 function expireRuns(
   state: SequenceState,
   context: SequenceContext,
 ): SequenceResult {
-  const changes = abandonIdleRuns(state.records, context.deviceId, context.now);
-  if (changes.length === 0) {
-    return {state, changes};
-  }
   const {routine, run} = state.sequence;
-  const result = updateState(state, changes);
-  if (!run || result.state.sequence.run) {
-    return result;
+  const changes = abandonExpiredRuns(state.records, context);
+  const isOpenRunExpired = changes.some(
+    change => change.kind === 'saveRun' && change.run.id === run?.id,
+  );
+  if (isOpenRunExpired || hasStalePrayer(state, context)) {
+    const prayer = choosePrayer(routine, state.records, context);
+    return restartSequence(state, changes, prayer, context.now);
   }
-  const prayer = choosePrayer(routine, result.state.records, context);
-  return updateState(state, changes, {routine, prayer, run: undefined});
+  return changes.length > 0 ? updateSequence(state, changes) : {state, changes};
+}
+
+function setPrayer(
+  state: SequenceState,
+  prayer: PrayerChoice,
+  now: number,
+): SequenceResult {
+  const {run} = state.sequence;
+  return updateSequence(
+    {...state, selectedAt: now, completedStepIndex: null},
+    run && state.records.runs.some(({id}) => id === run.id)
+      ? [{kind: 'saveRun', run: {...run, prayer}}]
+      : [],
+    {prayer},
+  );
 }
 
 /** The rules of a sequence: returns the next state and the changes to store. */
@@ -189,52 +143,42 @@ export function applySequenceAction(
   action: SequenceAction,
   context: SequenceContext,
 ): SequenceResult {
-  const {routine, run} = state.sequence;
+  const {routine, prayer, run} = state.sequence;
+  const advancedState = {...state, completedStepIndex: null};
   switch (action.type) {
-    case 'open': {
-      const {records} = action;
-      const resumedRun = findResumableRun(
-        records,
-        context.deviceId,
-        context.now,
-        candidate =>
-          candidate.routineId === action.routine.id &&
-          candidate.prayer === (action.prayer ?? candidate.prayer),
-      );
-      const prayer =
-        resumedRun?.prayer ??
-        action.prayer ??
-        choosePrayer(action.routine, records, context);
-      return updateState({...state, records, completedStepIndex: null}, [], {
-        routine: action.routine,
-        prayer,
-        run: resumedRun,
-      });
-    }
+    case 'open':
+      return openSequence(state, action, context);
     case 'replaceRecords': {
-      const updated = {...state, records: action.records};
-      // A completed run's summary stays, also after its records have aged out.
-      return run?.status === 'inProgress'
-        ? updateState(updated, [])
-        : {state: updated, changes: []};
+      const updatedState = {...state, records: action.records};
+      // A finished run's summary stays, also after its records have aged out.
+      return isRunFinished(run)
+        ? {state: updatedState, changes: []}
+        : updateSequence(updatedState, []);
     }
+    case 'replaceRoutine':
+      return finishRunIfExhausted(
+        updateSequence(advancedState, [], {routine: action.routine}),
+        context.now,
+      );
     case 'addTap':
       return addTap(state, context);
     case 'skipStep':
       return skipStep(state, context);
-    case 'undo': {
-      const change = findUndoChange(state.sequence, state.records);
-      return change
-        ? updateState({...state, completedStepIndex: null}, [change])
-        : {state, changes: []};
+    case 'undo':
+      return undoStepChange(state);
+    case 'startOver': {
+      const changes = run?.status === 'inProgress' ? [abandonRun(run)] : [];
+      return restartSequence(state, changes, prayer, context.now);
     }
+    case 'selectStep':
+      return hasFixedSteps(routine.id)
+        ? {state, changes: []}
+        : updateSequence(advancedState, [], {stepNumber: action.stepNumber});
+    case 'setPrayer':
+      return setPrayer(state, action.prayer, context.now);
     case 'advanceStep':
-      return {state: {...state, completedStepIndex: null}, changes: []};
+      return {state: advancedState, changes: []};
     case 'expireRuns':
       return expireRuns(state, context);
-    case 'setPrayer':
-      return run
-        ? updateRun(state, {...run, prayer: action.prayer}, [], context.now)
-        : updateState(state, [], {routine, prayer: action.prayer, run});
   }
 }

@@ -5,7 +5,7 @@ import {
 } from '../../model/counter/countingChanges';
 import type {SequenceRun, Tally} from '../../model/sync/records';
 import type {Database} from '../../platform/database';
-import type {LocalDate} from '../../utils/dates';
+import {addDays, type LocalDate} from '../../utils/dates';
 import {LATEST_TALLY_ORDER_SQL} from './countingStatements';
 import {listDataColumns} from './recordTables';
 
@@ -13,15 +13,18 @@ const CURRENT_RUN_IDS_SQL = `(
   SELECT id FROM sequence_runs WHERE status = 'inProgress' AND device_id = ?1
   UNION
   SELECT run.id FROM tallies JOIN sequence_runs run ON run.id = parent_id
-    WHERE date = ?2)`;
+    WHERE date BETWEEN ?2 AND ?3)`;
 
-/** Loads the unfinished runs of `deviceId` and every run counted on `today`. */
+/**
+ * Loads the unfinished runs of `deviceId`, and the runs counted on the dates
+ * that the Fajr-to-Fajr day can overlap, whatever hour the day starts at.
+ */
 export async function loadCurrentRunRecords(
   database: Database,
   deviceId: string,
   today: LocalDate,
 ): Promise<CountingRecords> {
-  const params = [deviceId, today];
+  const params = [deviceId, addDays(today, -2), addDays(today, 1)];
   const runs = await database.query<SequenceRun>(
     `SELECT id, ${listDataColumns('sequenceRun')} FROM sequence_runs
       WHERE deleted = 0 AND id IN ${CURRENT_RUN_IDS_SQL}`,

@@ -1,0 +1,163 @@
+import {getMilestone} from '../counter/counter';
+import {
+  findUndoableTally,
+  type CountingChange,
+} from '../counter/countingChanges';
+import type {SequenceRun} from '../sync/records';
+import {hasFixedSteps} from './routines';
+import {listRunTallies} from './runs';
+import {
+  findOpenStep,
+  isRunFinished,
+  isStepOpen,
+  isStepUsed,
+  type StepProgress,
+} from './sequence';
+import {
+  finishRunIfExhausted,
+  updateSequence,
+  type SequenceContext,
+  type SequenceResult,
+  type SequenceState,
+} from './sequenceState';
+
+/** Returns undefined while a completed step is on screen, or no step is left. */
+function getActiveStep(state: SequenceState): StepProgress | undefined {
+  return state.completedStepIndex === null
+    ? state.sequence.currentStep
+    : undefined;
+}
+
+/** Applies the changes of `buildChanges` to `step`, starting a run if needed. */
+function changeStep(
+  state: SequenceState,
+  step: StepProgress,
+  {now, deviceId, generateId}: SequenceContext,
+  buildChanges: (run: SequenceRun) => CountingChange[],
+): SequenceResult {
+  const {routine, prayer} = state.sequence;
+  const run = state.sequence.run ?? {
+    id: generateId(),
+    routineId: routine.id,
+    prayer,
+    status: 'inProgress',
+    startedAt: now,
+    completedAt: null,
+    deviceId,
+  };
+  const start: CountingChange[] = state.sequence.run
+    ? []
+    : [{kind: 'saveRun', run}];
+  return updateSequence(
+    {...state, changedStepNumber: step.number},
+    [...start, ...buildChanges(run)],
+    {run},
+  );
+}
+
+/** Moves from the current step to the next open one, or finishes the run. */
+function leaveStep(result: SequenceResult, now: number): SequenceResult {
+  const {state, changes} = finishRunIfExhausted(result, now);
+  const {sequence} = state;
+  const currentStep = findOpenStep(sequence, sequence.currentStep?.number);
+  return {
+    state: {...state, sequence: {...sequence, currentStep}},
+    changes,
+    cue: currentStep ? 'step' : 'completion',
+  };
+}
+
+function restoreStep(run: SequenceRun, step: StepProgress): CountingChange {
+  return {kind: 'restoreStep', step: {runId: run.id, stepIndex: step.number}};
+}
+
+/** A tap on a complete step, which the user reopened to read, only leaves it. */
+export function addTap(
+  state: SequenceState,
+  context: SequenceContext,
+): SequenceResult {
+  const step = getActiveStep(state);
+  if (!step) {
+    return {state, changes: []};
+  }
+  if (step.count >= step.target) {
+    return leaveStep({state, changes: []}, context.now);
+  }
+  const tapped = changeStep(state, step, context, run => [
+    ...(step.isSkipped ? [restoreStep(run, step)] : []),
+    context.createTaps(run, step, 1),
+  ]);
+  if (step.count + 1 < step.target) {
+    return {...tapped, cue: getMilestone(step.count + 1, step.target) ?? 'tap'};
+  }
+  const result = leaveStep(tapped, context.now);
+  const completedStepIndex = result.state.sequence.steps.findIndex(
+    ({number}) => number === step.number,
+  );
+  return {...result, state: {...result.state, completedStepIndex}};
+}
+
+export function skipStep(
+  state: SequenceState,
+  context: SequenceContext,
+): SequenceResult {
+  const step = getActiveStep(state);
+  if (!step || hasFixedSteps(state.sequence.routine.id)) {
+    return {state, changes: []};
+  }
+  const result = isStepOpen(step)
+    ? changeStep(state, step, context, run => [
+        {kind: 'skipStep', step: {runId: run.id, stepIndex: step.number}},
+      ])
+    : {state, changes: []};
+  return leaveStep(result, context.now);
+}
+
+/** Returns the nearest used step at or before the one that changed last. */
+export function findUndoableStep({
+  records,
+  sequence: {run, steps, currentStep},
+  changedStepNumber,
+}: SequenceState): StepProgress | undefined {
+  if (!records.runs.some(({id}) => id === run?.id)) {
+    return undefined;
+  }
+  const startIndex = steps.findIndex(
+    step => step.number === (changedStepNumber ?? currentStep?.number),
+  );
+  return [...steps.slice(startIndex + 1), ...steps.slice(0, startIndex + 1)]
+    .reverse()
+    .find(isStepUsed);
+}
+
+/** Reverses the latest tap or skip, which reopens a finished run. */
+export function undoStepChange(state: SequenceState): SequenceResult {
+  const {run} = state.sequence;
+  const step = findUndoableStep(state);
+  if (!run || !step) {
+    return {state, changes: []};
+  }
+  const changes: CountingChange[] = [];
+  if (isRunFinished(run)) {
+    changes.push({
+      kind: 'saveRun',
+      run: {...run, status: 'inProgress', completedAt: null},
+    });
+  }
+  const tallyKey = findUndoableTally(
+    listRunTallies(state.records, run).filter(
+      tally => tally.stepIndex === step.number,
+    ),
+    run.deviceId,
+  );
+  if (step.isSkipped) {
+    changes.push(restoreStep(run, step));
+  } else if (tallyKey) {
+    changes.push({kind: 'removeTap', tallyKey});
+  }
+  return updateSequence(
+    {...state, completedStepIndex: null, changedStepNumber: step.number},
+    changes,
+    {stepNumber: step.number},
+  );
+}
