@@ -37,7 +37,7 @@ interface HomeContent {
 }
 
 export function useHome(): UseQueryResult<HomeContent> {
-  const {deviceId, timeStore} = useServices();
+  const {deviceId, timeStore, dependencies} = useServices();
   const {currentMinute: now, schedule} = useFocusedStore(
     timeStore,
     state => state,
