@@ -61,14 +61,16 @@ describe('opening', () => {
 });
 
 describe('reset', () => {
-  it('says that the day keeps the taps', async () => {
+  it('states the count and today’s total when they differ', async () => {
     const app = await launchGeneralCounter();
-    await app.tap(20);
+    await app.tap(31);
+    await app.advanceTime(24 * HOUR_MS);
+    await app.tap(5);
 
     await app.press('Reset');
 
     expect(
-      app.getByText(/daily total and history keep the 20/),
+      app.getByText(/from 36 to 0. Today’s total stays at 5,/),
     ).toBeOnTheScreen();
   });
 
@@ -121,6 +123,41 @@ describe('finish', () => {
 });
 
 describe('undo', () => {
+  async function launchWithTapsYesterday() {
+    const app = await launchGeneralCounter();
+    await app.tap(3);
+    await app.advanceTime(24 * HOUR_MS);
+    return app;
+  }
+
+  it('names the day when it takes from an earlier one', async () => {
+    const app = await launchWithTapsYesterday();
+
+    await app.press('Undo');
+
+    expect(
+      app.getByText('Tap removed from another day: Yesterday'),
+    ).toBeOnTheScreen();
+  });
+
+  it('stops naming that day at the next tap', async () => {
+    const app = await launchWithTapsYesterday();
+    await app.press('Undo');
+
+    await app.tap();
+
+    expect(app.queryByText(/another day/)).toBeNull();
+  });
+
+  it('names no day when it takes from today', async () => {
+    const app = await launchWithTapsYesterday();
+    await app.tap();
+
+    await app.press('Undo');
+
+    expect(app.queryByText(/another day/)).toBeNull();
+  });
+
   it('removes one tap and adds none', async () => {
     const app = await launchGeneralCounter();
     await app.tap(5);
@@ -130,7 +167,7 @@ describe('undo', () => {
     expect(app.getByTestId('count-value')).toHaveTextContent('4');
   });
 
-  it('keeps the whole count of a counter that is older than its reach', async () => {
+  it('keeps the whole count of a counter that has more tallies than undo loads', async () => {
     const stores = await startServices();
     for (let dayIndex = 0; dayIndex < 35; dayIndex++) {
       stores.device.clock.setTime(stores.device.clock.now() + 24 * HOUR_MS);
@@ -210,6 +247,31 @@ describe('feedback', () => {
       'step',
       'completion',
     ]);
+  });
+
+  it.each([
+    [
+      '50',
+      {
+        33: 'step',
+        50: 'completion',
+        66: 'step',
+        100: 'completion',
+        150: 'completion',
+      },
+    ],
+    ['', {33: 'step', 66: 'step', 100: 'completion', 133: 'step'}],
+    ['120', {33: 'step', 66: 'step', 100: 'step', 120: 'completion'}],
+  ])('with the target "%s" are %j', async (targetText, expectedCues) => {
+    const app = await launchDhikrCounter();
+    await enterTarget(app, targetText);
+
+    await app.tap(150);
+
+    const milestones = app.device.haptics.cues
+      .map((cue, index) => [index + 1, cue])
+      .filter(([, cue]) => cue !== 'tap');
+    expect(Object.fromEntries(milestones)).toEqual(expectedCues);
   });
 
   it('plays no cue when haptics are off', async () => {

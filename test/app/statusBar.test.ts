@@ -1,4 +1,5 @@
 import {launchApp} from '../launchApp';
+import {countSteps} from '../userFlows';
 
 /** Returns the props of the top screen of the native stack. */
 function getTopScreenProps(app) {
@@ -30,4 +31,17 @@ it('is hidden in eyes-closed mode', async () => {
   await app.press('Eyes closed');
 
   expect(getTopScreenProps(app).statusBarHidden).toBe(true);
+});
+
+it('returns with the back gesture when a run completes in eyes-closed mode', async () => {
+  const app = await launchApp();
+  await app.pressTestId('shortcut-after-prayer');
+  await app.press('Eyes closed');
+
+  await countSteps(app, [33, 33, 34]);
+
+  expect(getTopScreenProps(app)).toMatchObject({
+    statusBarHidden: false,
+    gestureEnabled: true,
+  });
 });

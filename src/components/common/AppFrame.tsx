@@ -1,21 +1,23 @@
 import type {i18n} from 'i18next';
-import React from 'react';
+import React, {useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDisplay} from '../../contexts/DisplayContext';
 import {ThemeProvider, useTheme} from '../../contexts/ThemeContext';
+import {TouchHistoryContext} from '../../contexts/TouchHistoryContext';
 import type {Language} from '../../model/settings/language';
 import type {Appearance} from '../../model/settings/settings';
 
 const RootView: React.FC<React.PropsWithChildren> = ({children}) => {
   const {DirectionView} = useDisplay();
   const {colors, direction} = useTheme();
+  const [touchHistory] = useState({});
   return (
     <DirectionView
       testID="app-root"
       direction={direction}
       style={[styles.root, {backgroundColor: colors.background}]}>
-      {children}
+      <TouchHistoryContext value={touchHistory}>{children}</TouchHistoryContext>
     </DirectionView>
   );
 };

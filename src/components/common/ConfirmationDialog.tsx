@@ -46,24 +46,22 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
         style={[styles.dialog, {backgroundColor: colors.surface}]}>
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}>
-          <View style={styles.texts}>
-            <IconBadge
-              name={icon}
-              size={52}
-              isRound
-              color={isDestructive ? 'danger' : 'primary'}
-              backgroundColor={
-                isDestructive ? 'dangerSurface' : 'surfaceTinted'
-              }
-            />
-            <AppText role="heading" variant="heading" align="center">
-              {title}
-            </AppText>
-            <AppText color="textSecondary" align="center">
-              {message}
-            </AppText>
-          </View>
+          contentContainerStyle={styles.texts}>
+          <IconBadge
+            name={icon}
+            size={52}
+            isRound
+            color={isDestructive ? 'danger' : 'primary'}
+            backgroundColor={isDestructive ? 'dangerSurface' : 'surfaceTinted'}
+          />
+          <AppText role="heading" variant="heading" align="center">
+            {title}
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        </ScrollView>
+        <View style={styles.actions}>
           {isError && (
             <Banner
               tone="error"
@@ -82,7 +80,7 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
             disabled={isPending}
             onPress={cancel}
           />
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
   );
@@ -96,8 +94,17 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xxl,
     borderRadius: spacing.xl,
   },
-  content: {gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md},
-  texts: {alignItems: 'center', gap: spacing.md, marginBottom: spacing.md},
+  texts: {
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.xl,
+  },
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
 });
 
 export default ConfirmationDialog;

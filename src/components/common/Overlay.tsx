@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useTouchGuard} from '../../hooks/common/useTouchGuard';
 import {spacing} from '../../theme/spacing';
 
 interface OverlayProps extends React.PropsWithChildren {
@@ -25,6 +26,7 @@ const Overlay: React.FC<OverlayProps> = ({
   const {DirectionView} = useDisplay();
   const {colors, direction} = useTheme();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  const backdropHandlers = useTouchGuard(onBackdropPress);
   return (
     <Modal
       transparent
@@ -39,8 +41,9 @@ const Overlay: React.FC<OverlayProps> = ({
         style={[styles.fill, {backgroundColor: colors.scrim}]}>
         <Pressable
           aria-hidden
+          testID="backdrop"
           focusable={false}
-          onPress={onBackdropPress}
+          {...backdropHandlers}
           style={StyleSheet.absoluteFill}
         />
         <KeyboardAvoidingView

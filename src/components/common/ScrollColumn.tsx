@@ -1,13 +1,12 @@
 import React from 'react';
-import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../theme/spacing';
 import {columnStyle} from './Column';
 
 /** A `Column` that scrolls. */
-const ScrollColumn: React.FC<ScrollViewProps> = ({
-  contentContainerStyle,
-  ...scrollViewProps
-}) => (
+const ScrollColumn: React.FC<
+  React.ComponentPropsWithRef<typeof ScrollView>
+> = ({contentContainerStyle, ...scrollViewProps}) => (
   <ScrollView
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={[columnStyle, styles.content, contentContainerStyle]}

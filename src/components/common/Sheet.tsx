@@ -37,6 +37,7 @@ const Sheet: React.FC<SheetProps> = ({
           styles.sheet,
           {backgroundColor: colors.background, borderColor: colors.track},
         ]}>
+        {/* A new close button for each page keeps a double tap from closing two. */}
         <View style={styles.header}>
           <AppText
             role="heading"
@@ -46,6 +47,7 @@ const Sheet: React.FC<SheetProps> = ({
             {title}
           </AppText>
           <IconButton
+            key={title}
             icon="close"
             label={t('common.close')}
             onPress={onClose}

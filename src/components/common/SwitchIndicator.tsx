@@ -5,20 +5,21 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {radius} from '../../theme/spacing';
 
 const THUMB_SIZE = 26;
-const THUMB_TRAVEL = 20;
+const MAX_THUMB_OFFSET = 20;
 const TRACK_PADDING = 2;
 
 interface SwitchIndicatorProps {
   isOn: boolean;
 }
 
-/** The picture of a switch; the enclosing control has the role and the press. */
+/** Draws a switch; the enclosing control has the role and the press. */
 const SwitchIndicator: React.FC<SwitchIndicatorProps> = ({isOn}) => {
   const {colors, direction} = useTheme();
-  const travel = direction === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
-  const offset = isOn ? travel : 0;
+  const thumbOffset =
+    direction === 'rtl' ? -MAX_THUMB_OFFSET : MAX_THUMB_OFFSET;
+  const translateX = isOn ? thumbOffset : 0;
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: withTiming(offset, {duration: 160})}],
+    transform: [{translateX: withTiming(translateX, {duration: 160})}],
   }));
   const trackColor = isOn ? colors.primary : colors.switchTrack;
   return (
@@ -36,7 +37,7 @@ const SwitchIndicator: React.FC<SwitchIndicatorProps> = ({isOn}) => {
 
 const styles = StyleSheet.create({
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    width: THUMB_SIZE + MAX_THUMB_OFFSET + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
     borderRadius: radius.full,
   },

@@ -6,16 +6,24 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useTouchGuard} from '../../hooks/common/useTouchGuard';
 import {MIN_TOUCH_SIZE} from '../../theme/spacing';
 
 export interface TouchableProps
-  extends Omit<PressableProps, 'style' | 'children'> {
+  extends Omit<
+    PressableProps,
+    'style' | 'children' | 'onPressIn' | 'onTouchStart'
+  > {
   style?: StyleProp<ViewStyle>;
   children: React.ReactNode;
 }
 
 /** The base of every control: a thumb-sized target that shows its state. */
-const Touchable: React.FC<TouchableProps> = ({style, ...pressableProps}) => (
+const Touchable: React.FC<TouchableProps> = ({
+  style,
+  onPress,
+  ...pressableProps
+}) => (
   <Pressable
     role="button"
     style={({pressed}) => [
@@ -25,6 +33,7 @@ const Touchable: React.FC<TouchableProps> = ({style, ...pressableProps}) => (
       pressableProps.disabled && styles.disabled,
     ]}
     {...pressableProps}
+    {...useTouchGuard(onPress)}
   />
 );
 

@@ -5,6 +5,7 @@ import {useDeviceSetting} from '../../hooks/settings/useSettings';
 import {spacing} from '../../theme/spacing';
 import Card from '../common/Card';
 import ControlButton from './ControlButton';
+import UndoNotice from './UndoNotice';
 
 interface ControlBarProps extends React.PropsWithChildren {
   canUndo: boolean;
@@ -16,23 +17,26 @@ const ControlBar: React.FC<ControlBarProps> = ({canUndo, onUndo, children}) => {
   const {t} = useTranslation();
   const [hapticsOn, setHapticsOn] = useDeviceSetting('hapticsOn');
   return (
-    <Card style={styles.bar}>
-      <ControlButton
-        testID="undo-button"
-        icon="undo-variant"
-        title={t('counter.undo')}
-        disabled={!canUndo}
-        onPress={onUndo}
-      />
-      <ControlButton
-        role="switch"
-        aria-checked={hapticsOn}
-        icon={hapticsOn ? 'vibrate' : 'vibrate-off'}
-        title={t('counter.haptics')}
-        onPress={() => setHapticsOn(!hapticsOn)}
-      />
-      {children}
-    </Card>
+    <>
+      <UndoNotice />
+      <Card style={styles.bar}>
+        <ControlButton
+          testID="undo-button"
+          icon="undo-variant"
+          title={t('counter.undo')}
+          disabled={!canUndo}
+          onPress={onUndo}
+        />
+        <ControlButton
+          role="switch"
+          aria-checked={hapticsOn}
+          icon={hapticsOn ? 'vibrate' : 'vibrate-off'}
+          title={t('counter.haptics')}
+          onPress={() => setHapticsOn(!hapticsOn)}
+        />
+        {children}
+      </Card>
+    </>
   );
 };
 

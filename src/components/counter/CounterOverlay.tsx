@@ -3,6 +3,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
+import {useProgress} from '../../hooks/goal/useProgress';
 import {parseTarget} from '../../model/userInput';
 import ConfirmationDialog from '../common/ConfirmationDialog';
 import ListGroup from '../common/ListGroup';
@@ -15,14 +16,14 @@ export type CounterOverlayName = 'menu' | 'target' | 'counters' | 'reset';
 
 interface CounterOverlayProps {
   name: CounterOverlayName;
-  onCloseEyes: () => void;
+  onEnableEyesClosedMode: () => void;
   onClose: () => void;
 }
 
 /** The sheet or dialog that is open above the counter. */
 const CounterOverlay: React.FC<CounterOverlayProps> = ({
   name,
-  onCloseEyes,
+  onEnableEyesClosedMode,
   onClose,
 }) => {
   const {t} = useTranslation();
@@ -31,6 +32,7 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
     useServices().counterStore,
     state => state,
   );
+  const todayTotal = useProgress().total;
 
   switch (name) {
     case 'counters':
@@ -55,7 +57,10 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
         <ConfirmationDialog
           icon="restore"
           title={t('counter.resetDialog.title')}
-          message={t('counter.resetDialog.message', {value: counter.count})}
+          message={t('counter.resetDialog.message', {
+            value: counter.count,
+            total: todayTotal,
+          })}
           confirmTitle={t('counter.reset')}
           onConfirm={resetSession}
           onClose={onClose}
@@ -72,7 +77,7 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
               caption={t('counter.eyesClosed.caption')}
               onPress={() => {
                 onClose();
-                onCloseEyes();
+                onEnableEyesClosedMode();
               }}
             />
             <ListRow

@@ -87,7 +87,7 @@ const CounterView: React.FC = () => {
       {overlayName && (
         <CounterOverlay
           name={overlayName}
-          onCloseEyes={() => setIsEyesClosed(true)}
+          onEnableEyesClosedMode={() => setIsEyesClosed(true)}
           onClose={() => setOverlayName(undefined)}
         />
       )}

@@ -1,33 +1,43 @@
-import React, {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import React, {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type ScrollView} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useScrollTouchFilter} from '../../hooks/counter/useScrollTouchFilter';
-import {spacing} from '../../theme/spacing';
-import Icon from '../common/Icon';
+import {MIN_TOUCH_SIZE, spacing} from '../../theme/spacing';
+import IconButton from '../common/IconButton';
 import ScrollColumn from '../common/ScrollColumn';
 
 const FADE_HEIGHT = spacing.lg;
+/** Less than the viewport, so that the cut line stays in view. */
+const SCROLL_STEP_RATIO = 0.7;
 
 /**
  * Scrolls inside a `TapArea`. A text that is cut between two lines looks
- * complete, so an arrow shows while content remains below.
+ * complete, so a text that overflows has an arrow that scrolls it.
  */
 const ReadingScrollView: React.FC<React.PropsWithChildren> = ({children}) => {
+  const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const {colors} = useTheme();
   const scrollTouchHandlers = useScrollTouchFilter();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
+  const isScrollable = contentHeight - viewportHeight > FADE_HEIGHT;
   const hasContentBelow =
     contentHeight - viewportHeight - scrollOffset > FADE_HEIGHT;
 
   return (
     <>
       <ScrollColumn
+        ref={scrollRef}
         testID="dhikr-reading"
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          isScrollable && styles.arrowInset,
+        ]}
         scrollEventThrottle={16}
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
@@ -45,12 +55,26 @@ const ReadingScrollView: React.FC<React.PropsWithChildren> = ({children}) => {
           </Defs>
           <Rect width="100%" height={FADE_HEIGHT} fill="url(#fade)" />
         </Svg>
-        {hasContentBelow && (
-          <View testID="content-below-indicator" style={styles.indicator}>
-            <Icon name="chevron-double-down" color="textSecondary" />
-          </View>
-        )}
       </View>
+      {/* It stays at the end of the text, where a further press would count. */}
+      {isScrollable && (
+        <IconButton
+          icon={hasContentBelow ? 'chevron-double-down' : 'chevron-double-up'}
+          label={t(
+            hasContentBelow ? 'counter.scrollDown' : 'counter.scrollToStart',
+          )}
+          color="primary"
+          backgroundColor="surfaceTinted"
+          onPress={() =>
+            scrollRef.current?.scrollTo({
+              y: hasContentBelow
+                ? scrollOffset + viewportHeight * SCROLL_STEP_RATIO
+                : 0,
+            })
+          }
+          style={styles.arrow}
+        />
+      )}
     </>
   );
 };
@@ -58,7 +82,8 @@ const ReadingScrollView: React.FC<React.PropsWithChildren> = ({children}) => {
 const styles = StyleSheet.create({
   content: {gap: spacing.lg, paddingBottom: FADE_HEIGHT},
   fade: {position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none'},
-  indicator: {position: 'absolute', top: FADE_HEIGHT, end: spacing.xl},
+  arrow: {position: 'absolute', bottom: 0, end: spacing.sm},
+  arrowInset: {paddingBottom: MIN_TOUCH_SIZE},
 });
 
 export default ReadingScrollView;

@@ -6,7 +6,7 @@ interface TapAreaProps extends React.PropsWithChildren {
   onTap: () => void;
 }
 
-/** Fills its parent and counts every finger. Keep other controls outside it. */
+/** Fills its parent and counts every finger, except on a `Touchable`. */
 const TapArea: React.FC<TapAreaProps> = ({onTap, children}) => (
   <View
     testID="tap-area"

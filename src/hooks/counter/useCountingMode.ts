@@ -39,10 +39,13 @@ export function useCountingMode(): CountingMode {
     }
   });
   useEffect(() => {
-    navigation.setOptions({
-      gestureEnabled: !isEyesClosed,
-      statusBarHidden: isEyesClosed,
-    });
+    if (!isEyesClosed) {
+      return undefined;
+    }
+    navigation.setOptions({gestureEnabled: false, statusBarHidden: true});
+    // Also runs when a completed run's summary replaces the counting view.
+    return () =>
+      navigation.setOptions({gestureEnabled: true, statusBarHidden: false});
   }, [navigation, isEyesClosed]);
 
   const playCue: CountingMode['playCue'] = (cue, getAnnouncement) => {

@@ -1,11 +1,16 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import type {
   GestureResponderEvent,
   NativeTouchEvent,
   ViewProps,
 } from 'react-native';
+import {
+  TouchHistoryContext,
+  type TouchSample,
+} from '../../contexts/TouchHistoryContext';
+import {isMisdirectedTap} from '../common/useTouchGuard';
 
-/** A finger that travels farther, in points, is scrolling or swiping. */
+/** A finger that moves farther, in points, is scrolling or swiping. */
 const MAX_TAP_DISTANCE = 24;
 
 type TouchHandlers = Pick<
@@ -13,40 +18,64 @@ type TouchHandlers = Pick<
   'onTouchStart' | 'onTouchMove' | 'onTouchEnd' | 'onTouchCancel'
 >;
 
+function createSample(
+  {pageX, pageY}: NativeTouchEvent,
+  {timeStamp}: GestureResponderEvent,
+): TouchSample {
+  return {targetId: 'tapArea', pageX, pageY, timeStamp};
+}
+
 /**
  * Calls `onTap` once for each finger that lifts near where it landed. The
  * responder system reports overlapping fingers as one press, so this follows
  * raw touches. An event can repeat a touch; removal makes that harmless.
  */
 export function useTapHandlers(onTap: () => void): TouchHandlers {
-  const [origins] = useState(() => new Map<string, {x: number; y: number}>());
+  const history = useContext(TouchHistoryContext);
+  const [origins] = useState(() => new Map<string, TouchSample>());
 
   const isNearOrigin = (touch: NativeTouchEvent): boolean => {
     const origin = origins.get(touch.identifier);
     return (
       origin !== undefined &&
-      Math.hypot(touch.pageX - origin.x, touch.pageY - origin.y) <=
+      Math.hypot(touch.pageX - origin.pageX, touch.pageY - origin.pageY) <=
         MAX_TAP_DISTANCE
     );
   };
   const handleEachTouch =
-    (handleTouch: (touch: NativeTouchEvent) => void) =>
+    (
+      handleTouch: (
+        touch: NativeTouchEvent,
+        event: GestureResponderEvent,
+      ) => void,
+    ) =>
     (event: GestureResponderEvent): void =>
-      Array.from(event.nativeEvent.changedTouches).forEach(handleTouch);
+      Array.from(event.nativeEvent.changedTouches).forEach(touch =>
+        handleTouch(touch, event),
+      );
 
   return {
-    onTouchStart: handleEachTouch(touch =>
-      origins.set(touch.identifier, {x: touch.pageX, y: touch.pageY}),
-    ),
+    onTouchStart: handleEachTouch((touch, event) => {
+      const origin = createSample(touch, event);
+      if (
+        event.nativeEvent === history.controlTouchEvent ||
+        isMisdirectedTap(history, origin)
+      ) {
+        origins.delete(touch.identifier);
+      } else {
+        origins.set(touch.identifier, origin);
+      }
+    }),
     onTouchMove: handleEachTouch(touch => {
       if (!isNearOrigin(touch)) {
         origins.delete(touch.identifier);
       }
     }),
-    onTouchEnd: handleEachTouch(touch => {
+    onTouchEnd: handleEachTouch((touch, event) => {
       const isTap = isNearOrigin(touch);
       origins.delete(touch.identifier);
       if (isTap) {
+        history.latestRelease = createSample(touch, event);
         onTap();
       }
     }),

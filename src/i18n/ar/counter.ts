@@ -7,6 +7,9 @@ export const counter: Translation<'counter', 'ar'> = {
   tapHint: 'انقر في أي مكان للعدّ',
   round: 'الدورة {{value}}',
   undo: 'تراجع',
+  undoneOnDay: 'حُذفت نقرة من يوم آخر: {{day}}',
+  scrollDown: 'تمرير النص إلى الأسفل',
+  scrollToStart: 'العودة إلى أول النص',
   target: 'هدف الدورة',
   haptics: 'الاهتزاز',
   reset: 'تصفير',
@@ -22,7 +25,7 @@ export const counter: Translation<'counter', 'ar'> = {
   resetDialog: {
     title: 'تصفير العدّاد؟',
     message:
-      'يبدأ العدّاد من الصفر، ويبقى ما عددته ({{value}}) في مجموعك اليومي وسجلك.',
+      'يعود العدّاد من {{value}} إلى الصفر. يبقى مجموع اليوم {{total}}، ولا يتغيّر سجلك.',
   },
   named: {
     title: 'عدّاداتي',

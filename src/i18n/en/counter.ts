@@ -5,6 +5,9 @@ export const counter = {
   tapHint: 'Tap anywhere to count',
   round: 'Round {{value}}',
   undo: 'Undo',
+  undoneOnDay: 'Tap removed from another day: {{day}}',
+  scrollDown: 'Scroll the text down',
+  scrollToStart: 'Back to the start of the text',
   target: 'Target',
   haptics: 'Haptics',
   reset: 'Reset',
@@ -20,7 +23,7 @@ export const counter = {
   resetDialog: {
     title: 'Reset the counter?',
     message:
-      'The counter starts again from 0. Your daily total and history keep the {{value}} you have counted.',
+      'The counter goes from {{value}} to 0. Today’s total stays at {{total}}, and your history keeps every tap.',
   },
   named: {
     title: 'My counters',

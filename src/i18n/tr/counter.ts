@@ -7,6 +7,9 @@ export const counter: Translation<'counter', 'tr'> = {
   tapHint: 'Saymak için ekrana dokunun',
   round: '{{value}}. tur',
   undo: 'Geri al',
+  undoneOnDay: 'Başka bir günden geri alındı: {{day}}',
+  scrollDown: 'Metni aşağı kaydır',
+  scrollToStart: 'Metnin başına dön',
   target: 'Tur hedefi',
   haptics: 'Titreşim',
   reset: 'Sıfırla',
@@ -22,7 +25,7 @@ export const counter: Translation<'counter', 'tr'> = {
   resetDialog: {
     title: 'Sayaç sıfırlansın mı?',
     message:
-      'Sayaç 0’dan başlar. Çektiğiniz {{value}} zikir günlük toplamınızda ve geçmişinizde kalır.',
+      'Sayaçtaki {{value}} sıfırlanır. Bugünkü toplamınız {{total}} olarak kalır, geçmişiniz değişmez.',
   },
   named: {
     title: 'Sayaçlarım',

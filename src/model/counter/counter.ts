@@ -1,5 +1,4 @@
 import {maxBy, sumBy} from '../../utils/arrays';
-import {BEAD_COUNT} from './beads';
 import {findDhikr} from '../collection/catalogue';
 import {
   findUndoableTally,
@@ -34,6 +33,7 @@ export interface Counter extends CounterKey {
 export type Milestone = 'step' | 'completion';
 
 const FULL_TASBIH_COUNT = 100;
+const TASBIH_MARKS = [33, 66, FULL_TASBIH_COUNT];
 
 export function deriveCounter(
   key: CounterKey,
@@ -85,13 +85,14 @@ export function getMilestone(
   count: number,
   target: number | null,
 ): Milestone | null {
-  if (count % (target ?? FULL_TASBIH_COUNT) === 0) {
+  const roundLength = target ?? FULL_TASBIH_COUNT;
+  if (count % roundLength === 0) {
     return 'completion';
   }
-  if (target === null) {
-    return count % BEAD_COUNT === 0 ? 'step' : null;
-  }
-  const countInTasbih = (count % target) % FULL_TASBIH_COUNT;
-  const isTasbihThird = [0, 33, 66].includes(countInTasbih);
-  return target >= FULL_TASBIH_COUNT && isTasbihThird ? 'step' : null;
+  // Repeating the marks among short rounds would blur the ends of the rounds.
+  const position =
+    roundLength < FULL_TASBIH_COUNT
+      ? count
+      : getRound(count % roundLength, FULL_TASBIH_COUNT).countInRound;
+  return TASBIH_MARKS.includes(position) ? 'step' : null;
 }

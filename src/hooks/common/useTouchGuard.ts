@@ -1,0 +1,70 @@
+import {useContext, useId, useRef} from 'react';
+import type {GestureResponderEvent, PressableProps} from 'react-native';
+import {
+  TouchHistoryContext,
+  type TouchHistory,
+  type TouchSample,
+} from '../../contexts/TouchHistoryContext';
+import {MIN_TOUCH_SIZE} from '../../theme/spacing';
+
+/** The duration of a modal's fade, and Android's double-tap timeout. */
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+/**
+ * True for the second tap of a double tap whose first tap replaced its target,
+ * for example by opening or closing a dialog, a sheet or a screen.
+ */
+export function isMisdirectedTap(
+  {latestRelease}: TouchHistory,
+  {targetId, pageX, pageY, timeStamp}: TouchSample,
+): boolean {
+  return (
+    latestRelease !== undefined &&
+    latestRelease.targetId !== targetId &&
+    timeStamp - latestRelease.timeStamp < DOUBLE_TAP_TIMEOUT_MS &&
+    Math.hypot(pageX - latestRelease.pageX, pageY - latestRelease.pageY) <
+      MIN_TOUCH_SIZE
+  );
+}
+
+/**
+ * Handlers for a `Pressable`. They ignore a misdirected tap, and keep an
+ * enclosing tap area from counting the touch.
+ */
+export function useTouchGuard(
+  onPress: PressableProps['onPress'],
+): Pick<PressableProps, 'onTouchStart' | 'onPressIn' | 'onPress'> {
+  const history = useContext(TouchHistoryContext);
+  const targetId = useId();
+  // Unset for a press by a screen reader.
+  const touchStart = useRef<TouchSample>(undefined);
+  const createSample = ({
+    nativeEvent: {pageX, pageY},
+    timeStamp,
+  }: GestureResponderEvent): TouchSample => ({
+    targetId,
+    pageX,
+    pageY,
+    timeStamp,
+  });
+
+  return {
+    onTouchStart: event => {
+      history.controlTouchEvent = event.nativeEvent;
+    },
+    onPressIn: event => {
+      touchStart.current = createSample(event);
+    },
+    onPress: event => {
+      const start = touchStart.current;
+      touchStart.current = undefined;
+      if (start) {
+        if (isMisdirectedTap(history, start)) {
+          return;
+        }
+        history.latestRelease = createSample(event);
+      }
+      onPress?.(event);
+    },
+  };
+}
