@@ -6,9 +6,16 @@ import type {
   TallyKey,
 } from '../sync/records';
 
-export interface SkippedStep {
+export interface StepKey {
   runId: string;
   stepIndex: number;
+}
+
+/** Records that a step ended by a skip or by "I said it" instead of a tap. */
+export interface StepMark extends StepKey {
+  /** The taps that "I said it" added; 0 for a skip. */
+  creditedCount: number;
+  markedAt: number;
 }
 
 /** The records behind one counter or one run. */
@@ -17,7 +24,7 @@ export interface CountingRecords {
   runs: SequenceRun[];
   /** In the order of their writing. */
   tallies: Tally[];
-  skippedSteps: SkippedStep[];
+  stepMarks: StepMark[];
   /** By dhikr id, the target that the user chose; null for none. */
   targets: Partial<Record<string, number | null>>;
   /** By session id, the sum of the tallies that `tallies` leaves out. */
@@ -38,13 +45,14 @@ export type CountingChange =
   | {kind: 'removeTap'; tallyKey: TallyKey}
   | ParentChange
   | {kind: 'saveTarget'; dhikrId: string; target: number | null}
-  | {kind: 'skipStep' | 'restoreStep'; step: SkippedStep};
+  | {kind: 'markStep'; mark: StepMark}
+  | {kind: 'unmarkStep'; stepKey: StepKey};
 
 export const EMPTY_RECORDS: CountingRecords = {
   sessions: [],
   runs: [],
   tallies: [],
-  skippedSteps: [],
+  stepMarks: [],
   targets: {},
   unlistedCounts: {},
 };
@@ -72,6 +80,15 @@ function removeTap(tallies: Tally[], tallyKey: TallyKey): Tally[] {
   );
   return tallies.map(tally =>
     tally === lowered ? {...tally, count: tally.count - 1} : tally,
+  );
+}
+
+function removeMark(
+  marks: StepMark[],
+  {runId, stepIndex}: StepKey,
+): StepMark[] {
+  return marks.filter(
+    mark => mark.runId !== runId || mark.stepIndex !== stepIndex,
   );
 }
 
@@ -103,15 +120,15 @@ function applyChange(
         ...records,
         targets: {...records.targets, [change.dhikrId]: change.target},
       };
-    case 'skipStep':
-      return {...records, skippedSteps: [...records.skippedSteps, change.step]};
-    case 'restoreStep':
+    case 'markStep':
       return {
         ...records,
-        skippedSteps: records.skippedSteps.filter(
-          ({runId, stepIndex}) =>
-            runId !== change.step.runId || stepIndex !== change.step.stepIndex,
-        ),
+        stepMarks: [...removeMark(records.stepMarks, change.mark), change.mark],
+      };
+    case 'unmarkStep':
+      return {
+        ...records,
+        stepMarks: removeMark(records.stepMarks, change.stepKey),
       };
   }
 }

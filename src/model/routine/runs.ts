@@ -3,6 +3,7 @@ import {
   sumTallies,
   type CountingChange,
   type CountingRecords,
+  type StepMark,
 } from '../counter/countingChanges';
 import {
   findPeriod,
@@ -37,6 +38,13 @@ export function listRunTallies(
   run: SequenceRun | undefined,
 ): Tally[] {
   return records.tallies.filter(tally => tally.parentId === run?.id);
+}
+
+export function listRunMarks(
+  records: CountingRecords,
+  run: SequenceRun | undefined,
+): StepMark[] {
+  return records.stepMarks.filter(mark => mark.runId === run?.id);
 }
 
 /** A run without a period of its own lasts from Fajr to Fajr. */
@@ -90,13 +98,14 @@ function getLastActiveTime(records: CountingRecords, run: SequenceRun): number {
   return Math.max(
     run.startedAt,
     ...listRunTallies(records, run).map(tally => tally.lastTapAt),
+    ...listRunMarks(records, run).map(mark => mark.markedAt),
   );
 }
 
 function hasProgress(records: CountingRecords, run: SequenceRun): boolean {
   return (
     sumTallies(listRunTallies(records, run)) > 0 ||
-    records.skippedSteps.some(step => step.runId === run.id)
+    listRunMarks(records, run).length > 0
   );
 }
 

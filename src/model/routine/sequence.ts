@@ -12,13 +12,15 @@ import {
   type Routine,
   type RoutineStep,
 } from './routines';
-import {listRunTallies} from './runs';
+import {listRunMarks, listRunTallies} from './runs';
 
 export const STEP_ADVANCE_DELAY_MS = 250;
 
 export interface StepProgress extends RoutineStep {
   count: number;
   isSkipped: boolean;
+  /** The part of `count` that "I said it" added. */
+  creditedCount: number;
 }
 
 export interface Sequence {
@@ -86,13 +88,18 @@ function listStepProgress(
   records: CountingRecords,
 ): StepProgress[] {
   const tallies = listRunTallies(records, run);
-  return routine.steps.map(step => ({
-    ...step,
-    count: sumTallies(tallies.filter(tally => tally.stepIndex === step.number)),
-    isSkipped: records.skippedSteps.some(
-      ({runId, stepIndex}) => runId === run?.id && stepIndex === step.number,
-    ),
-  }));
+  const marks = listRunMarks(records, run);
+  return routine.steps.map(step => {
+    const mark = marks.find(({stepIndex}) => stepIndex === step.number);
+    return {
+      ...step,
+      count: sumTallies(
+        tallies.filter(tally => tally.stepIndex === step.number),
+      ),
+      isSkipped: mark?.creditedCount === 0,
+      creditedCount: mark?.creditedCount ?? 0,
+    };
+  });
 }
 
 /** Without `selectedStepNumber`, continues from the step of the latest tap. */

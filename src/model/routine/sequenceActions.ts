@@ -17,7 +17,7 @@ import {
   type SequenceResult,
   type SequenceState,
 } from './sequenceState';
-import {addTap, skipStep, undoStepChange} from './stepActions';
+import {addTap, creditStep, skipStep, undoStepChange} from './stepActions';
 
 export type SequenceAction =
   /** Resumes a matching run. Without `prayer`, suggests one from the schedule. */
@@ -30,7 +30,7 @@ export type SequenceAction =
   | {type: 'replaceRecords'; records: CountingRecords}
   /** Applies a change to the open routine's steps. */
   | {type: 'replaceRoutine'; routine: Routine}
-  | {type: 'addTap' | 'skipStep' | 'undo' | 'startOver'}
+  | {type: 'addTap' | 'creditStep' | 'skipStep' | 'undo' | 'startOver'}
   | {type: 'selectStep'; stepNumber: number}
   | {type: 'setPrayer'; prayer: PrayerChoice}
   /** Ends the pause on a step that reached its target. */
@@ -162,6 +162,8 @@ export function applySequenceAction(
       );
     case 'addTap':
       return addTap(state, context);
+    case 'creditStep':
+      return creditStep(state, context);
     case 'skipStep':
       return skipStep(state, context);
     case 'undo':

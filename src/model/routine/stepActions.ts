@@ -67,8 +67,33 @@ function leaveStep(result: SequenceResult, now: number): SequenceResult {
   };
 }
 
-function restoreStep(run: SequenceRun, step: StepProgress): CountingChange {
-  return {kind: 'restoreStep', step: {runId: run.id, stepIndex: step.number}};
+/** Leaves `step`, which stays on screen until the `advanceStep` action. */
+function completeStep(
+  result: SequenceResult,
+  step: StepProgress,
+  now: number,
+): SequenceResult {
+  const {state, changes, cue} = leaveStep(result, now);
+  const completedStepIndex = state.sequence.steps.findIndex(
+    ({number}) => number === step.number,
+  );
+  return {state: {...state, completedStepIndex}, changes, cue};
+}
+
+function markStep(
+  run: SequenceRun,
+  step: StepProgress,
+  creditedCount: number,
+  markedAt: number,
+): CountingChange {
+  return {
+    kind: 'markStep',
+    mark: {runId: run.id, stepIndex: step.number, creditedCount, markedAt},
+  };
+}
+
+function unmarkStep(run: SequenceRun, step: StepProgress): CountingChange {
+  return {kind: 'unmarkStep', stepKey: {runId: run.id, stepIndex: step.number}};
 }
 
 /** A tap on a complete step, which the user reopened to read, only leaves it. */
@@ -83,18 +108,30 @@ export function addTap(
   if (step.count >= step.target) {
     return leaveStep({state, changes: []}, context.now);
   }
-  const tapped = changeStep(state, step, context, run => [
-    ...(step.isSkipped ? [restoreStep(run, step)] : []),
+  const result = changeStep(state, step, context, run => [
+    ...(step.isSkipped ? [unmarkStep(run, step)] : []),
     context.createTaps(run, step, 1),
   ]);
-  if (step.count + 1 < step.target) {
-    return {...tapped, cue: getMilestone(step.count + 1, step.target) ?? 'tap'};
+  return step.count + 1 < step.target
+    ? {...result, cue: getMilestone(step.count + 1, step.target) ?? 'tap'}
+    : completeStep(result, step, context.now);
+}
+
+/** "I said it": adds the taps that the current step still needs. */
+export function creditStep(
+  state: SequenceState,
+  context: SequenceContext,
+): SequenceResult {
+  const step = getActiveStep(state);
+  if (!step || step.count >= step.target) {
+    return addTap(state, context);
   }
-  const result = leaveStep(tapped, context.now);
-  const completedStepIndex = result.state.sequence.steps.findIndex(
-    ({number}) => number === step.number,
-  );
-  return {...result, state: {...result.state, completedStepIndex}};
+  const remainingCount = step.target - step.count;
+  const result = changeStep(state, step, context, run => [
+    context.createTaps(run, step, remainingCount),
+    markStep(run, step, remainingCount, context.now),
+  ]);
+  return completeStep(result, step, context.now);
 }
 
 export function skipStep(
@@ -107,7 +144,7 @@ export function skipStep(
   }
   const result = isStepOpen(step)
     ? changeStep(state, step, context, run => [
-        {kind: 'skipStep', step: {runId: run.id, stepIndex: step.number}},
+        markStep(run, step, 0, context.now),
       ])
     : {state, changes: []};
   return leaveStep(result, context.now);
@@ -130,7 +167,7 @@ export function findUndoableStep({
     .find(isStepUsed);
 }
 
-/** Reverses the latest tap or skip, which reopens a finished run. */
+/** Reverses the latest tap, credit or skip, which reopens a finished run. */
 export function undoStepChange(state: SequenceState): SequenceResult {
   const {run} = state.sequence;
   const step = findUndoableStep(state);
@@ -150,9 +187,11 @@ export function undoStepChange(state: SequenceState): SequenceResult {
     ),
     run.deviceId,
   );
-  if (step.isSkipped) {
-    changes.push(restoreStep(run, step));
-  } else if (tallyKey) {
+  if (step.isSkipped || step.creditedCount > 0) {
+    changes.push(unmarkStep(run, step));
+  }
+  const tapCount = step.isSkipped ? 0 : Math.max(1, step.creditedCount);
+  for (let index = 0; tallyKey && index < tapCount; index++) {
     changes.push({kind: 'removeTap', tallyKey});
   }
   return updateSequence(

@@ -106,15 +106,20 @@ function buildChangeStatements(
           data: {target: change.target},
         }),
       ];
-    case 'skipStep':
-    case 'restoreStep':
+    case 'markStep': {
+      const {runId, stepIndex, creditedCount, markedAt} = change.mark;
       return [
         {
-          sql:
-            change.kind === 'skipStep'
-              ? 'INSERT OR IGNORE INTO skipped_steps VALUES (?, ?)'
-              : 'DELETE FROM skipped_steps WHERE run_id = ? AND step_index = ?',
-          params: [change.step.runId, change.step.stepIndex],
+          sql: 'INSERT OR REPLACE INTO step_marks VALUES (?, ?, ?, ?)',
+          params: [runId, stepIndex, creditedCount, markedAt],
+        },
+      ];
+    }
+    case 'unmarkStep':
+      return [
+        {
+          sql: 'DELETE FROM step_marks WHERE run_id = ? AND step_index = ?',
+          params: [change.stepKey.runId, change.stepKey.stepIndex],
         },
       ];
   }

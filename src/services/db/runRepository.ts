@@ -1,7 +1,7 @@
 import {
   EMPTY_RECORDS,
   type CountingRecords,
-  type SkippedStep,
+  type StepMark,
 } from '../../model/counter/countingChanges';
 import type {SequenceRun, Tally} from '../../model/sync/records';
 import type {Database} from '../../platform/database';
@@ -36,10 +36,11 @@ export async function loadCurrentRunRecords(
       ${LATEST_TALLY_ORDER_SQL}`,
     params,
   );
-  const skippedSteps = await database.query<SkippedStep>(
-    `SELECT run_id AS runId, step_index AS stepIndex FROM skipped_steps
-      WHERE run_id IN ${CURRENT_RUN_IDS_SQL}`,
+  const stepMarks = await database.query<StepMark>(
+    `SELECT run_id AS runId, step_index AS stepIndex,
+        credited_count AS creditedCount, marked_at AS markedAt
+      FROM step_marks WHERE run_id IN ${CURRENT_RUN_IDS_SQL}`,
     params,
   );
-  return {...EMPTY_RECORDS, runs, tallies: tallies.reverse(), skippedSteps};
+  return {...EMPTY_RECORDS, runs, tallies: tallies.reverse(), stepMarks};
 }
