@@ -29,8 +29,12 @@ const AppleButton: React.FC<AppleButtonProps> = ({
 };
 
 const styles = StyleSheet.create({
-  button: {alignItems: 'center', justifyContent: 'center'},
-  title: {fontSize: 17, fontWeight: '600'},
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+  },
+  title: {fontSize: 15, fontWeight: '600', textAlign: 'center'},
 });
 
 export default AppleButton;

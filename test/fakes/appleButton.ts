@@ -1,13 +1,14 @@
 import {createElement} from 'react';
-import {Pressable} from 'react-native';
 import type {AppleButton} from '../../src/platform/appleButton';
 
+/** A host view, because child processes load the fakes without React Native. */
 export const FakeAppleButton: AppleButton = ({
   onPress,
   accessibilityLabel,
   style,
 }) =>
-  createElement(Pressable, {
+  createElement('View', {
+    accessible: true,
     role: 'button',
     'aria-label': accessibilityLabel,
     onPress,
