@@ -10,6 +10,7 @@ import {connectivity} from './standIns/connectivity';
 import {createDatabaseAccess} from './standIns/database';
 import {deviceLocale, getTimeZone} from './standIns/deviceLocale';
 import {fileAccess} from './standIns/fileAccess';
+import {geolocation} from './standIns/geolocation';
 import {haptics} from './standIns/haptics';
 import {createIdentityProvider} from './standIns/identityProvider';
 import {createKeyValueStorage} from './standIns/keyValueStorage';
@@ -49,6 +50,7 @@ export function createDependencies({
     generateId: () => crypto.randomUUID(),
     getHardwareId: async () => deviceStore.getState().hardwareId,
     deviceLocale,
+    geolocation,
     haptics,
     sounds,
     keepAwake: {activate: () => {}, deactivate: () => {}},

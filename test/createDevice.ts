@@ -4,6 +4,7 @@ import {FakeAppleButton} from './fakes/appleButton';
 import {createFakeClock, type FakeClock} from './fakes/clock';
 import {createFakeDatabase} from './fakes/database';
 import {createFakeFileAccess} from './fakes/fileAccess';
+import {createFakeGeolocation} from './fakes/geolocation';
 import {createFakeIdentityProvider} from './fakes/identityProvider';
 import {createFakeLiveActivity} from './fakes/liveActivity';
 import {createFakeNotifier} from './fakes/notifier';
@@ -63,6 +64,7 @@ export function createDevice({
       getRegion: () => region,
       uses24HourClock: () => true,
     },
+    geolocation: createFakeGeolocation(),
     haptics: {...createFakeCuePlayer(), isSupported: true},
     sounds: createFakeCuePlayer(),
     keepAwake: createFakeKeepAwake(),

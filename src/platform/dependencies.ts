@@ -6,6 +6,7 @@ import type {Connectivity} from './connectivity';
 import type {OpenDatabase} from './database';
 import type {DeviceLocale} from './deviceLocale';
 import type {FileAccess} from './fileAccess';
+import type {Geolocation} from './geolocation';
 import type {Haptics} from './haptics';
 import type {IdentityProvider} from './identityProvider';
 import type {KeepAwake} from './keepAwake';
@@ -37,6 +38,7 @@ export interface AppDependencies {
   /** Letters, digits and hyphens; a restored phone can inherit it. */
   getHardwareId: () => Promise<string>;
   deviceLocale: DeviceLocale;
+  geolocation: Geolocation;
   haptics: Haptics;
   sounds: Sounds;
   keepAwake: KeepAwake;

@@ -7,6 +7,7 @@ import PermissionBanner from '../components/reminder/PermissionBanner';
 import ReminderRows from '../components/reminder/ReminderRows';
 import ScrollColumn from '../components/common/ScrollColumn';
 import GoalRow from '../components/settings/GoalRow';
+import LocationRows from '../components/settings/LocationRows';
 import PreferenceRows from '../components/settings/PreferenceRows';
 import DeleteDataRow from '../components/sync/DeleteDataRow';
 import SyncRow from '../components/sync/SyncRow';
@@ -22,6 +23,9 @@ const SettingsScreen: React.FC = () => {
         <ListGroup title={t('settings.groups.goal')}>
           <GoalRow />
           <ReminderRows />
+        </ListGroup>
+        <ListGroup title={t('settings.groups.day')}>
+          <LocationRows />
         </ListGroup>
         <ListGroup title={t('settings.groups.preferences')}>
           <PreferenceRows />

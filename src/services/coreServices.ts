@@ -25,6 +25,7 @@ import type {AppEventMap, AppEvents} from './appEvents';
 import {createDatabaseQueue} from './db/databaseQueue';
 import {migrateDatabase} from './db/migrateDatabase';
 import {loadDeviceIdentity, type DeviceIdentity} from './deviceIdentity';
+import {loadPosition} from './schedule/positionStorage';
 import {loadDeviceSettings} from './settings/deviceSettingsStorage';
 import {convertStoredSettings} from './sync/historyJoin';
 
@@ -66,9 +67,13 @@ export async function createCoreServices(
     loadDeviceIdentity(database, dependencies),
     loadDeviceSettings(keyValueStorage),
   ]);
+  const savedPosition = await loadPosition(
+    dependencies.secureStorage,
+    identity.installationId,
+  ).catch(reportError);
 
   const events = mitt<AppEventMap>();
-  const timeStore = createTimeStore(clock);
+  const timeStore = createTimeStore(clock, savedPosition ?? null);
   const saveStatusStore = createSaveStatusStore();
   const databaseQueue = createDatabaseQueue(database, clock, {
     onWriteSuccess: changes => {

@@ -1,24 +1,32 @@
 import {createStore, type StoreApi} from 'zustand';
 import {shallow} from 'zustand/shallow';
 import type {Prayer} from '../model/routine/prayers';
+import {getCountingDate} from '../model/schedule/countingDate';
 import {getCurrentPrayer, getScheduleDate} from '../model/schedule/periods';
-import {getTimeZonePosition} from '../model/schedule/position';
+import {
+  getTimeZonePosition,
+  type SavedPosition,
+} from '../model/schedule/position';
 import {createSchedule, type Schedule} from '../model/schedule/schedule';
 import type {Clock} from '../platform/clock';
-import {
-  getMinuteOfDay,
-  MINUTE_MS,
-  toLocalDate,
-  type LocalDate,
-} from '../utils/dates';
+import {getMinuteOfDay, MINUTE_MS, type LocalDate} from '../utils/dates';
 
-interface LocalTime {
+interface TimePreferences {
+  savedPosition: SavedPosition | null;
+  dayStartHour: number;
+}
+
+interface TimeInputs extends TimePreferences {
   /** Epoch milliseconds at the start of the current minute. */
   currentMinute: number;
+  timeZoneId: string;
+}
+
+interface LocalTime extends TimeInputs {
+  /** The counting date. */
   today: LocalDate;
   minuteOfDay: number;
   utcOffset: number;
-  timeZoneId: string;
   /** Keeps its identity until the position changes. */
   schedule: Schedule;
   /** Changes at Fajr. */
@@ -29,40 +37,58 @@ interface LocalTime {
 /** The only source of today's date and of the prayer schedule. */
 export interface TimeState extends LocalTime {
   /** Reads the clock; subscribers are notified only of a change. */
-  updateTime(): void;
+  updateTime(preferences?: Partial<TimePreferences>): void;
 }
 
-export function createTimeStore(clock: Clock): StoreApi<TimeState> {
-  function readLocalTime(previous?: LocalTime): LocalTime {
+export function createTimeStore(
+  clock: Clock,
+  savedPosition: SavedPosition | null,
+): StoreApi<TimeState> {
+  function readClock(): Omit<TimeInputs, keyof TimePreferences> {
     const now = clock.now();
-    const currentMinute = now - (now % MINUTE_MS);
-    const timeZoneId = clock.getTimeZone();
-    const isSameTimeZone = previous?.timeZoneId === timeZoneId;
-    if (isSameTimeZone && previous.currentMinute === currentMinute) {
-      return previous;
-    }
-    const utcOffset = clock.getUtcOffset(now);
-    const schedule = isSameTimeZone
-      ? previous.schedule
-      : createSchedule(getTimeZonePosition(timeZoneId, utcOffset), clock);
     return {
-      currentMinute,
-      today: toLocalDate(now, clock),
-      minuteOfDay: getMinuteOfDay(now, clock),
+      currentMinute: now - (now % MINUTE_MS),
+      timeZoneId: clock.getTimeZone(),
+    };
+  }
+
+  function deriveTime(inputs: TimeInputs, previous?: LocalTime): LocalTime {
+    const {currentMinute, timeZoneId, dayStartHour} = inputs;
+    const utcOffset = clock.getUtcOffset(currentMinute);
+    const schedule =
+      previous?.timeZoneId === timeZoneId &&
+      previous.savedPosition === inputs.savedPosition
+        ? previous.schedule
+        : createSchedule(
+            selectActivePosition(inputs) ??
+              getTimeZonePosition(timeZoneId, utcOffset),
+            clock,
+          );
+    return {
+      ...inputs,
+      today: getCountingDate(currentMinute, clock, dayStartHour),
+      minuteOfDay: getMinuteOfDay(currentMinute, clock),
       utcOffset,
-      timeZoneId,
       schedule,
-      scheduleDate: getScheduleDate(schedule, now),
-      currentPrayer: getCurrentPrayer(schedule, now),
+      scheduleDate: getScheduleDate(schedule, currentMinute),
+      currentPrayer: getCurrentPrayer(schedule, currentMinute),
     };
   }
 
   return createStore<TimeState>(set => ({
-    ...readLocalTime(),
-    updateTime: () =>
+    ...deriveTime({...readClock(), savedPosition, dayStartHour: 0}),
+    updateTime: preferences =>
       set(state => {
-        const updatedState = {...state, ...readLocalTime(state)};
-        return shallow(state, updatedState) ? state : updatedState;
+        const inputs = {...state, ...readClock(), ...preferences};
+        return shallow(state, inputs) ? state : deriveTime(inputs, state);
       }),
   }));
+}
+
+/** Returns null without a saved position, and after travel to another zone. */
+export function selectActivePosition({
+  savedPosition,
+  timeZoneId,
+}: TimeInputs): SavedPosition | null {
+  return savedPosition?.timeZoneId === timeZoneId ? savedPosition : null;
 }

@@ -8,6 +8,7 @@ import LinkRow from './LinkRow';
 const TOPICS = [
   {topic: 'tracking', icon: 'eye-off-outline'},
   {topic: 'device', icon: 'cellphone'},
+  {topic: 'location', icon: 'map-marker-outline'},
   {topic: 'sync', icon: 'cloud-outline'},
   {topic: 'deletion', icon: 'delete-outline'},
 ] as const;

@@ -13,6 +13,10 @@ export const about = {
       title: 'On your device',
       text: 'Your records stay on this device, and in any backups you make, unless you turn on sync.',
     },
+    location: {
+      title: 'Your location',
+      text: 'Dhakir estimates the current prayer from your time zone. If you turn on “Use my location”, it reads your approximate location once and keeps it on this device. It is never synced or put in a backup.',
+    },
     sync: {
       title: 'If you turn on sync',
       text: 'Our server stores the account identifier and sign-in token that Apple issues for Dhakir, a device identifier, your counts with their dates and times, counter names, goals, favourites, language and reminder times. It stores no name or email address.',

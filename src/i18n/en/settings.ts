@@ -1,12 +1,28 @@
 export const settings = {
   groups: {
     goal: 'Goal and reminders',
+    day: 'Your day',
     preferences: 'Preferences',
     data: 'Your data',
   },
   dailyGoal: 'Daily goal',
   goalLabel: 'Dhikr each day',
   goalHint: 'Applies from today. Past days keep the goal they had.',
+  location: {
+    title: 'Use my location',
+    update: 'Update my location',
+    statuses: {
+      off: 'Prayer periods are estimated from your time zone. An approximate location improves them.',
+      on: 'Your approximate location stays on this device.',
+      travelled:
+        'Your time zone has changed, so Dhakir estimates from it until you update your location.',
+      locating: 'Finding your location…',
+      denied:
+        'Dhakir is not allowed to use your location. You can allow it in the system settings.',
+      unavailable:
+        'Your location could not be found. Check that location services are on, then try again.',
+    },
+  },
   language: 'Language',
   appearance: 'Appearance',
   appearances: {system: 'System', light: 'Light', dark: 'Dark'},

@@ -14,6 +14,10 @@ export const about: Translation<'about', 'tr'> = {
       title: 'Cihazınızda',
       text: 'Eşitlemeyi açmadığınız sürece kayıtlarınız yalnızca bu cihazda ve aldığınız yedeklerde kalır.',
     },
+    location: {
+      title: 'Konumunuz',
+      text: 'Zâkir, içinde bulunduğunuz namaz vaktini saat diliminize göre tahmin eder. “Konumumu kullan”ı açarsanız yaklaşık konumunuzu bir kez okur ve bu cihazda saklar. Konumunuz eşitlenmez ve yedeklere eklenmez.',
+    },
     sync: {
       title: 'Eşitlemeyi açarsanız',
       text: 'Sunucumuz Apple’ın Zâkir için verdiği hesap kimliğini ve giriş anahtarını, bir cihaz kimliğini, tarih ve saatleriyle sayımlarınızı, sayaç adlarını, hedeflerinizi, favorilerinizi, dilinizi ve hatırlatma saatlerinizi saklar. Adınızı ve e-posta adresinizi saklamaz.',

@@ -3,12 +3,28 @@ import type {Translation} from '../translation';
 export const settings: Translation<'settings', 'tr'> = {
   groups: {
     goal: 'Hedef ve hatırlatmalar',
+    day: 'Gününüz',
     preferences: 'Tercihler',
     data: 'Verileriniz',
   },
   dailyGoal: 'Günlük hedef',
   goalLabel: 'Günlük zikir sayısı',
   goalHint: 'Bugünden itibaren geçerlidir. Geçmiş günlerin hedefi değişmez.',
+  location: {
+    title: 'Konumumu kullan',
+    update: 'Konumumu güncelle',
+    statuses: {
+      off: 'Namaz vakitleri saat diliminize göre tahmin edilir. Yaklaşık konum, tahmini iyileştirir.',
+      on: 'Yaklaşık konumunuz yalnızca bu cihazda kalır.',
+      travelled:
+        'Saat diliminiz değişti. Konumunuzu güncelleyene kadar tahmin saat dilimine göre yapılır.',
+      locating: 'Konumunuz bulunuyor…',
+      denied:
+        'Zâkir’in konumunuzu kullanma izni yok. Sistem ayarlarından izin verebilirsiniz.',
+      unavailable:
+        'Konumunuz bulunamadı. Konum servislerinin açık olduğundan emin olup yeniden deneyin.',
+    },
+  },
   language: 'Dil',
   appearance: 'Görünüm',
   appearances: {system: 'Sistem', light: 'Açık', dark: 'Koyu'},

@@ -24,3 +24,16 @@ export function getTimeZonePosition(
   ];
   return {latitude, longitude};
 }
+
+/** The device's own position, which applies only in `timeZoneId`. */
+export interface SavedPosition extends Position {
+  timeZoneId: string;
+}
+
+/** Rounds to a tenth of a degree, which is at most 11 km. */
+export function roundPosition({latitude, longitude}: Position): Position {
+  return {
+    latitude: Math.round(latitude * 10) / 10,
+    longitude: Math.round(longitude * 10) / 10,
+  };
+}

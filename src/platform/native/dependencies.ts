@@ -9,6 +9,7 @@ import {createDatabaseAccess} from './database';
 import {deviceLocale} from './deviceLocale';
 import {reportError} from './errorReporter';
 import {fileAccess} from './fileAccess';
+import {geolocation} from './geolocation';
 import {haptics} from './haptics';
 import {createHttpClient} from './httpClient';
 import {identityProvider} from './identityProvider';
@@ -39,6 +40,7 @@ export function createNativeDependencies(): AppDependencies {
     generateId: createIdGenerator(),
     getHardwareId: getUniqueId,
     deviceLocale,
+    geolocation,
     haptics,
     sounds: {play: cue => NativeAppSupport.playSound(cue)},
     keepAwake,

@@ -1,6 +1,7 @@
 import {deviceSettingsSchema} from '../../model/settings/settings';
 import {RECORD_TYPES} from '../../model/sync/records';
 import type {AppServices} from '../appServices';
+import {clearPosition} from '../schedule/positionActions';
 import {updateDeviceSettings} from '../settings/settingsActions';
 import {storeDeletion} from './accountChanges';
 import {applyAccountChange} from './syncActions';
@@ -30,6 +31,7 @@ export async function deleteAllData(services: AppServices): Promise<void> {
   const {syncOn} = services.settingsStore.getState().device;
   const defaults = deviceSettingsSchema.parse({syncOn});
   await updateDeviceSettings(services, defaults).catch(reportError);
+  await clearPosition(services).catch(reportError);
   await notifier.cancelAll().catch(reportError);
   await clearDisplayedData(services);
   await applyAccountChange(services);

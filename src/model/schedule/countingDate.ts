@@ -1,0 +1,33 @@
+import {
+  addDays,
+  toLocalDate,
+  toTimestamp,
+  type LocalDate,
+  type TimeZone,
+} from '../../utils/dates';
+
+export const MAX_DAY_START_HOUR = 12;
+
+/** Returns the first instant of the counting date `date`. */
+export function getDayStart(
+  date: LocalDate,
+  timeZone: TimeZone,
+  dayStartHour: number,
+): number {
+  return toTimestamp(date, dayStartHour * 60, timeZone);
+}
+
+/**
+ * Returns the date that a tap at `timestamp` counts toward. It compares
+ * instants, so the date never goes back when the wall clock repeats an hour.
+ */
+export function getCountingDate(
+  timestamp: number,
+  timeZone: TimeZone,
+  dayStartHour: number,
+): LocalDate {
+  const date = toLocalDate(timestamp, timeZone);
+  return timestamp < getDayStart(date, timeZone, dayStartHour)
+    ? addDays(date, -1)
+    : date;
+}
