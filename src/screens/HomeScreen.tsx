@@ -2,53 +2,61 @@ import React from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Column from '../components/common/Column';
-import GoalCard from '../components/home/GoalCard';
-import HomeHeader from '../components/home/HomeHeader';
-import LastUsedCard from '../components/home/LastUsedCard';
-import PrayerCard from '../components/home/PrayerCard';
-import ProgressCard from '../components/home/ProgressCard';
-import RoutineList from '../components/home/RoutineList';
-import Shortcuts from '../components/home/Shortcuts';
-import ReminderOffer from '../components/reminder/ReminderOffer';
 import QueryResult from '../components/common/QueryResult';
-import {useTheme} from '../contexts/ThemeContext';
+import DueButton, {dueRowStyle} from '../components/home/DueButton';
+import HomeHeader from '../components/home/HomeHeader';
+import NothingDue from '../components/home/NothingDue';
+import PrayerString from '../components/home/PrayerString';
+import ProgressCard from '../components/home/ProgressCard';
+import PromptCard from '../components/home/PromptCard';
+import SeasonLine from '../components/home/SeasonLine';
+import Shortcuts from '../components/home/Shortcuts';
+import TodayList from '../components/home/TodayList';
 import {useHome} from '../hooks/home/useHome';
+import {useSky} from '../hooks/home/useSky';
 import {spacing} from '../theme/spacing';
 
 const HomeScreen: React.FC = () => {
-  const {colors} = useTheme();
+  const sky = useSky();
   const statusBarHeight = useSafeAreaInsets().top;
   const home = useHome();
+  const plan = home.data?.plan;
+
+  const renderDueAction = (): React.ReactNode => {
+    if (!plan) {
+      // Reserves the button's height, so that nothing moves under a finger.
+      return home.isPending && <View style={dueRowStyle} />;
+    }
+    return plan.dueItem ? <DueButton item={plan.dueItem} /> : <NothingDue />;
+  };
+
   return (
     <View style={styles.screen}>
-      <View
-        style={{height: statusBarHeight, backgroundColor: colors.headerTop}}
-      />
+      <View style={{height: statusBarHeight, backgroundColor: sky.top}} />
       {/* It also captures the goal sheet's presses while the keyboard is up. */}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
-        <HomeHeader />
+        <HomeHeader>
+          <PrayerString
+            completedPrayers={plan?.completedPrayers ?? []}
+            duePrayer={plan?.duePrayer}
+          />
+        </HomeHeader>
         <Column>
-          <ProgressCard previousDays={home.data?.previousDays ?? []} />
-          <GoalCard />
+          <ProgressCard
+            previousDays={home.data?.previousDays ?? []}
+            dueAction={renderDueAction()}
+          />
           <Shortcuts />
+          <SeasonLine />
+          <PromptCard />
           <QueryResult query={home}>
-            {({
-              completedPrayers,
-              suggestedPrayer,
-              routineOffers,
-              lastUsedCounter,
-            }) => (
-              <>
-                <PrayerCard
-                  completedPrayers={completedPrayers}
-                  suggestedPrayer={suggestedPrayer}
-                />
-                {lastUsedCounter && <LastUsedCard counter={lastUsedCounter} />}
-                <ReminderOffer />
-                <RoutineList offers={routineOffers} />
-              </>
+            {content => (
+              <TodayList
+                plan={content.plan}
+                lastUsedCounter={content.lastUsedCounter}
+              />
             )}
           </QueryResult>
         </Column>

@@ -1,4 +1,5 @@
 import {DARK_COLORS, LIGHT_COLORS} from './colors';
+import {GLOW_OPACITY, SKY_COLORS} from './sky';
 
 // The formulas of WCAG 2.2.
 function getLuminance(hexColor) {
@@ -25,8 +26,6 @@ const TEXT_PAIRS = [
   ['onPrimary', 'primary'],
   ['text', 'dangerSurface'],
   ['danger', 'dangerSurface'],
-  ['onHeader', 'headerTop'],
-  ['onHeader', 'headerBottom'],
   ['text', 'heatmapLow'],
   ['text', 'heatmapHigh'],
   ['onEyesClosed', 'eyesClosedBackground'],
@@ -34,6 +33,8 @@ const TEXT_PAIRS = [
 const GRAPHIC_PAIRS = [
   ...pairWithSurfaces(['highlight']),
   ['primary', 'track'],
+  ['onCompletedBead', 'completedBead'],
+  ['onDueBead', 'dueBead'],
   ['switchTrack', 'surface'],
   ['switchThumb', 'switchTrack'],
 ];
@@ -57,6 +58,33 @@ describe.each([
       expect(
         getContrastRatio(colors[foreground], colors[background]),
       ).toBeGreaterThanOrEqual(3);
+    },
+  );
+});
+
+function blendColors(baseColor, overlayColor, opacity) {
+  const overlay = overlayColor.match(/\w\w/g);
+  return baseColor
+    .match(/\w\w/g)
+    .map((hex, index) =>
+      Math.round(parseInt(hex, 16) * (1 - opacity) + parseInt(overlay[index], 16) * opacity)
+        .toString(16)
+        .padStart(2, '0'),
+    )
+    .join('');
+}
+
+describe.each(Object.entries(SKY_COLORS))('the %s sky', (_, skies) => {
+  it.each(Object.entries(skies))(
+    'gives text a contrast of 4.5 in the %s',
+    (_phase, {top, bottom, light}) => {
+      const glow = blendColors(blendColors(top, bottom, 0.25), light, GLOW_OPACITY);
+
+      const ratios = [top, bottom, glow].map(background =>
+        getContrastRatio(LIGHT_COLORS.onHeader, background),
+      );
+
+      expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
     },
   );
 });

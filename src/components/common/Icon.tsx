@@ -11,6 +11,7 @@ export type IconName = MaterialDesignIconsIconName;
 
 // These are named for a left-to-right layout, and mirror in Arabic.
 const DIRECTIONAL_ICONS: IconName[] = [
+  'arrow-right',
   'chevron-left',
   'chevron-right',
   'logout',

@@ -16,6 +16,8 @@ export interface ListRowProps
   > {
   title: string;
   icon?: IconName;
+  /** Replaces `icon`, and emphasizes the title. */
+  artwork?: React.ReactNode;
   caption?: string;
   value?: string;
   isDestructive?: boolean;
@@ -27,6 +29,7 @@ export interface ListRowProps
 const ListRow: React.FC<ListRowProps> = ({
   title,
   icon,
+  artwork,
   caption,
   value,
   isDestructive = false,
@@ -49,6 +52,7 @@ const ListRow: React.FC<ListRowProps> = ({
   const content = (
     <>
       {/* Large text needs the icon's width to keep long words whole. */}
+      {!isLargeText && artwork}
       {icon && !isLargeText && (
         <IconBadge
           name={icon}
@@ -57,7 +61,7 @@ const ListRow: React.FC<ListRowProps> = ({
         />
       )}
       <View style={styles.texts}>
-        <AppText color={isDestructive ? 'danger' : 'text'}>{title}</AppText>
+        <AppText variant={artwork ? 'bodyStrong' : 'body'} color={isDestructive ? 'danger' : 'text'}>{title}</AppText>
         {caption !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {caption}

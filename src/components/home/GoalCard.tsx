@@ -5,7 +5,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useLargeText} from '../../hooks/common/useLargeText';
 import {useControlMutation} from '../../hooks/common/mutations';
 import {useSetDailyGoal} from '../../hooks/goal/useSetDailyGoal';
-import {useDeviceSetting, useSettings} from '../../hooks/settings/useSettings';
+import {useDeviceSetting} from '../../hooks/settings/useSettings';
 import {formatNumber} from '../../i18n/formatNumber';
 import {radius, spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
@@ -20,19 +20,16 @@ const SUGGESTED_GOALS = [
   {goal: 500, caption: 'everyPrayer'},
 ] as const;
 
-/** Shown until the user chooses a goal or dismisses the card. */
 const GoalCard: React.FC = () => {
   const {t} = useTranslation();
   const {locale} = useTheme();
   const isLargeText = useLargeText();
   const setDailyGoal = useControlMutation(useSetDailyGoal());
-  const hasChosenGoal = useSettings(state => state.hasChosenGoal);
-  const [isDismissed, setIsDismissed] = useDeviceSetting('isGoalCardDismissed');
+  const [, setIsDismissed] = useDeviceSetting('isGoalCardDismissed');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
-      {!hasChosenGoal && !isDismissed && (
         <OfferCard
           title={t('home.goalCard.title')}
           message={t('home.goalCard.message')}
@@ -60,7 +57,6 @@ const GoalCard: React.FC = () => {
             style={styles.custom}
           />
         </OfferCard>
-      )}
       {isSheetOpen && <GoalSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -15,31 +15,35 @@ import AppText from '../common/AppText';
 import BeadRing from '../common/BeadRing';
 import Card from '../common/Card';
 import EnterAnimation from '../common/EnterAnimation';
-import Icon from '../common/Icon';
 import RingNumber from '../common/RingNumber';
 import WeekDots from './WeekDots';
 
-const MAX_RING_SIZE = 190;
+const RING_SIZE = 124;
+const NARROW_RING_SIZE = 104;
+const LARGE_TEXT_RING_SIZE = 190;
 
 interface ProgressCardProps {
   previousDays: DailyTotal[];
+  dueAction: React.ReactNode;
 }
 
-const ProgressCard: React.FC<ProgressCardProps> = ({previousDays}) => {
+const ProgressCard: React.FC<ProgressCardProps> = ({previousDays, dueAction}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const isLargeText = useLargeText();
   const {width} = useWindowDimensions();
-  const ringSize = isLargeText
-    ? MAX_RING_SIZE
-    : Math.min(MAX_RING_SIZE, Math.round(width * 0.56) - 62);
+  const regularRingSize = width < 360 ? NARROW_RING_SIZE : RING_SIZE;
+  const ringSize = isLargeText ? LARGE_TEXT_RING_SIZE : regularRingSize;
   const progress = useProgress();
   const {total, goal} = progress;
   const streak = getStreak(progress);
   const isMet = isGoalMet(progress);
 
   return (
-    <Card style={[styles.card, !isLargeText && styles.sideBySide]}>
+    <Card style={styles.card}>
+{/* Large text makes the summary taller than a small screen. */}
+{isLargeText && dueAction}
+<View style={[styles.summary, !isLargeText && styles.sideBySide]}>
       <View
         accessible
         aria-label={t('common.todayProgress', {value: total, total: goal})}
@@ -54,7 +58,7 @@ const ProgressCard: React.FC<ProgressCardProps> = ({previousDays}) => {
           <RingNumber
             testID="home-total"
             value={total}
-            ringSize={ringSize * 0.9}
+            ringSize={ringSize}
             color={isMet ? 'primary' : 'text'}
           />
           <AppText variant="caption" color="textSecondary" isCompact>
@@ -72,32 +76,20 @@ const ProgressCard: React.FC<ProgressCardProps> = ({previousDays}) => {
               ? t('common.goalReached')
               : t('common.remaining', {value: getRemainingCount(progress)})}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t(isMet ? 'home.goalReachedCaption' : 'home.remainingCaption')}
-          </AppText>
-        </EnterAnimation>
-        <View style={styles.streak}>
-          <View style={styles.streakTitle}>
-            <Icon
-              name="fire"
-              size={20}
-              color={streak > 0 ? 'highlight' : 'switchTrack'}
-            />
-            <AppText variant="label" style={styles.fill}>
-              {streak > 0
-                ? t('common.streak', {count: streak})
-                : t('common.noStreak')}
-            </AppText>
-          </View>
-          <WeekDots today={progress.date} days={[...previousDays, progress]} />
-        </View>
-      </View>
+<AppText variant="caption" color="textSecondary">
+{streak > 0 ? t('common.streak', {count: streak}) : t('common.noStreak')}
+</AppText>
+</EnterAnimation>
+<WeekDots today={progress.date} days={[...previousDays, progress]} />
+</View></View>
+{!isLargeText && dueAction}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.lg},
+  card: {gap: spacing.md, padding: spacing.md},
+  summary: {gap: spacing.lg, paddingEnd: spacing.xs},
   sideBySide: {flexDirection: 'row', alignItems: 'center'},
   ring: {alignSelf: 'center'},
   goalDisc: {
@@ -107,9 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   fill: {flex: 1},
-  details: {gap: spacing.lg},
-  streak: {gap: spacing.sm},
-  streakTitle: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  details: {gap: spacing.sm},
 });
 
 export default ProgressCard;

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLargeText} from '../../hooks/common/useLargeText';
 import {useDeviceSetting} from '../../hooks/settings/useSettings';
-import {spacing} from '../../theme/spacing';
+import {radius, spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import IconBadge from '../common/IconBadge';
+import Icon from '../common/Icon';
 
 const Shortcuts: React.FC = () => {
   const {t} = useTranslation();
@@ -43,7 +43,7 @@ const Shortcuts: React.FC = () => {
           testID={testID}
           onPress={onPress}
           style={[styles.shortcut, isLargeText ? styles.row : styles.tile]}>
-          <IconBadge name={icon} size={40} />
+          <Icon name={icon} color="primary" />
           <AppText variant="smallStrong" align="center" style={styles.title}>
             {title}
           </AppText>
@@ -58,10 +58,11 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   shortcut: {
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.md,
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.md,
   },
-  tile: {flex: 1, paddingHorizontal: spacing.xs},
+  tile: {flex: 1, gap: 2, paddingHorizontal: spacing.xs},
   title: {flexShrink: 1},
 });
 

@@ -38,7 +38,7 @@ const WeekDots: React.FC<WeekDotsProps> = ({today, days}) => {
                 styles.dot,
                 isMet ? {backgroundColor: colors.primary} : openStyle,
               ]}>
-              {isMet && <Icon name="check-bold" size={10} color="onPrimary" />}
+              {isMet && <Icon name="check-bold" size={11} color="onPrimary" />}
             </View>
             <AppText
               variant="small"
@@ -58,8 +58,8 @@ const styles = StyleSheet.create({
   week: {flexDirection: 'row', justifyContent: 'space-between', maxWidth: 220},
   day: {alignItems: 'center', gap: spacing.xs},
   dot: {
-    width: 15,
-    height: 15,
+    width: 17,
+    height: 17,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,

@@ -2,8 +2,8 @@ import type {Translation} from '../translation';
 
 export const home: Translation<'home', 'ar'> = {
   greeting: 'السلام عليكم',
-  remainingCaption: 'لبلوغ هدف اليوم',
-  goalReachedCaption: 'تقبّل الله منك',
+  fridayGreeting: 'السلام عليكم',
+  nightOf: 'ليلة {{weekday}} {{date}}',
   week_zero: 'لم تبلغ الهدف في آخر سبعة أيام',
   week_one: 'بلغت الهدف في يوم واحد من آخر سبعة أيام',
   week_two: 'بلغت الهدف في يومين من آخر سبعة أيام',
@@ -13,9 +13,11 @@ export const home: Translation<'home', 'ar'> = {
   generalCounter: 'العدّاد الحر',
   afterPrayer: 'بعد الصلاة',
   collection: 'الأذكار',
-  afterPrayerToday: 'أذكار ما بعد الصلاة اليوم',
   completed: 'تمّت',
   notCompleted: 'لم تتم بعد',
+  due: 'حان وقتها',
+  nothingDue: 'لا ذِكر حان وقته الآن',
+  nextPrayer: '{{prayer}} نحو الساعة {{time}}',
   lastUsed: 'آخر ذِكر',
   startAgain: 'العدّ من جديد',
   goalCard: {
@@ -28,8 +30,25 @@ export const home: Translation<'home', 'ar'> = {
     },
     custom: 'اختيار عدد آخر',
   },
+  seasons: {
+friday: 'الجمعة · أكثِر من الصلاة على النبي',
+ramadan: 'رمضان · دعاء الإفطار',
+lastTenNights: 'العشر الأواخر · دعاء ليلة القدر',
+dhulHijjah: 'عشر ذي الحجة · دعاء يوم عرفة',
+},
+  list: {
+edit: 'تعديل',
+editTitle: 'تعديل قائمة اليوم',
+shown: 'في قائمتك',
+hidden: 'خارج قائمتك',
+add: 'إضافة {{title}}',
+hide: 'إخفاء {{title}}',
+up: 'نقل {{title}} إلى أعلى',
+down: 'نقل {{title}} إلى أسفل',
+empty: 'لا شيء آخر في قائمتك. اضغط «تعديل» لتضيف إليها.',
+},
   routines: {
-    title: 'أذكار اليوم والليلة',
+    begin: 'ابدأ',
     now: 'الآن',
     stepCount_zero: 'لا أذكار',
     stepCount_one: 'ذِكر واحد',
@@ -37,6 +56,6 @@ export const home: Translation<'home', 'ar'> = {
     stepCount_few: '{{count}} أذكار',
     stepCount_many: '{{count}} ذِكرًا',
     stepCount_other: '{{count}} ذِكر',
-    resume: 'المتابعة من الخطوة {{step}} من {{total}}',
+    resume: 'متابعة · الخطوة {{step}} من {{total}}',
   },
 };

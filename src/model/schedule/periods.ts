@@ -124,3 +124,16 @@ export function getCurrentPrayer(
     ) ?? 'isha'
   );
 }
+
+/** Returns the prayer that follows the current one, with its estimated time. */
+export function getNextPrayer(
+  schedule: Schedule,
+  timestamp: number,
+): {prayer: Prayer; timestamp: number} {
+  const currentPrayer = getCurrentPrayer(schedule, timestamp);
+  const {end} = findPeriod(schedule, currentPrayer, timestamp);
+  return {
+    prayer: getCurrentPrayer(schedule, end),
+    timestamp: end + PRAYER_LEAD_MS,
+  };
+}

@@ -27,6 +27,9 @@ export const deviceSettingsSchema = z.object({
   /** The entries of `reminderTimes` whose own switch is off. */
   disabledReminderTimes: z.array(z.string()).catch([]),
   syncOn: z.boolean().catch(false),
+  todayLayout: z
+.object({order: z.array(z.string()), hiddenKeys: z.array(z.string())})
+.catch({order: [], hiddenKeys: ['waking']}),
   isGoalCardDismissed: z.boolean().catch(false),
   isReminderOfferDismissed: z.boolean().catch(false),
 });

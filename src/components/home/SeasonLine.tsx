@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useIslamicDay} from '../../hooks/home/useIslamicDay';
+import {findSeason, SEASON_DHIKRS} from '../../model/schedule/islamicDay';
+import {radius, spacing} from '../../theme/spacing';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import DisclosureIcon from '../common/DisclosureIcon';
+import Icon from '../common/Icon';
+
+const SeasonLine: React.FC = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const season = findSeason(useIslamicDay(), 0);
+  return (
+    season && (
+      <Card
+        isTinted
+        onPress={() =>
+          navigation.navigate('DhikrDetail', SEASON_DHIKRS[season])
+        }
+        style={styles.line}>
+        <Icon name="star-crescent" size={18} color="primary" />
+        <AppText variant="caption" style={styles.text}>
+          {t(`home.seasons.${season}`)}
+        </AppText>
+        <DisclosureIcon />
+      </Card>
+    )
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.md,
+  },
+  text: {flex: 1},
+});
+
+export default SeasonLine;

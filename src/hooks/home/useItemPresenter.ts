@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import type {IconName} from '../../components/common/Icon';
+import {getRunTitle} from '../../i18n/titles';
+import type {RoutineItem, TodayItem} from '../../model/home/dayPlan';
+import {isAfterPrayerRoutine} from '../../model/routine/routines';
+
+export interface ItemPresentation {
+  title: string;
+  caption: string;
+  icon: IconName;
+  /** From 0 to 1. */
+  progress: number;
+  open(): void;
+}
+
+const ROUTINE_ICONS: Partial<Record<string, IconName>> = {
+  waking: 'weather-sunny',
+  morning: 'weather-sunset-up',
+  evening: 'weather-sunset-down',
+  sleep: 'weather-night',
+};
+
+/** Returns the index of the step at which a run resumes; null without a run. */
+function findResumeIndex({sequence}: RoutineItem): number | null {
+  const {run, steps, currentStep} = sequence;
+  return run && currentStep ? steps.indexOf(currentStep) : null;
+}
+
+function getRoutineCaption(item: RoutineItem, t: TFunction): string {
+  const stepCount = item.sequence.steps.length;
+  const resumeIndex = findResumeIndex(item);
+  if (resumeIndex !== null) {
+    return t('home.routines.resume', {step: resumeIndex + 1, total: stepCount});
+  }
+  if (item.isCompleted) {
+    return t('home.completed');
+  }
+  return isAfterPrayerRoutine(item.routineId)
+    ? t('home.routines.begin')
+    : t('home.routines.stepCount', {count: stepCount});
+}
+
+/** Returns the function that gives an item's texts and its destination. */
+export function useItemPresenter(): (item: TodayItem) => ItemPresentation {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return item => {
+    switch (item.kind) {
+      case 'routine': {
+        const {routineId, sequence} = item;
+        const {prayer, steps} = sequence;
+        return {
+          title: getRunTitle({routineId, prayer}, t),
+          caption: getRoutineCaption(item, t),
+          icon: ROUTINE_ICONS[routineId] ?? 'format-list-checks',
+          progress: (findResumeIndex(item) ?? 0) / steps.length,
+          open: () => navigation.navigate('Sequence', {routineId, prayer}),
+        };
+      }
+    }
+  };
+}

@@ -1,0 +1,20 @@
+import {useServices} from '../../contexts/ServicesContext';
+import {useFocusedStore} from '../common/useFocusedStore';
+import {useReminders} from '../reminder/useReminders';
+import {useSettings} from '../settings/useSettings';
+
+export type Prompt = 'reminders' | 'goal';
+
+/** Returns the most important prompt, since Home shows at most one. */
+export function usePrompt(): Prompt | undefined {
+  const {device, hasChosenGoal} = useSettings(state => state);
+  const {isPermissionDenied} = useReminders();
+  const hasCounted = useFocusedStore(
+    useServices().progressStore,
+    ({progress}) => progress.lastActiveAt !== null,
+  );
+  if (hasCounted && !device.isReminderOfferDismissed && !isPermissionDenied) {
+    return 'reminders';
+  }
+  return hasChosenGoal || device.isGoalCardDismissed ? undefined : 'goal';
+}
