@@ -40,7 +40,7 @@ describe('formatHijriMonths', () => {
   ])(
     'names the months that the month of %s spans',
     (monthStart, expectedText) => {
-      expect(formatHijriMonths(monthStart, getLocale('en'))).toBe(expectedText);
+      expect(formatHijriMonths(monthStart, getLocale('en'), 0)).toBe(expectedText);
     },
   );
 });

@@ -39,8 +39,8 @@ export function formatLongDate(date: LocalDate, locale: Locale): string {
 }
 
 /** For example "2 Sha‘ban 1448". */
-export function formatHijriDate(date: LocalDate, locale: Locale): string {
-  const {year, month, day} = toHijriDate(date);
+export function formatHijriDate(date: LocalDate, locale: Locale, adjustment: number): string {
+  const {year, month, day} = toHijriDate(date, adjustment);
   const monthName = CALENDAR_NAMES[locale.language].hijriMonths[month - 1];
   return localizeDigits(`${day} ${monthName} ${year}`, locale);
 }
@@ -58,10 +58,11 @@ export function formatMonth(date: LocalDate, locale: Locale): string {
 export function formatHijriMonths(
   monthStart: LocalDate,
   locale: Locale,
+  adjustment: number,
 ): string {
   const {hijriMonths} = CALENDAR_NAMES[locale.language];
-  const first = toHijriDate(monthStart);
-  const last = toHijriDate(getMonthEnd(monthStart));
+  const first = toHijriDate(monthStart, adjustment);
+  const last = toHijriDate(getMonthEnd(monthStart), adjustment);
   const firstYear = first.year === last.year ? '' : ` ${first.year}`;
   const lastText = `${hijriMonths[last.month - 1]} ${last.year}`;
   const text =

@@ -6,6 +6,7 @@ import ListRow from '../components/common/ListRow';
 import PermissionBanner from '../components/reminder/PermissionBanner';
 import ReminderRows from '../components/reminder/ReminderRows';
 import ScrollColumn from '../components/common/ScrollColumn';
+import DayRows from '../components/settings/DayRows';
 import GoalRow from '../components/settings/GoalRow';
 import LocationRows from '../components/settings/LocationRows';
 import PreferenceRows from '../components/settings/PreferenceRows';
@@ -25,7 +26,8 @@ const SettingsScreen: React.FC = () => {
           <ReminderRows />
         </ListGroup>
         <ListGroup title={t('settings.groups.day')}>
-          <LocationRows />
+          <DayRows />
+<LocationRows />
         </ListGroup>
         <ListGroup title={t('settings.groups.preferences')}>
           <PreferenceRows />

@@ -130,6 +130,16 @@ const settingRecordSchema = z.discriminatedUnion('id', [
     id: z.literal('language'),
     data: z.strictObject({value: z.enum(['en', 'tr', 'ar'])}),
   }),
+  z.object({
+    ...settingFields,
+    id: z.literal('dayStartHour'),
+    data: z.strictObject({value: z.int().min(0).max(12)}),
+  }),
+  z.object({
+    ...settingFields,
+    id: z.literal('hijriAdjustment'),
+    data: z.strictObject({value: z.literal([-2, -1, 0, 1, 2])}),
+  }),
 ]);
 
 // A new record type needs only its schema in this list.

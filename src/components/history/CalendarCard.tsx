@@ -5,6 +5,7 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useMonthTotals} from '../../hooks/history/useHistory';
 import {useToday} from '../../hooks/goal/useProgress';
+import {useSettings} from '../../hooks/settings/useSettings';
 import {CALENDAR_NAMES} from '../../i18n/calendarNames';
 import {formatHijriMonths, formatMonth} from '../../i18n/formatDate';
 import {spacing} from '../../theme/spacing';
@@ -38,6 +39,7 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
 }) => {
   const {t} = useTranslation();
   const {language, locale} = useTheme();
+  const hijriAdjustment = useSettings(state => state.hijriAdjustment);
   const firstWeekday = getFirstWeekday(
     useServices().dependencies.deviceLocale.getRegion(),
   );
@@ -67,7 +69,7 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
             {formatMonth(monthStart, locale)}
           </AppText>
           <AppText variant="caption" color="textSecondary" align="center">
-            {formatHijriMonths(monthStart, locale)}
+            {formatHijriMonths(monthStart, locale, hijriAdjustment)}
           </AppText>
         </View>
         <IconButton

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useLargeText} from '../../hooks/common/useLargeText';
+import {useSettings} from '../../hooks/settings/useSettings';
 import {describeDayTotal} from '../../i18n/descriptions';
 import {formatHijriDate, formatLongDate} from '../../i18n/formatDate';
 import {isGoalMet, type DailyTotal} from '../../model/goal/progress';
@@ -22,6 +23,7 @@ interface DaySummaryCardProps {
 const DaySummaryCard: React.FC<DaySummaryCardProps> = ({day}) => {
   const {t} = useTranslation();
   const {locale} = useTheme();
+  const hijriAdjustment = useSettings(state => state.hijriAdjustment);
   const isLargeText = useLargeText();
   return (
     <Card style={[styles.card, !isLargeText && styles.sideBySide]}>
@@ -49,7 +51,7 @@ const DaySummaryCard: React.FC<DaySummaryCardProps> = ({day}) => {
             {formatLongDate(day.date, locale)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {formatHijriDate(day.date, locale)}
+            {formatHijriDate(day.date, locale, hijriAdjustment)}
           </AppText>
         </View>
         {isGoalMet(day) && <Tag title={t('common.goalReached')} />}

@@ -5,6 +5,7 @@ import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useIslamicDay} from '../../hooks/home/useIslamicDay';
 import {useSky} from '../../hooks/home/useSky';
+import {useSettings} from '../../hooks/settings/useSettings';
 import {CALENDAR_NAMES} from '../../i18n/calendarNames';
 import {formatHijriDate, formatShortDate} from '../../i18n/formatDate';
 import {joinPhrases} from '../../i18n/joinPhrases';
@@ -54,10 +55,11 @@ const SkyGradient: React.FC<GradientProps> = ({id, path}) => {
 const HomeHeader: React.FC<React.PropsWithChildren> = ({children}) => {
   const {t} = useTranslation();
   const {language, locale} = useTheme();
+  const hijriAdjustment = useSettings(state => state.hijriAdjustment);
   const {top} = useSky();
   const islamicDay = useIslamicDay();
   const {date, isNight} = islamicDay;
-  const hijriDate = formatHijriDate(date, locale);
+  const hijriDate = formatHijriDate(date, locale, hijriAdjustment);
   const weekday = CALENDAR_NAMES[language].weekdays[getWeekday(date)];
   return (
     <View style={styles.header}>

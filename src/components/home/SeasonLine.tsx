@@ -3,6 +3,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useIslamicDay} from '../../hooks/home/useIslamicDay';
+import {useSettings} from '../../hooks/settings/useSettings';
 import {findSeason, SEASON_DHIKRS} from '../../model/schedule/islamicDay';
 import {radius, spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
@@ -13,7 +14,8 @@ import Icon from '../common/Icon';
 const SeasonLine: React.FC = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const season = findSeason(useIslamicDay(), 0);
+  const hijriAdjustment = useSettings(state => state.hijriAdjustment);
+  const season = findSeason(useIslamicDay(), hijriAdjustment);
   return (
     season && (
       <Card

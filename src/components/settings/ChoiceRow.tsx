@@ -1,13 +1,16 @@
 import React, {useState} from 'react';
+import AppText from '../common/AppText';
 import type {IconName} from '../common/Icon';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import OptionRow from '../common/OptionRow';
 import Sheet from '../common/Sheet';
 
-interface ChoiceRowProps<Option extends string> {
+interface ChoiceRowProps<Option extends string | number> {
   icon: IconName;
   title: string;
+  /** Explains the setting inside its sheet. */
+  hint?: string;
   options: readonly Option[];
   selectedOption: Option;
   getOptionTitle: (option: Option) => string;
@@ -17,9 +20,10 @@ interface ChoiceRowProps<Option extends string> {
 }
 
 /** A setting that opens a sheet of options. */
-function ChoiceRow<Option extends string>({
+function ChoiceRow<Option extends string | number>({
   icon,
   title,
+  hint,
   options,
   selectedOption,
   getOptionTitle,
@@ -41,6 +45,7 @@ function ChoiceRow<Option extends string>({
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
+{hint !== undefined && (<AppText variant="caption" color="textSecondary">{hint}</AppText>)}
           {preview}
           <ListGroup>
             {options.map(option => (

@@ -8,6 +8,22 @@ export const settings = {
   dailyGoal: 'Daily goal',
   goalLabel: 'Dhikr each day',
   goalHint: 'Applies from today. Past days keep the goal they had.',
+  dayStart: {
+title: 'My day starts at',
+midnight: 'Midnight',
+hint: 'Dhikr before this hour counts toward the previous day. Counts that you have already made keep their date.',
+},
+  hijri: {
+title: 'Hijri date',
+hint: 'Dhakir follows the Umm al-Qura calendar. Adjust it if your local calendar differs.',
+adjustments: {
+'-2': '2 days back',
+'-1': '1 day back',
+'0': 'Umm al-Qura',
+'1': '1 day ahead',
+'2': '2 days ahead',
+},
+},
   location: {
     title: 'Use my location',
     update: 'Update my location',

@@ -10,6 +10,22 @@ export const settings: Translation<'settings', 'tr'> = {
   dailyGoal: 'Günlük hedef',
   goalLabel: 'Günlük zikir sayısı',
   goalHint: 'Bugünden itibaren geçerlidir. Geçmiş günlerin hedefi değişmez.',
+  dayStart: {
+title: 'Günümün başlangıcı',
+midnight: 'Gece yarısı',
+hint: 'Bu saatten önceki zikirler önceki güne sayılır. Daha önce çektiklerinizin tarihi değişmez.',
+},
+  hijri: {
+title: 'Hicri tarih',
+hint: 'Zâkir, Ümmü’l-Kurâ takvimini izler. Diyanet takvimi ya da yerel takviminiz farklıysa buradan ayarlayın.',
+adjustments: {
+'-2': '2 gün geri',
+'-1': '1 gün geri',
+'0': 'Ümmü’l-Kurâ',
+'1': '1 gün ileri',
+'2': '2 gün ileri',
+},
+},
   location: {
     title: 'Konumumu kullan',
     update: 'Konumumu güncelle',

@@ -16,6 +16,7 @@ function createPlan({
   const date = toLocalDate(now, timeZone);
   return planNotices({
     now,
+    dayStartHour: 0,
     timeZone,
     progress: {date, total: 0, goal: 100, previousStreak: 0, lastActiveAt},
     dailyTimes: [],

@@ -10,6 +10,7 @@ import {
 } from '../../utils/dates';
 import type {NoticeKind, ScheduledNotice} from './notice';
 import {getRemainingCount, type Progress} from '../goal/progress';
+import {getCountingDate} from '../schedule/countingDate';
 
 const INACTIVITY_DAY_COUNTS = [3, 7, 14, 30] as const;
 /** No notice fires later than this many days after the last activity. */
@@ -18,6 +19,7 @@ const MAX_IDLE_DAY_COUNT = 30;
 export interface ReminderPlanInput {
   now: number;
   timeZone: TimeZone;
+  dayStartHour: number;
   progress: Progress;
   /** The enabled HH:mm times; empty while daily reminders are off. */
   dailyTimes: readonly string[];
@@ -65,19 +67,18 @@ function planInactivityNotices(input: ReminderPlanInput): PlannedNotice[] {
 
 function planNoticesForDate(
   date: LocalDate,
-  {timeZone, progress, dailyTimes}: ReminderPlanInput,
+  {timeZone, dayStartHour, progress, dailyTimes}: ReminderPlanInput,
 ): PlannedNotice[] {
-  const remainingCount =
-    date === progress.date ? getRemainingCount(progress) : progress.goal;
-  if (remainingCount === 0) {
-    return [];
-  }
-  return dailyTimes.map(time => ({
-    id: `daily-${date}-${time}`,
-    kind: 'daily',
-    fireAt: toTimestamp(date, parseTimeOfDay(time), timeZone),
-    remainingCount,
-  }));
+  return dailyTimes.flatMap(time => {
+    const fireAt = toTimestamp(date, parseTimeOfDay(time), timeZone);
+    const remainingCount =
+      getCountingDate(fireAt, timeZone, dayStartHour) === progress.date
+        ? getRemainingCount(progress)
+        : progress.goal;
+    return remainingCount === 0
+      ? []
+      : {id: `daily-${date}-${time}`, kind: 'daily', fireAt, remainingCount};
+  });
 }
 
 function planDailyNotices(

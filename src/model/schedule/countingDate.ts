@@ -6,7 +6,8 @@ import {
   type TimeZone,
 } from '../../utils/dates';
 
-export const MAX_DAY_START_HOUR = 12;
+/** From midnight to noon. */
+export const DAY_START_HOURS = Array.from({length: 13}, (_, hour) => hour);
 
 /** Returns the first instant of the counting date `date`. */
 export function getDayStart(

@@ -3,7 +3,10 @@ import {toHijriDate} from '../../utils/hijri';
 import {getScheduleDate} from './periods';
 import type {Schedule} from './schedule';
 
-export const MAX_HIJRI_ADJUSTMENT = 2;
+/** Days added to the Umm al-Qura date, to match a local calendar. */
+export const HIJRI_ADJUSTMENTS = [-2, -1, 0, 1, 2] as const;
+
+export type HijriAdjustment = (typeof HIJRI_ADJUSTMENTS)[number];
 
 const FRIDAY = 5;
 const RAMADAN = 9;

@@ -1,6 +1,6 @@
 /** What the widgets draw from `date` on. Every text is already localized. */
 export interface WidgetEntry {
-  /** Local date, YYYY-MM-DD. */
+  /** Counting date, YYYY-MM-DD. */
   date: string;
   total: number;
   goal: number;
@@ -19,9 +19,11 @@ export interface WidgetEntry {
 export interface WidgetSnapshot {
   isRightToLeft: boolean;
   counterButtonTitle: string;
+  /** The local hour at which the counting date changes. */
+  dayStartHour: number;
   /**
    * Ascending by date. A widget draws the last entry whose date is not after
-   * the current local date, or the first entry when there is none.
+   * the current counting date, or the first entry when there is none.
    */
   entries: WidgetEntry[];
 }

@@ -20,10 +20,11 @@ function listExpectedNotices({
   progressStore,
   settingsStore,
 }: CoreServices): ScheduledNotice[] {
-  const {reminderTimes, language, device} = settingsStore.getState();
+  const {reminderTimes, dayStartHour, language, device} = settingsStore.getState();
   const plan = planNotices({
     now: clock.now(),
     timeZone: clock,
+    dayStartHour,
     progress: progressStore.getState().progress,
     dailyTimes: device.remindersOn
       ? listEnabledTimes(reminderTimes, device.disabledReminderTimes)

@@ -16,7 +16,8 @@ import {addDays} from '../../utils/dates';
 
 const COUNT_PLACEHOLDER = '#';
 
-type TotalToSnapshot = (total: number) => WidgetSnapshot;
+type SnapshotContent = Omit<WidgetSnapshot, 'dayStartHour'>;
+type TotalToSnapshot = (total: number) => SnapshotContent;
 
 /** Translates the texts of one day, and returns its entry for any total. */
 function prepareEntry(
@@ -82,7 +83,7 @@ function prepareSnapshot(
  */
 export function createSnapshotBuilder(
   i18nInstance: i18n,
-): (progress: Progress, locale: Locale) => WidgetSnapshot {
+): (progress: Progress, locale: Locale) => SnapshotContent {
   let cache: {key: string; buildSnapshot: TotalToSnapshot} | undefined;
 
   return (progress, locale) => {

@@ -34,9 +34,9 @@ export function startWidgetUpdates({
   };
   const writeSnapshot = createSerialTask(async () => {
     const {progress} = progressStore.getState();
-    const {language, region} = settingsStore.getState();
+    const {language, region, dayStartHour} = settingsStore.getState();
     await widgetStore.writeSnapshot(
-      buildSnapshot(progress, getLocale(language, region)),
+{...buildSnapshot(progress, getLocale(language, region)), dayStartHour}
     );
     reloadThrottle.request();
     flushInBackground();
