@@ -1,33 +1,57 @@
+import type {Page} from '@playwright/test';
+import type {Translate} from '../../support/translate';
 import type {Scene} from '../scene';
 
+function waitForPlan(page: Page, t: Translate): Promise<void> {
+  return page.getByText(t('home.list.edit'), {exact: true}).waitFor();
+}
+
+// Friday 15 January 2027; in the zone UTC, Maghrib is at about 18:10.
+const PERIOD_TIMES = {
+  morning: '07:20',
+  day: '13:00',
+  evening: '18:05',
+  night: '22:30',
+};
+
 export const scenes: Scene[] = [
-  {
-    name: 'home-first-launch',
-    run: (page, t) => page.getByText(t('home.afterPrayerToday')).waitFor(),
-  },
-  {
-    name: 'home',
+  {name: 'home-first-launch', run: waitForPlan},
+  {name: 'home', sample: true, run: waitForPlan},
+  ...Object.entries(PERIOD_TIMES).map(([period, time]) => ({
+    name: `home-${period}`,
     sample: true,
-    run: (page, t) => page.getByText(t('home.lastUsed')).waitFor(),
-  },
+    time: `2027-01-15T${time}:00Z`,
+    run: waitForPlan,
+  })),
   {
-    name: 'home-routines',
+    name: 'home-today',
     sample: true,
+    time: '2027-02-28T07:20:00Z',
     run: (page, t) =>
       page
-        .getByText(t('sequence.routines.sleep'))
+        .getByText(t('home.seasons.lastTenNights'))
         .evaluate(element => element.scrollIntoView()),
   },
   {
-    name: 'home-goal-met',
-    sample: true,
-    query: {link: 'dhakir://general-counter'},
+    name: 'home-edit',
+    run: (page, t) =>
+      page.getByText(t('home.list.edit'), {exact: true}).click(),
+  },
+  {
+    name: 'home-nothing-due',
+    time: '2027-01-12T13:00:00Z',
     run: async (page, t) => {
-      await page.getByTestId('tap-area').click({clickCount: 170});
+      await page.getByTestId('due-button').click();
+      for (const [index, clickCount] of [33, 33, 34].entries()) {
+        await page
+          .getByText(t('sequence.step', {step: index + 1, total: 3}))
+          .waitFor();
+        await page.getByTestId('tap-area').click({clickCount});
+      }
       await page
-        .getByRole('button', {name: t('common.back'), exact: true})
+        .getByRole('button', {name: t('common.done'), exact: true})
         .click();
-      await page.getByText(t('common.goalReached')).waitFor();
+      await page.getByText(t('home.nothingDue')).waitFor();
     },
   },
 ];

@@ -1,0 +1,100 @@
+import {exportFile, importFile, openBackup} from '../backupFlows';
+import {createDevice} from '../createDevice';
+import {launchApp, type LaunchedApp} from '../launchApp';
+import {
+  addReminderTime,
+  openTimesSheet,
+  pressReminderSwitch,
+} from '../reminderFlows';
+import {countOnGeneralCounter} from '../userFlows';
+
+async function setDayStart(app: LaunchedApp, hourTitle: string) {
+  await app.pressTestId('tab-settings');
+  await app.press(/^My day starts at/);
+  await app.press(hourTitle, 'radio');
+  await app.pressTestId('tab-home');
+}
+
+/** At 01:00 on 11 January, with a day that starts at 04:00. */
+async function launchAfterMidnight() {
+  const app = await launchApp(createDevice({time: '2027-01-11T01:00+03:00'}));
+  await setDayStart(app, '04:00');
+  return app;
+}
+
+function getDailyTotals(app: LaunchedApp) {
+  const rows = app.device.database.selectRows('SELECT * FROM daily_totals');
+  return Object.fromEntries(rows.map(({date, total}) => [date, total]));
+}
+
+describe('My day starts at', () => {
+  it('dates a tap before that hour to the previous day', async () => {
+    let app = await launchAfterMidnight();
+    await countOnGeneralCounter(app, 3);
+
+    app = await app.relaunch();
+
+    expect(getDailyTotals(app)).toEqual({'2027-01-10': 3});
+    expect(app.getByTestId('home-total')).toHaveTextContent('3');
+  });
+
+  it('turns Home over at that hour, and keeps the streak', async () => {
+    const app = await launchAfterMidnight();
+    await countOnGeneralCounter(app, 100);
+    await app.returnAt('2027-01-11T03:59+03:00');
+    expect(app.getByTestId('home-total')).toHaveTextContent('100');
+
+    await app.advanceTime(60_000);
+
+    expect(app.getByTestId('home-total')).toHaveTextContent('0');
+    expect(app.getByText('1-day streak')).toBeOnTheScreen();
+  });
+
+  it('moves no stored date when it changes', async () => {
+    const app = await launchAfterMidnight();
+    await countOnGeneralCounter(app, 3);
+
+    await setDayStart(app, 'Midnight');
+    await countOnGeneralCounter(app, 2);
+
+    expect(getDailyTotals(app)).toEqual({'2027-01-10': 3, '2027-01-11': 2});
+  });
+
+  it('silences only the reminders before that hour once the goal is met', async () => {
+    const app = await launchAfterMidnight();
+    await pressReminderSwitch(app, 'Daily reminders');
+    await openTimesSheet(app);
+    await addReminderTime(app, '02:00');
+    await app.press('Close');
+
+    await countOnGeneralCounter(app, 100);
+
+    const notices = await app.device.notifier.listPending();
+    expect(
+      notices
+        .map(({fireAt}) => fireAt)
+        .sort()
+        .slice(0, 2),
+    ).toEqual(['2027-01-11T20:00+03:00', '2027-01-12T02:00+03:00'].map(Date.parse));
+  });
+
+  it('reaches the widgets', async () => {
+    const {device} = await launchAfterMidnight();
+
+    expect(device.widgetStore.snapshot?.dayStartHour).toBe(4);
+    expect(device.widgetStore.snapshot?.entries[0].date).toBe('2027-01-10');
+  });
+
+  it('is restored from a backup', async () => {
+    const firstApp = await launchAfterMidnight();
+    await openBackup(firstApp);
+    const backup = await exportFile(firstApp);
+    firstApp.unmount();
+    const app = await launchApp(createDevice({time: '2027-01-11T02:00+03:00'}));
+
+    await openBackup(app);
+    await importFile(app, backup);
+
+    expect(app.device.widgetStore.snapshot?.entries[0].date).toBe('2027-01-10');
+  });
+});
