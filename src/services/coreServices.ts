@@ -105,6 +105,8 @@ export async function createCoreServices(
     counterStore: createCounterStore(context),
     sequenceStore: createSequenceStore(context),
   };
+  stores.settingsStore.subscribe(({dayStartHour}) =>
+ timeStore.getState().updateTime({dayStartHour}));
 
   function recordChanges(changes: CountingChange[]): void {
     const {progress, applyChanges} = stores.progressStore.getState();

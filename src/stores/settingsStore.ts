@@ -31,6 +31,8 @@ export function createSettingsStore(
 ): StoreApi<SettingsState> {
   const getDefaults = (): SyncedSettings => ({
     language: selectLanguage(deviceLocale.getLanguageTags()),
+    dayStartHour: 0,
+    hijriAdjustment: 0,
   });
 
   return createStore<SettingsState>(set => ({
@@ -46,9 +48,9 @@ export function createSettingsStore(
 
     recordTypes: ['setting', 'dayGoal', 'reminderTime'],
     load: async database => {
+      // `readToday` depends on `dayStartHour`, so these are set first.
+      set({...getDefaults(), ...(await loadSyncedSettings(database))});
       set({
-        ...getDefaults(),
-        ...(await loadSyncedSettings(database)),
         ...(await loadCurrentGoal(database, readToday())),
         reminderTimes: await loadReminderTimes(database),
       });

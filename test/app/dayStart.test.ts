@@ -69,7 +69,7 @@ describe('My day starts at', () => {
 
     await countOnGeneralCounter(app, 100);
 
-    const notices = await app.device.notifier.listPending();
+    const notices = await app.device.notifier.listPendingNotices();
     expect(
       notices
         .map(({fireAt}) => fireAt)

@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   useDeviceSetting,
-  useLanguageSetting,
+  useSyncedSetting,
 } from '../../hooks/settings/useSettings';
 import {LANGUAGES, type Language} from '../../model/settings/language';
 import {APPEARANCES, ARABIC_TEXT_SIZES} from '../../model/settings/settings';
@@ -22,7 +22,7 @@ const ARABIC_SAMPLE = 'سُبْحَانَ اللَّهِ';
 
 const PreferenceRows: React.FC = () => {
   const {t} = useTranslation();
-  const [language, setLanguage] = useLanguageSetting();
+  const [language, setLanguage] = useSyncedSetting('language');
   const [appearance, setAppearance] = useDeviceSetting('appearance');
   const [textSize, setTextSize] = useDeviceSetting('arabicTextSize');
   const [hapticsOn, setHapticsOn] = useDeviceSetting('hapticsOn');

@@ -13,15 +13,15 @@ interface HomeContent extends Omit<HomeData, 'runRecords'> {
 
 /** Derives the plan again each minute, without rereading the database. */
 export function useHome(): UseQueryResult<HomeContent> {
-  const {deviceId, timeStore} = useServices();
+  const {deviceId, timeStore, dependencies} = useServices();
   const {currentMinute, schedule} = useFocusedStore(timeStore, time => time);
-  const {afterPrayerRoutineId, enabledSteps, todayLayout} = useSettings(
+  const {afterPrayerRoutineId, todayLayout} = useSettings(
     state => state.device,
   );
   return useRecordQuery(
     ['home'],
     RECORD_TYPES,
-    (database, today) => loadHomeData(database, deviceId, today),
+    (database, today) => loadHomeData(database, deviceId, today, dependencies.clock.now()),
     ({runRecords, ...data}) => ({
       ...data,
       plan: deriveDayPlan(runRecords, {
@@ -29,7 +29,6 @@ export function useHome(): UseQueryResult<HomeContent> {
         schedule,
         deviceId,
         afterPrayerRoutineId,
-        enabledSteps,
         layout: todayLayout,
       }),
     }),

@@ -1,9 +1,8 @@
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts/ServicesContext';
-import type {Language} from '../../model/settings/language';
-import type {DeviceSettings} from '../../model/settings/settings';
+import type {DeviceSettings, SyncedSettings} from '../../model/settings/settings';
 import {
-  setLanguage,
+  saveSetting,
   updateDeviceSettings,
 } from '../../services/settings/settingsActions';
 import type {SettingsState} from '../../stores/settingsStore';
@@ -28,10 +27,15 @@ export function useDeviceSetting<Name extends keyof DeviceSettings>(
   ];
 }
 
-export function useLanguageSetting(): [Language, (language: Language) => void] {
+/** Like `useState`, for one setting that follows the user to other devices. */
+export function useSyncedSetting<Name extends keyof SyncedSettings>(
+  name: Name,
+): [SyncedSettings[Name], (value: SyncedSettings[Name]) => void] {
   const services = useServices();
   return [
-    useSettings(state => state.language),
-    useControlMutation((language: Language) => setLanguage(services, language)),
+    useSettings(state => state[name]),
+    useControlMutation((value: SyncedSettings[Name]) =>
+      saveSetting(services, name, value),
+    ),
   ];
 }

@@ -6,7 +6,6 @@ import {
   getBuiltInRoutine,
   isRoutineId,
   type AfterPrayerRoutineId,
-  type EnabledSteps,
   type RoutineId,
 } from '../routine/routines';
 import {
@@ -50,7 +49,6 @@ export interface DayPlan {
 
 interface DayPlanContext extends RunContext {
   afterPrayerRoutineId: AfterPrayerRoutineId;
-  enabledSteps: EnabledSteps;
   layout: TodayLayout;
 }
 
@@ -60,7 +58,7 @@ function createRoutineItem(
   routineId: RoutineId,
   prayer: PrayerChoice,
 ): RoutineItem {
-  const routine = getBuiltInRoutine(routineId, context.enabledSteps);
+  const routine = getBuiltInRoutine(routineId);
   const run = findResumableRun(records, context, routineId, prayer);
   return {
     kind: 'routine',

@@ -1,10 +1,14 @@
 import {z} from 'zod';
 import type {Language} from './language';
 import {AFTER_PRAYER_ROUTINE_IDS} from '../routine/routines';
+import type {HijriAdjustment} from '../schedule/islamicDay';
 
 /** Settings that are records, and so follow the user to other devices. */
 export interface SyncedSettings {
   language: Language;
+  /** The local hour, from 0 to 12, at which the counting date changes. */
+  dayStartHour: number;
+  hijriAdjustment: HijriAdjustment;
 }
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {MAX_REMINDER_TIME_COUNT} from '../limits';
 import {PRAYERS} from '../routine/prayers';
+import {DAY_START_HOURS} from '../schedule/countingDate';
+import {HIJRI_ADJUSTMENTS} from '../schedule/islamicDay';
 import {LANGUAGES} from '../settings/language';
 import {
   amountSchema,
@@ -28,6 +30,16 @@ const SETTING_SCHEMAS = [
     type: z.literal('setting'),
     id: z.literal('language'),
     data: z.object({value: z.enum(LANGUAGES)}),
+  }),
+  envelopeSchema.extend({
+    type: z.literal('setting'),
+    id: z.literal('dayStartHour'),
+    data: z.object({value: z.literal(DAY_START_HOURS)}),
+  }),
+  envelopeSchema.extend({
+    type: z.literal('setting'),
+    id: z.literal('hijriAdjustment'),
+    data: z.object({value: z.literal(HIJRI_ADJUSTMENTS)}),
   }),
   // Format 1 stored these two; `convertLegacySettings` replaces them.
   envelopeSchema.extend({

@@ -1,4 +1,3 @@
-import type {Language} from '../../model/settings/language';
 import type {
   DeviceSettings,
   SyncedSettings,
@@ -15,13 +14,6 @@ export function saveSetting<Name extends keyof SyncedSettings>(
   return saveEdit(['setting'], () => [
     buildSettingWrite(name, value, clock.now()),
   ]);
-}
-
-export function setLanguage(
-  services: CoreServices,
-  language: Language,
-): Promise<void> {
-  return saveSetting(services, 'language', language);
 }
 
 /** Applies `patch` at once, and reverts it when the write fails. */
