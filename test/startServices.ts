@@ -1,7 +1,7 @@
 import {createAppServices, startAppServices} from '../src/services/appServices';
 import type {Language} from '../src/model/settings/language';
 import {setDailyGoal} from '../src/services/goal/goalActions';
-import {setLanguage} from '../src/services/settings/settingsActions';
+import {saveSetting} from '../src/services/settings/settingsActions';
 import {createDevice, type Device} from './createDevice';
 import {flushPromises} from './flushPromises';
 
@@ -16,7 +16,8 @@ export async function startServices(device: Device = createDevice()) {
     device,
     stop,
     setGoal: (goal: number) => setDailyGoal(services, goal),
-    setLanguage: (language: Language) => setLanguage(services, language),
+    setLanguage: (language: Language) =>
+      saveSetting(services, 'language', language),
     /** Taps the open counter, and lets `intervalMs` pass after each tap. */
     tapCounter: async (tapCount: number, intervalMs = 0) => {
       for (let index = 0; index < tapCount; index++) {

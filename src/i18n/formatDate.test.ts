@@ -40,7 +40,9 @@ describe('formatHijriMonths', () => {
   ])(
     'names the months that the month of %s spans',
     (monthStart, expectedText) => {
-      expect(formatHijriMonths(monthStart, getLocale('en'), 0)).toBe(expectedText);
+      expect(formatHijriMonths(monthStart, getLocale('en'), 0)).toBe(
+        expectedText,
+      );
     },
   );
 });

@@ -39,7 +39,11 @@ export function formatLongDate(date: LocalDate, locale: Locale): string {
 }
 
 /** For example "2 Sha‘ban 1448". */
-export function formatHijriDate(date: LocalDate, locale: Locale, adjustment: number): string {
+export function formatHijriDate(
+  date: LocalDate,
+  locale: Locale,
+  adjustment: number,
+): string {
   const {year, month, day} = toHijriDate(date, adjustment);
   const monthName = CALENDAR_NAMES[locale.language].hijriMonths[month - 1];
   return localizeDigits(`${day} ${monthName} ${year}`, locale);

@@ -27,7 +27,7 @@ const SettingsScreen: React.FC = () => {
         </ListGroup>
         <ListGroup title={t('settings.groups.day')}>
           <DayRows />
-<LocationRows />
+          <LocationRows />
         </ListGroup>
         <ListGroup title={t('settings.groups.preferences')}>
           <PreferenceRows />

@@ -106,7 +106,8 @@ export async function createCoreServices(
     sequenceStore: createSequenceStore(context),
   };
   stores.settingsStore.subscribe(({dayStartHour}) =>
- timeStore.getState().updateTime({dayStartHour}));
+    timeStore.getState().updateTime({dayStartHour}),
+  );
 
   function recordChanges(changes: CountingChange[]): void {
     const {progress, applyChanges} = stores.progressStore.getState();

@@ -67,7 +67,10 @@ function blendColors(baseColor, overlayColor, opacity) {
   return baseColor
     .match(/\w\w/g)
     .map((hex, index) =>
-      Math.round(parseInt(hex, 16) * (1 - opacity) + parseInt(overlay[index], 16) * opacity)
+      Math.round(
+        parseInt(hex, 16) * (1 - opacity) +
+          parseInt(overlay[index], 16) * opacity,
+      )
         .toString(16)
         .padStart(2, '0'),
     )
@@ -78,7 +81,11 @@ describe.each(Object.entries(SKY_COLORS))('the %s sky', (_, skies) => {
   it.each(Object.entries(skies))(
     'gives text a contrast of 4.5 in the %s',
     (_phase, {top, bottom, light}) => {
-      const glow = blendColors(blendColors(top, bottom, 0.25), light, GLOW_OPACITY);
+      const glow = blendColors(
+        blendColors(top, bottom, 0.25),
+        light,
+        GLOW_OPACITY,
+      );
 
       const ratios = [top, bottom, glow].map(background =>
         getContrastRatio(LIGHT_COLORS.onHeader, background),

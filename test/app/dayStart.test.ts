@@ -75,7 +75,9 @@ describe('My day starts at', () => {
         .map(({fireAt}) => fireAt)
         .sort()
         .slice(0, 2),
-    ).toEqual(['2027-01-11T20:00+03:00', '2027-01-12T02:00+03:00'].map(Date.parse));
+    ).toEqual(
+      ['2027-01-11T20:00+03:00', '2027-01-12T02:00+03:00'].map(Date.parse),
+    );
   });
 
   it('reaches the widgets', async () => {

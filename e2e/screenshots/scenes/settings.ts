@@ -25,10 +25,18 @@ export const scenes: Scene[] = [
   ),
   createSettingsScene('settings-day-start', 'settings.dayStart.title'),
   createSettingsScene('settings-hijri', 'settings.hijri.title'),
-  createSettingsScene('settings-location-denied', undefined, async (page, t) => {
-    await page.getByRole('switch', {name: t('settings.location.title')}).click();
-    await page.getByText(t('reminders.openSystemSettings')).scrollIntoViewIfNeeded();
-  }),
+  createSettingsScene(
+    'settings-location-denied',
+    undefined,
+    async (page, t) => {
+      await page
+        .getByRole('switch', {name: t('settings.location.title')})
+        .click();
+      await page
+        .getByText(t('reminders.openSystemSettings'))
+        .scrollIntoViewIfNeeded();
+    },
+  ),
   createSettingsScene('settings-language', 'settings.language'),
   createSettingsScene('settings-appearance', 'settings.appearance'),
   createSettingsScene('settings-text-size', 'settings.arabicTextSize'),

@@ -138,7 +138,7 @@ const settingRecordSchema = z.discriminatedUnion('id', [
   z.object({
     ...settingFields,
     id: z.literal('hijriAdjustment'),
-    data: z.strictObject({value: z.literal([-2, -1, 0, 1, 2])}),
+    data: z.strictObject({value: z.int().min(-2).max(2)}),
   }),
 ]);
 

@@ -61,7 +61,11 @@ const ListRow: React.FC<ListRowProps> = ({
         />
       )}
       <View style={styles.texts}>
-        <AppText variant={artwork ? 'bodyStrong' : 'body'} color={isDestructive ? 'danger' : 'text'}>{title}</AppText>
+        <AppText
+          variant={artwork ? 'bodyStrong' : 'body'}
+          color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </AppText>
         {caption !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {caption}

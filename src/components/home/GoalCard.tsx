@@ -30,33 +30,33 @@ const GoalCard: React.FC = () => {
 
   return (
     <>
-        <OfferCard
-          title={t('home.goalCard.title')}
-          message={t('home.goalCard.message')}
-          onDismiss={() => setIsDismissed(true)}>
-          <View style={[styles.goals, !isLargeText && styles.row]}>
-            {SUGGESTED_GOALS.map(({goal, caption}) => (
-              <Card
-                key={goal}
-                isTinted
-                onPress={() => setDailyGoal(goal)}
-                style={[styles.goal, !isLargeText && styles.fill]}>
-                <AppText variant="title" fontSize={19} color="primary">
-                  {formatNumber(goal, locale)}
-                </AppText>
-                <AppText variant="small" color="textSecondary" align="center">
-                  {t(`home.goalCard.captions.${caption}`)}
-                </AppText>
-              </Card>
-            ))}
-          </View>
-          <Button
-            title={t('home.goalCard.custom')}
-            variant="plain"
-            onPress={() => setIsSheetOpen(true)}
-            style={styles.custom}
-          />
-        </OfferCard>
+      <OfferCard
+        title={t('home.goalCard.title')}
+        message={t('home.goalCard.message')}
+        onDismiss={() => setIsDismissed(true)}>
+        <View style={[styles.goals, !isLargeText && styles.row]}>
+          {SUGGESTED_GOALS.map(({goal, caption}) => (
+            <Card
+              key={goal}
+              isTinted
+              onPress={() => setDailyGoal(goal)}
+              style={[styles.goal, !isLargeText && styles.fill]}>
+              <AppText variant="title" fontSize={19} color="primary">
+                {formatNumber(goal, locale)}
+              </AppText>
+              <AppText variant="small" color="textSecondary" align="center">
+                {t(`home.goalCard.captions.${caption}`)}
+              </AppText>
+            </Card>
+          ))}
+        </View>
+        <Button
+          title={t('home.goalCard.custom')}
+          variant="plain"
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.custom}
+        />
+      </OfferCard>
       {isSheetOpen && <GoalSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );

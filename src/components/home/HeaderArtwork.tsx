@@ -19,7 +19,7 @@ const HEIGHT = 88;
 const OVERHANG = 100;
 
 const LIGHT_CENTERS: Record<SkyPhase, {cx: number; cy: number}> = {
-  morning: {cx: 226, cy: 44},
+  morning: {cx: 226, cy: 30},
   day: {cx: 250, cy: 17},
   evening: {cx: 186, cy: 72},
   night: {cx: 262, cy: 18},
@@ -51,19 +51,33 @@ const HeaderArtwork: React.FC = () => {
   return (
     <View
       aria-hidden
-      style={[styles.artwork, {end: -OVERHANG * scale}, direction === 'rtl' && styles.mirrored]}>
+      style={[
+        styles.artwork,
+        {end: -OVERHANG * scale},
+        direction === 'rtl' && styles.mirrored,
+      ]}>
       <Svg
         width={WIDTH * scale}
         height={HEIGHT * scale}
         viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-<Defs><RadialGradient id="glow">
-<Stop offset="0" stopColor={light} stopOpacity={phase === 'night' ? GLOW_OPACITY / 3 : GLOW_OPACITY} />
-<Stop offset="1" stopColor={light} stopOpacity={0} />
-</RadialGradient></Defs>
-<Ellipse cx={cx} cy={64} rx={130} ry={64} fill="url(#glow)" />
+        <Defs>
+          <RadialGradient id="glow">
+            <Stop
+              offset="0"
+              stopColor={light}
+              stopOpacity={phase === 'night' ? GLOW_OPACITY / 3 : GLOW_OPACITY}
+            />
+            <Stop offset="1" stopColor={light} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Ellipse cx={cx} cy={64} rx={130} ry={64} fill="url(#glow)" />
         {phase === 'night' ? (
           <>
-            <Path d={MOON_PATH} fill={light} transform={`translate(${cx} ${cy})`} />
+            <Path
+              d={MOON_PATH}
+              fill={light}
+              transform={`translate(${cx} ${cy})`}
+            />
             <G fill={colors.onHeader} opacity={0.7}>
               {STARS.map(star => (
                 <Circle key={star.cx} {...star} />
@@ -73,7 +87,11 @@ const HeaderArtwork: React.FC = () => {
         ) : (
           <Circle cx={cx} cy={cy} r={14} fill={light} />
         )}
-        <Path d={MOSQUE_PATH} fill={top} transform="translate(185 0) scale(0.85)" />
+        <Path
+          d={MOSQUE_PATH}
+          fill={top}
+          transform="translate(185 0) scale(0.85)"
+        />
       </Svg>
     </View>
   );

@@ -27,7 +27,10 @@ interface ProgressCardProps {
   dueAction: React.ReactNode;
 }
 
-const ProgressCard: React.FC<ProgressCardProps> = ({previousDays, dueAction}) => {
+const ProgressCard: React.FC<ProgressCardProps> = ({
+  previousDays,
+  dueAction,
+}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const isLargeText = useLargeText();
@@ -41,48 +44,54 @@ const ProgressCard: React.FC<ProgressCardProps> = ({previousDays, dueAction}) =>
 
   return (
     <Card style={styles.card}>
-{/* Large text makes the summary taller than a small screen. */}
-{isLargeText && dueAction}
-<View style={[styles.summary, !isLargeText && styles.sideBySide]}>
-      <View
-        accessible
-        aria-label={t('common.todayProgress', {value: total, total: goal})}
-        style={styles.ring}>
-        <BeadRing size={ringSize} count={total} target={goal}>
-          {isMet && (
-            <EnterAnimation
-              distance={0}
-              style={[styles.goalDisc, {backgroundColor: colors.surfaceTinted}]}
+      {/* Large text makes the summary taller than a small screen. */}
+      {isLargeText && dueAction}
+      <View style={[styles.summary, !isLargeText && styles.sideBySide]}>
+        <View
+          accessible
+          aria-label={t('common.todayProgress', {value: total, total: goal})}
+          style={styles.ring}>
+          <BeadRing size={ringSize} count={total} target={goal}>
+            {isMet && (
+              <EnterAnimation
+                distance={0}
+                style={[
+                  styles.goalDisc,
+                  {backgroundColor: colors.surfaceTinted},
+                ]}
+              />
+            )}
+            <RingNumber
+              testID="home-total"
+              value={total}
+              ringSize={ringSize}
+              color={isMet ? 'primary' : 'text'}
             />
-          )}
-          <RingNumber
-            testID="home-total"
-            value={total}
-            ringSize={ringSize}
-            color={isMet ? 'primary' : 'text'}
-          />
-          <AppText variant="caption" color="textSecondary" isCompact>
-            {t('common.ofTotal', {total: goal})}
-          </AppText>
-        </BeadRing>
+            <AppText variant="caption" color="textSecondary" isCompact>
+              {t('common.ofTotal', {total: goal})}
+            </AppText>
+          </BeadRing>
+        </View>
+        <View style={[styles.details, !isLargeText && styles.fill]}>
+          <EnterAnimation key={String(isMet)} accessible distance={6}>
+            <AppText
+              variant="title"
+              fontSize={19}
+              color={isMet ? 'primary' : 'text'}>
+              {isMet
+                ? t('common.goalReached')
+                : t('common.remaining', {value: getRemainingCount(progress)})}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {streak > 0
+                ? t('common.streak', {count: streak})
+                : t('common.noStreak')}
+            </AppText>
+          </EnterAnimation>
+          <WeekDots today={progress.date} days={[...previousDays, progress]} />
+        </View>
       </View>
-      <View style={[styles.details, !isLargeText && styles.fill]}>
-        <EnterAnimation key={String(isMet)} accessible distance={6}>
-          <AppText
-            variant="title"
-            fontSize={19}
-            color={isMet ? 'primary' : 'text'}>
-            {isMet
-              ? t('common.goalReached')
-              : t('common.remaining', {value: getRemainingCount(progress)})}
-          </AppText>
-<AppText variant="caption" color="textSecondary">
-{streak > 0 ? t('common.streak', {count: streak}) : t('common.noStreak')}
-</AppText>
-</EnterAnimation>
-<WeekDots today={progress.date} days={[...previousDays, progress]} />
-</View></View>
-{!isLargeText && dueAction}
+      {!isLargeText && dueAction}
     </Card>
   );
 };

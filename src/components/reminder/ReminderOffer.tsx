@@ -12,9 +12,7 @@ const ReminderOffer: React.FC = () => {
   const enableReminders = useControlMutation(() =>
     setSwitches({remindersOn: true, inactivityOn: true}),
   );
-  const [, setIsDismissed] = useDeviceSetting(
-    'isReminderOfferDismissed',
-  );
+  const [, setIsDismissed] = useDeviceSetting('isReminderOfferDismissed');
   return (
     <OfferCard
       title={t('reminders.offer.title')}

@@ -45,7 +45,11 @@ function ChoiceRow<Option extends string | number>({
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-{hint !== undefined && (<AppText variant="caption" color="textSecondary">{hint}</AppText>)}
+          {hint !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {hint}
+            </AppText>
+          )}
           {preview}
           <ListGroup>
             {options.map(option => (

@@ -21,7 +21,8 @@ export function useHome(): UseQueryResult<HomeContent> {
   return useRecordQuery(
     ['home'],
     RECORD_TYPES,
-    (database, today) => loadHomeData(database, deviceId, today, dependencies.clock.now()),
+    (database, today) =>
+      loadHomeData(database, deviceId, today, dependencies.clock.now()),
     ({runRecords, ...data}) => ({
       ...data,
       plan: deriveDayPlan(runRecords, {

@@ -1,6 +1,9 @@
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts/ServicesContext';
-import type {DeviceSettings, SyncedSettings} from '../../model/settings/settings';
+import type {
+  DeviceSettings,
+  SyncedSettings,
+} from '../../model/settings/settings';
 import {
   saveSetting,
   updateDeviceSettings,

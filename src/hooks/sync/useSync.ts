@@ -31,7 +31,9 @@ export function useLastSyncTime(): string | undefined {
   const {dependencies, timeStore} = useServices();
   const {clock, deviceLocale} = dependencies;
   const {locale} = useTheme();
-  const today = useFocusedStore(timeStore, state => toLocalDate(state.currentMinute, clock));
+  const today = useFocusedStore(timeStore, state =>
+    toLocalDate(state.currentMinute, clock),
+  );
   const syncedAt = useSync(state => state.account?.lastSyncedAt ?? null);
   if (syncedAt === null) {
     return undefined;

@@ -32,8 +32,8 @@ export const deviceSettingsSchema = z.object({
   disabledReminderTimes: z.array(z.string()).catch([]),
   syncOn: z.boolean().catch(false),
   todayLayout: z
-.object({order: z.array(z.string()), hiddenKeys: z.array(z.string())})
-.catch({order: [], hiddenKeys: ['waking']}),
+    .object({order: z.array(z.string()), hiddenKeys: z.array(z.string())})
+    .catch({order: [], hiddenKeys: ['waking']}),
   isGoalCardDismissed: z.boolean().catch(false),
   isReminderOfferDismissed: z.boolean().catch(false),
 });

@@ -20,7 +20,8 @@ function listExpectedNotices({
   progressStore,
   settingsStore,
 }: CoreServices): ScheduledNotice[] {
-  const {reminderTimes, dayStartHour, language, device} = settingsStore.getState();
+  const {reminderTimes, dayStartHour, language, device} =
+    settingsStore.getState();
   const plan = planNotices({
     now: clock.now(),
     timeZone: clock,

@@ -35,9 +35,10 @@ export function startWidgetUpdates({
   const writeSnapshot = createSerialTask(async () => {
     const {progress} = progressStore.getState();
     const {language, region, dayStartHour} = settingsStore.getState();
-    await widgetStore.writeSnapshot(
-{...buildSnapshot(progress, getLocale(language, region)), dayStartHour}
-    );
+    await widgetStore.writeSnapshot({
+      ...buildSnapshot(progress, getLocale(language, region)),
+      dayStartHour,
+    });
     reloadThrottle.request();
     flushInBackground();
   }, reportError);
