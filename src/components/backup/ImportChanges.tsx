@@ -13,6 +13,8 @@ const SETTING_TITLE_KEYS = {
   dailyGoal: 'settings.dailyGoal',
   reminderTimes: 'backup.changes.reminderTimes',
   language: 'settings.language',
+  dayStartHour: 'settings.dayStart.title',
+  hijriAdjustment: 'settings.hijri.title',
   appearance: 'settings.appearance',
   arabicTextSize: 'settings.arabicTextSize',
   afterPrayerRoutineId: 'backup.changes.afterPrayerForm',

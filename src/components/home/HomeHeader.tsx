@@ -6,12 +6,10 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useIslamicDay} from '../../hooks/home/useIslamicDay';
 import {useSky} from '../../hooks/home/useSky';
 import {useSettings} from '../../hooks/settings/useSettings';
-import {CALENDAR_NAMES} from '../../i18n/calendarNames';
 import {formatHijriDate, formatShortDate} from '../../i18n/formatDate';
 import {joinPhrases} from '../../i18n/joinPhrases';
 import {isFriday} from '../../model/schedule/islamicDay';
 import {spacing} from '../../theme/spacing';
-import {getWeekday} from '../../utils/dates';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import HeaderArtwork from './HeaderArtwork';
@@ -60,7 +58,6 @@ const HomeHeader: React.FC<React.PropsWithChildren> = ({children}) => {
   const islamicDay = useIslamicDay();
   const {date, isNight} = islamicDay;
   const hijriDate = formatHijriDate(date, locale, hijriAdjustment);
-  const weekday = CALENDAR_NAMES[language].weekdays[getWeekday(date)];
   return (
     <View style={styles.header}>
       <View style={[styles.overscroll, {backgroundColor: top}]} />
@@ -74,7 +71,7 @@ const HomeHeader: React.FC<React.PropsWithChildren> = ({children}) => {
             isCompact
             style={styles.date}>
             {isNight
-              ? t('home.nightOf', {date: hijriDate, weekday})
+              ? t('home.nightOf', {date: hijriDate})
               : joinPhrases(
                   [hijriDate, formatShortDate(date, locale)],
                   language,

@@ -3,7 +3,7 @@ import type {Translation} from '../translation';
 export const home: Translation<'home', 'ar'> = {
   greeting: 'السلام عليكم',
   fridayGreeting: 'السلام عليكم',
-  nightOf: 'ليلة {{weekday}} {{date}}',
+  nightOf: 'ليلة {{date}}',
   week_zero: 'لم تبلغ الهدف في آخر سبعة أيام',
   week_one: 'بلغت الهدف في يوم واحد من آخر سبعة أيام',
   week_two: 'بلغت الهدف في يومين من آخر سبعة أيام',

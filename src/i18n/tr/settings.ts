@@ -38,7 +38,7 @@ export const settings: Translation<'settings', 'tr'> = {
       denied:
         'Zâkir’in konumunuzu kullanma izni yok. Sistem ayarlarından izin verebilirsiniz.',
       unavailable:
-        'Konumunuz bulunamadı. Konum servislerinin açık olduğundan emin olup yeniden deneyin.',
+        'Konumunuz bulunamadı. Konum servislerinin açık olduğundan emin olup tekrar deneyin.',
     },
   },
   language: 'Dil',

@@ -2,7 +2,11 @@ import {NativeModules} from 'react-native';
 
 // The library's own JavaScript runs; only its native module is replaced.
 const getCurrentPosition = jest.fn();
-NativeModules.RNCGeolocation = {getCurrentPosition};
+NativeModules.RNCGeolocation = {
+  getCurrentPosition,
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
 const {geolocation} = require('./geolocation');
 
 describe('geolocation', () => {
