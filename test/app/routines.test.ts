@@ -76,7 +76,7 @@ describe('a routine', () => {
     await firstLaunch.press('Skip');
 
     const app = await firstLaunch.relaunch();
-    await app.press(/Continue from step 3 of 21/);
+    await app.press(/Continue · step 3 of 21/);
 
     expect(app.getByText('Step 3/21')).toBeOnTheScreen();
   });
