@@ -26,7 +26,7 @@ export const SKY_COLORS: Record<
 > = {
   light: {
     morning: {top: '#0D4436', bottom: '#24793A', light: '#FFD98A'},
-    day: {top: '#0C4220', bottom: '#2B8236', light: '#FFE28F'},
+    day: {top: '#0B401F', bottom: '#2B8236', light: '#FFE28F'},
     evening: {top: '#17351C', bottom: '#4A6B1E', light: '#FFAE52'},
     night: {top: '#06211B', bottom: '#155438', light: '#F3D27F'},
   },
