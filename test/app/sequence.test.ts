@@ -52,7 +52,7 @@ describe('the prayer', () => {
     await app.press('Done');
 
     expect(app.getByRole('button', {name: 'Asr, Done'})).toBeOnTheScreen();
-    expect(app.getByText('1 of 5')).toBeOnTheScreen();
+    expect(app.getAllByRole('button', {name: /, Done$/})).toHaveLength(1);
   });
 
   it('leaves the coming Isha open after one completed past midnight', async () => {
@@ -64,7 +64,7 @@ describe('the prayer', () => {
     await app.returnAt('2027-01-10T20:00:00+03:00');
 
     expect(
-      app.getByRole('button', {name: 'Isha, Not done yet'}),
+      app.getByRole('button', {name: 'Isha, Due now'}),
     ).toBeOnTheScreen();
   });
 });
