@@ -1,21 +1,5 @@
-import {
-  exportBackup,
-  importBackup,
-  previewImport,
-} from '../../src/services/backup/backupActions';
-import {createPickedFile} from '../fakes/fileAccess';
-import {flushPromises} from '../flushPromises';
+import {exportText, importText} from './support/backupSteps';
 import {createSyncFixture, type SyncClient} from './support/syncClient';
-
-/** Runs the zero-delay timer that `operation` waits for. */
-async function completeOperation<Result>(
-  client: SyncClient,
-  operation: Promise<Result>,
-) {
-  await flushPromises();
-  await client.device.clock.advance(0);
-  return operation;
-}
 
 /** Two synced devices with 7 taps, and a backup of those taps. */
 async function createBackedUpPair() {
@@ -24,25 +8,15 @@ async function createBackedUpPair() {
   await first.tap(7);
   await first.sync();
   const second = await fixture.addSignedInClient();
-  await completeOperation(first, exportBackup(first));
-  const {text} = first.device.fileAccess.savedFiles[0];
+  const text = await exportText(first);
   fixture.skipTime();
 
   const restoreBackup = async (client: SyncClient) => {
     fixture.skipTime();
-    client.device.fileAccess.pickedFile = createPickedFile(text);
-    const {backup, summary} = (await completeOperation(
-      client,
-      previewImport(client),
-    ))!;
-    await completeOperation(client, importBackup(client, backup));
-    return summary;
+    return importText(client, text);
   };
   const syncAll = async () => {
-    for (const client of [first, second, first]) {
-      await client.setOnline(true);
-      await client.sync();
-    }
+    await fixture.syncAll([first, second]);
     return [first.getTotal(), second.getTotal(), fixture.getServerTotal()];
   };
   return {first, second, restoreBackup, syncAll};

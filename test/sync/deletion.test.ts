@@ -3,7 +3,7 @@ import {HOUR_MS} from '../../src/utils/dates';
 import {flushPromises} from '../flushPromises';
 import {
   createSyncFixture,
-  createTestClock,
+  createShiftedClock,
   SUBJECT,
 } from './support/syncClient';
 import {updateDeviceSettings} from '../../src/services/settings/settingsActions';
@@ -20,12 +20,6 @@ async function createPair() {
   fixture.skipTime();
   fixture.server.takeRoutes();
   return {...fixture, first, second};
-}
-
-function createShiftedClock(shiftMs: number) {
-  const clock = createTestClock();
-  clock.setTime(clock.now() + shiftMs);
-  return clock;
 }
 
 describe('the deleting device', () => {

@@ -26,6 +26,12 @@ export function createTestClock() {
   return createFakeClock('2027-01-10T13:00:00+03:00', 'Europe/Istanbul');
 }
 
+export function createShiftedClock(shiftMs: number) {
+  const clock = createTestClock();
+  clock.setTime(clock.now() + shiftMs);
+  return clock;
+}
+
 /** Runs the app's real services on `device`, without any screen. */
 export async function startClient(server: TestServer, device: Device) {
   const services = await startServices(device);
@@ -105,6 +111,13 @@ export function createSyncFixture() {
       const client = await addClient(deviceClock);
       await client.signIn();
       return client;
+    },
+    /** Connects `clients` in order, and syncs until each has every change. */
+    syncAll: async (clients: SyncClient[]) => {
+      for (const client of [...clients, ...clients, ...clients]) {
+        await client.setOnline(true);
+        await client.sync();
+      }
     },
     /** Lets time pass without running the debounce and retry timers. */
     skipTime: (durationMs = 1000) => clock.setTime(clock.now() + durationMs),
