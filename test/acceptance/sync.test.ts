@@ -1,4 +1,3 @@
-import {SYNC_DEBOUNCE_MS} from '../../src/services/sync/syncScheduler';
 import {launchApp} from '../launchApp';
 import {createSyncFixture} from '../sync/support/syncClient';
 import {
@@ -19,13 +18,13 @@ async function launchPair(testId: string) {
     const app = await launchSignedIn(fixture);
     await app.press('Back');
     await countOnGeneralCounter(app, tapCount);
-    await app.advanceTime(SYNC_DEBOUNCE_MS);
     await app.pressTestId(testId);
     apps.push(app);
   }
   return apps;
 }
 
+const MAX_AGREEMENT_DELAY_MS = 30_000;
 const EMPTY_HISTORY_TITLE = 'No remembrance recorded yet';
 
 describe('10. Sync merge', () => {
@@ -39,8 +38,9 @@ describe('10. Sync merge', () => {
     await second.tap(3);
 
     await setOnline(first, true);
+    await first.advanceTime(2000);
     await setOnline(second, true);
-    await first.returnAt(first.device.clock.now());
+    await first.advanceTime(MAX_AGREEMENT_DELAY_MS);
 
     expect(first.getByTestId('count-value')).toHaveTextContent('18');
     expect(second.getByTestId('count-value')).toHaveTextContent('18');
@@ -53,14 +53,14 @@ describe('12. Delete all data', () => {
     expect(other.queryByText(EMPTY_HISTORY_TITLE)).toBeNull();
 
     await deleteAllData(app);
-    await other.returnAt(other.device.clock.now());
+    await other.advanceTime(MAX_AGREEMENT_DELAY_MS);
 
     await app.pressTestId('tab-history');
     expect(app.getByText(EMPTY_HISTORY_TITLE)).toBeOnTheScreen();
     expect(other.queryByText(EMPTY_HISTORY_TITLE)).not.toBeNull();
   });
 
-  it('works without an account, and keeps the catalogue', async () => {
+  it('empties the history without an account', async () => {
     const app = await launchApp();
     await countOnGeneralCounter(app, 10);
 
@@ -68,6 +68,14 @@ describe('12. Delete all data', () => {
 
     await app.pressTestId('tab-history');
     expect(app.getByText(EMPTY_HISTORY_TITLE)).toBeOnTheScreen();
+  });
+
+  it('keeps the catalogue', async () => {
+    const app = await launchApp();
+    await countOnGeneralCounter(app, 10);
+
+    await deleteAllData(app);
+
     await app.pressTestId('tab-collection');
     expect(app.getAllByTestId(/^dhikr-row-/).length).toBeGreaterThan(0);
   });

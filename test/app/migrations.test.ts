@@ -1,6 +1,5 @@
 import {copyFileSync} from 'node:fs';
 import path from 'node:path';
-import {RECORD_TABLES} from '../../src/services/db/recordTables';
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';
 import {setUpTemporaryDirectory} from '../temporaryDirectory';
@@ -24,13 +23,15 @@ function createDeviceWithVersion1() {
 }
 
 function listRecordRows({database}) {
-  return Object.values(RECORD_TABLES).map(({tableName}) =>
-    database.selectRows(`SELECT * FROM ${tableName}`),
-  );
+  return [
+    'SELECT id, dhikr_id, label, target, status, started_at FROM counter_sessions',
+    'SELECT id, routine_id, prayer, status, started_at FROM sequence_runs',
+    'SELECT id, date, dhikr_id, count, last_tap_at, updated_at FROM tallies',
+  ].map(database.selectRows);
 }
 
 describe('a version 1 database', () => {
-  it('keeps every record', async () => {
+  it('keeps every session, run and tally', async () => {
     const device = createDeviceWithVersion1();
     const expectedRows = listRecordRows(device);
 

@@ -53,7 +53,7 @@ describe('after a tap with the clock a day ahead', () => {
     await app.pressTestId('day-row-2027-01-11');
 
     await app.press(/^Delete/);
-    await app.press('Delete');
+    await app.press('Delete 1');
 
     await app.press('Back');
     expect(app.queryByTestId('day-row-2027-01-11')).toBeNull();

@@ -153,6 +153,20 @@ describe('triggers', () => {
 });
 
 describe('failures', () => {
+  it('halves the batch after a push times out', async () => {
+    const {client, server, clock} = await startSignedIn();
+    for (const dhikrId of ['a', 'b', 'c', 'd']) {
+      await client.setFavourite(dhikrId, true);
+    }
+    server.delayMs = MINUTE_MS;
+    await clock.advance(EDIT_PUSH_DELAY_MS + REQUEST_TIMEOUT_MS);
+    server.delayMs = 0;
+
+    await clock.advance(FIRST_RETRY_DELAY_MS);
+
+    expect(server.requests.flatMap(({input}) => input.records?.length ?? [])).toEqual([4, 2, 2]);
+  });
+
   it('gives up on a request after 15 seconds', async () => {
     const {client, server, clock} = await startSignedIn();
     server.delayMs = MINUTE_MS;

@@ -144,6 +144,11 @@ export function createMemoryApi(clock: Clock) {
   return {
     limits,
     findAccount,
+    addAccount: (subject: string, {userId, dataEpoch}: {userId: string; dataEpoch: string}) => {
+      const account = Object.assign(createMemoryAccount(subject), {userId, dataEpoch});
+      accounts.set(userId, account);
+      return account;
+    },
     expireAccessTokens: () => accessTokens.clear(),
     countRefreshTokens: () => refreshTokens.size,
 
