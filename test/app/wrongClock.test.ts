@@ -42,9 +42,9 @@ describe('after a tap with the clock a day ahead', () => {
 
     await pressReminderSwitch(app, 'After days away');
 
-    expect(app.device.notifier.notices.find(({id}) => id === 'inactivity3')?.fireAt).toBe(
-      Date.parse('2027-01-13T13:05:00+03:00'),
-    );
+    expect(
+      app.device.notifier.notices.find(({id}) => id === 'inactivity3')?.fireAt,
+    ).toBe(Date.parse('2027-01-13T13:05:00+03:00'));
   });
 
   it('lets the user delete the future entry', async () => {
@@ -61,7 +61,9 @@ describe('after a tap with the clock a day ahead', () => {
 });
 
 it('lists both days with their goals after crossing the date line eastward', async () => {
-  const app = await launchApp(createDevice({time: '2027-03-13T12:00:00+09:00', timeZone: 'Asia/Tokyo'}));
+  const app = await launchApp(
+    createDevice({time: '2027-03-13T12:00:00+09:00', timeZone: 'Asia/Tokyo'}),
+  );
   await countOnGeneralCounter(app, 100);
   await app.returnAt('2027-03-14T01:00:00+09:00');
   await setDailyGoal(app, '120');
@@ -72,6 +74,10 @@ it('lists both days with their goals after crossing the date line eastward', asy
   await countOnGeneralCounter(app, 1);
 
   await app.pressTestId('tab-history');
-  expect(app.getByTestId('day-row-2027-03-13')).toHaveAccessibleName(/101 of 100/);
-  expect(app.getByTestId('day-row-2027-03-14')).toHaveAccessibleName(/120 of 120/);
+  expect(app.getByTestId('day-row-2027-03-13')).toHaveAccessibleName(
+    /101 of 100/,
+  );
+  expect(app.getByTestId('day-row-2027-03-14')).toHaveAccessibleName(
+    /120 of 120/,
+  );
 });

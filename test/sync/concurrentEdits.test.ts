@@ -8,7 +8,11 @@ import {
 import {HOUR_MS, MINUTE_MS} from '../../src/utils/dates';
 import {flushPromises} from '../flushPromises';
 import {exportText, importText} from './support/backupSteps';
-import {createSyncFixture, createTestClock, type SyncClient} from './support/syncClient';
+import {
+  createSyncFixture,
+  createTestClock,
+  type SyncClient,
+} from './support/syncClient';
 
 const DAY_MS = 24 * HOUR_MS;
 const DHIKR_KEY = {dhikrId: 'subhanallah', label: null};
@@ -19,7 +23,8 @@ async function createPair() {
   const secondClock = createTestClock();
   const first = await fixture.addSignedInClient();
   const second = await fixture.addSignedInClient(secondClock);
-  const shiftSecondClock = (shiftMs: number) => secondClock.setTime(secondClock.now() + shiftMs);
+  const shiftSecondClock = (shiftMs: number) =>
+    secondClock.setTime(secondClock.now() + shiftMs);
   const syncBoth = () => fixture.syncAll([first, second]);
   return {
     ...fixture,
@@ -33,7 +38,11 @@ async function createPair() {
     },
     expectTotals: async (expected: number) => {
       await syncBoth();
-      expect([first.getTotal(), second.getTotal(), fixture.getServerTotal()]).toEqual(Array(3).fill(expected));
+      expect([
+        first.getTotal(),
+        second.getTotal(),
+        fixture.getServerTotal(),
+      ]).toEqual(Array(3).fill(expected));
     },
   };
 }
@@ -47,22 +56,27 @@ describe('a deletion on one device', () => {
   it.each([
     ['all data', (client: SyncClient) => client.deleteAllData()],
     ['the entry', deleteFirstEntry],
-  ])("of %s does not return with the other's next tap", async (_name, runDeletion) => {
-    const {first, second, syncBoth, skipTime, expectTotals} = await createPair();
-    await second.tap(40);
-    await syncBoth();
-    skipTime();
-    await runDeletion(first);
-    await first.sync();
-    skipTime();
+  ])(
+    "of %s does not return with the other's next tap",
+    async (_name, runDeletion) => {
+      const {first, second, syncBoth, skipTime, expectTotals} =
+        await createPair();
+      await second.tap(40);
+      await syncBoth();
+      skipTime();
+      await runDeletion(first);
+      await first.sync();
+      skipTime();
 
-    await second.tap(1);
+      await second.tap(1);
 
-    await expectTotals(1);
-  });
+      await expectTotals(1);
+    },
+  );
 
   it('of an entry keeps the taps that it had not seen', async () => {
-    const {first, second, syncBoth, skipTime, expectTotals} = await createPair();
+    const {first, second, syncBoth, skipTime, expectTotals} =
+      await createPair();
     await second.tap(14);
     await syncBoth();
     await second.setOnline(false);
@@ -75,7 +89,8 @@ describe('a deletion on one device', () => {
   });
 
   it("of an entry wins over the other's later undo", async () => {
-    const {first, second, syncBoth, skipTime, expectTotals} = await createPair();
+    const {first, second, syncBoth, skipTime, expectTotals} =
+      await createPair();
     await second.tap(14);
     await syncBoth();
     await deleteFirstEntry(first);
@@ -87,7 +102,8 @@ describe('a deletion on one device', () => {
   });
 
   it('of all data keeps later taps, although a record is dated tomorrow', async () => {
-    const {first, second, shiftSecondClock, syncBoth, skipTime, expectTotals} = await createPair();
+    const {first, second, shiftSecondClock, syncBoth, skipTime, expectTotals} =
+      await createPair();
     shiftSecondClock(DAY_MS);
     await second.setGoal(200);
     await syncBoth();
@@ -105,21 +121,32 @@ describe('a deletion on one device', () => {
   it.each([
     ['is ten minutes behind', 0],
     ['was ten minutes behind until after the tap', 10 * MINUTE_MS],
-  ])('of all data keeps the later tap of a device whose clock %s', async (_name, correctionMs) => {
-    const {first, second, shiftSecondClock, syncBoth, skipTime, expectTotals} = await createPair();
-    shiftSecondClock(-10 * MINUTE_MS);
-    await syncBoth();
-    await first.deleteAllData();
-    skipTime();
+  ])(
+    'of all data keeps the later tap of a device whose clock %s',
+    async (_name, correctionMs) => {
+      const {
+        first,
+        second,
+        shiftSecondClock,
+        syncBoth,
+        skipTime,
+        expectTotals,
+      } = await createPair();
+      shiftSecondClock(-10 * MINUTE_MS);
+      await syncBoth();
+      await first.deleteAllData();
+      skipTime();
 
-    await second.tap(3);
-    shiftSecondClock(correctionMs);
+      await second.tap(3);
+      shiftSecondClock(correctionMs);
 
-    await expectTotals(3);
-  });
+      await expectTotals(3);
+    },
+  );
 
   it("of all data, made offline, keeps a new device's later import", async () => {
-    const {first, addClient, syncBoth, skipTime, expectTotals} = await createPair();
+    const {first, addClient, syncBoth, skipTime, expectTotals} =
+      await createPair();
     await first.tap(40);
     await syncBoth();
     const text = await exportText(first);
@@ -147,7 +174,10 @@ describe('a deletion on one device', () => {
     await second.tap(1);
     await second.device.clock.advance(1000);
 
-    expect(await second.listRecords()).toMatchObject([{data: {label: 'Salawat'}}, {data: {count: 1}}]);
+    expect(await second.listRecords()).toMatchObject([
+      {data: {label: 'Salawat'}},
+      {data: {count: 1}},
+    ]);
   });
 
   it('of all data schedules no reminder at a time that the other had removed', async () => {
@@ -176,7 +206,9 @@ describe('edits on two devices', () => {
     await second.setFavourite('subhanallah', true);
 
     await syncBoth();
-    expect(filterLiveRecords(await first.listRecords(), 'favourite')).toHaveLength(1);
+    expect(
+      filterLiveRecords(await first.listRecords(), 'favourite'),
+    ).toHaveLength(1);
   });
 
   it('keep both a reset and a later change of target', async () => {
@@ -193,7 +225,10 @@ describe('edits on two devices', () => {
 
     await syncBoth();
     for (const {counterStore} of [first, second]) {
-      expect(counterStore.getState().counter).toMatchObject({count: 2, target: 50});
+      expect(counterStore.getState().counter).toMatchObject({
+        count: 2,
+        target: 50,
+      });
     }
   });
 
@@ -206,7 +241,10 @@ describe('edits on two devices', () => {
 
     await syncBoth();
     for (const {settingsStore} of [first, second]) {
-      expect(settingsStore.getState().reminderTimes).toEqual(['07:00', '13:00']);
+      expect(settingsStore.getState().reminderTimes).toEqual([
+        '07:00',
+        '13:00',
+      ]);
     }
   });
 });

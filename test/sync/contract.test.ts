@@ -52,8 +52,11 @@ describe.each([
       push: (records: PendingRecord[]) =>
         api.push(accessToken, {dataEpoch, records}),
       pull: (since = 0) => api.pull(accessToken, {since, dataEpoch}),
-      deleteData: (ageMs = 0, deletionId: string = randomUUID(), notBefore = 0) =>
-        api.deleteData(accessToken, {deletionId, ageMs, notBefore}),
+      deleteData: (
+        ageMs = 0,
+        deletionId: string = randomUUID(),
+        notBefore = 0,
+      ) => api.deleteData(accessToken, {deletionId, ageMs, notBefore}),
       refresh: (refreshToken: string) => api.refreshTokens({refreshToken}),
     };
   }
@@ -212,7 +215,10 @@ describe.each([
 
     const {deletedBefore} = await user.deleteData(HOUR_MS);
 
-    const mismatch = {status: 409, body: {deletedBefore, deletionAgeMs: expect.any(Number)}};
+    const mismatch = {
+      status: 409,
+      body: {deletedBefore, deletionAgeMs: expect.any(Number)},
+    };
     await expect(user.pull()).rejects.toMatchObject(mismatch);
     await expect(user.push([createFavourite('a')])).rejects.toMatchObject(
       mismatch,
@@ -242,11 +248,17 @@ describe.each([
     const user = await signIn();
     const [session, tally] = [createSession('Kept'), createTally('a', 5)];
     const olderRecords = [session, createTally('b', 3), createFavourite('a')];
-    await user.push([tally, ...olderRecords.map(record => ({...record, importAgeMs: 2 * HOUR_MS}))]);
+    await user.push([
+      tally,
+      ...olderRecords.map(record => ({...record, importAgeMs: 2 * HOUR_MS})),
+    ]);
 
     await user.deleteData(HOUR_MS);
 
-    expect((await (await signIn(user.subject)).pull()).records).toEqual([tally, session]);
+    expect((await (await signIn(user.subject)).pull()).records).toEqual([
+      tally,
+      session,
+    ]);
   });
 
   it('removes what the deleting device had seen, although its clock jumped forward', async () => {

@@ -3,19 +3,33 @@ import {addManualEntry} from '../../src/services/history/entryActions';
 import {HOUR_MS} from '../../src/utils/dates';
 import {TODAY} from '../createDevice';
 import {exportText, importText} from './support/backupSteps';
-import {createSyncFixture, SUBJECT, type SyncClient} from './support/syncClient';
+import {
+  createSyncFixture,
+  SUBJECT,
+  type SyncClient,
+} from './support/syncClient';
 
 const DAY_MS = 24 * HOUR_MS;
 const TOMORROW = '2027-01-11';
 
 async function describeDay({device}: SyncClient, date: string) {
-  const [{total, goal}] = await loadConsecutiveDays(device.database, date, date);
+  const [{total, goal}] = await loadConsecutiveDays(
+    device.database,
+    date,
+    date,
+  );
   return `${total} of ${goal}`;
 }
 
 function addEntry(client: SyncClient, date: string, count: number) {
   const sessionId = client.device.generateId();
-  return addManualEntry(client, {sessionId, date, count, dhikrId: null, label: null});
+  return addManualEntry(client, {
+    sessionId,
+    date,
+    count,
+    dhikrId: null,
+    label: null,
+  });
 }
 
 describe('a goal change', () => {
@@ -45,7 +59,10 @@ describe('a goal change', () => {
 
   it('survives the taps of a device that has not pulled it', async () => {
     const {addSignedInClient, skipTime, syncAll} = createSyncFixture();
-    const [first, second] = [await addSignedInClient(), await addSignedInClient()];
+    const [first, second] = [
+      await addSignedInClient(),
+      await addSignedInClient(),
+    ];
     await second.setOnline(false);
     await first.setGoal(33);
     await first.tap(33);
@@ -85,7 +102,9 @@ describe('a goal change', () => {
   });
 });
 
-describe.each<[string, (old: SyncClient, joining: SyncClient) => Promise<unknown>]>([
+describe.each<
+  [string, (old: SyncClient, joining: SyncClient) => Promise<unknown>]
+>([
   [
     'a first sign-in',
     async (old, joining) => {
@@ -93,11 +112,18 @@ describe.each<[string, (old: SyncClient, joining: SyncClient) => Promise<unknown
       await joining.signIn();
     },
   ],
-  ['an import', async (old, joining) => importText(joining, await exportText(old))],
+  [
+    'an import',
+    async (old, joining) => importText(joining, await exportText(old)),
+  ],
 ])('two histories that join at %s', (_name, joinHistories) => {
   async function createPair() {
     const fixture = createSyncFixture();
-    return {...fixture, old: await fixture.addClient(), joining: await fixture.addClient()};
+    return {
+      ...fixture,
+      old: await fixture.addClient(),
+      joining: await fixture.addClient(),
+    };
   }
 
   it("keep the old streak against a new phone's default goal", async () => {
@@ -111,7 +137,10 @@ describe.each<[string, (old: SyncClient, joining: SyncClient) => Promise<unknown
 
     await joinHistories(old, joining);
 
-    expect(joining.progressStore.getState().progress).toMatchObject({previousStreak: 2, goal: 33});
+    expect(joining.progressStore.getState().progress).toMatchObject({
+      previousStreak: 2,
+      goal: 33,
+    });
   });
 
   it('keep a day that only the joining device met', async () => {
@@ -171,7 +200,10 @@ describe('the goals of a first sign-in', () => {
 
     await second.signIn();
 
-    expect(second.getSyncState().account?.goalConflict).toEqual({device: 500, incoming: 10});
+    expect(second.getSyncState().account?.goalConflict).toEqual({
+      device: 500,
+      incoming: 10,
+    });
   });
 
   it('are joined after a relaunch when the first pull was lost', async () => {

@@ -1,9 +1,26 @@
 import fc from 'fast-check';
-import {ACTION_NAMES, createSimulation, loadDays, type ActionName, type Simulation} from './support/simulation';
+import {
+  ACTION_NAMES,
+  createSimulation,
+  loadDays,
+  type ActionName,
+  type Simulation,
+} from './support/simulation';
 
-const PARAMETERS = {seed: 20270110, numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 60), endOnFailure: true};
+const PARAMETERS = {
+  seed: 20270110,
+  numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 60),
+  endOnFailure: true,
+};
 const TIMEOUT_MS = PARAMETERS.numRuns * 5000;
-const FREQUENT_ACTION_NAMES: ActionName[] = ['tap', 'tap', 'tap', 'sync', 'sync', 'goOffline'];
+const FREQUENT_ACTION_NAMES: ActionName[] = [
+  'tap',
+  'tap',
+  'tap',
+  'sync',
+  'sync',
+  'goOffline',
+];
 
 function checkSimulations(
   actionNames: readonly ActionName[],
@@ -16,12 +33,15 @@ function checkSimulations(
     amount: fc.integer({min: 1, max: 6}),
   });
   return fc.assert(
-    fc.asyncProperty(fc.noBias(fc.array(step, {minLength: 40, maxLength: 60})), async steps => {
-      const simulation = await createSimulation();
-      removeRule?.(simulation);
-      await simulation.runSteps(steps);
-      await assertResult(simulation);
-    }),
+    fc.asyncProperty(
+      fc.noBias(fc.array(step, {minLength: 40, maxLength: 60})),
+      async steps => {
+        const simulation = await createSimulation();
+        removeRule?.(simulation);
+        await simulation.runSteps(steps);
+        await assertResult(simulation);
+      },
+    ),
     PARAMETERS,
   );
 }
@@ -29,7 +49,9 @@ function checkSimulations(
 async function assertTaps({clients, taps, listShownTaps}: Simulation) {
   const shownTaps = await listShownTaps(clients[0]);
   expect({
-    lost: taps.filter(tap => tap.removals.size === 0 && !shownTaps.includes(tap)),
+    lost: taps.filter(
+      tap => tap.removals.size === 0 && !shownTaps.includes(tap),
+    ),
     returned: shownTaps.filter(tap => tap.isDeleted),
     doubled: shownTaps.filter((tap, index) => shownTaps.indexOf(tap) !== index),
   }).toEqual({lost: [], returned: [], doubled: []});
@@ -42,29 +64,53 @@ async function assertTaps({clients, taps, listShownTaps}: Simulation) {
 
 async function assertMetDays({clients, listProtectedDates}: Simulation) {
   const days = await loadDays(clients[0]);
-  const metDates = days.filter(day => day.total >= day.goal).map(day => day.date);
+  const metDates = days
+    .filter(day => day.total >= day.goal)
+    .map(day => day.date);
   expect(metDates).toEqual(expect.arrayContaining(listProtectedDates()));
 }
 
 describe('three devices whose clocks disagree', () => {
-  it('lose no tap, double none and bring no deleted one back',
-    () => checkSimulations(ACTION_NAMES, assertTaps), TIMEOUT_MS);
+  it(
+    'lose no tap, double none and bring no deleted one back',
+    () => checkSimulations(ACTION_NAMES, assertTaps),
+    TIMEOUT_MS,
+  );
 
-  it('keep a met day met, unless its counts are deleted or its goal is raised',
-    () => checkSimulations([...ACTION_NAMES.filter(name => name !== 'deleteAll'), 'setGoal'], assertMetDays), TIMEOUT_MS);
+  it(
+    'keep a met day met, unless its counts are deleted or its goal is raised',
+    () =>
+      checkSimulations(
+        [...ACTION_NAMES.filter(name => name !== 'deleteAll'), 'setGoal'],
+        assertMetDays,
+      ),
+    TIMEOUT_MS,
+  );
 });
 
 describe('the simulation', () => {
   it.each<[string, (simulation: Simulation) => void]>([
     [
       'sent tallies keep growing',
-      ({clients}) => clients.forEach(({databaseQueue}) => (databaseQueue.closeSegment = () => undefined)),
+      ({clients}) =>
+        clients.forEach(
+          ({databaseQueue}) => (databaseQueue.closeSegment = () => undefined),
+        ),
     ],
     [
       'a deletion has no age',
       ({server}) =>
-        server.httpClient.interceptors.request.use(config => ({...config, params: {...config.params, ageMs: 0}})),
+        server.httpClient.interceptors.request.use(config => ({
+          ...config,
+          params: {...config.params, ageMs: 0},
+        })),
     ],
-  ])('fails when %s', (_name, removeRule) =>
-    expect(checkSimulations(ACTION_NAMES, assertTaps, removeRule)).rejects.toThrow('Property failed'), TIMEOUT_MS);
+  ])(
+    'fails when %s',
+    (_name, removeRule) =>
+      expect(
+        checkSimulations(ACTION_NAMES, assertTaps, removeRule),
+      ).rejects.toThrow('Property failed'),
+    TIMEOUT_MS,
+  );
 });

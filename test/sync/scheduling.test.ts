@@ -164,7 +164,9 @@ describe('failures', () => {
 
     await clock.advance(FIRST_RETRY_DELAY_MS);
 
-    expect(server.requests.flatMap(({input}) => input.records?.length ?? [])).toEqual([4, 2, 2]);
+    expect(
+      server.requests.flatMap(({input}) => input.records?.length ?? []),
+    ).toEqual([4, 2, 2]);
   });
 
   it('gives up on a request after 15 seconds', async () => {

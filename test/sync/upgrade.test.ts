@@ -1,16 +1,31 @@
 import {copyFileSync} from 'node:fs';
 import path from 'node:path';
-import {filterLiveRecords, syncedRecordSchema} from '../../src/model/sync/records';
+import {
+  filterLiveRecords,
+  syncedRecordSchema,
+} from '../../src/model/sync/records';
 import {loadConsecutiveDays} from '../../src/services/db/dailyTotalRepository';
 import {createDevice} from '../createDevice';
 import context from '../fixtures/database-v2-context.json';
 import {setUpTemporaryDirectory} from '../temporaryDirectory';
 import {exportText, importText} from './support/backupSteps';
-import {createSyncFixture, startClient, SUBJECT, type SyncClient} from './support/syncClient';
+import {
+  createSyncFixture,
+  startClient,
+  SUBJECT,
+  type SyncClient,
+} from './support/syncClient';
 
 // The first release wrote both fixtures. It synced from 5 to 7 January, then
 // counted 40 offline on the 8th, and set a goal of 50 on the 9th without a tap.
-const EXPECTED_DAYS = ['100 of 100', '33 of 33', '34 of 33', '40 of 33', '0 of 50', '0 of 50'];
+const EXPECTED_DAYS = [
+  '100 of 100',
+  '33 of 33',
+  '34 of 33',
+  '40 of 33',
+  '0 of 50',
+  '0 of 50',
+];
 
 const getTemporaryPath = setUpTemporaryDirectory();
 
@@ -22,9 +37,16 @@ function createReleasedFixture() {
   /** `editSql` changes the version 2 database before the upgrade. */
   const upgradeDevice = (editSql = '') => {
     const databasePath = getTemporaryPath('dhakir.sqlite');
-    copyFileSync(path.join(__dirname, '../fixtures/database-v2.sqlite'), databasePath);
+    copyFileSync(
+      path.join(__dirname, '../fixtures/database-v2.sqlite'),
+      databasePath,
+    );
     const {httpClient} = fixture.server;
-    const device = createDevice({clock: fixture.clock, httpClient, databasePath});
+    const device = createDevice({
+      clock: fixture.clock,
+      httpClient,
+      databasePath,
+    });
     device.getHardwareId = async () => 'phone';
     device.secureStorage.items.set('installationId', context.installationId);
     device.database.connection.exec(editSql);
@@ -34,13 +56,19 @@ function createReleasedFixture() {
 }
 
 async function listDays({device}: SyncClient) {
-  const days = await loadConsecutiveDays(device.database, '2027-01-05', '2027-01-10');
+  const days = await loadConsecutiveDays(
+    device.database,
+    '2027-01-05',
+    '2027-01-10',
+  );
   return days.map(({total, goal}) => `${total} of ${goal}`);
 }
 
 describe('a version 2 database', () => {
   it('keeps the total and the goal of every day', async () => {
-    expect(await listDays(await createReleasedFixture().upgradeDevice())).toEqual(EXPECTED_DAYS);
+    expect(
+      await listDays(await createReleasedFixture().upgradeDevice()),
+    ).toEqual(EXPECTED_DAYS);
   });
 
   it('keeps its goal choice and its reminder times', async () => {
@@ -56,12 +84,16 @@ describe('a version 2 database', () => {
   it('keeps its favourites', async () => {
     const client = await createReleasedFixture().upgradeDevice();
 
-    expect(filterLiveRecords(await client.listRecords(), 'favourite')).toMatchObject([{id: 'subhanallah'}]);
+    expect(
+      filterLiveRecords(await client.listRecords(), 'favourite'),
+    ).toMatchObject([{id: 'subhanallah'}]);
   });
 
   it("keeps a counter's target, also after Finish", async () => {
     const {counterStore} = await createReleasedFixture().upgradeDevice();
-    await counterStore.getState().openCounter({dhikrId: 'astaghfirullah', label: null});
+    await counterStore
+      .getState()
+      .openCounter({dhikrId: 'astaghfirullah', label: null});
 
     counterStore.getState().closeSession();
 
@@ -85,7 +117,8 @@ describe('a version 2 database', () => {
   });
 
   it("does not override another device's goal with its unsent daily copies", async () => {
-    const {upgradeDevice, addSignedInClient, clock, syncAll} = createReleasedFixture();
+    const {upgradeDevice, addSignedInClient, clock, syncAll} =
+      createReleasedFixture();
     clock.setTime('2027-01-07T20:00:00+03:00');
     const other = await addSignedInClient();
     await other.setGoal(20);
@@ -113,25 +146,40 @@ describe('a version 2 database', () => {
   it('brings values past the limits within the schema, and keeps their total', async () => {
     const {upgradeDevice, addClient} = createReleasedFixture();
     const client = await upgradeDevice(`
-      UPDATE tallies SET count = ${2 ** 31}, updated_at = ${2 ** 53}, last_tap_at = ${2 ** 53 - 1}
+      UPDATE tallies SET count = ${2 ** 31}, updated_at = ${
+      2 ** 53
+    }, last_tap_at = ${2 ** 53 - 1}
         WHERE count = 100`);
     const other = await addClient();
 
     await importText(other, await exportText(client));
 
     expect((await listDays(other))[0]).toBe(`${2 ** 31} of 100`);
-    expect(syncedRecordSchema.array().safeParse(await client.listRecords()).error).toBeUndefined();
+    expect(
+      syncedRecordSchema.array().safeParse(await client.listRecords()).error,
+    ).toBeUndefined();
   });
 });
 
 describe("the first release's records on the server", () => {
-  it.each([0, 1])('open whole on a new device with %i taps of its own', async tapCount => {
-    const client = await createReleasedFixture().addClient();
-    await client.tap(tapCount);
+  it.each([0, 1])(
+    'open whole on a new device with %i taps of its own',
+    async tapCount => {
+      const client = await createReleasedFixture().addClient();
+      await client.tap(tapCount);
 
-    await client.signIn();
+      await client.signIn();
 
-    expect(await listDays(client)).toEqual([...EXPECTED_DAYS.slice(0, 3), '0 of 33', '0 of 33', `${tapCount} of 33`]);
-    expect(client.settingsStore.getState().reminderTimes).toEqual(['07:00', '13:30']);
-  });
+      expect(await listDays(client)).toEqual([
+        ...EXPECTED_DAYS.slice(0, 3),
+        '0 of 33',
+        '0 of 33',
+        `${tapCount} of 33`,
+      ]);
+      expect(client.settingsStore.getState().reminderTimes).toEqual([
+        '07:00',
+        '13:30',
+      ]);
+    },
+  );
 });

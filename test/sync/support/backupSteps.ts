@@ -1,11 +1,18 @@
-import {exportBackup, importBackup, previewImport} from '../../../src/services/backup/backupActions';
+import {
+  exportBackup,
+  importBackup,
+  previewImport,
+} from '../../../src/services/backup/backupActions';
 import type {ImportChoices} from '../../../src/services/backup/importStatements';
 import {createPickedFile} from '../../fakes/fileAccess';
 import {flushPromises} from '../../flushPromises';
 import type {SyncClient} from './syncClient';
 
 /** Runs the zero-delay timer that `operation` waits for. */
-async function completeOperation<Result>(client: SyncClient, operation: Promise<Result>) {
+async function completeOperation<Result>(
+  client: SyncClient,
+  operation: Promise<Result>,
+) {
   await flushPromises();
   await client.device.clock.advance(0);
   return operation;
@@ -17,9 +24,16 @@ export async function exportText(client: SyncClient) {
 }
 
 /** Returns the summary that the preview showed. */
-export async function importText(client: SyncClient, text: string, choices?: ImportChoices) {
+export async function importText(
+  client: SyncClient,
+  text: string,
+  choices?: ImportChoices,
+) {
   client.device.fileAccess.pickedFile = createPickedFile(text);
-  const {backup, summary} = (await completeOperation(client, previewImport(client)))!;
+  const {backup, summary} = (await completeOperation(
+    client,
+    previewImport(client),
+  ))!;
   await completeOperation(client, importBackup(client, backup, choices));
   return summary;
 }

@@ -144,8 +144,14 @@ export function createMemoryApi(clock: Clock) {
   return {
     limits,
     findAccount,
-    addAccount: (subject: string, {userId, dataEpoch}: {userId: string; dataEpoch: string}) => {
-      const account = Object.assign(createMemoryAccount(subject), {userId, dataEpoch});
+    addAccount: (
+      subject: string,
+      {userId, dataEpoch}: {userId: string; dataEpoch: string},
+    ) => {
+      const account = Object.assign(createMemoryAccount(subject), {
+        userId,
+        dataEpoch,
+      });
       accounts.set(userId, account);
       return account;
     },

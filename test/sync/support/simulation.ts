@@ -1,10 +1,18 @@
-import {filterLiveRecords, type SyncedRecord} from '../../../src/model/sync/records';
+import {
+  filterLiveRecords,
+  type SyncedRecord,
+} from '../../../src/model/sync/records';
 import {loadDailyTotals} from '../../../src/services/db/dailyTotalRepository';
 import {deleteEntry} from '../../../src/services/history/entryActions';
 import {HOUR_MS, MINUTE_MS} from '../../../src/utils/dates';
 import {flushPromises} from '../../flushPromises';
 import {exportText, importText} from './backupSteps';
-import {createShiftedClock, createSyncFixture, SUBJECT, type SyncClient} from './syncClient';
+import {
+  createShiftedClock,
+  createSyncFixture,
+  SUBJECT,
+  type SyncClient,
+} from './syncClient';
 import {createTapLedger, type Tap} from './tapLedger';
 
 export const ACTION_NAMES = [
@@ -57,7 +65,8 @@ export async function createSimulation() {
   const backups: {text: string; taps: Tap[]}[] = [];
   const metDays: MetDay[] = [];
   const chosenGoals: {date: string; goal: number; updatedAt: number}[] = [];
-  const listShownTaps = async (client: SyncClient) => listTaps(await client.listRecords());
+  const listShownTaps = async (client: SyncClient) =>
+    listTaps(await client.listRecords());
 
   async function runCounting(client: SyncClient, count: () => unknown) {
     const before = await client.listRecords();
@@ -66,10 +75,16 @@ export async function createSimulation() {
     return recordCounting(before, await client.listRecords());
   }
 
-  const actions: Record<ActionName, (client: SyncClient, amount: number) => unknown> = {
+  const actions: Record<
+    ActionName,
+    (client: SyncClient, amount: number) => unknown
+  > = {
     tap: (client, amount) => runCounting(client, () => client.tap(amount)),
     undo: async client => {
-      for (const tap of await runCounting(client, client.counterStore.getState().undoTap)) {
+      for (const tap of await runCounting(
+        client,
+        client.counterStore.getState().undoTap,
+      )) {
         // "Delete all" discards a pending undo along with the older tally.
         tap.isDeleted ||= !tap.removals.has('deleteAll');
         tap.removals.add('undo');
@@ -82,7 +97,9 @@ export async function createSimulation() {
         return;
       }
       const {parentId, date} = tallies[amount % tallies.length].data;
-      const entry = tallies.filter(({data}) => data.parentId === parentId && data.date === date);
+      const entry = tallies.filter(
+        ({data}) => data.parentId === parentId && data.date === date,
+      );
       for (const tap of listTaps(entry)) {
         tap.removals.add('entryDeletion');
         tap.isDeleted = true;
@@ -90,7 +107,9 @@ export async function createSimulation() {
       await deleteEntry(client, {parentId, date});
     },
     deleteAll: async client => {
-      const ownTaps = (await listShownTaps(client)).filter(tap => tap.deviceId === client.deviceId);
+      const ownTaps = (await listShownTaps(client)).filter(
+        tap => tap.deviceId === client.deviceId,
+      );
       const serverTaps = listTaps(server.findAccount(SUBJECT)!.listRecords());
       taps.forEach(tap => tap.removals.add('deleteAll'));
       [...ownTaps, ...serverTaps].forEach(tap => (tap.isDeleted = true));
@@ -99,11 +118,16 @@ export async function createSimulation() {
     setGoal: async (client, amount) => {
       const [date, goal] = [client.readToday(), amount * 2];
       await client.setGoal(goal);
-      const {updatedAt} = (await client.listRecords()).find(({id}) => id === date)!;
+      const {updatedAt} = (await client.listRecords()).find(
+        ({id}) => id === date,
+      )!;
       chosenGoals.push({date, goal, updatedAt});
     },
     exportBackup: async client =>
-      backups.push({text: await exportText(client), taps: await listShownTaps(client)}),
+      backups.push({
+        text: await exportText(client),
+        taps: await listShownTaps(client),
+      }),
     importBackup: async (client, amount) => {
       const backup = backups[amount % backups.length];
       if (!backup) {
@@ -113,7 +137,8 @@ export async function createSimulation() {
       await importText(client, backup.text, {shouldRestoreEntries});
       const shownTaps = await listShownTaps(client);
       for (const tap of backup.taps) {
-        tap.isDeleted &&= !shouldRestoreEntries && !tap.removals.has('deleteAll');
+        tap.isDeleted &&=
+          !shouldRestoreEntries && !tap.removals.has('deleteAll');
         if (shownTaps.includes(tap) && tap.removals.size === 1) {
           tap.removals.delete('deleteAll');
         }
@@ -138,7 +163,12 @@ export async function createSimulation() {
     for (const {date, total, goal} of await loadDays(client)) {
       if (total >= goal) {
         const dayTaps = listTaps(records).filter(tap => tap.date === date);
-        metDays.push({date, goal, taps: dayTaps, goalChanges: filterLiveRecords(records, 'dayGoal')});
+        metDays.push({
+          date,
+          goal,
+          taps: dayTaps,
+          goalChanges: filterLiveRecords(records, 'dayGoal'),
+        });
       }
     }
   }
@@ -149,7 +179,10 @@ export async function createSimulation() {
       chosen =>
         chosen.date <= date &&
         chosen.goal > goal &&
-        !goalChanges.some(({id, updatedAt}) => id === chosen.date && updatedAt >= chosen.updatedAt),
+        !goalChanges.some(
+          ({id, updatedAt}) =>
+            id === chosen.date && updatedAt >= chosen.updatedAt,
+        ),
     );
 
   return {
@@ -159,12 +192,19 @@ export async function createSimulation() {
     listShownTaps,
     listProtectedDates: () =>
       metDays
-        .filter(day => day.taps.every(tap => tap.removals.size === 0) && !isGoalRaised(day))
+        .filter(
+          day =>
+            day.taps.every(tap => tap.removals.size === 0) &&
+            !isGoalRaised(day),
+        )
         .map(day => day.date),
 
     runSteps: async (steps: Step[]) => {
       for (const {actionName, clientIndex, amount} of steps) {
-        for (const clock of [fixture.clock, ...clients.map(({device}) => device.clock)]) {
+        for (const clock of [
+          fixture.clock,
+          ...clients.map(({device}) => device.clock),
+        ]) {
           clock.setTime(clock.now() + amount ** 3 * MINUTE_MS);
         }
         await actions[actionName](clients[clientIndex], amount);

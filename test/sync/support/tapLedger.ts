@@ -1,4 +1,8 @@
-import {filterLiveRecords, type LiveRecord, type SyncedRecord} from '../../../src/model/sync/records';
+import {
+  filterLiveRecords,
+  type LiveRecord,
+  type SyncedRecord,
+} from '../../../src/model/sync/records';
 import {getTallyId} from '../../../src/model/sync/tally';
 
 type TallyRecord = LiveRecord<'tally'>;
@@ -23,7 +27,9 @@ export function createTapLedger() {
   const tapsByVersion = new Map<string, Tap[]>();
 
   const listTaps = (records: SyncedRecord[]) =>
-    filterLiveRecords(records, 'tally').flatMap(tally => tapsByVersion.get(getVersionKey(tally))!);
+    filterLiveRecords(records, 'tally').flatMap(
+      tally => tapsByVersion.get(getVersionKey(tally))!,
+    );
 
   /** Notes one device's taps or undo, and returns the undone taps. */
   function recordCounting(before: SyncedRecord[], after: SyncedRecord[]) {
@@ -35,7 +41,10 @@ export function createTapLedger() {
         (): Tap => ({deviceId, date, removals: new Set(), isDeleted: false}),
       );
       taps.push(...newTaps);
-      tapsByVersion.set(getVersionKey(tally), [...earlierTaps, ...newTaps].slice(0, count));
+      tapsByVersion.set(
+        getVersionKey(tally),
+        [...earlierTaps, ...newTaps].slice(0, count),
+      );
       return earlierTaps.slice(count);
     });
   }
