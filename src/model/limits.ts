@@ -8,3 +8,7 @@ export const MAX_TIMESTAMP = Date.UTC(9000, 0, 1);
 /** A user can add this many; two devices' additions can total more. */
 export const MAX_REMINDER_TIME_COUNT = 5;
 export const MAX_FILE_MEGABYTES = 100;
+/** Upper bound of a long-term goal's total. */
+export const MAX_GOAL_TOTAL = 10_000_000;
+/** Unfinished long-term goals; two devices' additions can total more. */
+export const MAX_ACTIVE_GOAL_COUNT = 20;

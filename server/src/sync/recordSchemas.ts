@@ -87,6 +87,25 @@ const dayGoalRecordSchema = z
   })
   .meta({id: 'DayGoalRecord'});
 
+const goalCountSchema = z.int().min(0).max(10_000_000);
+
+const longTermGoalRecordSchema = z
+  .object({
+    type: z.literal('longTermGoal'),
+    id: z.uuid(),
+    ...versionFields,
+    data: z.strictObject({
+      dhikrId: slugSchema,
+      total: goalCountSchema.min(1),
+      startDate: z.iso.date(),
+      endDate: z.iso.date().nullable(),
+      initialCount: goalCountSchema,
+      excludedCount: goalCountSchema,
+      createdAt: timestampSchema,
+    }),
+  })
+  .meta({id: 'LongTermGoalRecord'});
+
 const favouriteRecordSchema = z
   .object({
     type: z.literal('favourite'),
@@ -148,6 +167,7 @@ const PLAIN_RECORD_SCHEMAS = [
   counterTargetRecordSchema,
   sequenceRunRecordSchema,
   dayGoalRecordSchema,
+  longTermGoalRecordSchema,
   favouriteRecordSchema,
   reminderTimeRecordSchema,
 ] as const;

@@ -47,6 +47,7 @@ export const backup: Translation<'backup', 'ar'> = {
     counterTarget: 'أهداف العدّادات',
     tombstone: 'العناصر المحذوفة',
     dayGoal: 'الأهداف اليومية',
+    longTermGoal: 'الأهداف طويلة المدى',
     counterSession: 'العدّادات',
     sequenceRun: 'الأوراد',
     tally: 'الأعداد',

@@ -25,6 +25,11 @@ export const common: Translation<'common', 'ar'> = {
   streak_many: '{{count}} يومًا متتاليًا',
   streak_other: '{{count}} يوم على التوالي',
   noStreak: 'ابدأ المداومة',
+  discard: {
+    title: 'هل تريد تجاهل التغييرات؟',
+    message: 'لم يُحفظ ما غيّرته هنا.',
+    confirm: 'تجاهل التغييرات',
+  },
   tabs: {
     Home: 'الرئيسية',
     Collection: 'الأذكار',

@@ -47,6 +47,7 @@ export const backup = {
     counterTarget: 'counter targets',
     tombstone: 'deleted items',
     dayGoal: 'daily goals',
+    longTermGoal: 'long-term goals',
     counterSession: 'counters',
     sequenceRun: 'routines',
     tally: 'counts',

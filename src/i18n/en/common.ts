@@ -19,6 +19,11 @@ export const common = {
   streak_one: '{{count}}-day streak',
   streak_other: '{{count}}-day streak',
   noStreak: 'Start a streak',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you changed here has not been saved.',
+    confirm: 'Discard',
+  },
   tabs: {
     Home: 'Home',
     Collection: 'Collection',

@@ -49,6 +49,7 @@ export const backup: Translation<'backup', 'tr'> = {
     counterTarget: 'sayaç hedefleri',
     tombstone: 'silinen kayıtlar',
     dayGoal: 'günlük hedefler',
+    longTermGoal: 'uzun vadeli hedefler',
     counterSession: 'sayaçlar',
     sequenceRun: 'virdler',
     tally: 'sayımlar',

@@ -21,6 +21,11 @@ export const common: Translation<'common', 'tr'> = {
   streak_one: '{{count}} günlük seri',
   streak_other: '{{count}} günlük seri',
   noStreak: 'Seri başlatın',
+  discard: {
+    title: 'Değişikliklerden vazgeçilsin mi?',
+    message: 'Burada yaptığınız değişiklikler kaydedilmedi.',
+    confirm: 'Kaydetmeden çık',
+  },
   tabs: {
     Home: 'Ana sayfa',
     Collection: 'Zikirler',

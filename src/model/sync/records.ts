@@ -13,6 +13,7 @@ import {
   timeOfDaySchema,
   timestampSchema,
 } from './fieldSchemas';
+import {longTermGoalSchema} from './longTermGoal';
 import {getTallyId, tallyIdSchema, tallySchema} from './tally';
 
 export type {Tally, TallyKey} from './tally';
@@ -75,6 +76,11 @@ const OTHER_SCHEMAS = [
     type: z.literal('counterTarget'),
     id: slugSchema,
     data: z.object({target: amountSchema.nullable()}),
+  }),
+  envelopeSchema.extend({
+    type: z.literal('longTermGoal'),
+    id: z.uuid(),
+    data: longTermGoalSchema,
   }),
   envelopeSchema.extend({
     type: z.literal('dayGoal'),
