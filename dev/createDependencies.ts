@@ -63,6 +63,7 @@ export function createDependencies({
     ),
     connectivity,
     appLifecycle: createAppLifecycle(deviceStore),
+    shareText: text => navigator.clipboard.writeText(text),
     links: createLinks(query.get('link')),
     fileAccess,
     AppleButton,

@@ -47,6 +47,7 @@ export function createDevice({
 }: DeviceOptions = {}) {
   const database = createFakeDatabase(clock, databasePath);
   const hardwareId = randomUUID();
+  const sharedTexts: string[] = [];
   const reportedErrors: unknown[] = [];
   return {
     appVersion: '1.0.0',
@@ -75,6 +76,10 @@ export function createDevice({
     connectivity: createFakeConnectivity(),
     appLifecycle: createFakeLifecycle(),
     links: createFakeLinks(),
+    sharedTexts,
+    shareText: async (text: string) => {
+      sharedTexts.push(text);
+    },
     fileAccess: createFakeFileAccess(),
     AppleButton: FakeAppleButton,
     TimePicker: FakeTimePicker,

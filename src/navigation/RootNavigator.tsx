@@ -14,6 +14,8 @@ import BackupScreen from '../screens/BackupScreen';
 import CounterScreen from '../screens/CounterScreen';
 import DayDetailScreen from '../screens/DayDetailScreen';
 import DhikrDetailScreen from '../screens/DhikrDetailScreen';
+import DhikrGroupScreen from '../screens/DhikrGroupScreen';
+import NamesOfAllahScreen from '../screens/NamesOfAllahScreen';
 import SequenceScreen from '../screens/SequenceScreen';
 import SyncScreen from '../screens/SyncScreen';
 import type {RootStackParamList} from './routes';
@@ -67,6 +69,8 @@ const RootNavigator: React.FC<RootNavigatorProps> = ({
         <Stack.Screen name="Counter" component={CounterScreen} />
         <Stack.Screen name="GeneralCounter" component={CounterScreen} />
         <Stack.Screen name="Sequence" component={SequenceScreen} />
+        <Stack.Screen name="DhikrGroup" component={DhikrGroupScreen} />
+        <Stack.Screen name="NamesOfAllah" component={NamesOfAllahScreen} />
         <Stack.Screen name="DhikrDetail" component={DhikrDetailScreen} />
         <Stack.Screen name="DayDetail" component={DayDetailScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {GroupId} from '../model/collection/groups';
 import type {PrayerChoice} from '../model/routine/prayers';
 import type {RoutineId} from '../model/routine/routines';
 import type {LocalDate} from '../utils/dates';
@@ -13,11 +14,14 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Counter: {dhikrId: string};
+  Counter: {dhikrId: string; occasionTarget?: number};
   /** Without parameters, resumes the most recently used general counter. */
   GeneralCounter: {label: string | null} | undefined;
   Sequence: {routineId: RoutineId; prayer?: PrayerChoice};
-  DhikrDetail: {dhikrId: string};
+  DhikrGroup: {groupId: GroupId};
+  NamesOfAllah: undefined;
+  /** With `occasionId`, the screen leads with that occasion and its count. */
+  DhikrDetail: {dhikrId: string; occasionId?: string};
   DayDetail: {date: LocalDate};
   Sync: undefined;
   Backup: undefined;

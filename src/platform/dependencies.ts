@@ -49,6 +49,8 @@ export interface AppDependencies {
   connectivity: Connectivity;
   appLifecycle: AppLifecycle;
   links: Links;
+  /** Opens the system's share sheet; also resolves when the user dismisses it. */
+  shareText: (text: string) => Promise<void>;
   fileAccess: FileAccess;
   AppleButton: AppleButton;
   TimePicker: TimePicker;

@@ -1,65 +1,98 @@
 import {useScrollToTop} from '@react-navigation/native';
-import React, {useEffect, useRef, useState} from 'react';
+import React, {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import CollectionEmptyState from '../components/collection/CollectionEmptyState';
-import DhikrRow from '../components/collection/DhikrRow';
-import FilterChips from '../components/collection/FilterChips';
+import CollectionHeader from '../components/collection/CollectionHeader';
+import OccasionRow from '../components/collection/OccasionRow';
 import SearchField from '../components/collection/SearchField';
+import CardSegment from '../components/common/CardSegment';
 import Column, {columnStyle} from '../components/common/Column';
-import TabScreen from '../components/common/TabScreen';
+import EmptyState from '../components/common/EmptyState';
 import QueryResult from '../components/common/QueryResult';
-import {useCollection} from '../hooks/collection/useCollection';
-import {findDhikr} from '../model/collection/catalogue';
-import type {
-  CollectionFilter,
-  CollectionItem,
+import TabScreen from '../components/common/TabScreen';
+import {useDhikrSearch} from '../hooks/collection/useDhikrSearch';
+import {useFavouriteIds} from '../hooks/collection/useFavouriteIds';
+import {
+  listCollectionEntries,
+  type CollectionFilter,
 } from '../model/collection/collection';
+import type {OccasionEntry} from '../model/collection/dhikr';
 import {spacing} from '../theme/spacing';
 
 const CollectionScreen: React.FC = () => {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CollectionFilter>('all');
-  // Remounts the chips, which scrolls them back to "All" in either direction.
-  const [filterResetCount, setFilterResetCount] = useState(0);
-  const {items, favourites} = useCollection(query, filter);
-  const listRef = useRef<FlatList<CollectionItem>>(null);
+  // The list does not wait for the favourites, since the catalogue is bundled.
+  const favourites = useFavouriteIds();
+  const matches = useDhikrSearch(query);
+  const filteredEntries = useMemo(
+    () => listCollectionEntries(filter, favourites.data ?? []),
+    [filter, favourites.data],
+  );
+  const isSearching = query.trim() !== '';
+  const entries = isSearching ? matches : filteredEntries;
+
+  const listRef = useRef<FlatList<OccasionEntry>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [query, filter]);
+  }, [query]);
 
-  const clearFilter = (): void => {
-    setFilter('all');
-    setFilterResetCount(count => count + 1);
-  };
-  const emptyState =
-    filter === 'favourites' && !favourites.isSuccess ? (
-      <QueryResult query={favourites} />
-    ) : (
-      <CollectionEmptyState
-        filter={filter}
-        hasFavourites={favourites.isSuccess && favourites.data.some(findDhikr)}
-        onClearQuery={() => setQuery('')}
-        onClearFilter={clearFilter}
-      />
-    );
+  const emptyState = isSearching ? (
+    <EmptyState
+      icon="magnify"
+      title={t('collection.noMatch.title')}
+      message={t('collection.noMatch.message')}
+      action={{
+        title: t('collection.noMatch.action'),
+        onPress: () => {
+          setQuery('');
+          setFilter('all');
+        },
+      }}
+    />
+  ) : (
+    <QueryResult query={favourites}>
+      {() => (
+        <EmptyState
+          icon="heart-outline"
+          title={t('collection.noFavourites.title')}
+          message={t('collection.noFavourites.message')}
+          action={{
+            title: t('collection.noFavourites.action'),
+            onPress: () => setFilter('all'),
+          }}
+        />
+      )}
+    </QueryResult>
+  );
   return (
     <TabScreen title={t('common.tabs.Collection')}>
-      <Column>
+      <Column style={styles.search}>
         <SearchField query={query} onChangeQuery={setQuery} />
       </Column>
-      <FilterChips
-        key={filterResetCount}
-        selectedFilter={filter}
-        onSelect={setFilter}
-      />
       <FlatList
         ref={listRef}
-        data={items}
-        keyExtractor={item => item.dhikr.id}
-        renderItem={({item}) => <DhikrRow {...item} />}
+        data={entries}
+        keyExtractor={({occasion}) => occasion.id}
+        renderItem={({item, index}) => (
+          <CardSegment index={index} rowCount={entries.length}>
+            <OccasionRow
+              entry={item}
+              isFavourite={favourites.data?.includes(item.dhikr.id) ?? false}
+              opensOccasion={item.occasion.id !== item.dhikr.id}
+            />
+          </CardSegment>
+        )}
+        ListHeaderComponent={
+          isSearching ? null : (
+            <CollectionHeader
+              selectedFilter={filter}
+              onSelectFilter={setFilter}
+            />
+          )
+        }
         ListEmptyComponent={emptyState}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
@@ -71,7 +104,8 @@ const CollectionScreen: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
-  content: {paddingTop: spacing.xs, paddingBottom: spacing.xl},
+  search: {marginBottom: spacing.sm},
+  content: {gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.xl},
 });
 
 export default CollectionScreen;

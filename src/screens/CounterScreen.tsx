@@ -12,8 +12,10 @@ const CounterScreen: React.FC<
   RootScreenProps<'Counter' | 'GeneralCounter'>
 > = ({route: {params}}) => {
   const {openCounter} = useServices().counterStore.getState();
+  const occasionTarget =
+    params && 'dhikrId' in params ? params.occasionTarget : undefined;
   const opening = useStoreQuery(params, () =>
-    openCounter(params && {...FREE_DHIKR_KEY, ...params}),
+    openCounter(params && {...FREE_DHIKR_KEY, ...params}, occasionTarget),
   );
   return opening.isSuccess ? (
     <CounterView />

@@ -1,9 +1,10 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../components/common/Button';
+import DetailActions from '../components/collection/DetailActions';
 import DhikrCounts from '../components/collection/DhikrCounts';
 import FurtherOccasions from '../components/collection/FurtherOccasions';
 import MeaningCard from '../components/collection/MeaningCard';
+import OccasionTags from '../components/collection/OccasionTags';
 import RecitationCard from '../components/collection/RecitationCard';
 import IconButton from '../components/common/IconButton';
 import ScrollColumn from '../components/common/ScrollColumn';
@@ -14,27 +15,30 @@ import {
   useDhikrDetail,
   useSetFavourite,
 } from '../hooks/collection/useDhikrDetail';
-import {findDhikr} from '../model/collection/catalogue';
+import {findOccasion} from '../model/collection/catalogue';
+import {getEntryTitles, listOccasions} from '../model/collection/dhikr';
 import type {RootScreenProps} from '../navigation/routes';
 
 const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
-  navigation,
   route,
 }) => {
-  const {dhikrId} = route.params;
+  const {dhikrId, occasionId} = route.params;
   const {t} = useTranslation();
   const {language} = useTheme();
   const detail = useDhikrDetail(dhikrId);
   const setFavourite = useSetFavourite(dhikrId);
-  const dhikr = findDhikr(dhikrId);
-  if (!dhikr) {
-    throw new Error(`dhikrId "${dhikrId}" is not in the catalogue`);
+  const entry = findOccasion(occasionId ?? dhikrId);
+  if (!entry) {
+    throw new Error(`"${occasionId ?? dhikrId}" is not in the catalogue`);
   }
 
+  const {dhikr, occasion} = entry;
+  const occasionTarget =
+    occasionId === undefined ? undefined : occasion.repeatCount ?? undefined;
   const isFavourite = detail.isSuccess && detail.data.isFavourite;
   return (
     <StackScreen
-      title={dhikr.titles[language]}
+      title={getEntryTitles(entry)[language]}
       headerAction={
         <IconButton
           role="switch"
@@ -46,21 +50,19 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
           onPress={() => setFavourite(!isFavourite)}
         />
       }
-      footer={
-        <Button
-          title={t('collection.count')}
-          onPress={() => navigation.navigate('Counter', {dhikrId})}
-        />
-      }>
+      footer={<DetailActions entry={entry} occasionTarget={occasionTarget} />}>
       <ScrollColumn>
+        <OccasionTags occasion={occasion} />
         <RecitationCard dhikr={dhikr} />
-        <MeaningCard dhikr={dhikr} />
+        <MeaningCard dhikr={dhikr} occasion={occasion} />
         <QueryResult query={detail}>
           {({todayCount, totalCount}) => (
             <DhikrCounts todayCount={todayCount} totalCount={totalCount} />
           )}
         </QueryResult>
-        <FurtherOccasions occasions={dhikr.furtherOccasions} />
+        <FurtherOccasions
+          occasions={listOccasions(dhikr).filter(({id}) => id !== occasion.id)}
+        />
       </ScrollColumn>
     </StackScreen>
   );

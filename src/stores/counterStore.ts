@@ -25,8 +25,12 @@ import type {Reloadable, StoreContext} from './storeContext';
 export interface CounterState extends Reloadable {
   /** The counter that was opened last. */
   counter: Counter;
-  /** Creates no record. Without `key`, opens the latest general counter. */
-  openCounter(key?: CounterKey): Promise<void>;
+  /**
+   * Creates no record. Without `key`, opens the latest general counter.
+   * `occasionTarget` hides the stored target until the next `openCounter` or
+   * `setTarget`, and is never stored.
+   */
+  openCounter(key?: CounterKey, occasionTarget?: number): Promise<void>;
   /** Opens the general counter named `label`, and stores it if it is new. */
   openNamedCounter(label: string): Promise<void>;
   addTap(): HapticCue;
@@ -43,11 +47,13 @@ export function createCounterStore(
 ): StoreApi<CounterState> {
   const {dependencies, databaseQueue, deviceId, recordChanges} = context;
   let records = EMPTY_RECORDS;
+  let temporaryTarget: number | undefined;
 
   return createStore<CounterState>((set, get) => {
     function showRecords(key: CounterKey, newRecords: CountingRecords): void {
       records = newRecords;
-      set({counter: deriveCounter(key, records, deviceId)});
+      const counter = deriveCounter(key, records, deviceId);
+      set({counter: {...counter, target: temporaryTarget ?? counter.target}});
     }
 
     async function loadCounter(
@@ -71,7 +77,11 @@ export function createCounterStore(
     }
 
     function createSession(): CounterSession {
-      const {dhikrId, label, target} = get().counter;
+      const {dhikrId, label, target} = deriveCounter(
+        get().counter,
+        records,
+        deviceId,
+      );
       const startedAt = dependencies.clock.now();
       const id = dependencies.generateId();
       return {
@@ -99,10 +109,11 @@ export function createCounterStore(
       recordTypes: ['counterSession', 'counterTarget', 'tally'],
       load: database => loadCounter(database, get().counter),
 
-      openCounter: key =>
+      openCounter: (key, occasionTarget) =>
         databaseQueue.runTask(async database => {
           const [latest] = key ? [] : await loadGeneralCounters(database);
           const label = latest?.label ?? null;
+          temporaryTarget = occasionTarget;
           await loadCounter(database, key ?? {dhikrId: null, label});
         }),
 
@@ -131,6 +142,7 @@ export function createCounterStore(
       },
 
       setTarget: target => {
+        temporaryTarget = undefined;
         const {dhikrId} = get().counter;
         if (dhikrId !== null) {
           commitChanges([{kind: 'saveTarget', dhikrId, target}]);

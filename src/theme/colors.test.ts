@@ -23,6 +23,8 @@ function pairWithSurfaces(colorNames) {
 
 const TEXT_PAIRS = [
   ...pairWithSurfaces(['text', 'textSecondary', 'primary', 'danger']),
+  ['calligraphy', 'surface'],
+  ['text', 'divider'],
   ['onPrimary', 'primary'],
   ['text', 'dangerSurface'],
   ['danger', 'dangerSurface'],

@@ -8,6 +8,8 @@ export const LIGHT_COLORS = {
   onPrimary: '#FFFFFF',
   /** Marks the latest bead and today. Never a text colour. */
   highlight: '#B97C0A',
+  /** The Names of Allah. Gold has the contrast for text only in the dark theme. */
+  calligraphy: '#1F7A2B',
   track: '#D9E6D5',
   divider: '#E3EBE0',
   danger: '#C62828',
@@ -41,6 +43,7 @@ export const DARK_COLORS: Colors = {
   primary: '#6FD070',
   onPrimary: '#08210D',
   highlight: '#EDBE5A',
+  calligraphy: '#EDBE5A',
   track: '#273A2C',
   divider: '#223327',
   danger: '#FF8A80',

@@ -38,3 +38,16 @@ export function groupBy<Item>(
   }
   return [...groups.values()];
 }
+
+/** Keeps the first of the `items` that share a key. */
+export function uniqueBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const seenKeys = new Set<string>();
+  return items.filter(item => {
+    const isFirst = !seenKeys.has(getKey(item));
+    seenKeys.add(getKey(item));
+    return isFirst;
+  });
+}

@@ -1,4 +1,8 @@
-import {createPhraseMatcher, normalizeSearchText} from './searchText';
+import {
+  normalizeSearchText,
+  reduceToConsonants,
+  unifySpelling,
+} from './searchText';
 
 describe('normalizeSearchText', () => {
   it.each([
@@ -9,6 +13,8 @@ describe('normalizeSearchText', () => {
     ['alef forms', 'أ إ آ ٱ', 'ا ا ا ا'],
     ['ta marbuta and alef maqsura', 'قوة على', 'قوه علي'],
     ['Persian letter forms', 'کریم', 'كريم'],
+    ['Urdu letter forms', 'اللہ آیۃ', 'الله ايه'],
+    ['the Uthmani hamza', 'ءَاتِنَا', 'اتنا'],
     ['the Allah ligature', 'ﷲ', 'الله'],
     ['apostrophes', "a'udhu a’udhu aʿudhu", 'audhu audhu audhu'],
     ['direction marks', '\u200fالله\u200e', 'الله'],
@@ -18,16 +24,27 @@ describe('normalizeSearchText', () => {
   });
 });
 
-describe('createPhraseMatcher', () => {
+describe('unifySpelling', () => {
   it.each([
-    ['subhan allah', 'subhanallah'],
-    ['allahuakbar', 'allahu akbar'],
-    ['حمد', 'الحمد لله'],
-  ])('finds "%s" in "%s"', (phrase, text) => {
-    expect(createPhraseMatcher(phrase)(text)).toBe(true);
+    ['durood', 'durud'],
+    ['qunut', 'kunut'],
+    ['salawaat', 'salavat'],
+    ['للسفر', 'السفر'],
+  ])('gives "%s" the form of "%s"', (word, otherWord) => {
+    expect(unifySpelling(word)).toBe(unifySpelling(otherWord));
   });
 
-  it('rejects a match that spans words from the middle of one', () => {
-    expect(createPhraseMatcher('rain')('mira inna')).toBe(false);
+  it('keeps the digits of a number', () => {
+    expect(unifySpelling('255')).toBe('255');
+  });
+});
+
+describe('reduceToConsonants', () => {
+  it.each([
+    ['astaghfirullah', 'estagfurullah'],
+    ['allah hu akbar', 'allahu ekber'],
+    ['رب العلمين', 'رب العالمين'],
+  ])('gives "%s" the form of "%s"', (text, otherText) => {
+    expect(reduceToConsonants(text)).toBe(reduceToConsonants(otherText));
   });
 });

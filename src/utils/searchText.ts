@@ -8,10 +8,22 @@ const BASE_LETTERS: Record<string, string> = {
   ی: 'ي',
   ک: 'ك',
   ة: 'ه',
+  ہ: 'ه',
+  ۃ: 'ه',
+  ھ: 'ه',
+  ە: 'ه',
+  ے: 'ي',
+  ں: 'ن',
 };
 
-// Combining marks, modifier letters (tatweel, ʿ, ʾ), format characters, apostrophes.
-const IGNORED_CHARACTERS = /[\p{M}\p{Lm}\p{Cf}'‘’`]/gu;
+const LETTER_VARIANTS = new RegExp(
+  `[${Object.keys(BASE_LETTERS).join('')}]`,
+  'g',
+);
+
+// Combining marks, modifier letters (tatweel, ʿ, ʾ), format characters, hamza
+// and apostrophes.
+const IGNORED_CHARACTERS = /[\p{M}\p{Lm}\p{Cf}ء'‘’`]/gu;
 const SEPARATORS = /[^\p{L}\p{N}]+/gu;
 
 /** Reduces `text` to words of lowercase base letters, joined by single spaces. */
@@ -20,25 +32,35 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
-    .replace(/[ıٱىیکة]/g, letter => BASE_LETTERS[letter])
+    .replace(LETTER_VARIANTS, letter => BASE_LETTERS[letter])
     .replace(SEPARATORS, ' ')
     .trim();
 }
 
 /**
- * Returns a predicate for normalized texts that contain `normalizedPhrase`,
- * whatever its spacing. A match that spans words must begin at the start of a
- * word, so that "rain" does not match "mira inna".
+ * Gives the common spellings of a normalized word one form: "durood" and
+ * "durud", "qunut" and "kunut", an Arabic noun with and without its article.
  */
-export function createPhraseMatcher(
-  normalizedPhrase: string,
-): (normalizedText: string) => boolean {
-  const letters = normalizedPhrase.replace(/ /g, '');
-  const pattern = new RegExp(`${letters}|(?:^| )${[...letters].join(' ?')}`);
-  return normalizedText => pattern.test(normalizedText);
+export function unifySpelling(word: string): string {
+  return word
+    .replace(/^(?:[وبف]?ال|لل)(?=...)/, '')
+    .replace(/ee/g, 'i')
+    .replace(/oo/g, 'u')
+    .replace(/q/g, 'k')
+    .replace(/w/g, 'v')
+    .replace(/([a-z])\1+/g, '$1');
 }
 
-/** Drops Latin vowels and doubled letters, in which transliterations differ most. */
+/**
+ * Keeps what transliterations and Arabic orthographies agree on: no spaces,
+ * vowels, semivowels or doubled letters, and one letter for similar consonants.
+ */
 export function reduceToConsonants(normalizedText: string): string {
-  return normalizedText.replace(/[aeiou]/g, '').replace(/(.)\1+/g, '$1');
+  return normalizedText
+    .replace(/([dgkst])h/g, '$1')
+    .replace(/[ aeiouvwyاوي]/g, '')
+    .replace(/q/g, 'k')
+    .replace(/c/g, 'j')
+    .replace(/p/g, 'b')
+    .replace(/(\D)\1+/g, '$1');
 }

@@ -152,6 +152,11 @@ const VISITS: [string, () => Promise<LaunchedApp>, Step[]][] = [
     [pressTestId('tab-collection'), pressTestId('dhikr-row-subhanallah')],
   ],
   [
+    'DhikrGroupScreen',
+    launchApp,
+    [pressTestId('tab-collection'), pressTestId('group-hardship')],
+  ],
+  [
     'HistoryScreen',
     launchHistory,
     [
@@ -168,6 +173,11 @@ const VISITS: [string, () => Promise<LaunchedApp>, Step[]][] = [
     [pressTestId('tab-home'), 'Choose my own number'],
   ],
   ['RecoveryScreen', launchWithUnreadableDatabase, []],
+  [
+    'NamesOfAllahScreen',
+    launchApp,
+    [pressTestId('tab-collection'), 'The 99 Names', 'Virtue and source'],
+  ],
   [
     'SequenceScreen',
     launchApp,

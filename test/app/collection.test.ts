@@ -26,9 +26,37 @@ async function searchRowIds(app: LaunchedApp, query: string) {
 
 async function openDetail(dhikrId: string) {
   const app = await openCollection();
-  await searchRowIds(app, dhikrId);
+  await searchRowIds(app, findDhikr(dhikrId)!.titles.en);
   await app.pressTestId(`dhikr-row-${dhikrId}`);
   return app;
+}
+
+async function openCategory(app: LaunchedApp, groupId: string, title: string) {
+  await app.pressTestId(`group-${groupId}`);
+  await app.press(title, 'radio');
+}
+
+async function countAfterPrayerTasbih(app: LaunchedApp) {
+  await openCategory(app, 'prayer', 'After the prayer');
+  await app.pressTestId('dhikr-row-subhanallah-after-prayer');
+  await app.press('Count');
+}
+
+async function returnToCollection(app: LaunchedApp, screenCount: number) {
+  for (let index = 0; index < screenCount; index++) {
+    await app.press('Back');
+  }
+}
+
+async function countSubhanallah(app: LaunchedApp) {
+  await app.pressTestId('dhikr-row-subhanallah');
+  await app.press('Count');
+}
+
+async function setTarget(app: LaunchedApp, target: string) {
+  await app.press('Target');
+  await app.press(target, 'radio');
+  await app.press('Save');
 }
 
 describe('search', () => {
@@ -54,6 +82,25 @@ describe('search', () => {
     expect(ids).not.toContain('allahu-akbar');
   });
 
+  it('replaces the groups and the filter with the results', async () => {
+    const app = await openCollection();
+    await app.press('Favourites', 'radio');
+
+    const [firstId] = await searchRowIds(app, 'istikhara');
+
+    expect(firstId).toBe('istikhara');
+    expect(app.queryByTestId('group-prayer')).toBeNull();
+  });
+
+  it('opens the occasion that the query names', async () => {
+    const app = await openCollection();
+    await searchRowIds(app, 'rooster');
+
+    await app.press('Hearing a rooster');
+
+    expect(app.getByText('Animal sounds')).toBeOnTheScreen();
+  });
+
   it('offers every dhikr again when nothing matches', async () => {
     const app = await openCollection();
     await searchRowIds(app, 'xyzzy');
@@ -62,6 +109,170 @@ describe('search', () => {
     await app.press('Show all dhikrs');
 
     expect(listRowIds(app)).toContain('subhanallah');
+  });
+});
+
+describe('a group', () => {
+  it('lists its dhikrs under their occasions', async () => {
+    const app = await openCollection();
+
+    await app.pressTestId('group-nature');
+
+    expect(
+      app.getByRole('heading', {name: 'Wind and thunder'}),
+    ).toBeOnTheScreen();
+    expect(listRowIds(app).slice(0, 4)).toEqual([
+      'when-the-wind-blows',
+      'khayri-hadhihir-rih',
+      'on-hearing-thunder',
+      'allahummasqina-ghaythan',
+    ]);
+  });
+
+  it('narrows to one occasion', async () => {
+    const app = await openCollection();
+
+    await openCategory(app, 'family-and-people', 'Sneezing');
+
+    expect(listRowIds(app)).toEqual([
+      'alhamdulillah-on-sneezing',
+      'yarhamukallah',
+      'yahdikumullah',
+    ]);
+  });
+
+  it('renders only the first rows of a long list', async () => {
+    const app = await openCollection();
+
+    await app.pressTestId('group-supplications');
+
+    expect(listRowIds(app).length).toBeLessThanOrEqual(10);
+  });
+});
+
+describe('counting from an occasion', () => {
+  it('has the count of the occasion as its target', async () => {
+    const app = await openCollection();
+
+    await countAfterPrayerTasbih(app);
+
+    expect(app.getByText('of 33')).toBeOnTheScreen();
+  });
+
+  it('leaves the default target to the next visit', async () => {
+    const app = await openCollection();
+    await countAfterPrayerTasbih(app);
+    await app.tap(2);
+    await returnToCollection(app, 3);
+
+    await countSubhanallah(app);
+
+    expect(app.getByText('of 100')).toBeOnTheScreen();
+  });
+
+  it('keeps the target that the user stored', async () => {
+    const app = await openCollection();
+    await countSubhanallah(app);
+    await setTarget(app, '1,000');
+    await returnToCollection(app, 2);
+    await countAfterPrayerTasbih(app);
+    expect(app.getByText('of 33')).toBeOnTheScreen();
+    await app.tap(2);
+    await returnToCollection(app, 3);
+
+    await countSubhanallah(app);
+
+    expect(app.getByText('of 1,000')).toBeOnTheScreen();
+  });
+
+  it('gives way to a target that the user sets', async () => {
+    const app = await openCollection();
+    await countAfterPrayerTasbih(app);
+
+    await setTarget(app, '1,000');
+
+    expect(app.getByText('of 1,000')).toBeOnTheScreen();
+  });
+});
+
+describe('the 99 Names', () => {
+  async function openNames() {
+    const app = await openCollection();
+    await app.press('The 99 Names');
+    return app;
+  }
+
+  it('says that the virtue is sahih and the list is weak', async () => {
+    const app = await openNames();
+
+    expect(
+      app.getByText(/virtue of the Names is sahih.*graded weak/),
+    ).toBeOnTheScreen();
+  });
+
+  it('cites the list and the virtue', async () => {
+    const app = await openNames();
+
+    await app.press('Virtue and source');
+
+    expect(app.getByText('Tirmidhi 3507')).toBeOnTheScreen();
+    expect(app.getByText('Bukhari 2736')).toBeOnTheScreen();
+  });
+
+  it('counts a Name', async () => {
+    const app = await openNames();
+    await app.press('Ar-Rahman, The All-Merciful');
+    await app.press('Count');
+
+    await app.tap(3);
+    await app.press('Back');
+
+    expect(app.getByLabelText('Total: 3')).toBeOnTheScreen();
+  });
+});
+
+describe('sharing', () => {
+  it('sends the title, the Arabic, the meaning and the source', async () => {
+    const app = await openDetail('subhanallah');
+
+    await app.press('Share');
+
+    expect(app.device.sharedTexts).toEqual([
+      `Glory be to Allah\n\n${
+        findDhikr('subhanallah')!.arabic
+      }\n\nGlory be to Allah.\n\nMuslim 2698 · Sahih`,
+    ]);
+  });
+
+  it.each([
+    [
+      'ma-asbaha-bi-min-nimah',
+      'Abu Dawud 5073 · Hasan chain (Ibn Baz) · Weak (al-Albani)',
+    ],
+    [
+      'salat-tafrijiyya',
+      'Customary formula\nSome scholars object to its wording.',
+    ],
+    ['al-mulk', 'Summary of the meaning: '],
+  ])('keeps the caveat of %s', async (dhikrId, expectedText) => {
+    const app = await openDetail(dhikrId);
+
+    await app.press('Share');
+
+    expect(app.device.sharedTexts).toEqual([
+      expect.stringContaining(expectedText),
+    ]);
+  });
+
+  it('reports a failure', async () => {
+    const device = createDevice();
+    device.shareText = () => Promise.reject(new Error('No share target'));
+    const app = await openCollection(device);
+    await app.pressTestId('dhikr-row-subhanallah');
+
+    await app.press('Share');
+
+    expect(app.getByText(/could not be shared/)).toBeOnTheScreen();
   });
 });
 
@@ -123,9 +334,9 @@ describe('favourites', () => {
     expect(app.getByRole('switch', {name: 'Favourite'})).not.toBeChecked();
     expect(
       app.device.database.selectRows(
-        'SELECT id, deleted, sync_status FROM favourites',
+        "SELECT deleted, sync_status FROM json_records WHERE id = 'favourite/hasbunallah'",
       ),
-    ).toEqual([{id: 'hasbunallah', deleted: 1, sync_status: 'pending'}]);
+    ).toEqual([{deleted: 1, sync_status: 'pending'}]);
   });
 
   it('reports a failed save and stays unmarked', async () => {
@@ -197,6 +408,47 @@ describe('dhikr detail', () => {
     const app = await openDetail('subhanal-malikil-quddus');
 
     expect(app.getByText('After Witr')).toBeOnTheScreen();
+  });
+
+  it('has no heading "Virtue" where the narration states none', async () => {
+    const app = await openDetail('leaving-the-toilet');
+
+    expect(app.queryByText('Virtue')).toBeNull();
+    expect(app.getByText('In the narration')).toBeOnTheScreen();
+  });
+
+  it('shows both grades of a disputed narration', async () => {
+    const app = await openDetail('ma-asbaha-bi-min-nimah');
+
+    for (const text of [
+      'Hasan chain',
+      'Graded by Ibn Baz',
+      'Weak',
+      'Graded by al-Albani',
+    ]) {
+      expect(app.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it('marks a customary formula, with the objection to it', async () => {
+    const app = await openDetail('salat-tafrijiyya');
+
+    expect(app.getByText('Customary formula')).toBeOnTheScreen();
+    expect(
+      app.getByText('Some scholars object to its wording.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('labels the summary of a long passage', async () => {
+    const app = await openDetail('al-mulk');
+
+    expect(app.getByText('Summary of the meaning')).toBeOnTheScreen();
+  });
+
+  it('attributes a Companion’s words', async () => {
+    const app = await openDetail('on-hearing-thunder');
+
+    expect(app.getByText('A Companion’s words')).toBeOnTheScreen();
   });
 
   it('shows the grade and the grader', async () => {

@@ -66,6 +66,25 @@ describe.each([
   });
 });
 
+it('ends each Arabic clause where the transliteration has punctuation', () => {
+  const invalidIds = DHIKRS.filter(
+    ({arabic, transliteration, source, clauseEnds = []}) => {
+      const basmalaLength = /:1(-|$)/.test(source?.number ?? '') ? 4 : 0;
+      const openings = [...transliteration.matchAll(/[,.;:!?\n]/g)].map(
+        ({index}) => transliteration.slice(0, index),
+      );
+      return clauseEnds.some(wordCount => {
+        const clause = arabic.split(/\s/, basmalaLength + wordCount).join(' ');
+        return !openings.some(opening =>
+          matchesSkeleton(clause, opening, ENGLISH_CONSONANTS),
+        );
+      });
+    },
+  ).map(dhikr => dhikr.id);
+
+  expect(invalidIds).toEqual([]);
+});
+
 describe('matchesSkeleton', () => {
   it.each([
     ['Subhanallahi wa bihamdih', true],

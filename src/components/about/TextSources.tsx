@@ -9,6 +9,7 @@ import LegalText from './LegalText';
 import LinkRow from './LinkRow';
 
 const TOPICS = [
+  {topic: 'selection', icon: 'playlist-check'},
   {topic: 'review', icon: 'translate'},
   {topic: 'hadith', icon: 'bookshelf'},
   {topic: 'quran', icon: 'book-open-variant'},

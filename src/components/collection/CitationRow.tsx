@@ -38,7 +38,10 @@ const CitationRow: React.FC<CitationRowProps> = ({
           ({grade, gradedBy}) =>
             grade !== 'quran' && (
               <View key={grade} style={styles.grading}>
-                <Tag title={t(`sources.grades.${grade}`)} />
+                <Tag
+                  title={t(`sources.grades.${grade}`)}
+                  isNeutral={grade === 'daif' || grade === 'mawdu'}
+                />
                 {gradedBy !== null && (
                   <AppText
                     variant="small"

@@ -1,68 +1,44 @@
-import {useNavigation} from '@react-navigation/native';
 import React from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/common/useLargeText';
-import {getArabicPreview} from '../../model/collection/arabicText';
-import type {CollectionItem} from '../../model/collection/collection';
+import type {Dhikr} from '../../model/collection/dhikr';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
-import ArabicText from '../common/ArabicText';
-import Card from '../common/Card';
-import Icon from '../common/Icon';
+import Touchable, {type TouchableProps} from '../common/Touchable';
+import DhikrPreview from './DhikrPreview';
 
-const DhikrRow: React.FC<CollectionItem> = ({
+interface DhikrRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+  dhikr: Dhikr;
+  title: string;
+  /** Follows the title, or goes below it when both do not fit. */
+  accessory?: React.ReactNode;
+}
+
+const DhikrRow: React.FC<DhikrRowProps> = ({
   dhikr,
-  repeatCount,
-  isFavourite,
-}) => {
-  const {t} = useTranslation();
-  const {language} = useTheme();
-  const navigation = useNavigation();
-  const isLargeText = useLargeText();
-  const title = dhikr.titles[language];
-  const labelParts = [
-    title,
-    repeatCount !== null && t('collection.repeatCount', {count: repeatCount}),
-    isFavourite && t('collection.favourite'),
-  ];
-  return (
-    <Card
-      testID={`dhikr-row-${dhikr.id}`}
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('DhikrDetail', {dhikrId: dhikr.id})}
-      style={styles.card}>
-      <ArabicText fontSize={25} align="start">
-        {getArabicPreview(dhikr)}
-      </ArabicText>
-      <View style={styles.details}>
-        <AppText
-          variant="bodyStrong"
-          style={isLargeText ? styles.fullWidthTitle : styles.title}>
-          {title}
-        </AppText>
-        {repeatCount !== null && (
-          <AppText variant="caption" color="textSecondary">
-            {t('common.times', {value: repeatCount})}
-          </AppText>
-        )}
-        {isFavourite && <Icon name="heart" size={18} color="primary" />}
-      </View>
-    </Card>
-  );
-};
+  title,
+  accessory,
+  ...touchableProps
+}) => (
+  <Touchable aria-label={title} style={styles.row} {...touchableProps}>
+    <View style={styles.heading}>
+      <AppText variant="bodyStrong" style={styles.title}>
+        {title}
+      </AppText>
+      {accessory}
+    </View>
+    <DhikrPreview dhikr={dhikr} />
+  </Touchable>
+);
 
 const styles = StyleSheet.create({
-  card: {paddingTop: spacing.sm, paddingBottom: spacing.md},
-  details: {
+  row: {paddingTop: spacing.md, paddingBottom: spacing.sm},
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  title: {flex: 1},
-  fullWidthTitle: {width: '100%'},
+  title: {flexGrow: 1, flexShrink: 1},
 });
 
-export default React.memo(DhikrRow);
+export default DhikrRow;

@@ -2,45 +2,43 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {listOccasionLabels} from '../../i18n/descriptions';
-import {listOccasions, type Dhikr} from '../../model/collection/dhikr';
+import type {OccasionEntry} from '../../model/collection/dhikr';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
+import ArabicText from '../common/ArabicText';
 import Card from '../common/Card';
 import OccasionEvidence from './OccasionEvidence';
-import Tag from '../common/Tag';
 import VerseText from './VerseText';
 
-interface MeaningCardProps {
-  dhikr: Dhikr;
-}
-
-/** The meaning, with the virtue and the sources of the dhikr's own occasion. */
-const MeaningCard: React.FC<MeaningCardProps> = ({dhikr}) => {
+/** The dhikr's meaning, with the virtue and the sources of `occasion`. */
+const MeaningCard: React.FC<OccasionEntry> = ({dhikr, occasion}) => {
   const {t} = useTranslation();
   const {language} = useTheme();
-  const [ownOccasion] = listOccasions(dhikr);
   return (
     <Card style={styles.card}>
-      <View style={styles.tags}>
-        {listOccasionLabels(ownOccasion, t, language).map(label => (
-          <Tag key={label} title={label} />
-        ))}
-      </View>
+      {dhikr.placeholder !== undefined && (
+        <View>
+          <AppText role="heading" variant="label" color="primary">
+            {t('collection.placeholder')}
+          </AppText>
+          <ArabicText fontSize={24} align="start">
+            {dhikr.placeholder}
+          </ArabicText>
+        </View>
+      )}
       <View style={styles.meaning}>
         <AppText role="heading" variant="label" color="primary">
           {t(dhikr.isSummary ? 'sources.summary' : 'sources.meaning')}
         </AppText>
         <VerseText>{dhikr.translations[language]}</VerseText>
       </View>
-      <OccasionEvidence occasion={ownOccasion} />
+      <OccasionEvidence occasion={occasion} />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   card: {gap: spacing.lg},
-  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   meaning: {gap: spacing.xs},
 });
 

@@ -1,6 +1,6 @@
 import React from 'react';
-import Icon from './Icon';
 import ListRow, {type ListRowProps} from './ListRow';
+import SelectionIcon from './SelectionIcon';
 
 interface OptionRowProps
   extends Pick<
@@ -15,13 +15,7 @@ const OptionRow: React.FC<OptionRowProps> = ({isSelected, ...rowProps}) => (
     {...rowProps}
     role="radio"
     aria-checked={isSelected}
-    accessory={
-      isSelected ? (
-        <Icon name="check-circle" size={24} color="primary" />
-      ) : (
-        <Icon name="circle-outline" size={24} color="switchTrack" />
-      )
-    }
+    accessory={<SelectionIcon isSelected={isSelected} />}
   />
 );
 

@@ -14,6 +14,8 @@ interface SheetProps extends React.PropsWithChildren {
   onClose: () => void;
   /** While true, a press on the backdrop keeps the typed text. */
   isDirty?: boolean;
+  /** The content is a virtualized list, which scrolls by itself. */
+  hasList?: boolean;
 }
 
 /** A bottom sheet, open while it is mounted. */
@@ -21,6 +23,7 @@ const Sheet: React.FC<SheetProps> = ({
   title,
   onClose,
   isDirty = false,
+  hasList = false,
   children,
 }) => {
   const {t} = useTranslation();
@@ -54,13 +57,17 @@ const Sheet: React.FC<SheetProps> = ({
           />
         </View>
         {/* Each page of a sheet has its own title and starts at its top. */}
-        <ScrollView
-          key={title}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, {paddingBottom}]}>
-          {children}
-        </ScrollView>
+        {hasList ? (
+          children
+        ) : (
+          <ScrollView
+            key={title}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.content, {paddingBottom}]}>
+            {children}
+          </ScrollView>
+        )}
       </EnterAnimation>
     </Overlay>
   );

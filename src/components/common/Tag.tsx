@@ -6,13 +6,16 @@ import AppText from './AppText';
 
 interface TagProps {
   title: string;
+  /** For a status that is no approval. */
+  isNeutral?: boolean;
 }
 
 /** A short status that is not a control. */
-const Tag: React.FC<TagProps> = ({title}) => {
+const Tag: React.FC<TagProps> = ({title, isNeutral = false}) => {
   const {colors} = useTheme();
+  const backgroundColor = isNeutral ? colors.divider : colors.surfaceTinted;
   return (
-    <View style={[styles.tag, {backgroundColor: colors.surfaceTinted}]}>
+    <View style={[styles.tag, {backgroundColor}]}>
       <AppText variant="smallStrong" isCompact>
         {title}
       </AppText>

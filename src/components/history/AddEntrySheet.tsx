@@ -69,6 +69,7 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
     <Sheet
       title={t(PAGE_TITLE_KEYS[page])}
       isDirty={countField.isDirty || labelField.isDirty}
+      hasList={page === 'counter'}
       onClose={page === 'form' ? onClose : showForm}>
       {page === 'day' && (
         <View style={styles.calendar}>

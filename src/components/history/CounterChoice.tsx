@@ -1,20 +1,24 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useDhikrSearch} from '../../hooks/collection/useDhikrSearch';
 import {useLabels} from '../../hooks/counter/useNamedCounters';
-import {getOpeningWords} from '../../i18n/descriptions';
 import {getCounterTitle} from '../../i18n/titles';
 import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter/counter';
 import {spacing} from '../../theme/spacing';
 import {normalizeSearchText} from '../../utils/searchText';
-import AppText from '../common/AppText';
+import DhikrRow from '../collection/DhikrRow';
 import SearchField from '../collection/SearchField';
+import AppText from '../common/AppText';
+import CardSegment from '../common/CardSegment';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import OptionRow from '../common/OptionRow';
 import QueryResult from '../common/QueryResult';
+import SectionTitle from '../common/SectionTitle';
+import SelectionIcon from '../common/SelectionIcon';
 
 interface CounterChoiceProps {
   selectedKey: CounterKey | null;
@@ -32,68 +36,89 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
   const {t} = useTranslation();
   const {language} = useTheme();
   // A sheet that shrank with the results would move the search field.
-  const minHeight = useWindowDimensions().height;
+  const {height} = useWindowDimensions();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const labelsQuery = useLabels();
   const [query, setQuery] = useState('');
-  const dhikrs = useDhikrSearch(query);
+  const entries = useDhikrSearch(query);
 
   const matchesQuery = (key: CounterKey): boolean =>
     normalizeSearchText(getCounterTitle(key, t, language)).includes(
       normalizeSearchText(query),
     );
-  const renderOption = (key: CounterKey, caption?: string): React.ReactNode => (
-    <OptionRow
-      key={key.dhikrId ?? key.label ?? ''}
-      title={getCounterTitle(key, t, language)}
-      caption={caption}
-      isSelected={
-        selectedKey?.dhikrId === key.dhikrId && selectedKey.label === key.label
-      }
-      onPress={() => onSelect(key)}
-    />
-  );
-  return (
-    <View style={[styles.choice, {minHeight}]}>
-      <SearchField query={query} onChangeQuery={setQuery} />
+  const isSelected = ({dhikrId, label}: CounterKey): boolean =>
+    selectedKey?.dhikrId === dhikrId && selectedKey.label === label;
+  const header = (
+    <View style={styles.header}>
       <QueryResult query={labelsQuery}>
         {labels => (
-          <>
-            <ListGroup title={t('counter.named.title')}>
-              {[
-                FREE_DHIKR_KEY,
-                ...labels.map(label => ({dhikrId: null, label})),
-              ]
-                .filter(matchesQuery)
-                .map(key => renderOption(key))}
-              <ListRow
-                icon="plus"
-                title={t('history.entry.newLabel')}
-                onPress={() => onRequestNewLabel(query)}
-              />
-            </ListGroup>
-            {dhikrs.length > 0 ? (
-              <ListGroup title={t('common.tabs.Collection')}>
-                {dhikrs.map(dhikr =>
-                  renderOption(
-                    {dhikrId: dhikr.id, label: null},
-                    getOpeningWords(dhikr, language),
-                  ),
-                )}
-              </ListGroup>
-            ) : (
-              <AppText color="textSecondary" align="center">
-                {t('history.entry.noResults')}
-              </AppText>
-            )}
-          </>
+          <ListGroup title={t('counter.named.title')}>
+            {[FREE_DHIKR_KEY, ...labels.map(label => ({dhikrId: null, label}))]
+              .filter(matchesQuery)
+              .map(key => (
+                <OptionRow
+                  key={key.label ?? ''}
+                  title={getCounterTitle(key, t, language)}
+                  isSelected={isSelected(key)}
+                  onPress={() => onSelect(key)}
+                />
+              ))}
+            <ListRow
+              icon="plus"
+              title={t('history.entry.newLabel')}
+              onPress={() => onRequestNewLabel(query)}
+            />
+          </ListGroup>
         )}
       </QueryResult>
+      {entries.length > 0 && (
+        <SectionTitle title={t('common.tabs.Collection')} />
+      )}
+    </View>
+  );
+  return (
+    <View style={[styles.choice, {height}]}>
+      <View style={styles.search}>
+        <SearchField query={query} onChangeQuery={setQuery} />
+      </View>
+      <FlatList
+        // Each query starts at the top.
+        key={query}
+        data={entries}
+        keyExtractor={({dhikr}) => dhikr.id}
+        renderItem={({item: {dhikr}, index}) => {
+          const key = {dhikrId: dhikr.id, label: null};
+          return (
+            <CardSegment index={index} rowCount={entries.length}>
+              <DhikrRow
+                role="radio"
+                aria-checked={isSelected(key)}
+                dhikr={dhikr}
+                title={dhikr.titles[language]}
+                accessory={<SelectionIcon isSelected={isSelected(key)} />}
+                onPress={() => onSelect(key)}
+              />
+            </CardSegment>
+          );
+        }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <AppText color="textSecondary" align="center">
+            {t('history.entry.noResults')}
+          </AppText>
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.list, {paddingBottom}]}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  choice: {gap: spacing.md},
+  choice: {flexShrink: 1},
+  search: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+  list: {paddingHorizontal: spacing.lg},
+  header: {gap: spacing.md, paddingVertical: spacing.sm},
 });
 
 export default CounterChoice;

@@ -1,15 +1,35 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
-import {listDhikrs} from '../../model/collection/catalogue';
-import type {Dhikr} from '../../model/collection/dhikr';
+import {listDhikrs, listNamesOfAllah} from '../../model/collection/catalogue';
+import type {OccasionEntry} from '../../model/collection/dhikr';
 import {createDhikrSearch} from '../../model/collection/dhikrSearch';
 
-/** Returns the dhikrs that match `query` in the current language, best first. */
-export function useDhikrSearch(query: string): readonly Dhikr[] {
+/**
+ * Returns the dhikrs and Names that match `query`, best first; for a blank one,
+ * all of them. The index is built between frames, before the user types.
+ */
+export function useDhikrSearch(query: string): readonly OccasionEntry[] {
+  const {t} = useTranslation();
   const {language} = useTheme();
-  const searchDhikrs = useMemo(
-    () => createDhikrSearch(listDhikrs(), language),
-    [language],
+  const index = useMemo(
+    () =>
+      createDhikrSearch(
+        [...listDhikrs(), ...listNamesOfAllah()],
+        language,
+        collection => t(`sources.collections.${collection}`),
+      ),
+    [language, t],
   );
-  return searchDhikrs(query);
+
+  useEffect(() => {
+    let frameId = requestAnimationFrame(function indexBatch() {
+      if (index.indexNextBatch()) {
+        frameId = requestAnimationFrame(indexBatch);
+      }
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [index]);
+
+  return useMemo(() => index.search(query), [index, query]);
 }

@@ -2,7 +2,7 @@ import type {Translation} from '../translation';
 
 export const collection: Translation<'collection', 'ar'> = {
   search: 'البحث في الأذكار',
-  searchPlaceholder: 'ابحث بكلمة أو معنى',
+  searchPlaceholder: 'ابحث بكلمة أو مناسبة',
   shortSearchPlaceholder: 'بحث',
   clearSearch: 'مسح البحث',
   filters: {
@@ -24,15 +24,19 @@ export const collection: Translation<'collection', 'ar'> = {
   count: 'بدء العدّ',
   total: 'المجموع',
   furtherOccasions: 'مواضع أخرى',
+  placeholder: 'اذكر الاسم أو الحاجة مكان',
+  share: 'مشاركة',
+  shareFailed: 'تعذّرت مشاركة النص. حاول مرة أخرى.',
+  names: {
+    title: 'أسماء الله',
+    source: 'الفضل والمصدر',
+    grades:
+      'حديث فضل الأسماء صحيح، أما سردها هذا فمن رواية الترمذي، وهي ضعيفة.',
+  },
   noMatch: {
     title: 'لم نجد ذِكرًا مطابقًا',
     message: 'جرّب كلمة أقصر، أو كتابة أخرى، أو كلمة من المعنى.',
     action: 'عرض كل الأذكار',
-  },
-  noFilterMatch: {
-    title: 'لا نتائج في «{{filter}}»',
-    message: 'جرّب كلمة أخرى، أو ابحث في الأذكار كلها.',
-    action: 'البحث في كل الأذكار',
   },
   noFavourites: {
     title: 'لا أذكار في المفضلة بعد',

@@ -28,13 +28,17 @@ export const about = {
   },
   sources: {
     title: 'Text sources',
+    selection: {
+      title: 'Which dhikrs are included',
+      text: 'Texts from the Qur’an, and narrations that a named scholar graded sound, also outside the six books. A few from Hisn al-Muslim that al-Albani rejects show both grades. Customary formulas are marked as such. The virtue of the 99 Names is sahih; their list is graded weak.',
+    },
     review: {
       title: 'Translations and virtues',
-      text: 'An AI model selected the dhikrs and wrote their transliterations, meanings and virtues from the cited sources. No scholar has reviewed them. For a ruling, ask a scholar.',
+      text: 'An AI model selected the dhikrs and wrote their titles, transliterations, meanings and virtues from the cited sources, and a second pass by a model checked each against its narration. No scholar has reviewed them. For a ruling, ask a scholar.',
     },
     hadith: {
       title: 'Hadith',
-      text: 'The Arabic text and al-Albani’s grades come from fawazahmed0/hadith-api, through HsnSaboor/hadith-api-toon (Unlicense). Muslim is cited in Abd al-Baqi’s numbering.',
+      text: 'The Arabic text and most grades come from fawazahmed0/hadith-api, through HsnSaboor/hadith-api-toon (Unlicense). Hisn al-Muslim, by Sa’id al-Qahtani, supplied the occasions, their order and some grades. Muslim is cited in Abd al-Baqi’s numbering.',
     },
     quran: {
       title: 'Qur’an',

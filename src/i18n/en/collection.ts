@@ -1,6 +1,6 @@
 export const collection = {
   search: 'Search the collection',
-  searchPlaceholder: 'Search by word or meaning',
+  searchPlaceholder: 'Search by word or occasion',
   shortSearchPlaceholder: 'Search',
   clearSearch: 'Clear search',
   filters: {
@@ -18,15 +18,19 @@ export const collection = {
   count: 'Count',
   total: 'Total',
   furtherOccasions: 'Other occasions',
+  placeholder: 'Say the name or the need in place of',
+  share: 'Share',
+  shareFailed: 'The text could not be shared. Try again.',
+  names: {
+    title: 'The 99 Names',
+    source: 'Virtue and source',
+    grades:
+      'The virtue of the Names is sahih. This list of them, from at-Tirmidhi, is graded weak.',
+  },
   noMatch: {
     title: 'No dhikr found',
     message: 'Try a shorter word, another spelling or a word from the meaning.',
     action: 'Show all dhikrs',
-  },
-  noFilterMatch: {
-    title: 'No match in “{{filter}}”',
-    message: 'Try another word, or search the whole collection.',
-    action: 'Search all dhikrs',
   },
   noFavourites: {
     title: 'No favourites yet',

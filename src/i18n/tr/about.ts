@@ -29,13 +29,17 @@ export const about: Translation<'about', 'tr'> = {
   },
   sources: {
     title: 'Metin kaynakları',
+    selection: {
+      title: 'Hangi zikirler yer alıyor?',
+      text: 'Kur’an’dan metinler ve adı belirtilen bir âlimin makbul saydığı rivayetler; Kütüb-i Sitte dışındakiler de dâhil. Hısnü’l-Müslim’de bulunup Elbânî’nin kabul etmediği birkaç rivayette iki değerlendirme de gösterilir. Geleneksel metinler ayrıca belirtilir. Esmâ-i Hüsnâ’nın faziletini bildiren hadis sahihtir; isim listesi zayıf kabul edilmiştir.',
+    },
     review: {
       title: 'Anlamlar ve faziletler',
-      text: 'Zikirleri bir yapay zekâ modeli seçmiş; okunuşlarını, anlamlarını ve faziletlerini belirtilen kaynaklardan yazmıştır. Bunlar bir âlim tarafından incelenmemiştir. Dinî hüküm için bir âlime danışın.',
+      text: 'Zikirleri bir yapay zekâ modeli seçmiş; başlıklarını, okunuşlarını, anlamlarını ve faziletlerini belirtilen kaynaklardan yazmıştır. Her biri yine bir modelle rivayetiyle karşılaştırılmıştır. Bunlar bir âlim tarafından incelenmemiştir. Dinî hüküm için bir âlime danışın.',
     },
     hadith: {
       title: 'Hadisler',
-      text: 'Arapça metinler ve Elbânî’nin değerlendirmeleri, HsnSaboor/hadith-api-toon aracılığıyla fawazahmed0/hadith-api kaynağından alınmıştır (Unlicense). Müslim için Abdülbâkî’nin numaralandırması kullanılır.',
+      text: 'Arapça metinler ve değerlendirmelerin çoğu, HsnSaboor/hadith-api-toon aracılığıyla fawazahmed0/hadith-api kaynağından alınmıştır (Unlicense). Konular, sıralama ve bazı değerlendirmeler Saîd el-Kahtânî’nin Hısnü’l-Müslim’ine dayanır. Müslim için Abdülbâkî’nin numaralandırması kullanılır.',
     },
     quran: {
       title: 'Kur’an',

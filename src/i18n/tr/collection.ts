@@ -2,7 +2,7 @@ import type {Translation} from '../translation';
 
 export const collection: Translation<'collection', 'tr'> = {
   search: 'Zikirlerde ara',
-  searchPlaceholder: 'Kelime veya anlam arayın',
+  searchPlaceholder: 'Kelime veya konu arayın',
   shortSearchPlaceholder: 'Ara',
   clearSearch: 'Aramayı temizle',
   filters: {
@@ -20,16 +20,20 @@ export const collection: Translation<'collection', 'tr'> = {
   count: 'Say',
   total: 'Toplam',
   furtherOccasions: 'Okunduğu diğer vakitler',
+  placeholder: 'Şu sözlerin yerine ismi veya isteğinizi söyleyin',
+  share: 'Paylaş',
+  shareFailed: 'Metin paylaşılamadı. Yeniden deneyin.',
+  names: {
+    title: 'Esmâ-i Hüsnâ',
+    source: 'Fazileti ve kaynağı',
+    grades:
+      'İsimlerin faziletini bildiren hadis sahihtir. Tirmizî’deki bu liste ise zayıf kabul edilmiştir.',
+  },
   noMatch: {
     title: 'Zikir bulunamadı',
     message:
       'Daha kısa bir kelime, farklı bir yazılış veya anlamında geçen bir kelime deneyin.',
     action: 'Tüm zikirleri göster',
-  },
-  noFilterMatch: {
-    title: '“{{filter}}” içinde sonuç yok',
-    message: 'Başka bir kelime deneyin veya tüm zikirlerde arayın.',
-    action: 'Tüm zikirlerde ara',
   },
   noFavourites: {
     title: 'Henüz favoriniz yok',

@@ -1,26 +1,43 @@
-import {type Dhikr} from './dhikr';
+import {findDhikr, listDhikrs} from './catalogue';
+import {listOccasionEntries, type Dhikr, type OccasionEntry} from './dhikr';
+import type {Category} from './groups';
 
 export const COLLECTION_FILTERS = ['all', 'favourites'] as const;
 
 export type CollectionFilter = (typeof COLLECTION_FILTERS)[number];
 
-export interface CollectionItem {
-  dhikr: Dhikr;
-  /** The narrated count of the occasion that matches the filter. */
-  repeatCount: number | null;
-  isFavourite: boolean;
+export interface CollectionSection {
+  category: Category;
+  data: OccasionEntry[];
 }
 
-/** Returns the items of `dhikrs` that pass `filter`, in the same order. */
-export function filterCollection(
-  dhikrs: readonly Dhikr[],
+function getOwnEntry(dhikr: Dhikr): OccasionEntry {
+  return listOccasionEntries(dhikr)[0];
+}
+
+/** Lists each dhikr that passes `filter` once, with its own occasion. */
+export function listCollectionEntries(
   filter: CollectionFilter,
   favouriteIds: readonly string[],
-): CollectionItem[] {
-  return dhikrs.flatMap(dhikr => {
-    const isFavourite = favouriteIds.includes(dhikr.id);
-    return filter === 'all' || isFavourite
-      ? [{dhikr, repeatCount: dhikr.defaultTarget, isFavourite}]
-      : [];
-  });
+): OccasionEntry[] {
+  const dhikrs =
+    filter === 'all'
+      ? listDhikrs()
+      : favouriteIds
+          .flatMap(id => findDhikr(id) ?? [])
+          .sort((a, b) => a.sortOrder - b.sortOrder);
+  return dhikrs.map(getOwnEntry);
+}
+
+/** Returns every occasion of each of `categories`. */
+export function listCategorySections(
+  categories: readonly Category[],
+): CollectionSection[] {
+  const entries = listDhikrs().flatMap(listOccasionEntries);
+  return categories.map(category => ({
+    category,
+    data: entries.filter(({occasion}) =>
+      occasion.categories.includes(category.id),
+    ),
+  }));
 }

@@ -41,6 +41,11 @@ const occasionSchema = evidenceSchema.extend({
 export const dhikrSchema = evidenceSchema.extend({
   sortOrder: z.int().positive(),
   arabic: textSchema,
+  /**
+   * The word counts, after any surah's basmala, at which the opening clauses of
+   * `arabic` end. A preview cuts nowhere else.
+   */
+  clauseEnds: z.array(z.int().positive()).optional(),
   titles: localizedTextSchema,
   transliteration: textSchema,
   turkishTransliteration: textSchema,

@@ -1,100 +1,66 @@
-import {
-  createPhraseMatcher,
-  normalizeSearchText,
-  reduceToConsonants,
-} from '../../utils/searchText';
-import {listOccasions, type Dhikr} from './dhikr';
-import {listCategories} from './groups';
+import {uniqueBy} from '../../utils/arrays';
 import type {Language} from '../settings/language';
-import {DHIKR_KEYWORDS, SOURCE_KEYWORDS, STOP_WORDS} from './searchKeywords';
+import type {Reference} from './citation';
+import {
+  getEntryTitles,
+  listOccasionEntries,
+  type Dhikr,
+  type OccasionEntry,
+} from './dhikr';
+import {listCategories} from './groups';
+import {
+  createSearchIndex,
+  type SearchIndex,
+  type SearchTexts,
+} from './searchIndex';
 
-/** With fewer consonants, unrelated words match by chance. */
-const MIN_CONSONANT_COUNT = 5;
-const NORMALIZED_STOP_WORDS = normalizeSearchText(STOP_WORDS).split(' ');
+type GetCollectionName = (collection: Reference['collection']) => string;
 
-interface IndexEntry {
-  dhikr: Dhikr;
-  /** Normalized texts, in descending order of relevance. */
-  fields: string[];
-}
-
-function createIndexEntry(dhikr: Dhikr, language: Language): IndexEntry {
-  const occasions = listOccasions(dhikr);
-  const fieldTexts = [
-    [dhikr.titles[language]],
-    [dhikr.arabic, dhikr.transliteration, dhikr.turkishTransliteration],
-    // An id spells the customary name, such as "sayyid-al-istighfar".
-    [dhikr.id, ...Object.values(dhikr.titles), DHIKR_KEYWORDS[dhikr.id] ?? ''],
-    occasions.flatMap(({categories}) =>
-      listCategories(categories).flatMap(({keywords}) => keywords),
-    ),
-    [dhikr.translations[language]],
-    occasions
-      .flatMap(({source, supportingSources}) =>
-        source ? [source, ...supportingSources] : [],
-      )
-      .map(
-        ({collection, number}) =>
-          `${SOURCE_KEYWORDS[collection] ?? collection} ${number}`,
-      ),
-  ];
+function getSearchTexts(
+  entry: OccasionEntry,
+  language: Language,
+  getCollectionName: GetCollectionName,
+): SearchTexts {
+  const {dhikr, occasion} = entry;
+  const {source, supportingSources} = occasion;
   return {
-    dhikr,
-    fields: fieldTexts.map(texts => normalizeSearchText(texts.join(' '))),
+    titles: Object.values(getEntryTitles(entry)),
+    recitations: [
+      dhikr.arabic,
+      dhikr.transliteration,
+      dhikr.turkishTransliteration,
+    ],
+    keywords: occasion.keywords ?? [],
+    occasions: listCategories(occasion.categories).flatMap(category => [
+      ...Object.values(category.titles),
+      ...category.keywords,
+    ]),
+    meanings: [dhikr.translations[language]],
+    references: (source ? [source, ...supportingSources] : []).flatMap(
+      ({collection, number}) => [
+        number,
+        `${getCollectionName(collection)} ${number}`,
+      ],
+    ),
   };
-}
-
-function searchIndex(index: IndexEntry[], phrase: string): Dhikr[] {
-  const matchesPhrase = createPhraseMatcher(phrase);
-  const words = phrase
-    .split(' ')
-    .filter(word => !NORMALIZED_STOP_WORDS.includes(word));
-  const getRank = ({fields}: IndexEntry): number => {
-    const fieldIndex = fields.findIndex(matchesPhrase);
-    if (fieldIndex >= 0) {
-      return fieldIndex;
-    }
-    const hasEveryWord =
-      words.length > 0 &&
-      words.every(word => fields.some(field => field.includes(word)));
-    return hasEveryWord ? fields.length : Infinity;
-  };
-  return index
-    .map(entry => ({dhikr: entry.dhikr, rank: getRank(entry)}))
-    .filter(({rank}) => rank < Infinity)
-    .sort((a, b) => a.rank - b.rank || a.dhikr.sortOrder - b.dhikr.sortOrder)
-    .map(({dhikr}) => dhikr);
-}
-
-/** Finds other transliterations, such as "ayatul kursi" or "subhaanallaah". */
-function searchConsonants(index: IndexEntry[], phrase: string): Dhikr[] {
-  const consonants = reduceToConsonants(phrase.replace(/ /g, ''));
-  if (consonants.length < MIN_CONSONANT_COUNT) {
-    return [];
-  }
-  const consonantIndex = index.map(({dhikr, fields}) => ({
-    dhikr,
-    fields: fields.map(reduceToConsonants),
-  }));
-  return searchIndex(consonantIndex, consonants);
 }
 
 /**
- * Returns a function that lists the dhikrs matching a query, best match first.
- * A blank query matches all of `dhikrs`; the first other one builds the index.
+ * Searches every occasion of `dhikrs`, and lists each dhikr once, with the
+ * occasion that matches best. Meanings are searched in `language` only.
  */
 export function createDhikrSearch(
   dhikrs: readonly Dhikr[],
   language: Language,
-): (query: string) => readonly Dhikr[] {
-  let index: IndexEntry[] | undefined;
-  return query => {
-    const phrase = normalizeSearchText(query);
-    if (phrase === '') {
-      return dhikrs;
-    }
-    index ??= dhikrs.map(dhikr => createIndexEntry(dhikr, language));
-    const matches = searchIndex(index, phrase);
-    return matches.length > 0 ? matches : searchConsonants(index, phrase);
+  getCollectionName: GetCollectionName,
+): SearchIndex<OccasionEntry> {
+  const index = createSearchIndex(
+    dhikrs.flatMap(listOccasionEntries),
+    entry => getEntryTitles(entry)[language],
+    entry => getSearchTexts(entry, language, getCollectionName),
+  );
+  return {
+    ...index,
+    search: query => uniqueBy(index.search(query), ({dhikr}) => dhikr.id),
   };
 }

@@ -35,9 +35,16 @@ export function listGroups(): readonly Group[] {
   return groups as Group[];
 }
 
+export function getGroup(groupId: GroupId): Group {
+  const group = listGroups().find(({id}) => id === groupId);
+  if (!group) {
+    throw new Error(`groupId "${groupId}" is not in groups.json`);
+  }
+  return group;
+}
+
 export function listCategories(categoryIds: readonly string[]): Category[] {
-  const categories = listGroups().flatMap(group => group.categories);
-  return categoryIds.flatMap(id =>
-    categories.filter(category => category.id === id),
+  return listGroups().flatMap(({categories}) =>
+    categories.filter(category => categoryIds.includes(category.id)),
   );
 }

@@ -17,6 +17,7 @@ import {createIdGenerator} from './idGenerator';
 import {keepAwake} from './keepAwake';
 import {keyValueStorage} from './keyValueStorage';
 import {links} from './links';
+import {shareText} from './shareText';
 import {liveActivity} from './liveActivity';
 import {createNotifier} from './notifier';
 import {secureStorage} from './secureStorage';
@@ -51,6 +52,7 @@ export function createNativeDependencies(): AppDependencies {
     connectivity: createConnectivity(),
     appLifecycle,
     links,
+    shareText,
     fileAccess,
     AppleButton,
     TimePicker,

@@ -1,31 +1,33 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {
-  COLLECTION_FILTERS,
-  type CollectionFilter,
-} from '../../model/collection/collection';
+import {useTheme} from '../../contexts/ThemeContext';
+import type {Category} from '../../model/collection/groups';
 import {MAX_CONTENT_WIDTH, spacing} from '../../theme/spacing';
 import Chip from '../common/Chip';
 import Column from '../common/Column';
 
-interface FilterChipsProps {
-  selectedFilter: CollectionFilter;
-  onSelect: (filter: CollectionFilter) => void;
+interface CategoryChipsProps {
+  categories: readonly Category[];
+  /** Null selects "All". */
+  selectedCategory: Category | null;
+  onSelect: (category: Category | null) => void;
 }
 
-const FilterChips: React.FC<FilterChipsProps> = ({
-  selectedFilter,
+const CategoryChips: React.FC<CategoryChipsProps> = ({
+  categories,
+  selectedCategory,
   onSelect,
 }) => {
   const {t} = useTranslation();
+  const {language} = useTheme();
   const {width} = useWindowDimensions();
-  const chips = COLLECTION_FILTERS.map(filter => (
+  const chips = [null, ...categories].map(category => (
     <Chip
-      key={filter}
-      title={t(`collection.filters.${filter}`)}
-      isSelected={filter === selectedFilter}
-      onPress={() => onSelect(filter)}
+      key={category?.id ?? 'all'}
+      title={category?.titles[language] ?? t('collection.filters.all')}
+      isSelected={category === selectedCategory}
+      onPress={() => onSelect(category)}
     />
   ));
   // A scrolling row would be clipped at the column's edge on a tablet.
@@ -40,7 +42,6 @@ const FilterChips: React.FC<FilterChipsProps> = ({
     <ScrollView
       horizontal
       role="radiogroup"
-      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={[styles.margins, styles.scrollView]}
       contentContainerStyle={styles.chips}>
@@ -50,10 +51,10 @@ const FilterChips: React.FC<FilterChipsProps> = ({
 };
 
 const styles = StyleSheet.create({
-  margins: {marginTop: spacing.md, marginBottom: spacing.sm},
+  margins: {marginBottom: spacing.xs},
   wrapped: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   scrollView: {flexGrow: 0, flexShrink: 0},
   chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
 });
 
-export default FilterChips;
+export default CategoryChips;

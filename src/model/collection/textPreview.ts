@@ -1,0 +1,76 @@
+import type {Dhikr} from './dhikr';
+
+const BASMALA_WORD_COUNT = 4;
+const MAX_LINE_COUNT = 2;
+/** An opening shorter than this fraction of a line says too little. */
+const MIN_LINE_FILL = 0.4;
+
+/** Arabic vowel marks and Qur'anic pause marks, which take no width. */
+const MARKS = /[\u064b-\u065f\u0670\u06d6-\u06ed]/g;
+/**
+ * Punctuation that ends a clause, unless an exception ("illa") or a consequence
+ * ("fa-", "fe-") follows, without which the clause would say something else.
+ */
+const CLAUSE_END = /(?:[,.;:!?]\s|\n)(?!ill[aâ]|f[ae]-)/gi;
+
+/** A surah's preview skips its basmala, which would fill every surah's row alike. */
+function startsWithBasmala({source}: Dhikr): boolean {
+  return /:1(-|$)/.test(source?.number ?? '');
+}
+
+/**
+ * Returns `text` or one of its `openings`, which are in ascending length: the
+ * longest that fills one line, else the longest within two, else null.
+ */
+function choosePreview(
+  text: string,
+  openings: string[],
+  lineLength: number,
+): string | null {
+  const countLines = (candidate: string): number =>
+    candidate.replace(MARKS, '').length / lineLength;
+  const candidates = [
+    text,
+    ...openings.map(opening => `${opening.replace(/،$/, '')}…`).reverse(),
+  ].map(candidate => candidate.replace(/\n/g, ' '));
+  const oneLine = candidates.find(candidate => countLines(candidate) <= 1);
+  if (oneLine !== undefined && countLines(oneLine) >= MIN_LINE_FILL) {
+    return oneLine;
+  }
+  return (
+    candidates.find(candidate => countLines(candidate) <= MAX_LINE_COUNT) ??
+    null
+  );
+}
+
+/**
+ * Returns the Arabic, cut at the end of a clause to fit lines of `lineLength`
+ * letters, or null when no such cut fits.
+ */
+export function getArabicPreview(
+  dhikr: Dhikr,
+  lineLength: number,
+): string | null {
+  const words = dhikr.arabic
+    .split(/\s/)
+    .slice(startsWithBasmala(dhikr) ? BASMALA_WORD_COUNT : 0);
+  const openings = (dhikr.clauseEnds ?? []).map(wordCount =>
+    words.slice(0, wordCount).join(' '),
+  );
+  return choosePreview(words.join(' '), openings, lineLength);
+}
+
+/** Like `getArabicPreview`, for a `transliteration` of `dhikr`. */
+export function getTransliterationPreview(
+  dhikr: Dhikr,
+  transliteration: string,
+  lineLength: number,
+): string | null {
+  const text = startsWithBasmala(dhikr)
+    ? transliteration.replace(/^[^.]*\.\s/, '')
+    : transliteration;
+  const openings = [...text.matchAll(CLAUSE_END)].map(({index}) =>
+    text.slice(0, index),
+  );
+  return choosePreview(text.replace(/\.$/, ''), openings, lineLength);
+}
