@@ -24,9 +24,9 @@ export const collection: Translation<'collection', 'ar'> = {
   count: 'بدء العدّ',
   total: 'المجموع',
   furtherOccasions: 'مواضع أخرى',
-  placeholder: 'اذكر الاسم أو الحاجة مكان',
+  placeholder: 'سمِّ الشخص أو الحاجة بدلًا من',
   share: 'مشاركة',
-  shareFailed: 'تعذّرت مشاركة النص. حاول مرة أخرى.',
+  shareFailed: 'تعذّرت مشاركة النص. أعد المحاولة.',
   names: {
     title: 'أسماء الله',
     source: 'الفضل والمصدر',

@@ -22,7 +22,7 @@ export const collection: Translation<'collection', 'tr'> = {
   furtherOccasions: 'Okunduğu diğer vakitler',
   placeholder: 'Şu sözlerin yerine ismi veya isteğinizi söyleyin',
   share: 'Paylaş',
-  shareFailed: 'Metin paylaşılamadı. Yeniden deneyin.',
+  shareFailed: 'Metin paylaşılamadı. Tekrar deneyin.',
   names: {
     title: 'Esmâ-i Hüsnâ',
     source: 'Fazileti ve kaynağı',
