@@ -12,3 +12,5 @@ export const MAX_FILE_MEGABYTES = 100;
 export const MAX_GOAL_TOTAL = 10_000_000;
 /** Unfinished long-term goals; two devices' additions can total more. */
 export const MAX_ACTIVE_GOAL_COUNT = 20;
+/** The duration of a modal's fade, and Android's double-tap timeout. */
+export const DOUBLE_TAP_TIMEOUT_MS = 300;

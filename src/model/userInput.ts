@@ -1,17 +1,26 @@
 import {toLatinDigits} from '../utils/digits';
 import {amountSchema, labelSchema} from './sync/fieldSchemas';
 
-export type InputErrorCode =
+type InputErrorCode =
   | 'amountRequired'
   | 'amountNotWhole'
   | 'amountOutOfRange'
   | 'labelRequired'
   | 'labelTooLong'
-  | 'labelInvalid';
+  | 'labelInvalid'
+  | 'labelInvisible'
+  | 'labelReserved'
+  | 'labelDuplicate';
+
+export interface InputError {
+  errorCode: InputErrorCode;
+  /** The existing name that a reserved or duplicate label matches. */
+  conflictingName?: string;
+}
 
 export type ParsedInput<Value> =
   | {isValid: true; value: Value}
-  | {isValid: false; errorCode: InputErrorCode};
+  | ({isValid: false} & InputError);
 
 // Arabic keyboards and pasted text carry invisible direction marks.
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;

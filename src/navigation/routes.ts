@@ -15,7 +15,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Counter: {dhikrId: string; occasionTarget?: number};
-  /** Without parameters, resumes the most recently used general counter. */
+  /** Without parameters, reopens the chosen general counter. */
   GeneralCounter: {label: string | null} | undefined;
   Sequence: {routineId: RoutineId; prayer?: PrayerChoice};
   DhikrGroup: {groupId: GroupId};

@@ -91,11 +91,16 @@ const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
           icon="trash-can-outline"
           isDestructive
           title={t('history.deletion.title')}
-          message={t('history.deletion.message', {
-            value: entryToDelete.count,
-            title: entryToDelete.title,
-            date: formatLongDate(date, locale),
-          })}
+          message={t(
+            entryToDelete.isOpen
+              ? 'history.deletion.openMessage'
+              : 'history.deletion.message',
+            {
+              value: entryToDelete.count,
+              title: entryToDelete.title,
+              date: formatLongDate(date, locale),
+            },
+          )}
           confirmTitle={t('history.deletion.confirm', {
             value: entryToDelete.count,
           })}

@@ -18,6 +18,7 @@ import type {HapticCue} from '../platform/haptics';
 import {
   loadCounterRecords,
   loadGeneralCounters,
+  loadSessionKey,
 } from '../services/db/counterRepository';
 import {createTap} from './createTap';
 import type {Reloadable, StoreContext} from './storeContext';
@@ -32,7 +33,7 @@ export interface CounterState extends Reloadable {
    */
   openCounter(key?: CounterKey, occasionTarget?: number): Promise<void>;
   /** Opens the general counter named `label`, and stores it if it is new. */
-  openNamedCounter(label: string): Promise<void>;
+  openNamedCounter(label: string | null): Promise<void>;
   addTap(): HapticCue;
   undoTap(): void;
   /** The target belongs to a dhikr's counter, and outlives its sessions. */
@@ -107,7 +108,12 @@ export function createCounterStore(
       counter: deriveCounter(FREE_DHIKR_KEY, records, deviceId),
 
       recordTypes: ['counterSession', 'counterTarget', 'tally'],
-      load: database => loadCounter(database, get().counter),
+      load: async database => {
+        const {counter} = get();
+        // A rename changes the key of the open counter.
+        const key = await loadSessionKey(database, counter.activeSession?.id);
+        await loadCounter(database, key ?? counter);
+      },
 
       openCounter: (key, occasionTarget) =>
         databaseQueue.runTask(async database => {

@@ -33,11 +33,28 @@ export const ARABIC_TEXT_SCALES: Record<ArabicTextSize, number> = {
   extraLarge: 1.45,
 };
 
+/** Sora's mean letter width in a long word, as a fraction of the font size. */
+const LETTER_WIDTH_RATIO = 0.62;
+/** The screen's margins, a card's padding and a row's accessory, in points. */
+const TEXT_INSET = 96;
+
+/** The greatest font scale at which each word of `text` fits on one line. */
+export function getWholeWordFontScale(
+  text: string,
+  fontSize: number,
+  windowWidth: number,
+): number {
+  const words = text.match(/[\p{L}’'/]+/gu) ?? [];
+  const letterCount = Math.max(1, ...words.map(word => word.length));
+  const wordWidth = letterCount * fontSize * LETTER_WIDTH_RATIO;
+  return Math.max(1, (windowWidth - TEXT_INSET) / wordWidth);
+}
+
 export function getTextStyle(
   variant: TextVariant,
   language: Language,
   customFontSize?: number,
-): TextStyle {
+): TextStyle & {fontSize: number} {
   const {weight} = TYPE_SCALE[variant];
   const isArabic = language === 'ar';
   // Arabic letters look smaller than Latin ones of the same size.

@@ -101,10 +101,16 @@ describe('search', () => {
     expect(app.getByText('Animal sounds')).toBeOnTheScreen();
   });
 
+  it('says so when nothing matches', async () => {
+    const app = await openCollection();
+    await searchRowIds(app, 'xyzzy');
+
+    expect(app.getByText('No dhikr found')).toBeOnTheScreen();
+  });
+
   it('offers every dhikr again when nothing matches', async () => {
     const app = await openCollection();
     await searchRowIds(app, 'xyzzy');
-    expect(app.getByText('No dhikr found')).toBeOnTheScreen();
 
     await app.press('Show all dhikrs');
 
@@ -339,21 +345,40 @@ describe('favourites', () => {
     ).toEqual([{deleted: 1, sync_status: 'pending'}]);
   });
 
-  it('reports a failed save and stays unmarked', async () => {
+  async function launchAfterFailedSave() {
     const app = await openDetail('hasbunallah');
     app.device.database.failingWriteCount = 1;
-
     await app.press('Favourite', 'switch');
+    return app;
+  }
+
+  it('reports a failed save', async () => {
+    const app = await launchAfterFailedSave();
 
     expect(app.getByText(/could not be saved/)).toBeOnTheScreen();
+  });
+
+  it('stays unmarked after a failed save', async () => {
+    const app = await launchAfterFailedSave();
+
     expect(app.getByRole('switch', {name: 'Favourite'})).not.toBeChecked();
   });
 
-  it('shows a failed read only under the Favourites filter', async () => {
+  async function launchWithFailingReads() {
     const app = await launchApp();
     app.device.database.isReadFailing = true;
     await app.pressTestId('tab-collection');
+    return app;
+  }
+
+  it('lists the catalogue when a read fails', async () => {
+    const app = await launchWithFailingReads();
+
     expect(listRowIds(app)).toContain('subhanallah');
+  });
+
+  it('shows a failed read under the Favourites filter', async () => {
+    const app = await launchWithFailingReads();
 
     await app.press('Favourites', 'radio');
 

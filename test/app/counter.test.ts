@@ -84,16 +84,25 @@ describe('reset', () => {
     expect(app.getByTestId('count-value')).toHaveTextContent('20');
   });
 
-  it('reads 1 on the counter and 21 on Home after 20, reset, 1 and a relaunch', async () => {
+  async function relaunchAfterReset() {
     const firstLaunch = await launchGeneralCounter();
     await firstLaunch.tap(20);
     await resetCounter(firstLaunch);
     await firstLaunch.tap();
-
     const app = await firstLaunch.relaunch();
+    return app;
+  }
+
+  it('leaves 21 on Home after 20, reset, 1 and a relaunch', async () => {
+    const app = await relaunchAfterReset();
 
     expect(app.getByTestId('home-total')).toHaveTextContent('21');
+  });
+
+  it('leaves 1 on the counter after 20, reset, 1 and a relaunch', async () => {
+    const app = await relaunchAfterReset();
     await app.pressTestId('shortcut-general-counter');
+
     expect(app.getByTestId('count-value')).toHaveTextContent('1');
   });
 
@@ -109,15 +118,24 @@ describe('reset', () => {
 });
 
 describe('finish', () => {
-  it('closes the session and keeps its taps in the day', async () => {
+  async function launchAfterFinish() {
     const app = await launchGeneralCounter();
     await app.tap(9);
-
     await app.press('More options');
     await app.press(/^Finish/);
+    return app;
+  }
+
+  it('keeps its taps in the day', async () => {
+    const app = await launchAfterFinish();
 
     expect(app.getByTestId('home-total')).toHaveTextContent('9');
+  });
+
+  it('closes the session', async () => {
+    const app = await launchAfterFinish();
     await app.pressTestId('shortcut-general-counter');
+
     expect(app.getByTestId('count-value')).toHaveTextContent('0');
   });
 });
@@ -214,7 +232,7 @@ describe('target', () => {
     expect(app.queryByText('of 100')).toBeNull();
   });
 
-  it('names the rule and stores nothing when it is out of range', async () => {
+  it('names the rule when it is out of range', async () => {
     const app = await launchDhikrCounter();
 
     await enterTarget(app, '100001');
@@ -222,6 +240,13 @@ describe('target', () => {
     expect(
       app.getByText('The number must be from 1 to 100,000.'),
     ).toBeOnTheScreen();
+  });
+
+  it('stores nothing when it is out of range', async () => {
+    const app = await launchDhikrCounter();
+
+    await enterTarget(app, '100001');
+
     expect(
       app.device.database.selectRows('SELECT * FROM counter_sessions'),
     ).toEqual([]);

@@ -1,6 +1,7 @@
+import {fireEvent} from '@testing-library/react-native';
 import type {SyncedRecord} from '../../src/model/sync/records';
 import {TODAY, YESTERDAY} from '../createDevice';
-import {launchHistory} from '../historyFlows';
+import {launchHistory, saveCount} from '../historyFlows';
 import {createRunRecords, createSessionRecords} from '../historyRecords';
 import {
   completeSequence,
@@ -55,12 +56,22 @@ describe('day detail', () => {
     }
   });
 
-  it('shows the later steps of a long run on request', async () => {
+  async function launchWithLongRun() {
     const app = await launchDay(
       TODAY,
       createRunRecords(TODAY, [3, 3, 3, 77], {routineId: 'morning'}),
     );
+    return app;
+  }
+
+  it('hides the later steps of a long run', async () => {
+    const app = await launchWithLongRun();
+
     expect(app.queryByText('77')).toBeNull();
+  });
+
+  it('shows the later steps of a long run on request', async () => {
+    const app = await launchWithLongRun();
 
     await app.press('Show all steps');
 
@@ -107,18 +118,27 @@ describe('day detail', () => {
 });
 
 describe('deleting an entry', () => {
-  it('names its count, and keeps it on cancel', async () => {
+  async function launchDeletionDialog() {
     const app = await launchDay(
       YESTERDAY,
       createSessionRecords(YESTERDAY, 1500),
     );
-
     await app.press('Delete Free dhikr, 1,500');
+    return app;
+  }
+
+  it('names its count and date', async () => {
+    const app = await launchDeletionDialog();
+
     expect(
       app.getByText(
         /removes 1,500 of “Free dhikr” from Saturday 9 January 2027/,
       ),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps the entry on cancel', async () => {
+    const app = await launchDeletionDialog();
     await app.press('Cancel');
 
     expect(app.getByTestId('day-total')).toHaveTextContent('1,500');
@@ -180,4 +200,40 @@ describe('deleting an entry', () => {
 
     expect(app.getByTestId('count-value')).toHaveTextContent('2');
   });
+});
+
+describe('7 taps and 7 added by hand', () => {
+  async function launchWithBothEntries() {
+    const app = await launchHistory([], {time: `${TODAY}T09:41:00+03:00`});
+    await countOnGeneralCounter(app, 7);
+    await app.advanceTime(1000);
+    await app.pressTestId('tab-history');
+    await app.pressTestId(`day-row-${TODAY}`);
+    await app.press('Add a count');
+    await saveCount(app, '7');
+    return app;
+  }
+
+  it.each(['09:41', 'Added by hand'])(
+    'have an entry titled "%s"',
+    async title => {
+      const app = await launchWithBothEntries();
+
+      expect(app.getByText(title)).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
+    ['the taps of the open counter', 0, /2027. Its open count also drops by 7/],
+    ['the manual entry', 1, /2027. It cannot be undone/],
+  ])(
+    'state what deleting %s changes',
+    async (_name, index, expectedMessage) => {
+      const app = await launchWithBothEntries();
+
+      fireEvent.press(app.getAllByLabelText('Delete Free dhikr, 7')[index]);
+
+      expect(app.getByText(expectedMessage)).toBeOnTheScreen();
+    },
+  );
 });

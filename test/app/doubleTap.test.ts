@@ -1,5 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
-import {DOUBLE_TAP_TIMEOUT_MS} from '../../src/hooks/common/useTouchGuard';
+import {DOUBLE_TAP_TIMEOUT_MS} from '../../src/model/limits';
 import {actAndFlush, launchApp} from '../launchApp';
 import {countOnGeneralCounter, launchGeneralCounter} from '../userFlows';
 

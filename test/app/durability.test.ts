@@ -47,27 +47,45 @@ describe('a failed write', () => {
     expect(app.getByText(UNSAVED_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('is retried, and the message is removed', async () => {
+  async function launchAfterRetry() {
     const app = await launchGeneralCounter();
     app.device.database.failingWriteCount = 1;
     await app.tap(4);
-
     await app.advanceTime(WRITE_RETRY_DELAY_MS);
+    return app;
+  }
+
+  it('is retried', async () => {
+    const app = await launchAfterRetry();
 
     expect(getStoredTotals(app)).toEqual([4, 4, 4]);
+  });
+
+  it('has no message after a successful retry', async () => {
+    const app = await launchAfterRetry();
+
     expect(app.queryByText(UNSAVED_MESSAGE)).toBeNull();
   });
 
-  it('keeps its taps on screen across a reload and a reopening', async () => {
+  async function launchWithUnsavedTaps() {
     const app = await launchApp();
     await countOnGeneralCounter(app, 2);
     app.device.database.failingWriteCount = Infinity;
     await countOnGeneralCounter(app, 5);
-
     await app.returnAt(app.device.clock.now());
+    return app;
+  }
+
+  it('keeps its taps on Home across a reload', async () => {
+    const app = await launchWithUnsavedTaps();
 
     expect(app.getByTestId('home-total')).toHaveTextContent('7');
+  });
+
+  it('keeps its taps on a reopened counter', async () => {
+    const app = await launchWithUnsavedTaps();
     await app.pressTestId('shortcut-general-counter');
+
     expect(app.getByTestId('count-value')).toHaveTextContent('7');
   });
 });

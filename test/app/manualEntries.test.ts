@@ -159,12 +159,22 @@ describe('a manual entry', () => {
     },
   );
 
-  it('stays in the form after a failed save, and is stored once', async () => {
+  async function launchAfterFailedSave() {
     const app = await launchHistory();
     await app.press('Add a count');
     app.device.database.failingWriteCount = 1;
     await saveCount(app, '500');
+    return app;
+  }
+
+  it('stays in the form after a failed save', async () => {
+    const app = await launchAfterFailedSave();
+
     expect(app.getByText(/could not be saved/)).toBeOnTheScreen();
+  });
+
+  it('is stored once when a failed save is retried', async () => {
+    const app = await launchAfterFailedSave();
 
     await app.press('Add');
 

@@ -1,3 +1,4 @@
+import {exportFile, importFile, openBackup} from '../backupFlows';
 import {createDevice} from '../createDevice';
 import {launchApp, type LaunchedApp} from '../launchApp';
 import {
@@ -39,13 +40,22 @@ describe('notification permission', () => {
     expect(getDailySwitch(app)).toBeChecked();
   });
 
-  it('shows the banner and leaves the switch off when refused', async () => {
+  async function launchAfterRefusal() {
     const app = await launchApp();
     app.device.notifier.permissionAnswer = 'denied';
-
     await pressReminderSwitch(app, 'Daily reminders');
+    return app;
+  }
+
+  it('shows the banner when refused', async () => {
+    const app = await launchAfterRefusal();
 
     expect(app.getByText(BANNER_TEXT)).toBeOnTheScreen();
+  });
+
+  it('leaves the switch off when refused', async () => {
+    const app = await launchAfterRefusal();
+
     expect(getDailySwitch(app)).not.toBeChecked();
   });
 
@@ -130,13 +140,22 @@ describe('reminder times', () => {
     return app;
   }
 
-  it('schedules an added time and lists it in order', async () => {
+  async function launchWithAddedTime() {
     const app = await launchWithTimesSheet();
-
     await addReminderTime(app, '15:30');
     await app.press('Close');
+    return app;
+  }
+
+  it('schedules an added time', async () => {
+    const app = await launchWithAddedTime();
 
     expect(listTodayTimes(app)).toEqual(['15:30', '20:00']);
+  });
+
+  it('lists an added time in order', async () => {
+    const app = await launchWithAddedTime();
+
     expect(app.getByText('15:30, 20:00')).toBeOnTheScreen();
   });
 
@@ -178,6 +197,41 @@ describe('reminder times', () => {
     await addReminderTime(app, '20:00');
 
     expect(listTodayTimes(app)).toEqual(['20:00']);
+  });
+
+  it.each(['20:00', '21:15'])(
+    'keeps a time off when it is saved as %s',
+    async time => {
+      const app = await launchWithTimesSheet();
+      await app.press('Reminder at 20:00', 'switch');
+      await app.press('Change 20:00');
+
+      await app.typeText('Time', time);
+      await app.press('Save');
+
+      expect(
+        app.getByRole('switch', {name: `Reminder at ${time}`}),
+      ).not.toBeChecked();
+    },
+  );
+
+  it('keeps a time off when a backup restores it', async () => {
+    const oldApp = await launchWithTimesSheet();
+    await addReminderTime(oldApp, '15:30');
+    await oldApp.press('Reminder at 15:30', 'switch');
+    await oldApp.press('Close');
+    await openBackup(oldApp);
+    const backupText = await exportFile(oldApp);
+    const app = await launchApp();
+    await openBackup(app);
+
+    await importFile(app, backupText);
+    await app.press('Back');
+    await openTimesSheet(app);
+
+    expect(
+      app.getByRole('switch', {name: 'Reminder at 15:30'}),
+    ).not.toBeChecked();
   });
 
   it('refuses a duplicate time and says why', async () => {

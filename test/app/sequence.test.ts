@@ -63,9 +63,7 @@ describe('the prayer', () => {
 
     await app.returnAt('2027-01-10T20:00:00+03:00');
 
-    expect(
-      app.getByRole('button', {name: 'Isha, Due now'}),
-    ).toBeOnTheScreen();
+    expect(app.getByRole('button', {name: 'Isha, Due now'})).toBeOnTheScreen();
   });
 });
 
@@ -101,14 +99,28 @@ describe('resuming', () => {
 });
 
 describe('two idle hours', () => {
-  it('abandon the run while the app is closed, and keep its taps', async () => {
+  async function relaunchAfterIdleTime() {
     const firstLaunch = await openSequence();
     await firstLaunch.tap(20);
-
     const app = await reopenSequence(firstLaunch, 2 * HOUR_MS);
+    return app;
+  }
+
+  it('reset the count while the app is closed', async () => {
+    const app = await relaunchAfterIdleTime();
 
     expect(app.getByTestId('count-value')).toHaveTextContent('0');
+  });
+
+  it('keep the taps of the run in the day', async () => {
+    const app = await relaunchAfterIdleTime();
+
     expect(app.getByText('Today 20 of 100')).toBeOnTheScreen();
+  });
+
+  it('store the run as abandoned', async () => {
+    const app = await relaunchAfterIdleTime();
+
     expect(
       app.device.database.selectValue('SELECT status FROM sequence_runs'),
     ).toBe('abandoned');

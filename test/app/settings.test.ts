@@ -59,12 +59,19 @@ describe('the daily goal', () => {
 });
 
 describe('the goal card', () => {
-  it('sets the chosen goal and is removed', async () => {
+  it('sets the chosen goal', async () => {
     const app = await launchApp();
 
     await app.press(/^500/);
 
     expect(app.getByText('of 500')).toBeOnTheScreen();
+  });
+
+  it('is removed after a choice', async () => {
+    const app = await launchApp();
+
+    await app.press(/^500/);
+
     expect(app.queryByText('Choose your daily goal')).toBeNull();
   });
 
@@ -127,15 +134,24 @@ describe('device settings', () => {
     expect(await measureCounterText()).toBeGreaterThan(defaultSize * 1.4);
   });
 
-  it('reverts a switch and says so when its save fails', async () => {
+  async function launchAfterFailedSwitch() {
     const app = await launchApp();
     app.device.keyValueStorage.setItem = () =>
       Promise.reject(new Error('Full'));
     await app.pressTestId('tab-settings');
-
     await app.press('Haptics', 'switch');
+    return app;
+  }
+
+  it('reverts a switch whose save fails', async () => {
+    const app = await launchAfterFailedSwitch();
 
     expect(app.getByRole('switch', {name: 'Haptics'})).toBeChecked();
+  });
+
+  it('reports the failed save of a switch', async () => {
+    const app = await launchAfterFailedSwitch();
+
     expect(app.getByText(/could not be saved/)).toBeOnTheScreen();
   });
 });

@@ -67,12 +67,20 @@ describe('the sync screen', () => {
     expect(app.getByText(/could not be signed in/)).toBeOnTheScreen();
   });
 
-  it('turns sync off and on', async () => {
+  it('turns sync off', async () => {
     const app = await launchSignedIn(createSyncFixture());
 
     await app.press('Sync this device', 'switch');
+
     expectStatus(app, 'Off');
+  });
+
+  it('turns sync on again', async () => {
+    const app = await launchSignedIn(createSyncFixture());
+
     await app.press('Sync this device', 'switch');
+    await app.press('Sync this device', 'switch');
+
     expectStatus(app, 'Up to date');
   });
 
@@ -94,11 +102,21 @@ describe('the sync screen', () => {
     expectStatus(app, '2 records not synced');
   });
 
-  it('offers a sign-in when the session has ended', async () => {
+  async function launchWithEndedSession() {
     const {app, server, fixture} = await launchWithTaps();
     server.isRefusingTokens = true;
     await app.press('Sync now');
+    return {app, server, fixture};
+  }
+
+  it('offers a sign-in when the session has ended', async () => {
+    const {app} = await launchWithEndedSession();
+
     expectStatus(app, 'Sign in needed');
+  });
+
+  it('syncs again after that sign-in', async () => {
+    const {app, server, fixture} = await launchWithEndedSession();
 
     server.isRefusingTokens = false;
     await signIn(app, fixture);
@@ -106,14 +124,24 @@ describe('the sync screen', () => {
     expectStatus(app, 'Up to date');
   });
 
-  it("erases another account's history only after a confirmation", async () => {
+  async function launchErasureDialog() {
     const {app, fixture} = await launchWithTaps();
     await signOut(app);
     await signIn(app, fixture, 'second-user');
     await app.press('Erase it from this device');
+    return app;
+  }
+
+  it("keeps another account's history until the confirmation", async () => {
+    const app = await launchErasureDialog();
+
     expect(app.device.database.selectValue('SELECT count FROM tallies')).toBe(
       7,
     );
+  });
+
+  it("erases another account's history after the confirmation", async () => {
+    const app = await launchErasureDialog();
 
     await app.press('Erase and sign in');
 
@@ -121,12 +149,22 @@ describe('the sync screen', () => {
     expect(app.device.database.selectRows('SELECT * FROM tallies')).toEqual([]);
   });
 
-  it('keeps the dialog open until the account is deleted', async () => {
+  async function launchAfterFailedDeletion() {
     const {app, server} = await launchWithTaps();
     server.isUnreachable = true;
     await app.press('Delete account');
     await app.press('Delete my account');
+    return {app, server};
+  }
+
+  it('keeps the dialog open when the account is not deleted', async () => {
+    const {app} = await launchAfterFailedDeletion();
+
     expect(app.getByText(/could not be confirmed/)).toBeOnTheScreen();
+  });
+
+  it('deletes the account on a retry', async () => {
+    const {app, server} = await launchAfterFailedDeletion();
 
     server.isUnreachable = false;
     await app.press('Delete my account');
@@ -150,15 +188,25 @@ describe('"Delete all my data"', () => {
     expect(getServerTotal()).toBe(7);
   });
 
-  it("says that the server's copy remains until it is deleted", async () => {
+  async function launchAfterOfflineDeletion() {
     const {app} = await launchWithTaps();
     await app.press('Back');
     await setOnline(app, false);
-
     await deleteAllData(app);
+    return app;
+  }
+
+  it("says that the server's copy remains while offline", async () => {
+    const app = await launchAfterOfflineDeletion();
+
     expect(app.getByText(/has not been deleted yet/)).toBeOnTheScreen();
+  });
+
+  it("removes that message once the server's copy is deleted", async () => {
+    const app = await launchAfterOfflineDeletion();
 
     await setOnline(app, true);
+
     expect(app.queryByText(/has not been deleted yet/)).toBeNull();
   });
 });

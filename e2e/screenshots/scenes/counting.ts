@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {pressButton} from '../../support/pressButton';
 import type {Scene} from '../scene';
 
 async function tapScreen(page: Page, tapCount: number): Promise<void> {
@@ -23,7 +24,24 @@ function createCounterScene(
 }
 
 function createButtonPress(key: string): Scene['run'] {
-  return (page, t) => page.getByRole('button', {name: t(key)}).click();
+  return (page, t) => pressButton(page, t(key));
+}
+
+/** Starts the counter "Salawat", and presses the buttons of `keys`. */
+function createNamedCounterScene(
+  name: string,
+  keys: string[],
+  run?: Scene['run'],
+): Scene {
+  return createCounterScene(name, 'general-counter', 1, async (page, t) => {
+    await pressButton(page, t('counter.counters'));
+    await pressButton(page, t('counter.named.add'));
+    await page.getByRole('textbox').fill('Salawat');
+    for (const key of ['counter.named.start', ...keys]) {
+      await pressButton(page, t(key));
+    }
+    await run?.(page, t);
+  });
 }
 
 const DHIKR_LINK = 'counter/subhanallahi-wa-bihamdihi';
@@ -69,6 +87,28 @@ export const scenes: Scene[] = [
       await createButtonPress('counter.counters')(page, t);
       await createButtonPress('counter.named.add')(page, t);
       await createButtonPress('counter.named.start')(page, t);
+    },
+  ),
+  createNamedCounterScene('named-counter-menu', ['counter.menu']),
+  createNamedCounterScene('named-counter-finish', [
+    'counter.menu',
+    'counter.finish',
+  ]),
+  createNamedCounterScene(
+    'named-counter-rename',
+    ['counter.menu', 'counter.rename.title'],
+    async (page, t) => {
+      await page.getByRole('textbox').fill(t('counter.freeDhikr'));
+      await pressButton(page, t('common.save'));
+    },
+  ),
+  createCounterScene(
+    'counter-undo-yesterday',
+    DHIKR_LINK,
+    5,
+    async (page, t) => {
+      await page.clock.setSystemTime('2026-03-13T08:00:00Z');
+      await pressButton(page, t('counter.undo'));
     },
   ),
   createCounterScene('sequence', 'sequence/post-prayer', 21),

@@ -12,6 +12,7 @@ import ListRow from '../common/ListRow';
 const SETTING_TITLE_KEYS = {
   dailyGoal: 'settings.dailyGoal',
   reminderTimes: 'backup.changes.reminderTimes',
+  disabledReminderTimes: 'backup.changes.disabledReminderTimes',
   language: 'settings.language',
   dayStartHour: 'settings.dayStart.title',
   hijriAdjustment: 'settings.hijri.title',

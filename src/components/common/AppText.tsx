@@ -1,10 +1,11 @@
 import React from 'react';
-import type {TextProps} from 'react-native';
+import {useWindowDimensions, type TextProps} from 'react-native';
 import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {ColorName} from '../../theme/colors';
 import {
   getTextStyle,
+  getWholeWordFontScale,
   MAX_COMPACT_FONT_SCALE,
   MAX_FONT_SCALE,
   type TextVariant,
@@ -38,13 +39,18 @@ const AppText: React.FC<AppTextProps> = ({
 }) => {
   const {Text} = useDisplay();
   const {colors, language, direction} = useTheme();
+  const {width} = useWindowDimensions();
+  const textStyle = getTextStyle(variant, language, fontSize);
+  const text = typeof textProps.children === 'string' ? textProps.children : '';
+  const maxFontScale = Math.min(
+    isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE,
+    getWholeWordFontScale(text, textStyle.fontSize, width),
+  );
   return (
     <Text
-      maxFontSizeMultiplier={
-        isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={maxFontScale}
       style={[
-        getTextStyle(variant, language, fontSize),
+        textStyle,
         {
           color: colors[color],
           textAlign: TEXT_ALIGNMENTS[align],

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
@@ -6,10 +5,8 @@ import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {useProgress} from '../../hooks/goal/useProgress';
 import {parseTarget} from '../../model/userInput';
 import ConfirmationDialog from '../common/ConfirmationDialog';
-import ListGroup from '../common/ListGroup';
-import ListRow from '../common/ListRow';
 import NumberSheet from '../common/NumberSheet';
-import Sheet from '../common/Sheet';
+import CounterMenuSheet from './CounterMenuSheet';
 import NamedCountersSheet from './NamedCountersSheet';
 
 export type CounterOverlayName = 'menu' | 'target' | 'counters' | 'reset';
@@ -27,8 +24,7 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
   onClose,
 }) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {counter, setTarget, resetSession, closeSession} = useFocusedStore(
+  const {counter, setTarget, resetSession} = useFocusedStore(
     useServices().counterStore,
     state => state,
   );
@@ -68,31 +64,11 @@ const CounterOverlay: React.FC<CounterOverlayProps> = ({
       );
     case 'menu':
       return (
-        <Sheet title={t('counter.menu')} onClose={onClose}>
-          <ListGroup>
-            <ListRow
-              icon="eye-off-outline"
-              accessory={null}
-              title={t('counter.eyesClosed.title')}
-              caption={t('counter.eyesClosed.caption')}
-              onPress={() => {
-                onClose();
-                onEnableEyesClosedMode();
-              }}
-            />
-            <ListRow
-              icon="check"
-              accessory={null}
-              title={t('counter.finish')}
-              caption={t('counter.finishCaption')}
-              onPress={() => {
-                onClose();
-                closeSession();
-                navigation.goBack();
-              }}
-            />
-          </ListGroup>
-        </Sheet>
+        <CounterMenuSheet
+          label={counter.label ?? undefined}
+          onEnableEyesClosedMode={onEnableEyesClosedMode}
+          onClose={onClose}
+        />
       );
   }
 };

@@ -1,20 +1,20 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useInputField} from '../../hooks/common/useInputField';
-import {useGeneralCounters} from '../../hooks/counter/useNamedCounters';
-import {useFormMutation} from '../../hooks/common/mutations';
+import {useLabelField} from '../../hooks/counter/useLabelField';
+import {
+  useChooseCounter,
+  useGeneralCounters,
+} from '../../hooks/counter/useNamedCounters';
 import {formatNumber} from '../../i18n/formatNumber';
 import {getCounterTitle} from '../../i18n/titles';
-import {parseLabel} from '../../model/userInput';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ListGroup from '../common/ListGroup';
 import OptionRow from '../common/OptionRow';
 import Sheet from '../common/Sheet';
 import QueryResult from '../common/QueryResult';
-import TextField from '../common/TextField';
+import CounterNameForm from './CounterNameForm';
 
 interface NamedCountersSheetProps {
   currentLabel: string | null;
@@ -28,45 +28,28 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
 }) => {
   const {t} = useTranslation();
   const {language, locale} = useTheme();
-  const {openCounter, openNamedCounter} = useServices().counterStore.getState();
   const query = useGeneralCounters();
-  const field = useInputField(parseLabel);
-  const selection = useFormMutation(openCounter, onClose);
-  const creation = useFormMutation(openNamedCounter, onClose);
+  const field = useLabelField();
+  const choice = useChooseCounter(onClose);
   const [isAdding, setIsAdding] = useState(false);
 
-  const startCounter = (): void => {
-    const input = field.validate();
-    if (input.isValid) {
-      creation.mutate(input.value);
-    }
-  };
   return (
     <Sheet
       title={t(isAdding ? 'counter.named.add' : 'counter.named.title')}
       isDirty={field.isDirty}
       onClose={onClose}>
-      {(selection.isError || creation.isError) && (
-        <Banner tone="error" message={t('common.errors.loadMessage')} />
-      )}
       {isAdding ? (
-        <>
-          <TextField
-            autoFocus
-            label={t('counter.named.label')}
-            placeholder={t('counter.named.placeholder')}
-            hint={t('counter.named.hint')}
-            onSubmitEditing={startCounter}
-            {...field.fieldProps}
-          />
-          <Button
-            title={t('counter.named.start')}
-            isBusy={creation.isPending}
-            onPress={startCounter}
-          />
-        </>
+        <CounterNameForm
+          field={field}
+          hint={t('counter.named.hint')}
+          submitTitle={t('counter.named.start')}
+          mutation={choice}
+        />
       ) : (
         <>
+          {choice.isError && (
+            <Banner tone="error" message={t('common.errors.loadMessage')} />
+          )}
           <QueryResult query={query}>
             {counters => (
               <ListGroup>
@@ -82,7 +65,7 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
                     title={getCounterTitle({dhikrId: null, label}, t, language)}
                     value={formatNumber(count, locale)}
                     isSelected={label === currentLabel}
-                    onPress={() => selection.mutate({dhikrId: null, label})}
+                    onPress={() => choice.mutate(label)}
                   />
                 ))}
               </ListGroup>

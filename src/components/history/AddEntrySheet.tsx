@@ -4,9 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useAddEntry} from '../../hooks/history/useDayEntries';
 import {useInputField} from '../../hooks/common/useInputField';
+import {useLabelField} from '../../hooks/counter/useLabelField';
 import {getCounterTitle} from '../../i18n/titles';
 import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter/counter';
-import {parseAmount, parseLabel} from '../../model/userInput';
+import {parseAmount} from '../../model/userInput';
 import type {LocalDate} from '../../utils/dates';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
@@ -44,7 +45,7 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
   const {language} = useTheme();
   const {mutate, isPending, isError} = useAddEntry(onClose);
   const countField = useInputField(parseAmount);
-  const labelField = useInputField(parseLabel);
+  const labelField = useLabelField();
   const [page, setPage] = useState<keyof typeof PAGE_TITLE_KEYS>('form');
   const [date, setDate] = useState(initialDate);
   // Null stands for a new label, which `labelField` holds.

@@ -1,6 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useFormatTime} from '../../hooks/common/useFormatTime';
 import {getCounterTitle} from '../../i18n/titles';
 import type {CounterGroup} from '../../model/history/dayEntries';
 import EntryCard from './EntryCard';
@@ -18,16 +19,23 @@ const CounterGroupCard: React.FC<CounterGroupCardProps> = ({
 }) => {
   const {t} = useTranslation();
   const {language} = useTheme();
+  const formatTime = useFormatTime();
   const title = getCounterTitle(group, t, language);
   const deletions = group.entries.map(entry => ({
-    entry: {...entry, title},
+    entry: {...entry, title, isOpen: entry.sessionState === 'open'},
     onRequest: onRequestDeletion,
   }));
+  const timeTexts = group.entries.map(({sessionState, lastTapAt}) =>
+    sessionState === 'manual'
+      ? t('history.day.addedByHand')
+      : formatTime(lastTapAt),
+  );
   const hasOneEntry = deletions.length === 1;
   return (
     <EntryCard>
       <EntryRow
         title={title}
+        timeText={hasOneEntry ? timeTexts[0] : undefined}
         count={group.count}
         deletion={hasOneEntry ? deletions[0] : undefined}
       />
@@ -36,7 +44,7 @@ const CounterGroupCard: React.FC<CounterGroupCardProps> = ({
           <EntryRow
             key={deletion.entry.parentId}
             isNested
-            title={t('history.day.entryNumber', {number: index + 1})}
+            title={timeTexts[index]}
             count={deletion.entry.count}
             deletion={deletion}
           />

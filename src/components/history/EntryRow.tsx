@@ -11,11 +11,15 @@ import IconButton from '../common/IconButton';
 
 export interface TitledEntry extends DayEntry {
   title: string;
+  /** True when the entry is part of a count that can still be resumed. */
+  isOpen: boolean;
 }
 
 interface EntryRowProps {
   title: string;
   caption?: string;
+  /** When the entry was counted, or that it was added by hand. */
+  timeText?: string;
   count: number;
   /** Marks a row that is part of the count of the row above. */
   isNested?: boolean;
@@ -26,6 +30,7 @@ interface EntryRowProps {
 const EntryRow: React.FC<EntryRowProps> = ({
   title,
   caption,
+  timeText,
   count,
   isNested = false,
   deletion,
@@ -44,6 +49,11 @@ const EntryRow: React.FC<EntryRowProps> = ({
           <AppText variant={variant} color={color}>
             {title}
           </AppText>
+          {timeText !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {timeText}
+            </AppText>
+          )}
           {caption !== undefined && (
             <AppText variant="caption" color="primary">
               {caption}

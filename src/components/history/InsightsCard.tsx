@@ -5,7 +5,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useLargeText} from '../../hooks/common/useLargeText';
 import {useProgress} from '../../hooks/goal/useProgress';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getDhikrName} from '../../i18n/titles';
+import {getCounterTitle, getDhikrName} from '../../i18n/titles';
 import {
   getDailyAverage,
   RECENT_DAY_COUNT,
@@ -28,24 +28,41 @@ const InsightsCard: React.FC<InsightsCardProps> = ({overview}) => {
   const isNarrow = useWindowDimensions().width < MIN_THREE_COLUMN_WIDTH;
   const gridColumnCount = isNarrow ? 2 : 3;
   const columnCount = useLargeText() ? 1 : gridColumnCount;
+  const {mostUsedKey} = overview;
+  const week = getDailyAverage(overview, 7);
+  const month = getDailyAverage(overview, RECENT_DAY_COUNT);
+  const averages =
+    month.coveredDayCount > week.coveredDayCount ? [week, month] : [week];
   const insights = [
-    ['currentStreak', getStreak(useProgress())],
-    ['bestStreak', overview.bestStreak],
-    ['monthGoalDays', overview.monthGoalDayCount],
-    ['weekAverage', getDailyAverage(overview, 7)],
-    ['monthAverage', getDailyAverage(overview, RECENT_DAY_COUNT)],
-    ['mostUsed', getDhikrName(overview.mostUsedDhikrId, t, language)],
-  ] as const;
+    {
+      label: t('history.insights.currentStreak'),
+      value: getStreak(useProgress()),
+    },
+    {label: t('history.insights.bestStreak'), value: overview.bestStreak},
+    {
+      label: t('history.insights.monthGoalDays'),
+      value: overview.monthGoalDayCount,
+    },
+    ...averages.map(({average, coveredDayCount}) => ({
+      label: t('history.insights.average', {count: coveredDayCount}),
+      value: average,
+    })),
+    {
+      label: t('history.insights.mostUsed'),
+      value: mostUsedKey.dhikrId
+        ? getDhikrName(mostUsedKey.dhikrId, t, language)
+        : getCounterTitle(mostUsedKey, t, language),
+    },
+  ];
 
   return (
     <Card style={styles.card}>
-      {insights.map(([name, value]) => {
-        const label = t(`history.insights.${name}`);
+      {insights.map(({label, value}) => {
         const isNumber = typeof value === 'number';
         const text = isNumber ? formatNumber(value, locale) : value;
         return (
           <View
-            key={name}
+            key={label}
             accessible
             aria-label={`${label}: ${text}`}
             style={[

@@ -2,6 +2,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useFormatTime} from '../../hooks/common/useFormatTime';
 import {getDhikrName, getRunTitle} from '../../i18n/titles';
 import type {RunEntry} from '../../model/history/dayEntries';
 import {getRunStatus} from '../../model/routine/runs';
@@ -20,6 +21,7 @@ const RunCard: React.FC<RunCardProps> = ({entry, onRequestDeletion}) => {
   const {t} = useTranslation();
   const {language} = useTheme();
   const {dependencies, readSchedule} = useServices();
+  const formatTime = useFormatTime();
   const [isExpanded, setIsExpanded] = useState(false);
   const {run, steps, count} = entry;
   const title = run ? getRunTitle(run, t) : t('sequence.unknownRoutine');
@@ -37,8 +39,12 @@ const RunCard: React.FC<RunCardProps> = ({entry, onRequestDeletion}) => {
       <EntryRow
         title={title}
         caption={status && t(`history.day.statuses.${status}`)}
+        timeText={formatTime(entry.lastTapAt)}
         count={count}
-        deletion={{entry: {...entry, title}, onRequest: onRequestDeletion}}
+        deletion={{
+          entry: {...entry, title, isOpen: status === 'inProgress'},
+          onRequest: onRequestDeletion,
+        }}
       />
       {visibleSteps.map(step => (
         <EntryRow

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_AMOUNT, MAX_LABEL_LENGTH} from '../../model/limits';
-import type {InputErrorCode, ParsedInput} from '../../model/userInput';
+import type {InputError, ParsedInput} from '../../model/userInput';
 
-interface InputField<Value> {
+export interface InputField<Value> {
   /** Spread these on a `TextField` or a `NumberField`. */
   fieldProps: {
     value: string;
@@ -11,7 +11,7 @@ interface InputField<Value> {
     errorMessage: string | undefined;
   };
   isDirty: boolean;
-  /** Parses the text, and shows the broken rule when it is invalid. */
+  /** Parses the text, and shows the violated rule when it is invalid. */
   validate: () => ParsedInput<Value>;
 }
 
@@ -21,7 +21,7 @@ export function useInputField<Value>(
 ): InputField<Value> {
   const {t} = useTranslation();
   const [text, setText] = useState(initialText);
-  const [errorCode, setErrorCode] = useState<InputErrorCode>();
+  const [error, setError] = useState<InputError>();
   const limits = {maxAmount: MAX_AMOUNT, maxLabelLength: MAX_LABEL_LENGTH};
 
   return {
@@ -29,14 +29,19 @@ export function useInputField<Value>(
       value: text,
       onChangeText: newText => {
         setText(newText);
-        setErrorCode(undefined);
+        setError(undefined);
       },
-      errorMessage: errorCode && t(`common.inputErrors.${errorCode}`, limits),
+      errorMessage:
+        error &&
+        t(`common.inputErrors.${error.errorCode}`, {
+          ...limits,
+          name: error.conflictingName ?? '',
+        }),
     },
     isDirty: text !== initialText,
     validate: () => {
       const parsed = parseText(text);
-      setErrorCode(parsed.isValid ? undefined : parsed.errorCode);
+      setError(parsed.isValid ? undefined : parsed);
       return parsed;
     },
   };

@@ -5,10 +5,8 @@ import {
   type TouchHistory,
   type TouchSample,
 } from '../../contexts/TouchHistoryContext';
+import {DOUBLE_TAP_TIMEOUT_MS} from '../../model/limits';
 import {MIN_TOUCH_SIZE} from '../../theme/spacing';
-
-/** The duration of a modal's fade, and Android's double-tap timeout. */
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /**
  * True for the second tap of a double tap whose first tap replaced its target,

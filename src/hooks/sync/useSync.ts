@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {formatShortDate, formatTimeOfDay} from '../../i18n/formatDate';
+import {formatShortDate} from '../../i18n/formatDate';
 import {getSyncStatus, type SyncStatus} from '../../model/sync/syncStatus';
 import type {SyncState} from '../../stores/syncStore';
-import {getMinuteOfDay, toLocalDate} from '../../utils/dates';
+import {toLocalDate} from '../../utils/dates';
 import {useFocusedStore} from '../common/useFocusedStore';
+import {useFormatTime} from '../common/useFormatTime';
 import {useSettings} from '../settings/useSettings';
 
 export function useSync<Slice>(
@@ -29,7 +30,8 @@ export function useSyncStatus(): {status: SyncStatus; title: string} {
 /** For example "13:05" today, and "Sun 10 Jan 13:05" later. */
 export function useLastSyncTime(): string | undefined {
   const {dependencies, timeStore} = useServices();
-  const {clock, deviceLocale} = dependencies;
+  const {clock} = dependencies;
+  const formatTime = useFormatTime();
   const {locale} = useTheme();
   const today = useFocusedStore(timeStore, state =>
     toLocalDate(state.currentMinute, clock),
@@ -39,10 +41,6 @@ export function useLastSyncTime(): string | undefined {
     return undefined;
   }
   const date = toLocalDate(syncedAt, clock);
-  const time = formatTimeOfDay(
-    getMinuteOfDay(syncedAt, clock),
-    locale,
-    deviceLocale.uses24HourClock(),
-  );
+  const time = formatTime(syncedAt);
   return date === today ? time : `${formatShortDate(date, locale)} ${time}`;
 }

@@ -38,6 +38,7 @@ export const backup: Translation<'backup', 'ar'> = {
     settings: 'الإعدادات',
     otherRecords: 'العدّادات والأوراد والأهداف',
     reminderTimes: 'أوقات التذكير',
+    disabledReminderTimes: 'أوقات التذكير المتوقفة',
     afterPrayerForm: 'صيغة أذكار ما بعد الصلاة',
   },
   recordTypes: {

@@ -50,6 +50,9 @@ export const common: Translation<'common', 'ar'> = {
     amountOutOfRange: 'يجب أن يكون العدد من ١ إلى {{maxAmount}}',
     labelRequired: 'أدخل اسمًا لا يزيد على {{maxLabelLength}} حرفًا.',
     labelTooLong: 'يجب ألا يزيد الاسم على {{maxLabelLength}} حرفًا.',
+    labelInvisible: 'ليس في الاسم حروف ظاهرة. اكتب كلمة.',
+    labelReserved: '«{{name}}» مخصص للعدّاد الذي لا اسم له. اختر اسمًا آخر.',
+    labelDuplicate: 'الاسم «{{name}}» مستخدم لديك. اختر اسمًا آخر.',
     labelInvalid: 'في الاسم رمز لا يمكن حفظه. اكتبه من جديد.',
   },
   errors: {

@@ -17,6 +17,15 @@ export const counter: Translation<'counter', 'ar'> = {
   menu: 'خيارات أخرى',
   finish: 'إنهاء',
   finishCaption: 'يُنهي هذا العدّ ويحفظه في سجلك.',
+  finishConfirmation: {
+    title: 'إنهاء هذا العدّاد؟',
+    message: 'سيُزال «{{label}}» من عدّاداتك، ويبقى ما عددته في سجلك.',
+    confirm: 'إنهاء وإزالة',
+  },
+  rename: {
+    title: 'تغيير الاسم',
+    hint: 'يبقى عدده وسجله كما هما.',
+  },
   targetSheet: {
     title: 'هدف الدورة',
     label: 'العدد في كل دورة',

@@ -19,8 +19,12 @@ export const history: Translation<'history', 'ar'> = {
     currentStreak: 'المداومة الحالية',
     bestStreak: 'أطول مداومة',
     monthGoalDays: 'أيام بلوغ الهدف هذا الشهر',
-    weekAverage: 'متوسط ٧ أيام',
-    monthAverage: 'متوسط ٣٠ يومًا',
+    average_zero: 'متوسط {{count}} يوم',
+    average_one: 'متوسط يوم واحد',
+    average_two: 'متوسط يومين',
+    average_few: 'متوسط {{count}} أيام',
+    average_many: 'متوسط {{count}} يومًا',
+    average_other: 'متوسط {{count}} يوم',
     mostUsed: 'الأكثر تكرارًا',
   },
   chart: {
@@ -57,7 +61,7 @@ export const history: Translation<'history', 'ar'> = {
     emptyMessage: 'إن كنت عددت بالمسبحة أو بأصابعك فيمكنك إضافة ما عددته.',
     counters: 'الأذكار',
     runs: 'أذكار ما بعد الصلاة والأوراد',
-    entryNumber: 'المرة {{number}}',
+    addedByHand: 'أُضيف يدويًا',
     statuses: {
       completed: 'اكتمل',
       inProgress: 'جارٍ',
@@ -71,6 +75,8 @@ export const history: Translation<'history', 'ar'> = {
     title: 'حذف هذا العدد؟',
     message:
       'سيُحذف «{{title}}» (العدد: {{value}}) من سجل ذلك اليوم ({{date}}). لا يمكن التراجع عن ذلك.',
+    openMessage:
+      'سيُحذف «{{title}}» (العدد: {{value}}) من سجل ذلك اليوم ({{date}}). وسينقص العدّ الجاري أيضًا بمقدار {{value}}. لا يمكن التراجع عن ذلك.',
     confirm: 'حذف {{value}}',
   },
   entry: {

@@ -38,6 +38,7 @@ export const backup = {
     settings: 'Settings',
     otherRecords: 'Counters, routines and goals',
     reminderTimes: 'Reminder times',
+    disabledReminderTimes: 'Reminder times that are off',
     afterPrayerForm: 'After-prayer form',
   },
   recordTypes: {

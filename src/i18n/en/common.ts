@@ -44,6 +44,10 @@ export const common = {
     amountOutOfRange: 'The number must be from 1 to {{maxAmount}}.',
     labelRequired: 'Enter a name of up to {{maxLabelLength}} characters.',
     labelTooLong: 'A name can have at most {{maxLabelLength}} characters.',
+    labelInvisible: 'The name has no visible characters. Type a word.',
+    labelReserved:
+      '“{{name}}” is the counter without a name. Choose another name.',
+    labelDuplicate: 'You already use the name “{{name}}”. Choose another name.',
     labelInvalid:
       'The name contains a character that cannot be saved. Type it again.',
   },

@@ -15,6 +15,16 @@ export const counter = {
   menu: 'More options',
   finish: 'Finish',
   finishCaption: 'Closes this count and keeps it in your history.',
+  finishConfirmation: {
+    title: 'Finish this counter?',
+    message:
+      '“{{label}}” will be removed from your counters. Your history keeps what you counted.',
+    confirm: 'Finish and remove',
+  },
+  rename: {
+    title: 'Rename',
+    hint: 'It keeps its count and its history.',
+  },
   targetSheet: {
     title: 'Target',
     label: 'Taps in a round',

@@ -17,8 +17,8 @@ export const history = {
     currentStreak: 'Current streak',
     bestStreak: 'Best streak',
     monthGoalDays: 'Goal days this month',
-    weekAverage: '7-day average',
-    monthAverage: '30-day average',
+    average_one: '{{count}}-day average',
+    average_other: '{{count}}-day average',
     mostUsed: 'Most used',
   },
   chart: {
@@ -43,7 +43,7 @@ export const history = {
     emptyMessage: 'If you counted on beads or on your fingers, you can add it.',
     counters: 'Dhikr',
     runs: 'After prayer and routines',
-    entryNumber: 'Entry {{number}}',
+    addedByHand: 'Added by hand',
     statuses: {
       completed: 'Completed',
       inProgress: 'In progress',
@@ -57,6 +57,8 @@ export const history = {
     title: 'Delete this entry?',
     message:
       'This removes {{value}} of “{{title}}” from {{date}}. It cannot be undone.',
+    openMessage:
+      'This removes {{value}} of “{{title}}” from {{date}}. Its open count also drops by {{value}}. It cannot be undone.',
     confirm: 'Delete {{value}}',
   },
   entry: {

@@ -40,6 +40,7 @@ export const backup: Translation<'backup', 'tr'> = {
     settings: 'Ayarlar',
     otherRecords: 'Sayaçlar, virdler ve hedefler',
     reminderTimes: 'Hatırlatma saatleri',
+    disabledReminderTimes: 'Kapalı hatırlatma saatleri',
     afterPrayerForm: 'Tesbihat türü',
   },
   recordTypes: {

@@ -47,6 +47,11 @@ export const common: Translation<'common', 'tr'> = {
     amountOutOfRange: 'Sayı 1 ile {{maxAmount}} arasında olmalı.',
     labelRequired: 'En fazla {{maxLabelLength}} karakterlik bir ad girin.',
     labelTooLong: 'Ad en fazla {{maxLabelLength}} karakter olabilir.',
+    labelInvisible: 'Adda görünür bir karakter yok. Bir kelime yazın.',
+    labelReserved:
+      '“{{name}}” adsız sayaç için kullanılıyor. Başka bir ad seçin.',
+    labelDuplicate:
+      '“{{name}}” adını zaten kullanıyorsunuz. Başka bir ad seçin.',
     labelInvalid: 'Adda kaydedilemeyen bir karakter var. Yeniden yazın.',
   },
   errors: {

@@ -17,6 +17,16 @@ export const counter: Translation<'counter', 'tr'> = {
   menu: 'Diğer seçenekler',
   finish: 'Bitir',
   finishCaption: 'Sayımı bitirir ve geçmişinizde saklar.',
+  finishConfirmation: {
+    title: 'Sayaç bitirilsin mi?',
+    message:
+      '“{{label}}” sayaçlarınızdan kaldırılacak. Çektiğiniz zikirler geçmişinizde kalır.',
+    confirm: 'Bitir ve kaldır',
+  },
+  rename: {
+    title: 'Adını değiştir',
+    hint: 'Sayısı ve geçmişi korunur.',
+  },
   targetSheet: {
     title: 'Tur hedefi',
     label: 'Bir turdaki sayı',

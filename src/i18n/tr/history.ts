@@ -20,8 +20,8 @@ export const history: Translation<'history', 'tr'> = {
     currentStreak: 'Güncel seri',
     bestStreak: 'En uzun seri',
     monthGoalDays: 'Bu ay hedefe ulaşılan gün',
-    weekAverage: '7 günlük ortalama',
-    monthAverage: '30 günlük ortalama',
+    average_one: '{{count}} günlük ortalama',
+    average_other: '{{count}} günlük ortalama',
     mostUsed: 'En çok çekilen',
   },
   chart: {
@@ -46,7 +46,7 @@ export const history: Translation<'history', 'tr'> = {
     emptyMessage: 'Tesbihle veya parmaklarınızla saydıysanız ekleyebilirsiniz.',
     counters: 'Zikirler',
     runs: 'Tesbihat ve virdler',
-    entryNumber: '{{number}}. kayıt',
+    addedByHand: 'Elle eklendi',
     statuses: {
       completed: 'Tamamlandı',
       inProgress: 'Devam ediyor',
@@ -60,6 +60,8 @@ export const history: Translation<'history', 'tr'> = {
     title: 'Bu kayıt silinsin mi?',
     message:
       '{{date}} gününe ait “{{title}}” kaydındaki {{value}} zikir silinecek. Bu işlem geri alınamaz.',
+    openMessage:
+      '{{date}} gününe ait “{{title}}” kaydındaki {{value}} zikir silinecek. Devam eden sayım da {{value}} azalır. Bu işlem geri alınamaz.',
     confirm: '{{value}} zikri sil',
   },
   entry: {

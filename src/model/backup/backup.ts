@@ -10,6 +10,7 @@ export const preferencesSchema = z.object({
   arabicTextSize: shape.arabicTextSize.unwrap(),
   afterPrayerRoutineId: shape.afterPrayerRoutineId.unwrap(),
   hapticsOn: shape.hapticsOn.unwrap(),
+  disabledReminderTimes: shape.disabledReminderTimes.unwrap().default([]),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -24,18 +25,27 @@ export interface Backup {
 
 /**
  * Returns the entries of `preferences` that an import applies. They have no
- * `updatedAt`, so they replace only the defaults in `deviceSettings`.
+ * `updatedAt`, so they replace only the defaults in `deviceSettings`. A reminder
+ * time that is off on either side stays off.
  */
 export function selectPreferenceChanges(
   preferences: Preferences,
   deviceSettings: DeviceSettings,
 ): Partial<Preferences> {
   const defaults = deviceSettingsSchema.parse({});
-  return Object.fromEntries(
+  const changes = Object.fromEntries(
     preferencesSchema
+      .omit({disabledReminderTimes: true})
       .keyof()
       .options.filter(name => deviceSettings[name] === defaults[name])
       .filter(name => preferences[name] !== defaults[name])
       .map(name => [name, preferences[name]]),
   );
+  const deviceTimes = deviceSettings.disabledReminderTimes;
+  const addedTimes = preferences.disabledReminderTimes.filter(
+    time => !deviceTimes.includes(time),
+  );
+  return addedTimes.length > 0
+    ? {...changes, disabledReminderTimes: [...deviceTimes, ...addedTimes]}
+    : changes;
 }

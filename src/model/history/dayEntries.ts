@@ -3,11 +3,16 @@ import type {CounterKey} from '../counter/counter';
 import type {DailyTotal} from '../goal/progress';
 import type {SequenceRun} from '../sync/records';
 
+type SessionState = 'open' | 'closed' | 'manual';
+
 /** Every device's taps on one step of a session or run, on one date. */
 export interface StepTotal extends CounterKey {
   parentId: string;
   stepIndex: number;
   count: number;
+  lastTapAt: number;
+  /** Null in a run, and when the session has not synced yet. */
+  sessionState: SessionState | null;
 }
 
 export interface DayRun extends SequenceRun {
@@ -25,6 +30,11 @@ export interface DayRecords extends DailyTotal {
 export interface DayEntry {
   parentId: string;
   count: number;
+  lastTapAt: number;
+}
+
+export interface SessionEntry extends DayEntry {
+  sessionState: SessionState | null;
 }
 
 export interface RunEntry extends DayEntry {
@@ -36,7 +46,7 @@ export interface RunEntry extends DayEntry {
 /** The sessions of one dhikr or label. */
 export interface CounterGroup extends CounterKey {
   count: number;
-  entries: DayEntry[];
+  entries: SessionEntry[];
 }
 
 export interface DayEntries {
@@ -65,13 +75,14 @@ export function deriveDayEntries({stepTotals, runs}: DayRecords): DayEntries {
         dhikrId: steps[0].dhikrId,
         label: steps[0].label,
         count: sumCounts(steps),
-        entries: steps.map(({parentId, count}) => ({parentId, count})),
+        entries: steps,
       }))
       .sort((a, b) => b.count - a.count),
     runEntries: groupBy(runSteps, step => step.parentId).map(steps => ({
       parentId: steps[0].parentId,
       run: runs.find(run => run.id === steps[0].parentId),
       count: sumCounts(steps),
+      lastTapAt: Math.max(...steps.map(step => step.lastTapAt)),
       steps: steps.sort((a, b) => a.stepIndex - b.stepIndex),
     })),
   };

@@ -1,5 +1,6 @@
 import {sumBy} from '../../utils/arrays';
 import type {LocalDate} from '../../utils/dates';
+import type {CounterKey} from '../counter/counter';
 import {isGoalMet, type DailyTotal} from '../goal/progress';
 
 export const RECENT_DAY_COUNT = 30;
@@ -11,8 +12,7 @@ export interface HistoryOverview {
   recentDays: DailyTotal[];
   bestStreak: number;
   monthGoalDayCount: number;
-  /** Null when only general counters were used. */
-  mostUsedDhikrId: string | null;
+  mostUsedKey: CounterKey;
 }
 
 /** A row of the list of days. */
@@ -39,9 +39,13 @@ export function getHeatLevel(day: DailyTotal | undefined): HeatLevel {
 export function getDailyAverage(
   {recentDays, firstDate}: HistoryOverview,
   dayCount: number,
-): number {
+): {average: number; coveredDayCount: number} {
   const days = recentDays.slice(-dayCount).filter(day => day.date >= firstDate);
-  return Math.round(sumBy(days, day => day.total) / Math.max(1, days.length));
+  const coveredDayCount = Math.max(1, days.length);
+  return {
+    average: Math.round(sumBy(days, day => day.total) / coveredDayCount),
+    coveredDayCount,
+  };
 }
 
 /** Returns the length of the longest series of consecutive `dayNumbers`. */

@@ -34,6 +34,8 @@ export const deviceSettingsSchema = z.object({
   todayLayout: z
     .object({order: z.array(z.string()), hiddenKeys: z.array(z.string())})
     .catch({order: [], hiddenKeys: ['waking']}),
+  /** A session of the chosen general counter; unlike a label, it survives a rename. */
+  chosenSessionId: z.string().optional().catch(undefined),
   isGoalCardDismissed: z.boolean().catch(false),
   isReminderOfferDismissed: z.boolean().catch(false),
 });

@@ -8,9 +8,10 @@ import {
   type CountingRecords,
 } from '../../model/counter/countingChanges';
 import {getRecordKey, type Tally} from '../../model/sync/records';
-import type {Database} from '../../platform/database';
+import type {Database, SqlStatement} from '../../platform/database';
 import {LATEST_TALLY_ORDER_SQL} from './countingStatements';
 import {loadLiveRecords} from './recordRepository';
+import {buildLocalWriteAssignments} from './recordStatements';
 import {listDataColumns} from './recordTables';
 
 const OPEN_SESSIONS_SQL = `status = 'open' AND dhikr_id IS ? AND label IS ?`;
@@ -79,4 +80,30 @@ export function loadGeneralCounters(
           WHERE parent_id = counter_sessions.id),
         started_at)) DESC`,
   );
+}
+
+export async function loadSessionKey(
+  database: Database,
+  sessionId: string | undefined,
+): Promise<CounterKey | undefined> {
+  const [key] = await database.query<CounterKey>(
+    `SELECT dhikr_id AS dhikrId, label FROM counter_sessions
+      WHERE id = ? AND deleted = 0`,
+    [sessionId ?? null],
+  );
+  return key;
+}
+
+export function buildCounterRename(
+  label: string,
+  newLabel: string,
+  now: number,
+): SqlStatement {
+  return {
+    sql: `UPDATE counter_sessions SET label = ?, ${buildLocalWriteAssignments(
+      '?',
+    )}
+      WHERE label = ?`,
+    params: [newLabel, now, label],
+  };
 }

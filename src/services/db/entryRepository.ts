@@ -16,7 +16,9 @@ export async function loadDayRecords(
   const [day] = await loadConsecutiveDays(database, date, date);
   const stepTotals = await database.query<StepTotal>(
     `SELECT parent_id AS parentId, step_index AS stepIndex,
-        tally.dhikr_id AS dhikrId, label, SUM(count) AS count
+        tally.dhikr_id AS dhikrId, label, SUM(count) AS count,
+        MAX(last_tap_at) AS lastTapAt,
+        CASE WHEN is_manual THEN 'manual' ELSE status END AS sessionState
       FROM tallies tally
       LEFT JOIN counter_sessions session ON session.id = parent_id
       WHERE date = ? AND tally.count > 0

@@ -14,7 +14,8 @@ import {loadGoalHistory} from './goalRepository';
 import {buildLocalWrite} from './recordStatements';
 
 const START_DATE = '2026-12-10';
-const DHIKR_IDS = ['alhamdulillah', 'astaghfirullah', 'subhanallah'];
+/** Null is the unnamed general counter. */
+const COUNTER_IDS = ['alhamdulillah', 'astaghfirullah', 'subhanallah', null];
 
 const actionArbitrary = fc.oneof(
   {
@@ -22,7 +23,7 @@ const actionArbitrary = fc.oneof(
     arbitrary: fc.record({
       kind: fc.constant('add' as const),
       dayAge: fc.constantFrom(0, 0, 0, 0, 1, 2, 9),
-      dhikrId: fc.constantFrom(null, ...DHIKR_IDS),
+      dhikrId: fc.constantFrom(...COUNTER_IDS),
       count: fc.constantFrom(1, 49, 50, 100, 200),
     }),
   },
@@ -122,7 +123,7 @@ async function replayActions(actions: Action[]) {
     total: getTotal(date),
     goal: findStoredGoal(date) ?? 100,
   }));
-  const dhikrTotals = DHIKR_IDS.map(id =>
+  const dhikrTotals = COUNTER_IDS.map(id =>
     sumEntries(entry => entry.dhikrId === id),
   );
   return {database, today, days, dhikrTotals};
@@ -195,7 +196,7 @@ describe('History, against a naive recount of random histories', () => {
       const sum = averagedDays.reduce((total, day) => total + day.total, 0);
       const overview = await loadHistoryOverview(database, today);
 
-      expect(overview && getDailyAverage(overview, dayCount)).toBe(
+      expect(overview && getDailyAverage(overview, dayCount).average).toBe(
         firstIndex < 0 ? null : Math.round(sum / averagedDays.length),
       );
     }),
@@ -206,9 +207,9 @@ describe('History, against a naive recount of random histories', () => {
       const greatestTotal = Math.max(...dhikrTotals);
       const overview = await loadHistoryOverview(database, today);
 
-      expect(overview?.mostUsedDhikrId ?? null).toBe(
+      expect(overview?.mostUsedKey.dhikrId ?? null).toBe(
         greatestTotal > 0
-          ? DHIKR_IDS[dhikrTotals.indexOf(greatestTotal)]
+          ? COUNTER_IDS[dhikrTotals.indexOf(greatestTotal)]
           : null,
       );
     }));

@@ -1,3 +1,4 @@
+import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter/counter';
 import {
   getLongestStreak,
   RECENT_DAY_COUNT,
@@ -30,18 +31,33 @@ async function loadBestStreak(
   return getLongestStreak(dayNumbers?.split(',').map(Number) ?? []);
 }
 
+/** The unnamed counter has the part of the general total ('') that has no label. */
+async function loadMostUsedKey(database: Database): Promise<CounterKey> {
+  const [key] = await database.query<CounterKey>(
+    `WITH named AS (SELECT label, SUM(total) AS total FROM counter_sessions
+        CROSS JOIN parent_totals ON parent_id = id
+        WHERE label IS NOT NULL GROUP BY label)
+      SELECT dhikrId, label FROM (
+        SELECT NULLIF(dhikr_id, '') AS dhikrId, NULL AS label,
+          total - (dhikr_id = '') * (SELECT TOTAL(total) FROM named) AS total
+          FROM dhikr_totals
+        UNION ALL SELECT NULL, label, total FROM named)
+      WHERE total > 0
+      ORDER BY total DESC, dhikrId IS NULL, dhikrId, label LIMIT 1`,
+  );
+  return key ?? FREE_DHIKR_KEY;
+}
+
 /** Reads the caches, not the tallies. Returns null before the first count. */
 export async function loadHistoryOverview(
   database: Database,
   today: LocalDate,
 ): Promise<HistoryOverview | null> {
   const [insights] = await database.query<
-    Omit<HistoryOverview, 'recentDays' | 'bestStreak'>
+    Omit<HistoryOverview, 'recentDays' | 'bestStreak' | 'mostUsedKey'>
   >(
     `SELECT date AS firstDate,
-        (SELECT COUNT(*) FROM ${GOAL_DAYS_SQL} AND date >= ?2) AS monthGoalDayCount,
-        (SELECT dhikr_id FROM dhikr_totals WHERE dhikr_id != '' AND total > 0
-          ORDER BY total DESC, dhikr_id LIMIT 1) AS mostUsedDhikrId
+        (SELECT COUNT(*) FROM ${GOAL_DAYS_SQL} AND date >= ?2) AS monthGoalDayCount
       FROM daily_totals WHERE total > 0 ORDER BY date LIMIT 1`,
     [today, getMonthStart(today)],
   );
@@ -53,6 +69,7 @@ export async function loadHistoryOverview(
   return {
     ...insights,
     recentDays,
+    mostUsedKey: await loadMostUsedKey(database),
     bestStreak: await loadBestStreak(database, today),
   };
 }

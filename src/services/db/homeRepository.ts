@@ -22,6 +22,14 @@ export async function loadHomeData(
   now: number,
 ): Promise<HomeData> {
   const key = await loadLatestTap(database, {now, includesUndoneTaps: false});
+  const counter =
+    key &&
+    deriveCounter(
+      key,
+      await loadCounterRecords(database, key, deviceId),
+      deviceId,
+    );
+  const isFinishedLabel = counter?.label && !counter.activeSession;
   return {
     previousDays: await loadDailyTotals(
       database,
@@ -29,12 +37,6 @@ export async function loadHomeData(
       addDays(today, -1),
     ),
     runRecords: await loadCurrentRunRecords(database, deviceId, today),
-    lastUsedCounter:
-      key &&
-      deriveCounter(
-        key,
-        await loadCounterRecords(database, key, deviceId),
-        deviceId,
-      ),
+    lastUsedCounter: isFinishedLabel ? undefined : counter,
   };
 }

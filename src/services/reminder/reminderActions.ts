@@ -42,13 +42,16 @@ export function setReminderTimeEnabled(
   });
 }
 
-/** `edit` must have passed `findTimeEditError`. The saved time is enabled. */
+/** `edit` must have passed `findTimeEditError`. Only a new time is enabled. */
 export async function saveReminderTime(
   services: CoreServices,
   edit: ReminderTimeEdit,
 ): Promise<void> {
-  await setReminderTimeEnabled(services, {time: edit.time, isEnabled: true});
   const {originalTime, time} = edit;
+  const {disabledReminderTimes} = services.settingsStore.getState().device;
+  const isEnabled =
+    originalTime === null || !disabledReminderTimes.includes(originalTime);
+  await setReminderTimeEnabled(services, {time, isEnabled});
   const now = services.dependencies.clock.now();
   await services.saveEdit(['reminderTime'], () => [
     ...(originalTime ? [buildReminderTimeWrite(originalTime, false, now)] : []),

@@ -184,6 +184,8 @@ export const FINAL_TALLIES: string[] = [
   ),
   `CREATE INDEX open_sessions ON counter_sessions (dhikr_id)
     WHERE status = 'open'`,
+  `CREATE INDEX named_sessions ON counter_sessions (label)
+    WHERE label IS NOT NULL`,
   `CREATE INDEX unfinished_runs ON sequence_runs (device_id)
     WHERE status = 'inProgress'`,
   `CREATE INDEX tallies_by_parent ON tallies
