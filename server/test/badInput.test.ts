@@ -52,6 +52,8 @@ const INVALID_RECORDS = {
     ['a colon in a deviceId', buildTally({deviceId: 'a:b'})],
     ['a goal of 100,001', buildSetting('dailyGoal', 100_001)],
     ['an unknown language', buildSetting('language', 'fr')],
+    ['a day start after noon', buildSetting('dayStartHour', 13)],
+    ['a Hijri adjustment of 3 days', buildSetting('hijriAdjustment', 3)],
     ['a time of 24:00', buildSetting('reminderTimes', ['24:00'])],
     ['a repeated time', buildSetting('reminderTimes', ['08:00', '08:00'])],
     ['six times', buildSetting('reminderTimes', SIX_TIMES)],

@@ -170,7 +170,13 @@ const VISITS: [string, () => Promise<LaunchedApp>, Step[]][] = [
   [
     'HomeScreen',
     launchWithRecords,
-    [pressTestId('tab-home'), 'Choose my own number'],
+    [
+      pressTestId('tab-home'),
+      'Edit',
+      'Close',
+      'Dismiss',
+      'Choose my own number',
+    ],
   ],
   ['RecoveryScreen', launchWithUnreadableDatabase, []],
   [

@@ -1,11 +1,14 @@
+import {saveSetting} from '../../src/services/settings/settingsActions';
 import {exportFile, importFile, openBackup} from '../backupFlows';
 import {createDevice} from '../createDevice';
+import {saveCount} from '../historyFlows';
 import {launchApp, type LaunchedApp} from '../launchApp';
 import {
   addReminderTime,
   openTimesSheet,
   pressReminderSwitch,
 } from '../reminderFlows';
+import {createSyncFixture} from '../sync/support/syncClient';
 import {countOnGeneralCounter} from '../userFlows';
 
 async function setDayStart(app: LaunchedApp, hourTitle: string) {
@@ -78,6 +81,30 @@ describe('My day starts at', () => {
     ).toEqual(
       ['2027-01-11T20:00+03:00', '2027-01-12T02:00+03:00'].map(Date.parse),
     );
+  });
+
+  it('dates a manual entry for today to the counting date', async () => {
+    const app = await launchAfterMidnight();
+    await countOnGeneralCounter(app, 1);
+    await app.pressTestId('tab-history');
+
+    await app.press('Add a count');
+    await saveCount(app, '40');
+
+    expect(getDailyTotals(app)).toEqual({'2027-01-10': 41});
+  });
+
+  it('dates the taps of another device after a sync', async () => {
+    const {addSignedInClient, clock} = createSyncFixture();
+    const phone = await addSignedInClient();
+    const tablet = await addSignedInClient();
+    clock.setTime('2027-01-11T01:00+03:00');
+
+    await saveSetting(phone, 'dayStartHour', 4);
+    await phone.sync();
+    await tablet.sync();
+
+    expect(tablet.progressStore.getState().progress.date).toBe('2027-01-10');
   });
 
   it('reaches the widgets', async () => {

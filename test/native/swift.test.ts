@@ -8,6 +8,7 @@ registerDynamicLanguage({swift});
 const JSON_TYPES: Record<string, string> = {
   String: 'string',
   Int: 'number',
+  'Int?': 'number',
   Double: 'number',
   Bool: 'boolean',
   '[WidgetEntry]': 'WidgetEntry[]',

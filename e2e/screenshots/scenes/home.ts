@@ -6,6 +6,12 @@ function waitForPlan(page: Page, t: Translate): Promise<void> {
   return page.getByText(t('home.list.edit'), {exact: true}).waitFor();
 }
 
+async function dismissPrompt(page: Page, t: Translate): Promise<void> {
+  await page.getByRole('button', {name: t('common.dismiss')}).press('Enter');
+  await page.getByRole('heading').first().scrollIntoViewIfNeeded();
+  await waitForPlan(page, t);
+}
+
 // Friday 15 January 2027; in the zone UTC, Maghrib is at about 18:10.
 const PERIOD_TIMES = {
   morning: '07:20',
@@ -21,7 +27,7 @@ export const scenes: Scene[] = [
     name: `home-${period}`,
     sample: true,
     time: `2027-01-15T${time}:00Z`,
-    run: waitForPlan,
+    run: dismissPrompt,
   })),
   {
     name: 'home-today',

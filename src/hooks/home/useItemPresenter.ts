@@ -1,7 +1,7 @@
+import type {MaterialDesignIconsIconName as IconName} from '@react-native-vector-icons/material-design-icons/static';
 import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import type {IconName} from '../../components/common/Icon';
 import {getRunTitle} from '../../i18n/titles';
 import type {RoutineItem, TodayItem} from '../../model/home/dayPlan';
 import {isAfterPrayerRoutine} from '../../model/routine/routines';

@@ -31,10 +31,10 @@ export const home: Translation<'home', 'ar'> = {
     custom: 'اختيار عدد آخر',
   },
   seasons: {
-    friday: 'الجمعة · أكثِر من الصلاة على النبي',
-    ramadan: 'رمضان · دعاء الإفطار',
-    lastTenNights: 'العشر الأواخر · دعاء ليلة القدر',
-    dhulHijjah: 'عشر ذي الحجة · دعاء يوم عرفة',
+    friday: 'الجمعة: أكثِر من الصلاة على النبي',
+    ramadan: 'رمضان: دعاء الإفطار',
+    lastTenNights: 'العشر الأواخر: دعاء ليلة القدر',
+    dhulHijjah: 'عشر ذي الحجة: دعاء يوم عرفة',
   },
   list: {
     edit: 'تعديل',
@@ -56,6 +56,6 @@ export const home: Translation<'home', 'ar'> = {
     stepCount_few: '{{count}} أذكار',
     stepCount_many: '{{count}} ذِكرًا',
     stepCount_other: '{{count}} ذِكر',
-    resume: 'متابعة · الخطوة {{step}} من {{total}}',
+    resume: 'المتابعة من الخطوة {{step}} من {{total}}',
   },
 };
