@@ -82,6 +82,23 @@ describe.each([
     expect((await user.pull()).records).toEqual(records);
   });
 
+  it("keeps the day's start and the Hijri adjustment", async () => {
+    const user = await signIn();
+    const envelope = {
+      type: 'setting',
+      updatedAt: 1000,
+      deleted: false,
+    } as const;
+    const records: SyncedRecord[] = [
+      {...envelope, id: 'dayStartHour', data: {value: 12}},
+      {...envelope, id: 'hijriAdjustment', data: {value: -2}},
+    ];
+
+    await user.push(records);
+
+    expect((await user.pull()).records).toEqual(records);
+  });
+
   it('returns only what changed since the cursor', async () => {
     const user = await signIn();
     await user.push([createTally('a', 5), createTally('b', 3)]);

@@ -9,6 +9,7 @@ import Svg, {
   RadialGradient,
   Stop,
 } from 'react-native-svg';
+import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useSky} from '../../hooks/home/useSky';
 import {GLOW_OPACITY, type SkyPhase} from '../../theme/sky';
@@ -24,13 +25,15 @@ const LIGHT_CENTERS: Record<SkyPhase, {cx: number; cy: number}> = {
   evening: {cx: 186, cy: 72},
   night: {cx: 262, cy: 18},
 };
+/** Enlarged text runs across the sky, and would lose its contrast on the sun. */
+const CORNER_CENTER = {cx: 282, cy: 16};
 
 const STARS = [
   {cx: 140, cy: 10, r: 0.9},
   {cx: 186, cy: 44, r: 1.3},
   {cx: 200, cy: 9, r: 0.9},
   {cx: 228, cy: 22, r: 1.2},
-  {cx: 290, cy: 30, r: 1.3},
+  {cx: 292, cy: 38, r: 1.3},
 ];
 
 const MOON_PATH = 'M2-11a11 11 0 1 0 10 15A9.5 9.5 0 0 1 2-11z';
@@ -45,7 +48,8 @@ const MOSQUE_PATH = [
 const HeaderArtwork: React.FC = () => {
   const {colors, direction} = useTheme();
   const {phase, top, light} = useSky();
-  const {cx, cy} = LIGHT_CENTERS[phase];
+  const {useFontScale} = useDisplay();
+  const {cx, cy} = useFontScale() > 1 ? CORNER_CENTER : LIGHT_CENTERS[phase];
   // On a narrow phone it shrinks to stay clear of the greeting.
   const scale = useWindowDimensions().width < 360 ? 0.7 : 1;
   return (

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {useIslamicDay} from '../../hooks/home/useIslamicDay';
 import {useSky} from '../../hooks/home/useSky';
 import {useSettings} from '../../hooks/settings/useSettings';
@@ -55,6 +56,7 @@ const HomeHeader: React.FC<React.PropsWithChildren> = ({children}) => {
   const {language, locale} = useTheme();
   const hijriAdjustment = useSettings(state => state.hijriAdjustment);
   const {top} = useSky();
+  const isLargeText = useLargeText();
   const islamicDay = useIslamicDay();
   const {date, isNight} = islamicDay;
   const hijriDate = formatHijriDate(date, locale, hijriAdjustment);
@@ -69,7 +71,7 @@ const HomeHeader: React.FC<React.PropsWithChildren> = ({children}) => {
             variant="caption"
             color="onHeader"
             isCompact
-            style={styles.date}>
+            style={isLargeText ? styles.largeDate : styles.date}>
             {isNight
               ? t('home.nightOf', {date: hijriDate})
               : joinPhrases(
@@ -108,6 +110,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm + HILL_HEIGHT,
   },
   date: {marginEnd: 60},
+  largeDate: {marginEnd: spacing.lg},
   ground: {
     marginTop: -HILL_HEIGHT,
     paddingTop: spacing.lg,

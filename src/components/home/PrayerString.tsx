@@ -80,7 +80,9 @@ const PrayerString: React.FC<PrayerStringProps> = ({
         const status = isCompleted ? 'completed' : openStatus;
         const name = t(`common.prayers.${prayer}`);
         return (
-          <View key={prayer} style={styles.cell}>
+          <View
+            key={prayer}
+            style={isCurved ? styles.equalCell : styles.fittedCell}>
             {isCurved && index < PRAYERS.length - 1 && (
               <Spacers index={index} isLit={isCompleted} />
             )}
@@ -120,7 +122,8 @@ const PrayerString: React.FC<PrayerStringProps> = ({
 
 const styles = StyleSheet.create({
   string: {flexDirection: 'row', gap: 0, paddingHorizontal: spacing.xs},
-  cell: {flex: 1},
+  equalCell: {flex: 1},
+  fittedCell: {flexGrow: 1, flexShrink: 1},
   prayer: {alignItems: 'center'},
   halo: {padding: HALO_WIDTH, borderRadius: radius.full},
   spacers: {
