@@ -9,6 +9,7 @@ import {
   type GoalChange,
   type GoalHistory,
 } from './goalHistory';
+import {isGoalMet} from './progress';
 
 /** `incoming` is the account's history at a first sign-in, or a backup's. */
 export type JoinSide = 'device' | 'incoming';
@@ -51,40 +52,44 @@ export function findGoalConflict(
 
 /**
  * Returns the changes to write after the merge of both sides' changes. A day
- * keeps the goal of the side that met it, else of the side that counted more.
- * Today and days without counts follow `pickedSide`, by default the side with
- * the later choice.
+ * that one side met, and that the merged goal would undo, keeps that side's
+ * goal. From today on, the goal is that of the side with the later choice, or of
+ * `pickedSide` in a conflict.
  */
 export function planGoalJoin(
-  {device, incoming}: JoinedHistories,
+  histories: JoinedHistories,
   {
     today,
     now,
-    pickedSide,
+    pickedSide = 'incoming',
   }: {today: LocalDate; now: number; pickedSide?: JoinSide},
 ): GoalChange[] {
+  const {device, incoming} = histories;
   const dates = listBoundaryDates([device, incoming], today);
-  const isDeviceCurrent = pickedSide
-    ? pickedSide === 'device'
-    : holdsLatestChoice(device, incoming);
-  const [current, other] = (
-    isDeviceCurrent ? [device, incoming] : [incoming, device]
-  ).map(({changes, totals}) => {
-    const getGoal = resolveGoals(changes, dates);
-    const getTotal = (date: LocalDate): number => totals.get(date) ?? 0;
-    const isMet = (date: LocalDate): boolean => getTotal(date) >= getGoal(date);
-    return {getGoal, getTotal, isMet};
-  });
-  const isOtherSideKept = (date: LocalDate): boolean =>
-    current.isMet(date) === other.isMet(date)
-      ? other.getTotal(date) > current.getTotal(date)
-      : other.isMet(date);
+  const laterSide = holdsLatestChoice(device, incoming) ? device : incoming;
+  const currentSide = findGoalConflict(histories, today)
+    ? histories[pickedSide]
+    : laterSide;
+  const mergedChanges = filterLiveRecords(
+    [...mapLatestVersions([...device.changes, ...incoming.changes]).values()],
+    'dayGoal',
+  );
+  const getCurrentGoal = resolveGoals(currentSide.changes, dates);
+  const getMergedGoal = resolveGoals(mergedChanges, dates);
+  const sides = [device, incoming].map(({changes, totals}) => ({
+    totals,
+    getGoal: resolveGoals(changes, dates),
+  }));
 
-  const merged = mapLatestVersions([...device.changes, ...incoming.changes]);
-  return planGoalChanges(filterLiveRecords([...merged.values()], 'dayGoal'), {
-    dates,
-    now,
-    getRequiredGoal: date =>
-      (date !== today && isOtherSideKept(date) ? other : current).getGoal(date),
-  });
+  function getRequiredGoal(date: LocalDate): number {
+    const goal = date >= today ? getCurrentGoal(date) : getMergedGoal(date);
+    const undoneDay = sides
+      .map(({totals, getGoal}) => ({
+        total: totals.get(date) ?? 0,
+        goal: getGoal(date),
+      }))
+      .find(day => isGoalMet(day) && day.total < goal);
+    return date !== today && undoneDay ? undoneDay.goal : goal;
+  }
+  return planGoalChanges(mergedChanges, {dates, now, getRequiredGoal});
 }

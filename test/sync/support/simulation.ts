@@ -1,8 +1,11 @@
+import type {GoalHistory} from '../../../src/model/goal/goalHistory';
+import {findGoalConflict} from '../../../src/model/goal/goalJoin';
 import {
   filterLiveRecords,
   type SyncedRecord,
 } from '../../../src/model/sync/records';
 import {loadDailyTotals} from '../../../src/services/db/dailyTotalRepository';
+import {loadGoalHistory} from '../../../src/services/db/goalRepository';
 import {deleteEntry} from '../../../src/services/history/entryActions';
 import {HOUR_MS, MINUTE_MS} from '../../../src/utils/dates';
 import {flushPromises} from '../../flushPromises';
@@ -62,7 +65,7 @@ export async function createSimulation() {
     clients.push(await fixture.addSignedInClient(createShiftedClock(offsetMs)));
   }
   const {taps, listTaps, recordCounting} = createTapLedger();
-  const backups: {text: string; taps: Tap[]}[] = [];
+  const backups: {text: string; taps: Tap[]; goals: GoalHistory}[] = [];
   const metDays: MetDay[] = [];
   const chosenGoals: {date: string; goal: number; updatedAt: number}[] = [];
   const listShownTaps = async (client: SyncClient) =>
@@ -100,9 +103,12 @@ export async function createSimulation() {
       const entry = tallies.filter(
         ({data}) => data.parentId === parentId && data.date === date,
       );
-      for (const tap of listTaps(entry)) {
-        tap.removals.add('entryDeletion');
-        tap.isDeleted = true;
+      for (const tally of entry) {
+        for (const tap of listTaps([tally])) {
+          tap.removals.add('entryDeletion');
+          // Another device's restoration is a tally that this one has not seen.
+          tap.isDeleted ||= tally.data.restoreIndex >= tap.restoreIndex;
+        }
       }
       await deleteEntry(client, {parentId, date});
     },
@@ -127,6 +133,7 @@ export async function createSimulation() {
       backups.push({
         text: await exportText(client),
         taps: await listShownTaps(client),
+        goals: await loadGoalHistory(client.device.database),
       }),
     importBackup: async (client, amount) => {
       const backup = backups[amount % backups.length];
@@ -134,8 +141,29 @@ export async function createSimulation() {
         return;
       }
       const shouldRestoreEntries = amount > 3;
-      await importText(client, backup.text, {shouldRestoreEntries});
+      await client.sync();
+      const date = client.readToday();
+      const device = await loadGoalHistory(client.device.database);
+      const conflict = findGoalConflict({device, incoming: backup.goals}, date);
+      if (conflict) {
+        chosenGoals.push({date, goal: conflict.device, updatedAt: Infinity});
+      }
+      await importText(client, backup.text, {
+        shouldRestoreEntries,
+        pickedSide: 'device',
+      });
       const shownTaps = await listShownTaps(client);
+      for (const tally of filterLiveRecords(
+        await client.listRecords(),
+        'tally',
+      )) {
+        for (const tap of listTaps([tally])) {
+          tap.restoreIndex = Math.max(
+            tap.restoreIndex,
+            tally.data.restoreIndex,
+          );
+        }
+      }
       for (const tap of backup.taps) {
         tap.isDeleted &&=
           !shouldRestoreEntries && !tap.removals.has('deleteAll');

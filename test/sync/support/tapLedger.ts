@@ -12,6 +12,8 @@ export interface Tap {
   date: string;
   /** Why it may be absent at the end. */
   removals: Set<'undo' | 'entryDeletion' | 'deleteAll'>;
+  /** Of the latest tally that restored it. */
+  restoreIndex: number;
   /** True while it must be absent at the end. */
   isDeleted: boolean;
 }
@@ -38,7 +40,13 @@ export function createTapLedger() {
       const earlierTaps = listTaps(before.filter(({id}) => id === tally.id));
       const newTaps = Array.from(
         {length: count - earlierTaps.length},
-        (): Tap => ({deviceId, date, removals: new Set(), isDeleted: false}),
+        (): Tap => ({
+          deviceId,
+          date,
+          removals: new Set(),
+          restoreIndex: 0,
+          isDeleted: false,
+        }),
       );
       taps.push(...newTaps);
       tapsByVersion.set(
