@@ -14,11 +14,15 @@ import {useAppStartup} from './src/hooks/common/useAppStartup';
 import {useSettings} from './src/hooks/settings/useSettings';
 import {createI18n} from './src/i18n/createI18n';
 import {selectLanguage} from './src/model/settings/language';
+import type {RestoreRouteName} from './src/navigation/routes';
 import RootNavigator from './src/navigation/RootNavigator';
 import type {AppDependencies} from './src/platform/dependencies';
 import RecoveryScreen from './src/screens/RecoveryScreen';
+import RestoreScreen from './src/screens/RestoreScreen';
 
-const StartedApp: React.FC = () => {
+const StartedApp: React.FC<{isDatabaseReplaced: boolean}> = ({
+  isDatabaseReplaced,
+}) => {
   const services = useServices();
   const {i18n, dependencies} = services;
   const [queryClient] = useState(() => createQueryClient(services));
@@ -26,9 +30,16 @@ const StartedApp: React.FC = () => {
   const region = useSettings(state => state.region);
   const appearance = useSettings(state => state.device.appearance);
   const [hasRenderFailed, setHasRenderFailed] = useState(false);
+  const [isRestoreOffered, setIsRestoreOffered] = useState(isDatabaseReplaced);
+  const [restoreRouteName, setRestoreRouteName] = useState<RestoreRouteName>();
+  const handleRestoreChoice = (routeName?: RestoreRouteName): void => {
+    setRestoreRouteName(routeName);
+    setIsRestoreOffered(false);
+  };
   const handleRenderError = (error: unknown): void => {
     dependencies.reportError(error);
     setHasRenderFailed(true);
+    setRestoreRouteName(undefined);
   };
   return (
     <AppFrame
@@ -42,7 +53,14 @@ const StartedApp: React.FC = () => {
           <RecoveryScreen failure="render" onRecover={recover} />
         )}>
         <QueryClientProvider client={queryClient}>
-          <RootNavigator shouldOpenInitialUrl={!hasRenderFailed} />
+          {isRestoreOffered ? (
+            <RestoreScreen onChoose={handleRestoreChoice} />
+          ) : (
+            <RootNavigator
+              shouldOpenInitialUrl={!hasRenderFailed && !isDatabaseReplaced}
+              restoreRouteName={restoreRouteName}
+            />
+          )}
         </QueryClientProvider>
       </ErrorBoundary>
       <SaveFailureBanner />
@@ -60,7 +78,8 @@ const App: React.FC<AppProps> = ({
   dependencies,
   initialMetrics = initialWindowMetrics,
 }) => {
-  const {services, hasFailed, retry} = useAppStartup(dependencies);
+  const {services, failure, isDatabaseReplaced, retry, replaceDatabase} =
+    useAppStartup(dependencies);
   // The user's own language is in the database, which may fail to open.
   const deviceLanguage = selectLanguage(
     dependencies.deviceLocale.getLanguageTags(),
@@ -74,14 +93,20 @@ const App: React.FC<AppProps> = ({
     <SafeAreaProvider initialMetrics={initialMetrics}>
       {services ? (
         <ServicesContext value={services}>
-          <StartedApp />
+          <StartedApp isDatabaseReplaced={isDatabaseReplaced} />
         </ServicesContext>
       ) : (
         <AppFrame
           i18nInstance={startupI18n}
           language={deviceLanguage}
           appearance="system">
-          {hasFailed && <RecoveryScreen failure="startup" onRecover={retry} />}
+          {failure && (
+            <RecoveryScreen
+              failure={failure}
+              onRecover={retry}
+              onReplaceDatabase={replaceDatabase}
+            />
+          )}
         </AppFrame>
       )}
     </SafeAreaProvider>

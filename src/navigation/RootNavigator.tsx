@@ -18,7 +18,7 @@ import DhikrGroupScreen from '../screens/DhikrGroupScreen';
 import NamesOfAllahScreen from '../screens/NamesOfAllahScreen';
 import SequenceScreen from '../screens/SequenceScreen';
 import SyncScreen from '../screens/SyncScreen';
-import type {RootStackParamList} from './routes';
+import type {RestoreRouteName, RootStackParamList} from './routes';
 import TabNavigator from './TabNavigator';
 import {useDeepLinks} from './useDeepLinks';
 
@@ -33,10 +33,13 @@ function isHomeRoute(route: Route<string>): boolean {
 interface RootNavigatorProps {
   /** The system reports the URL that launched the app on every request. */
   shouldOpenInitialUrl: boolean;
+  /** Opens above the tabs at the start. */
+  restoreRouteName?: RestoreRouteName;
 }
 
 const RootNavigator: React.FC<RootNavigatorProps> = ({
   shouldOpenInitialUrl,
+  restoreRouteName,
 }) => {
   const {colors, colorScheme, direction} = useTheme();
   const navigation = useNavigationContainerRef<RootStackParamList>();
@@ -54,6 +57,9 @@ const RootNavigator: React.FC<RootNavigatorProps> = ({
   return (
     <NavigationContainer
       ref={navigation}
+      initialState={
+        restoreRouteName && {routes: [{name: 'Tabs'}, {name: restoreRouteName}]}
+      }
       theme={theme}
       direction={direction}
       onReady={() => setIsReady(true)}>

@@ -28,6 +28,9 @@ export type RootStackParamList = {
   About: undefined;
 };
 
+/** The screens that can refill an empty database. */
+export type RestoreRouteName = 'Sync' | 'Backup';
+
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
 

@@ -1,38 +1,56 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import EmptyState from '../components/common/EmptyState';
-import ScrollColumn from '../components/common/ScrollColumn';
+import Banner from '../components/common/Banner';
+import Button from '../components/common/Button';
+import MessageScreen from '../components/common/MessageScreen';
+import type {StartupFailure} from '../hooks/common/useAppStartup';
 
 interface RecoveryScreenProps {
-  /** `startup`: the stored data did not open. `render`: a screen threw. */
-  failure: 'startup' | 'render';
+  /** `render`: a screen threw. */
+  failure: StartupFailure | 'render';
   onRecover: () => void;
+  /** Sets a corrupt database aside. */
+  onReplaceDatabase?: () => void;
 }
 
 const RecoveryScreen: React.FC<RecoveryScreenProps> = ({
   failure,
   onRecover,
+  onReplaceDatabase,
 }) => {
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
+  if (failure === 'corruption' || failure === 'setAside') {
+    return (
+      <MessageScreen
+        icon="database-alert-outline"
+        title={t('sync.corruption.title')}
+        message={t('sync.corruption.message')}>
+        {failure === 'setAside' && (
+          <Banner tone="error" message={t('sync.corruption.failure')} />
+        )}
+        <Button
+          title={t('sync.corruption.setAside')}
+          onPress={onReplaceDatabase}
+        />
+        <Button
+          title={t('common.tryAgain')}
+          variant="plain"
+          onPress={onRecover}
+        />
+      </MessageScreen>
+    );
+  }
   const isStartup = failure === 'startup';
   return (
-    <ScrollColumn
-      contentContainerStyle={{
-        paddingTop: insets.top,
-        paddingBottom: insets.bottom,
-      }}>
-      <EmptyState
-        icon={isStartup ? 'database-alert-outline' : 'alert-circle-outline'}
-        title={t(`common.errors.${failure}Title`)}
-        message={t(`common.errors.${failure}Message`)}
-        action={{
-          title: t(isStartup ? 'common.tryAgain' : 'common.errors.returnHome'),
-          onPress: onRecover,
-        }}
+    <MessageScreen
+      icon={isStartup ? 'database-alert-outline' : 'alert-circle-outline'}
+      title={t(`common.errors.${failure}Title`)}
+      message={t(`common.errors.${failure}Message`)}>
+      <Button
+        title={t(isStartup ? 'common.tryAgain' : 'common.errors.returnHome')}
+        onPress={onRecover}
       />
-    </ScrollColumn>
+    </MessageScreen>
   );
 };
 

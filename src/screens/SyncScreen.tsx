@@ -3,20 +3,30 @@ import {useTranslation} from 'react-i18next';
 import Banner from '../components/common/Banner';
 import ScrollScreen from '../components/common/ScrollScreen';
 import AccountGroups from '../components/sync/AccountGroups';
-import HistoryChoiceCard from '../components/sync/HistoryChoiceCard';
+import GoalChoiceCard from '../components/sync/GoalChoiceCard';
+import PendingSignInCard from '../components/sync/PendingSignInCard';
 import SyncStatusCard from '../components/sync/SyncStatusCard';
 import {useSync} from '../hooks/sync/useSync';
 
 const SyncScreen: React.FC = () => {
   const {t} = useTranslation();
-  const needsChoice = useSync(state => state.pendingSignIn !== null);
+  const pendingSignIn = useSync(state => state.pendingSignIn);
+  const userId = useSync(state => state.account?.userId);
   return (
     <ScrollScreen
-      // The key resets the scroll offset, so the question starts in view.
-      key={String(needsChoice)}
+      // The key resets the scroll offset and the dialogs for a question or a
+      // new account.
+      key={pendingSignIn ? 'question' : userId}
       title={t('sync.title')}>
-      {needsChoice ? <HistoryChoiceCard /> : <SyncStatusCard />}
-      <AccountGroups />
+      {pendingSignIn ? (
+        <PendingSignInCard pendingSignIn={pendingSignIn} />
+      ) : (
+        <>
+          <GoalChoiceCard />
+          <SyncStatusCard />
+          <AccountGroups />
+        </>
+      )}
       <Banner icon="shield-lock-outline" message={t('sync.privacy')} />
     </ScrollScreen>
   );

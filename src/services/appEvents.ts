@@ -16,6 +16,8 @@ export type AppEventMap = {
   recordsReloaded: readonly RecordType[];
   countingScreenClosed: undefined;
   deviceSettingsChanged: undefined;
+  /** The database queue accepts no more tasks. */
+  corruptionFound: undefined;
 };
 
 export type AppEvents = Emitter<AppEventMap>;

@@ -5,7 +5,11 @@ import {createI18n} from '../i18n/createI18n';
 import type {CountingChange} from '../model/counter/countingChanges';
 import {isGoalMet} from '../model/goal/progress';
 import {RECORD_TYPES, type RecordType} from '../model/sync/records';
-import type {Database, SqlStatement} from '../platform/database';
+import {
+  DatabaseCorruptError,
+  type Database,
+  type SqlStatement,
+} from '../platform/database';
 import type {AppDependencies} from '../platform/dependencies';
 import {createCounterStore, type CounterState} from '../stores/counterStore';
 import {createProgressStore, type ProgressState} from '../stores/progressStore';
@@ -29,7 +33,7 @@ import {loadPosition} from './schedule/positionStorage';
 import {loadDeviceSettings} from './settings/deviceSettingsStorage';
 import {convertStoredSettings} from './sync/historyJoin';
 
-const RELOAD_RETRY_DELAY_MS = 1000;
+export const RELOAD_RETRY_DELAY_MS = 1000;
 
 /** What counting and editing need; reminders, widgets and sync build on it. */
 export interface CoreServices extends StoreContext, DeviceIdentity {
@@ -84,6 +88,7 @@ export async function createCoreServices(
       saveStatusStore.setState({hasUnsavedChanges: true});
       reportError(error);
     },
+    onCorruption: () => events.emit('corruptionFound'),
   });
   const context: StoreContext = {
     dependencies,
@@ -139,7 +144,9 @@ export async function createCoreServices(
     return loadStores(types)
       .catch(error => {
         reportError(error);
-        clock.startTimer(() => reloadRecords(types), RELOAD_RETRY_DELAY_MS);
+        if (!(error instanceof DatabaseCorruptError)) {
+          clock.startTimer(() => reloadRecords(types), RELOAD_RETRY_DELAY_MS);
+        }
       })
       .then(() => events.emit('recordsReloaded', types));
   }

@@ -1,41 +1,66 @@
 import type {Database} from '../platform/database';
 import type {AppDependencies} from '../platform/dependencies';
+import {applyTimeout} from '../utils/applyTimeout';
 import {buildMetadataWrite, loadMetadata} from './db/metadataRepository';
 
 const INSTALLATION_ID_KEY = 'installationId';
 
+/** Start-up waits no longer than this for the keychain. */
+export const IDENTITY_READ_TIMEOUT_MS = 500;
+
 export interface DeviceIdentity {
   /** Changes after a reinstall or a restore from a system backup. */
   installationId: string;
-  /** Owns tallies: no two databases may ever count under the same one. */
+  /** Owns tallies and runs. */
   deviceId: string;
 }
 
 /**
  * A system backup restores the database but not the keychain item, and a
  * reinstall keeps only the keychain item, so the two copies differ exactly when
- * this database is not the one that last counted under the id.
+ * this database is not the one that last counted under the id. If the keychain
+ * does not answer, the id stays: each launch starts a new segment, so no tap
+ * continues another database's tally.
  */
+function isIdReplaced(
+  {clock, reportError, secureStorage}: AppDependencies,
+  storedId: string,
+): Promise<boolean> {
+  return applyTimeout(secureStorage.getItem(INSTALLATION_ID_KEY), clock, {
+    timeoutMs: IDENTITY_READ_TIMEOUT_MS,
+    description: `Reading keychain item ${INSTALLATION_ID_KEY}`,
+  }).then(
+    keychainId => keychainId !== storedId,
+    error => {
+      reportError(error);
+      return false;
+    },
+  );
+}
+
+async function loadInstallationId(
+  database: Database,
+  dependencies: AppDependencies,
+): Promise<string> {
+  const {generateId, reportError, secureStorage} = dependencies;
+  const storedId = await loadMetadata(database, INSTALLATION_ID_KEY);
+  if (storedId !== null && !(await isIdReplaced(dependencies, storedId))) {
+    return storedId;
+  }
+  const newId = generateId();
+  await database.executeBatch([buildMetadataWrite(INSTALLATION_ID_KEY, newId)]);
+  // Not awaited: without this copy the next launch only takes another id.
+  secureStorage.setItem(INSTALLATION_ID_KEY, newId).catch(reportError);
+  return newId;
+}
+
 export async function loadDeviceIdentity(
   database: Database,
-  {secureStorage, generateId, getHardwareId, reportError}: AppDependencies,
+  dependencies: AppDependencies,
 ): Promise<DeviceIdentity> {
-  // A new id is always safe, so a keychain failure must not prevent counting.
-  const [hardwareId, databaseCopy, keychainCopy] = await Promise.all([
-    getHardwareId(),
-    loadMetadata(database, INSTALLATION_ID_KEY),
-    secureStorage.getItem(INSTALLATION_ID_KEY).catch(reportError),
+  const [hardwareId, installationId] = await Promise.all([
+    dependencies.getHardwareId(),
+    loadInstallationId(database, dependencies),
   ]);
-  const isSameInstallation =
-    databaseCopy !== null && databaseCopy === keychainCopy;
-  const installationId = isSameInstallation ? databaseCopy : generateId();
-  if (!isSameInstallation) {
-    await database.executeBatch([
-      buildMetadataWrite(INSTALLATION_ID_KEY, installationId),
-    ]);
-    await secureStorage
-      .setItem(INSTALLATION_ID_KEY, installationId)
-      .catch(reportError);
-  }
   return {installationId, deviceId: `${hardwareId}.${installationId}`};
 }

@@ -1,10 +1,11 @@
 import {createStore, type StoreApi} from 'zustand';
-import type {SignIn} from '../model/sync/syncAccount';
+import type {PendingSignIn} from '../model/sync/syncAccount';
 import type {SyncStatusInput} from '../model/sync/syncStatus';
 
 export interface SyncState extends SyncStatusInput {
-  /** A sign-in that waits for the user to merge or erase the history. */
-  pendingSignIn: SignIn | null;
+  pendingSignIn: PendingSignIn | null;
+  /** When the latest `Retry-After` ends, by this device's clock. */
+  throttledUntil: number;
 }
 
 export function createSyncStore(isOnline: boolean): StoreApi<SyncState> {
@@ -15,7 +16,9 @@ export function createSyncStore(isOnline: boolean): StoreApi<SyncState> {
     isSignedIn: false,
     isOnline,
     isSyncing: false,
+    isSyncRequested: false,
     outcome: null,
+    throttledUntil: 0,
     hasPendingRecords: false,
     failedRecordCount: 0,
   }));

@@ -1,3 +1,4 @@
+import {RELOAD_RETRY_DELAY_MS} from '../../src/services/coreServices';
 import {WRITE_RETRY_DELAY_MS} from '../../src/services/db/databaseQueue';
 import {createDevice} from '../createDevice';
 import {launchApp, actAndFlush} from '../launchApp';
@@ -87,6 +88,27 @@ describe('a failed write', () => {
     await app.pressTestId('shortcut-general-counter');
 
     expect(app.getByTestId('count-value')).toHaveTextContent('7');
+  });
+});
+
+describe('a failed read after a saved setting', () => {
+  it('reports no failure, and shows the setting once reads work', async () => {
+    const app = await launchApp();
+    const {database} = app.device;
+    const {executeBatch} = database;
+    jest
+      .spyOn(database, 'executeBatch')
+      .mockImplementationOnce(async statements => {
+        await executeBatch(statements);
+        database.isReadFailing = true;
+      });
+
+    await app.press(/^300/);
+    expect(app.queryByText(/could not be saved/)).toBeNull();
+    database.isReadFailing = false;
+    await app.advanceTime(RELOAD_RETRY_DELAY_MS);
+
+    expect(app.getByText(/of 300/)).toBeOnTheScreen();
   });
 });
 

@@ -1,33 +1,16 @@
-import {EDIT_PUSH_DELAY_MS} from '../../src/services/sync/syncScheduler';
-import {launchApp, type LaunchedApp} from '../launchApp';
+import {launchApp} from '../launchApp';
+import {
+  expectStatus,
+  launchWithTaps,
+  signOut,
+} from '../sync/support/accountFlows';
 import {createSyncFixture, SUBJECT} from '../sync/support/syncClient';
 import {
   deleteAllData,
   launchSignedIn,
-  openSyncScreen,
   setOnline,
   signIn,
 } from '../sync/support/syncFlows';
-import {countOnGeneralCounter} from '../userFlows';
-
-function expectStatus(app: LaunchedApp, title: string) {
-  expect(app.getByTestId('sync-status')).toHaveTextContent(title);
-}
-
-/** Ends on the sync screen. */
-async function launchWithTaps(fixture = createSyncFixture()) {
-  const app = await launchSignedIn(fixture);
-  await app.press('Back');
-  await countOnGeneralCounter(app, 7);
-  await app.advanceTime(EDIT_PUSH_DELAY_MS);
-  await openSyncScreen(app);
-  return {...fixture, fixture, app};
-}
-
-async function signOut(app: LaunchedApp) {
-  await app.press('Sign out');
-  await app.press('Sign out of this device');
-}
 
 describe('the sync row', () => {
   it('is hidden in a build without a server', async () => {
@@ -95,7 +78,7 @@ describe('the sync screen', () => {
 
   it('shows how many records failed', async () => {
     const fixture = createSyncFixture();
-    fixture.server.limits.rejectedTypes = ['tally', 'dayGoal'];
+    fixture.server.limits.rejectedTypes = ['tally', 'counterSession'];
 
     const {app} = await launchWithTaps(fixture);
 

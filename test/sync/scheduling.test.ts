@@ -51,7 +51,10 @@ describe('triggers', () => {
       await client.tap(1);
       await clock.advance(TAP_PUSH_DELAY_MS - 1);
     }
-    expect([client.getStatus(), getServerTotal()]).toEqual(['syncing', 0]);
+    expect([client.getStatus(), getServerTotal()]).toEqual([
+      'changesWaiting',
+      0,
+    ]);
 
     await clock.advance(1);
 

@@ -1,4 +1,6 @@
 import type {Page} from '@playwright/test';
+import {pressButton} from '../../support/pressButton';
+import type {Translate} from '../../support/translate';
 import type {Scene} from '../scene';
 
 /** The preview's database lives in localStorage, so this acts as a full disk. */
@@ -42,6 +44,13 @@ function createReadScenes(
   ];
 }
 
+async function corruptDatabase(page: Page, t: Translate): Promise<void> {
+  await page.getByTestId('tab-home').waitFor();
+  await page.evaluate(() => (location.hash = '#corrupt-database'));
+  await page.getByTestId('tab-history').click();
+  await page.getByText(t('sync.corruption.title')).waitFor();
+}
+
 export const scenes: Scene[] = [
   ...createReadScenes('counter', 'shortcut-general-counter'),
   // The catalogue is bundled, so only the favourites need a read.
@@ -72,11 +81,18 @@ export const scenes: Scene[] = [
     name: 'failure-startup',
     run: async (page, t) => {
       await page.getByTestId('tab-home').waitFor();
-      await page.evaluate(() =>
-        localStorage.setItem('kvvfs-local-1', 'damaged'),
-      );
+      await page.evaluate(() => (location.hash = '#failing-reads'));
       await page.reload();
       await page.getByText(t('common.errors.startupTitle')).waitFor();
+    },
+  },
+  {name: 'failure-corruption', run: corruptDatabase},
+  {
+    name: 'failure-corruption-restore',
+    run: async (page, t) => {
+      await corruptDatabase(page, t);
+      await pressButton(page, t('sync.corruption.setAside'));
+      await page.getByText(t('sync.restore.title')).waitFor();
     },
   },
   {

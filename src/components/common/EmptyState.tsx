@@ -8,7 +8,7 @@ import Icon, {type IconName} from './Icon';
 
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
-interface EmptyStateProps {
+export interface EmptyStateProps extends React.PropsWithChildren {
   icon: IconName;
   title: string;
   message: string;
@@ -21,6 +21,7 @@ const EmptyState: React.FC<EmptyStateProps> = ({
   title,
   message,
   action,
+  children,
 }) => {
   const isShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const ringSize = isShort ? 84 : 124;
@@ -44,6 +45,7 @@ const EmptyState: React.FC<EmptyStateProps> = ({
           style={styles.button}
         />
       )}
+      {children}
     </View>
   );
 };

@@ -7,12 +7,13 @@ import ConfirmationDialog from '../common/ConfirmationDialog';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import SwitchRow from '../common/SwitchRow';
+import DeleteAccountDialog from './DeleteAccountDialog';
 
-/** The switch and the account's actions, while the user is signed in. */
+/** The switch and the account's actions, until the user signs out. */
 const AccountGroups: React.FC = () => {
   const {t} = useTranslation();
-  const {deleteAccount, signOut} = useSyncActions();
-  const isSignedIn = useSync(state => state.isSignedIn);
+  const {signOut} = useSyncActions();
+  const {account, isSignedIn} = useSync(state => state);
   const [isSyncOn, setIsSyncOn] = useDeviceSetting('syncOn');
   const lastSyncTime = useLastSyncTime();
   const [dialog, setDialog] = useState<'signOut' | 'deleteAccount' | null>(
@@ -22,60 +23,53 @@ const AccountGroups: React.FC = () => {
   return (
     <>
       {isSignedIn && (
-        <>
-          <ListGroup>
-            <SwitchRow
-              icon="cloud-sync-outline"
-              title={t('sync.switchTitle')}
-              isOn={isSyncOn}
-              onChange={setIsSyncOn}
-            />
-            {lastSyncTime !== undefined && (
-              <ListRow
-                icon="clock-outline"
-                title={t('sync.lastSynced')}
-                value={lastSyncTime}
-              />
-            )}
-          </ListGroup>
-          <ListGroup title={t('sync.account')}>
+        <ListGroup>
+          <SwitchRow
+            icon="cloud-sync-outline"
+            title={t('sync.switchTitle')}
+            isOn={isSyncOn}
+            onChange={setIsSyncOn}
+          />
+          {lastSyncTime !== undefined && (
             <ListRow
-              icon="logout"
-              title={t('sync.signOut.action')}
-              onPress={() => setDialog('signOut')}
+              icon="clock-outline"
+              title={t('sync.lastSynced')}
+              value={lastSyncTime}
             />
+          )}
+        </ListGroup>
+      )}
+      {dialog === 'deleteAccount' && (
+        <DeleteAccountDialog onClose={closeDialog} />
+      )}
+      {account?.isSignedOut === false && (
+        <ListGroup title={t('sync.account')}>
+          <ListRow
+            icon="logout"
+            title={t('sync.signOut.action')}
+            onPress={() => setDialog('signOut')}
+          />
+          {isSignedIn && (
             <ListRow
               icon="account-remove-outline"
               title={t('sync.deleteAccount.action')}
               isDestructive
               onPress={() => setDialog('deleteAccount')}
             />
-          </ListGroup>
-        </>
+          )}
+        </ListGroup>
       )}
       {dialog === 'signOut' && (
         <ConfirmationDialog
           icon="logout"
           title={t('sync.signOut.title')}
-          message={t('sync.signOut.message')}
+          message={t(
+            account?.deletionSource
+              ? 'sync.signOut.deletedAccountMessage'
+              : 'sync.signOut.message',
+          )}
           confirmTitle={t('sync.signOut.confirm')}
           onConfirm={signOut}
-          onClose={closeDialog}
-        />
-      )}
-      {dialog === 'deleteAccount' && (
-        <ConfirmationDialog
-          icon="account-remove-outline"
-          title={t('sync.deleteAccount.title')}
-          message={t('sync.deleteAccount.message')}
-          confirmTitle={t('sync.deleteAccount.confirm')}
-          failureMessage={t(
-            isSignedIn
-              ? 'sync.deleteAccount.failure'
-              : 'sync.deleteAccount.signInFailure',
-          )}
-          isDestructive
-          onConfirm={deleteAccount}
           onClose={closeDialog}
         />
       )}

@@ -5,6 +5,7 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useFormMutation} from '../../hooks/common/mutations';
 import {useSyncActions} from '../../hooks/sync/useSyncActions';
+import {classifyFailure} from '../../services/sync/syncFailure';
 import {radius} from '../../theme/spacing';
 import Banner from '../common/Banner';
 
@@ -13,10 +14,17 @@ const AppleSignInButton: React.FC = () => {
   const {colors, colorScheme} = useTheme();
   const {signIn} = useSyncActions();
   const {AppleButton} = useServices().dependencies;
-  const {mutate, isPending, isError} = useFormMutation(signIn);
+  const {mutate, isPending, error} = useFormMutation(signIn);
   return (
     <>
-      {isError && <Banner tone="error" message={t('sync.signInFailure')} />}
+      {error && (
+        <Banner
+          tone="error"
+          message={`${t('sync.signInFailure')} ${t(
+            `sync.causes.${classifyFailure(error)}`,
+          )}`}
+        />
+      )}
       <AppleButton
         accessibilityLabel={t('sync.signIn')}
         colorScheme={colorScheme}

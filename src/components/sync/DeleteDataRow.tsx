@@ -2,6 +2,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSync} from '../../hooks/sync/useSync';
 import {useSyncActions} from '../../hooks/sync/useSyncActions';
+import {hasPendingDeletion} from '../../model/sync/syncAccount';
 import type {SyncState} from '../../stores/syncStore';
 import ConfirmationDialog from '../common/ConfirmationDialog';
 import ListRow from '../common/ListRow';
@@ -10,7 +11,7 @@ function selectScope({
   account,
   isSignedIn,
 }: SyncState): 'device' | 'account' | 'signedOutAccount' {
-  if (!account) {
+  if (!account || account.deletionSource) {
     return 'device';
   }
   return isSignedIn ? 'account' : 'signedOutAccount';
@@ -21,16 +22,14 @@ const DeleteDataRow: React.FC = () => {
   const [isConfirming, setIsConfirming] = useState(false);
   const {deleteAllData} = useSyncActions();
   const scope = useSync(selectScope);
-  const hasPendingDeletion = useSync(
-    state => Object.keys(state.pendingDeletions).length > 0,
-  );
+  const isDeletionPending = useSync(hasPendingDeletion);
   return (
     <>
       <ListRow
         testID="delete-data-row"
         icon="trash-can-outline"
         title={t('sync.deleteData.action')}
-        caption={hasPendingDeletion ? t('sync.deleteData.pending') : undefined}
+        caption={isDeletionPending ? t('sync.deleteData.pending') : undefined}
         isDestructive
         onPress={() => setIsConfirming(true)}
       />

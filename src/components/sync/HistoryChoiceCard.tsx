@@ -2,13 +2,20 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormMutation} from '../../hooks/common/mutations';
 import {useSyncActions} from '../../hooks/sync/useSyncActions';
+import type {PendingSignIn} from '../../model/sync/syncAccount';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ConfirmationDialog from '../common/ConfirmationDialog';
 import StatusCard from './StatusCard';
 
+interface HistoryChoiceCardProps {
+  historyOwner: NonNullable<PendingSignIn['historyOwner']>;
+}
+
 /** Asks what becomes of the device's history on joining another account. */
-const HistoryChoiceCard: React.FC = () => {
+const HistoryChoiceCard: React.FC<HistoryChoiceCardProps> = ({
+  historyOwner,
+}) => {
   const {t} = useTranslation();
   const {resolveSignIn} = useSyncActions();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -16,8 +23,8 @@ const HistoryChoiceCard: React.FC = () => {
   return (
     <StatusCard
       icon="account-switch-outline"
-      title={t('sync.otherAccount.title')}
-      message={t('sync.otherAccount.message')}>
+      title={t(`sync.${historyOwner}.title`)}
+      message={t(`sync.${historyOwner}.message`)}>
       {isError && (
         <Banner tone="error" message={t('common.errors.saveFailed')} />
       )}
@@ -42,7 +49,7 @@ const HistoryChoiceCard: React.FC = () => {
         <ConfirmationDialog
           icon="trash-can-outline"
           title={t('sync.otherAccount.eraseTitle')}
-          message={t('sync.otherAccount.eraseMessage')}
+          message={t(`sync.${historyOwner}.eraseMessage`)}
           confirmTitle={t('sync.otherAccount.eraseConfirm')}
           isDestructive
           onConfirm={() => resolveSignIn('erase')}

@@ -11,6 +11,7 @@ interface StatusCardProps extends React.PropsWithChildren {
   title: string;
   message: string;
   needsAttention?: boolean;
+  testID?: string;
 }
 
 /** The head of the sync screen; `children` are its actions. */
@@ -19,6 +20,7 @@ const StatusCard: React.FC<StatusCardProps> = ({
   title,
   message,
   needsAttention = false,
+  testID = 'sync-status',
   children,
 }) => (
   <Card style={styles.card}>
@@ -31,7 +33,7 @@ const StatusCard: React.FC<StatusCardProps> = ({
         backgroundColor={needsAttention ? 'dangerSurface' : 'surfaceTinted'}
       />
       <AppText
-        testID="sync-status"
+        testID={testID}
         role="heading"
         aria-live="polite"
         variant="heading"

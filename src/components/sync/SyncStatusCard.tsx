@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSync, useSyncStatus} from '../../hooks/sync/useSync';
+import {useSync, useSyncMessage, useSyncStatus} from '../../hooks/sync/useSync';
 import {useSyncActions} from '../../hooks/sync/useSyncActions';
 import type {SyncStatus} from '../../model/sync/syncStatus';
 import Button from '../common/Button';
@@ -8,15 +8,24 @@ import AppleSignInButton from './AppleSignInButton';
 import StatusCard from './StatusCard';
 import {STATUS_ICONS} from './statusIcons';
 
-const ATTENTION_STATUSES: SyncStatus[] = ['signInNeeded', 'recordsFailed'];
+const ATTENTION_STATUSES: SyncStatus[] = [
+  'signInNeeded',
+  'accountDeleted',
+  'upgradeRequired',
+  'quotaExceeded',
+  'recordsFailed',
+];
 
 const SyncStatusCard: React.FC = () => {
   const {t} = useTranslation();
   const {status, title} = useSyncStatus();
+  const message = useSyncMessage(status);
   const {syncNow} = useSyncActions();
-  const {account, isSignedIn, isOnline, isSyncing} = useSync(state => state);
+  const {account, isSignedIn, isOnline, isSyncing, isSyncRequested} = useSync(
+    state => state,
+  );
 
-  if (!account) {
+  if (!account || (account.deletionSource && account.isSignedOut)) {
     return (
       <StatusCard
         icon="cellphone-link"
@@ -26,14 +35,11 @@ const SyncStatusCard: React.FC = () => {
       </StatusCard>
     );
   }
-  const awaitsSignIn = status === 'deletionPending' && !isSignedIn;
   return (
     <StatusCard
       icon={STATUS_ICONS[status]}
       title={title}
-      message={t(
-        `sync.messages.${awaitsSignIn ? 'deletionAwaitsSignIn' : status}`,
-      )}
+      message={message}
       needsAttention={ATTENTION_STATUSES.includes(status)}>
       {!isSignedIn && <AppleSignInButton />}
       {isSignedIn && status !== 'off' && (
@@ -41,8 +47,8 @@ const SyncStatusCard: React.FC = () => {
           title={t('sync.syncNow')}
           variant="secondary"
           icon="sync"
-          isBusy={isSyncing}
-          disabled={!isOnline}
+          isBusy={isSyncing || isSyncRequested}
+          disabled={!isOnline || status === 'throttled'}
           onPress={syncNow}
         />
       )}

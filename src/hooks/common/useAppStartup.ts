@@ -1,25 +1,41 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
+import {DatabaseCorruptError} from '../../platform/database';
 import type {AppDependencies} from '../../platform/dependencies';
-import type {Unsubscribe} from '../../platform/subscription';
+import {
+  combineSubscriptions,
+  type Unsubscribe,
+} from '../../platform/subscription';
+import {subscribeToEvent} from '../../services/appEvents';
 import {
   createAppServices,
   startAppServices,
   type AppServices,
 } from '../../services/appServices';
 
+/** `setAside`: the corrupt database could not be set aside. */
+export type StartupFailure = 'startup' | 'corruption' | 'setAside';
+
 interface AppStartup {
   services: AppServices | null;
-  hasFailed: boolean;
+  failure: StartupFailure | null;
+  /** True once an empty database has replaced a corrupt one. */
+  isDatabaseReplaced: boolean;
   retry: () => void;
+  replaceDatabase: () => Promise<void>;
 }
 
-/** Opens the stored data, and runs the services until the app unmounts. */
+/**
+ * Opens the stored data, and runs the services until the app unmounts or the
+ * database proves corrupt.
+ */
 export function useAppStartup(dependencies: AppDependencies): AppStartup {
   const [services, setServices] = useState<AppServices | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failure, setFailure] = useState<StartupFailure | null>(null);
+  const [isDatabaseReplaced, setIsDatabaseReplaced] = useState(false);
+  const isReplacing = useRef(false);
 
   useEffect(() => {
-    if (hasFailed) {
+    if (failure) {
       return undefined;
     }
     let isMounted = true;
@@ -27,19 +43,52 @@ export function useAppStartup(dependencies: AppDependencies): AppStartup {
     createAppServices(dependencies)
       .then(createdServices => {
         if (isMounted) {
-          stopServices = startAppServices(createdServices);
+          stopServices = combineSubscriptions([
+            subscribeToEvent(createdServices.events, 'corruptionFound', () => {
+              setServices(null);
+              setFailure('corruption');
+            }),
+            startAppServices(createdServices),
+          ]);
           setServices(createdServices);
         }
       })
       .catch(error => {
         dependencies.reportError(error);
-        setHasFailed(true);
+        setFailure(
+          error instanceof DatabaseCorruptError ? 'corruption' : 'startup',
+        );
       });
     return () => {
       isMounted = false;
       stopServices?.();
     };
-  }, [dependencies, hasFailed]);
+  }, [dependencies, failure]);
 
-  return {services, hasFailed, retry: () => setHasFailed(false)};
+  async function replaceDatabase(): Promise<void> {
+    // A second press would set the new database aside too.
+    if (isReplacing.current) {
+      return;
+    }
+    isReplacing.current = true;
+    try {
+      await dependencies.setDatabaseAside();
+      setIsDatabaseReplaced(true);
+      setFailure(null);
+    } catch (error) {
+      dependencies.reportError(error);
+      setFailure('setAside');
+    } finally {
+      isReplacing.current = false;
+    }
+  }
+
+  function retry(): void {
+    if (!isReplacing.current) {
+      setIsDatabaseReplaced(false);
+      setFailure(null);
+    }
+  }
+
+  return {services, failure, isDatabaseReplaced, retry, replaceDatabase};
 }

@@ -2,8 +2,9 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../common/useFocusedStore';
 import {useReminders} from '../reminder/useReminders';
 import {useSettings} from '../settings/useSettings';
+import {useSyncPrompt} from '../sync/useSync';
 
-export type Prompt = 'reminders' | 'goal';
+export type Prompt = 'sync' | 'reminders' | 'goal';
 
 /** Returns the most important prompt, since Home shows at most one. */
 export function usePrompt(): Prompt | undefined {
@@ -13,6 +14,10 @@ export function usePrompt(): Prompt | undefined {
     useServices().progressStore,
     ({progress}) => progress.lastActiveAt !== null,
   );
+  const syncPrompt = useSyncPrompt();
+  if (syncPrompt) {
+    return 'sync';
+  }
   if (hasCounted && !device.isReminderOfferDismissed && !isPermissionDenied) {
     return 'reminders';
   }

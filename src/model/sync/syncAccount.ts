@@ -19,6 +19,11 @@ const syncAccountSchema = z.object({
    */
   generationId: z.string(),
   isSignedOut: z.boolean(),
+  /**
+   * Set once the server no longer has the account: `local` if it confirmed this
+   * device's request, `remote` if this device learned of it in any other way.
+   */
+  deletionSource: z.enum(['local', 'remote']).nullable().default(null),
   lastSyncedAt: z.int().nullable(),
   lastContact: serverContactSchema.nullable().default(null),
   /** True until the device's goals have been joined with the account's. */
@@ -68,6 +73,14 @@ export interface SignIn
   refreshToken: string;
 }
 
+/** A sign-in that waits for the user's answer. */
+export interface PendingSignIn extends SignIn {
+  /** Whose history the device holds, if the user must merge or erase it. */
+  historyOwner: 'otherAccount' | 'deletedAccount' | null;
+  /** The time of a pending deletion that this sign-in would send. */
+  deletionRequestedAt: number | null;
+}
+
 /** What becomes of the device's history when it joins another account. */
 export type HistoryChoice = 'merge' | 'erase';
 
@@ -80,13 +93,39 @@ export function updateAccount(
   return {...metadata, account: account && {...account, ...patch}};
 }
 
-export function removePendingDeletion(
+/** Ignores the deletions of accounts that the device used earlier. */
+export function hasPendingDeletion({
+  account,
+  pendingDeletions,
+}: SyncMetadata): boolean {
+  return account !== null && account.userId in pendingDeletions;
+}
+
+function removePendingDeletion(
   metadata: SyncMetadata,
   userId: string,
 ): SyncMetadata {
   const pendingDeletions = {...metadata.pendingDeletions};
   delete pendingDeletions[userId];
   return {...metadata, pendingDeletions};
+}
+
+/** Keeps the account, so that a later sign-in knows whose history this is. */
+export function recordAccountDeletion(
+  metadata: SyncMetadata,
+  userId: string,
+  deletionSource: NonNullable<SyncAccount['deletionSource']>,
+): SyncMetadata {
+  const {account} = metadata;
+  const remaining = removePendingDeletion(metadata, userId);
+  // A request in flight during this device's own deletion also reports it.
+  return account?.userId !== userId || account.deletionSource === 'local'
+    ? remaining
+    : updateAccount(remaining, {
+        deletionSource,
+        isSignedOut: deletionSource === 'local',
+        goalConflict: null,
+      });
 }
 
 /** Returns `metadata` after "Delete all my data", which `id` names. */
@@ -96,8 +135,8 @@ export function recordDeletion(
   now: number,
 ): SyncMetadata {
   const {account, pendingDeletions} = metadata;
-  if (!account) {
-    return metadata;
+  if (!account || account.deletionSource) {
+    return {account: null, pendingDeletions};
   }
   const notBefore = account.lastContact?.serverTime ?? 0;
   return {
@@ -156,11 +195,6 @@ export function joinAccount(
   {userId, subject, dataEpoch, deletedBefore}: SignIn,
   state: Pick<SyncAccount, 'generationId' | 'isJoining'>,
 ): SyncMetadata {
-  // One Apple identity gets a new userId only after its account was deleted.
-  const {pendingDeletions} =
-    metadata.account?.subject === subject
-      ? removePendingDeletion(metadata, metadata.account.userId)
-      : metadata;
   const account: SyncAccount = {
     userId,
     subject,
@@ -168,9 +202,10 @@ export function joinAccount(
     deletedBefore,
     ...state,
     isSignedOut: false,
+    deletionSource: null,
     lastSyncedAt: null,
     lastContact: null,
     goalConflict: null,
   };
-  return {account, pendingDeletions};
+  return {...metadata, account};
 }

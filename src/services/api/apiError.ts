@@ -1,3 +1,5 @@
+import type {components} from './schema.generated';
+
 /** A request that got an error status, or no response. */
 export class ApiError extends Error {
   constructor(
@@ -18,4 +20,14 @@ export class TimeoutError extends ApiError {}
 
 export function hasStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;
+}
+
+export function hasErrorCode(
+  error: unknown,
+  code: components['schemas']['ErrorCode'],
+): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.body as {code?: unknown} | null | undefined)?.code === code
+  );
 }

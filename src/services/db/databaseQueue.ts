@@ -1,6 +1,6 @@
 import type {CountingChange} from '../../model/counter/countingChanges';
 import type {CancelTimer, Clock} from '../../platform/clock';
-import type {Database} from '../../platform/database';
+import {DatabaseCorruptError, type Database} from '../../platform/database';
 import {createCountingWriter} from './countingWriter';
 
 export const WRITE_RETRY_DELAY_MS = 1000;
@@ -11,6 +11,7 @@ export interface DatabaseQueue {
    * Runs `task` after everything queued before it. While it runs, the database
    * plus `listUnsavedChanges()` is exactly the current state. A task must not
    * await the network or another task, since taps are written after it.
+   * Once a task has found the database corrupt, new tasks are rejected.
    */
   runTask<Result>(
     task: (database: Database) => Promise<Result>,
@@ -31,26 +32,36 @@ export interface DatabaseQueue {
   dispose(): void;
 }
 
-interface WriteListeners {
+interface QueueListeners {
   onWriteSuccess: (changes: readonly CountingChange[]) => void;
   onWriteFailure: (error: unknown) => void;
+  onCorruption: () => void;
 }
 
 export function createDatabaseQueue(
   database: Database,
   clock: Clock,
-  {onWriteSuccess, onWriteFailure}: WriteListeners,
+  {onWriteSuccess, onWriteFailure, onCorruption}: QueueListeners,
 ): DatabaseQueue {
   const {writeChanges, closeSegment} = createCountingWriter(database, clock);
   let lastTask: Promise<unknown> = Promise.resolve();
   let unsavedChanges: CountingChange[] = [];
   let isWriteQueued = false;
   let cancelRetry: CancelTimer | undefined;
+  let corruptionError: DatabaseCorruptError | undefined;
 
   const runTask: DatabaseQueue['runTask'] = task => {
+    if (corruptionError) {
+      return Promise.reject(corruptionError);
+    }
     const result = lastTask.then(() => task(database));
     // The caller handles the rejection; later tasks still run.
-    lastTask = result.catch(() => undefined);
+    lastTask = result.catch(error => {
+      if (error instanceof DatabaseCorruptError) {
+        corruptionError = error;
+        onCorruption();
+      }
+    });
     return result;
   };
 
@@ -70,7 +81,9 @@ export function createDatabaseQueue(
     isWriteQueued = true;
     runTask(writeUnsavedChanges).then(onWriteSuccess, error => {
       cancelRetry?.();
-      cancelRetry = clock.startTimer(queueWrite, WRITE_RETRY_DELAY_MS);
+      if (!corruptionError) {
+        cancelRetry = clock.startTimer(queueWrite, WRITE_RETRY_DELAY_MS);
+      }
       onWriteFailure(error);
     });
   }

@@ -1,5 +1,6 @@
 import type {
   HistoryChoice,
+  PendingSignIn,
   SignIn,
   SyncAccount,
 } from '../../model/sync/syncAccount';
@@ -9,8 +10,8 @@ import {loadSyncMetadata} from '../db/syncRepository';
 import {disableUnlistedDefaultTime} from '../reminder/reminderActions';
 import {updateDeviceSettings} from '../settings/settingsActions';
 import {
+  storeAccountDeletion,
   storeAccountJoin,
-  storeAccountRemoval,
   storeSignedOut,
 } from './accountChanges';
 import {clearDisplayedData} from './dataDeletion';
@@ -52,7 +53,32 @@ async function completeSignIn(
   await applyAccountChange(services);
 }
 
-/** Turns sync on. Stops at `pendingSignIn` if the history is another account's. */
+/** Returns what the user must answer before `result` takes effect, if anything. */
+async function loadPendingSignIn(
+  {databaseQueue}: AppServices,
+  result: SignIn,
+): Promise<PendingSignIn | null> {
+  const {account, pendingDeletions} = await databaseQueue.runTask(
+    loadSyncMetadata,
+  );
+  // The sync screen has already named this account's own pending deletion.
+  if (account?.userId === result.userId) {
+    return null;
+  }
+  const isOwnHistory =
+    account === null ||
+    (account.subject === result.subject && account.deletionSource === 'local');
+  const needsChoice =
+    !isOwnHistory && (await databaseQueue.runTask(hasRecords));
+  const owner = account?.deletionSource ? 'deletedAccount' : 'otherAccount';
+  const deletionRequestedAt =
+    pendingDeletions[result.userId]?.requestedAt ?? null;
+  return needsChoice || deletionRequestedAt !== null
+    ? {...result, historyOwner: needsChoice ? owner : null, deletionRequestedAt}
+    : null;
+}
+
+/** Turns sync on, or stops at `pendingSignIn` if the user must answer first. */
 export async function signIn(services: AppServices): Promise<void> {
   const {databaseQueue, dependencies, syncStore} = services;
   const credential = await dependencies.identityProvider.signIn();
@@ -60,15 +86,17 @@ export async function signIn(services: AppServices): Promise<void> {
     return;
   }
   const {subject, ...request} = credential;
-  const {api} = requireSyncEngine(services);
+  const {api, loadStatus} = requireSyncEngine(services);
   const result = {...(await api.signIn(request)), subject};
   const account = await loadAccount(services);
-  const needsChoice =
-    account !== null &&
-    account.userId !== result.userId &&
-    (await databaseQueue.runTask(hasRecords));
-  if (needsChoice) {
-    syncStore.setState({pendingSignIn: result});
+  // One Apple identity gets a new userId only after its account was deleted.
+  if (account?.subject === subject && account.userId !== result.userId) {
+    await storeAccountDeletion(databaseQueue, account.userId, 'remote');
+  }
+  const pendingSignIn = await loadPendingSignIn(services, result);
+  if (pendingSignIn) {
+    syncStore.setState({pendingSignIn});
+    await loadStatus();
   } else {
     await completeSignIn(services, result, 'merge');
   }
@@ -91,13 +119,17 @@ export async function resolveSignIn(
 export async function signOut(services: AppServices): Promise<void> {
   const account = await loadAccount(services);
   if (account) {
-    await requireSyncEngine(services).session.endSession(account.userId);
     await storeSignedOut(services.databaseQueue, true);
+    await requireSyncEngine(services).session.endSession(account.userId);
     await applyAccountChange(services);
   }
 }
 
-/** Deletes the account and the server's copy; the device keeps its records. */
+/**
+ * Deletes the account and the server's copy; the device keeps its records. It
+ * rejects if the account was already deleted, since the same Apple identity may
+ * by then have a new account that holds the records.
+ */
 export async function deleteAccount(services: AppServices): Promise<void> {
   const {api, session} = requireSyncEngine(services);
   const account = await loadAccount(services);
@@ -106,9 +138,11 @@ export async function deleteAccount(services: AppServices): Promise<void> {
   }
   try {
     await session.callAuthorized(account.userId, api.deleteAccount);
-    await storeAccountRemoval(services.databaseQueue, account.userId);
+    await storeAccountDeletion(services.databaseQueue, account.userId, 'local');
     await session.endSession(account.userId);
-    await updateDeviceSettings(services, {syncOn: false});
+    await updateDeviceSettings(services, {syncOn: false}).catch(
+      services.dependencies.reportError,
+    );
   } finally {
     // A refusal can have ended the session.
     await applyAccountChange(services);

@@ -1,10 +1,11 @@
 import {
   joinAccount,
+  recordAccountDeletion,
   recordDeletion,
-  removePendingDeletion,
   updateAccount,
   type HistoryChoice,
   type SignIn,
+  type SyncAccount,
   type SyncMetadata,
 } from '../../model/sync/syncAccount';
 import type {Database} from '../../platform/database';
@@ -49,14 +50,14 @@ export function storeSignedOut(
   );
 }
 
-export function storeAccountRemoval(
+export function storeAccountDeletion(
   databaseQueue: DatabaseQueue,
   userId: string,
+  deletionSource: NonNullable<SyncAccount['deletionSource']>,
 ): Promise<void> {
-  return updateMetadata(databaseQueue, metadata => ({
-    ...removePendingDeletion(metadata, userId),
-    account: null,
-  }));
+  return updateMetadata(databaseQueue, metadata =>
+    recordAccountDeletion(metadata, userId, deletionSource),
+  );
 }
 
 export function storeAccountJoin(

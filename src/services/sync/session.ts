@@ -1,29 +1,23 @@
-import {z} from 'zod';
-import type {KeyValueStorage} from '../../platform/keyValueStorage';
 import type {ApiClient, TokenPair} from '../api/apiClient';
-import {hasStatus} from '../api/apiError';
-import {tokenPairSchema} from '../api/responseSchemas';
-
-const STORAGE_KEY = 'syncTokens';
-
-const storedTokensSchema = tokenPairSchema.extend({
-  userId: z.string(),
-  installationId: z.string(),
-});
+import {hasErrorCode, hasStatus} from '../api/apiError';
+import type {CoreServices} from '../coreServices';
+import {storeAccountDeletion} from './accountChanges';
+import {createTokenStorage, type TokenStorage} from './tokenStorage';
 
 export class SignInRequiredError extends Error {}
 
-/** Holds the tokens of one account in the keychain. */
-export interface Session {
-  hasTokens(userId: string): Promise<boolean>;
-  saveTokens(userId: string, tokens: TokenPair): Promise<void>;
-  /** Removes the tokens, and revokes them if the server can be reached. */
+/** Holds the tokens of one account. */
+export interface Session extends Omit<TokenStorage, 'removeTokens'> {
+  /**
+   * Removes the tokens, and revokes them if the server can be reached. Reports
+   * a keychain failure in place of rejecting.
+   */
   endSession(userId: string): Promise<void>;
   revokeTokens(tokens: TokenPair): void;
   /**
    * Runs `call` with the access token of `userId`. After a 401 it refreshes
-   * the tokens once; after another it removes them and throws
-   * `SignInRequiredError`.
+   * the tokens once. After another, or after `account_deleted`, which it
+   * stores, it removes them and throws `SignInRequiredError`.
    */
   callAuthorized<Result>(
     userId: string,
@@ -32,18 +26,12 @@ export interface Session {
 }
 
 export function createSession(
+  {databaseQueue, dependencies, installationId}: CoreServices,
   api: ApiClient,
-  secureStorage: KeyValueStorage,
-  installationId: string,
 ): Session {
-  /** The keychain outlasts a reinstall, so its item can be a leftover. */
-  async function loadTokens(userId: string): Promise<TokenPair | null> {
-    const json = await secureStorage.getItem(STORAGE_KEY);
-    const {data} = storedTokensSchema.safeParse(JSON.parse(json ?? '{}'));
-    const isOwn =
-      data?.installationId === installationId && data.userId === userId;
-    return isOwn ? data : null;
-  }
+  const {reportError} = dependencies;
+  const {loadTokens, saveTokens, removeTokens, isMissingTokens} =
+    createTokenStorage(dependencies, installationId);
 
   async function requireTokens(userId: string): Promise<TokenPair> {
     const tokens = await loadTokens(userId);
@@ -53,12 +41,6 @@ export function createSession(
     return tokens;
   }
 
-  const saveTokens: Session['saveTokens'] = (userId, tokens) => {
-    const {accessToken, refreshToken} = tokens;
-    const stored = {userId, installationId, accessToken, refreshToken};
-    return secureStorage.setItem(STORAGE_KEY, JSON.stringify(stored));
-  };
-
   /** Does nothing if a sign-out or sign-in has replaced `previous` meanwhile. */
   async function replaceTokens(
     userId: string,
@@ -66,9 +48,7 @@ export function createSession(
     next: TokenPair | null,
   ): Promise<void> {
     if ((await loadTokens(userId))?.refreshToken === previous.refreshToken) {
-      await (next
-        ? saveTokens(userId, next)
-        : secureStorage.removeItem(STORAGE_KEY));
+      await (next ? saveTokens(userId, next) : removeTokens());
     }
   }
 
@@ -78,13 +58,14 @@ export function createSession(
   }
 
   return {
+    loadTokens,
     saveTokens,
+    isMissingTokens,
     revokeTokens,
-    hasTokens: async userId => (await loadTokens(userId)) !== null,
 
     endSession: async userId => {
-      const tokens = await loadTokens(userId);
-      await secureStorage.removeItem(STORAGE_KEY);
+      const tokens = await loadTokens(userId).catch(reportError);
+      await removeTokens().catch(reportError);
       if (tokens) {
         revokeTokens(tokens);
       }
@@ -94,7 +75,10 @@ export function createSession(
       let tokens = await requireTokens(userId);
       try {
         return await call(tokens.accessToken).catch(async error => {
-          if (!hasStatus(error, 401)) {
+          if (
+            !hasStatus(error, 401) ||
+            hasErrorCode(error, 'account_deleted')
+          ) {
             throw error;
           }
           const {refreshToken} = tokens;
@@ -107,8 +91,11 @@ export function createSession(
         if (!hasStatus(error, 401)) {
           throw error;
         }
+        if (hasErrorCode(error, 'account_deleted')) {
+          await storeAccountDeletion(databaseQueue, userId, 'remote');
+        }
         await replaceTokens(userId, tokens, null);
-        throw new SignInRequiredError('The server refused the tokens twice.');
+        throw new SignInRequiredError('The server refused the tokens.');
       }
     },
   };

@@ -16,7 +16,9 @@ export async function syncNow({
       .runTask(database => database.executeBatch(buildFailedRecordRequeue()))
       .catch(reportError);
   }
+  syncStore.setState({isSyncRequested: true});
   await syncEngine?.scheduler.requestAttempt();
+  syncStore.setState({isSyncRequested: false});
 }
 
 /** Shows the stored account, and starts a sync without awaiting it. */

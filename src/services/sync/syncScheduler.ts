@@ -8,7 +8,7 @@ export const TAP_PUSH_DELAY_MS = 30_000;
 export const MAX_TAP_PUSH_DELAY_MS = 5 * MINUTE_MS;
 export const PULL_INTERVAL_MS = 20_000;
 export const FIRST_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = HOUR_MS;
+export const MAX_RETRY_DELAY_MS = HOUR_MS;
 
 export type SyncMode = 'pull' | 'pushAndPull';
 

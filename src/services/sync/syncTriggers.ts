@@ -11,7 +11,7 @@ const TAP_CHANGE_KINDS = ['addTaps', 'removeTap', 'markStep', 'unmarkStep'];
 /** Starts a sync now, and after each event that calls for one. */
 export function startSyncTriggers(
   {dependencies, events, settingsStore, syncStore}: AppServices,
-  {canSync, loadStatus, scheduler, session}: SyncEngine,
+  {api, canSync, loadStatus, scheduler, session}: SyncEngine,
 ): Unsubscribe {
   const {appLifecycle, connectivity, identityProvider, reportError} =
     dependencies;
@@ -24,7 +24,15 @@ export function startSyncTriggers(
       isSignedIn &&
       (await identityProvider.isCredentialRevoked(account.subject))
     ) {
-      await session.endSession(account.userId);
+      const {userId, dataEpoch} = account;
+      // Deleting the account also revokes the credential, and only the server
+      // can tell the two apart. `callAuthorized` stores a deletion.
+      await session
+        .callAuthorized(userId, accessToken =>
+          api.pull(accessToken, {since: 0, dataEpoch}),
+        )
+        .catch(() => undefined);
+      await session.endSession(userId);
     }
   }
 
@@ -70,7 +78,13 @@ export function startSyncTriggers(
     subscribeToEvent(events, 'countingStored', changes =>
       schedulePush(changes.some(({kind}) => TAP_CHANGE_KINDS.includes(kind))),
     ),
-    subscribeToEvent(events, 'editStored', () => schedulePush(false)),
+    subscribeToEvent(events, 'editStored', () => {
+      schedulePush(false);
+      // Setting the goal settles the conflict.
+      if (syncStore.getState().account?.goalConflict) {
+        loadStatus().catch(reportError);
+      }
+    }),
     subscribeToEvent(events, 'countingScreenClosed', pushPendingRecords),
     settingsStore.subscribe(({device}, previous) => {
       if (device.syncOn !== previous.device.syncOn) {

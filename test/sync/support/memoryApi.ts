@@ -50,7 +50,11 @@ export function createMemoryApi(clock: Clock) {
   const accounts = new Map<string, MemoryAccount>();
   const accessTokens = new Map<string, string>();
   const refreshTokens = new Map<string, RefreshToken>();
-  const limits = {maxBatchSize: PAGE_SIZE, rejectedTypes: [] as string[]};
+  const limits = {
+    maxBatchSize: PAGE_SIZE,
+    rejectedTypes: [] as string[],
+    isQuotaExceeded: false,
+  };
 
   const findAccount = (subject: string) =>
     [...accounts.values()].find(account => account.subject === subject);
@@ -131,6 +135,9 @@ export function createMemoryApi(clock: Clock) {
     }
     if (input.records.length > limits.maxBatchSize) {
       return createErrorResponse(413, 'payload_too_large');
+    }
+    if (limits.isQuotaExceeded) {
+      return createErrorResponse(403, 'quota_exceeded');
     }
     account.protocolVersion = protocolVersion;
     const body = account.pushRecords(
