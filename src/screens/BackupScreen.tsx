@@ -12,7 +12,7 @@ import {useBackup} from '../hooks/backup/useBackup';
 const BackupScreen: React.FC = () => {
   const {t} = useTranslation();
   const {isBusy, getState, preview, startOperation, closePreview} = useBackup();
-  const isExporting = getState('export').isPending;
+  const {isPending: isExporting, invalidRecordCount} = getState('export');
   const isReading = getState('preview').isPending;
   return (
     <ScrollScreen title={t('settings.backup')}>
@@ -22,7 +22,15 @@ const BackupScreen: React.FC = () => {
         description={t('backup.export.description')}>
         <FailureBanner state={getState('export')} />
         {getState('export').isSuccess && (
-          <SuccessBanner message={t('backup.export.succeeded')} />
+          <SuccessBanner
+            message={
+              invalidRecordCount
+                ? t('backup.export.succeededPartly', {
+                    recordCount: invalidRecordCount,
+                  })
+                : t('backup.export.succeeded')
+            }
+          />
         )}
         <Button
           title={t(
@@ -56,8 +64,12 @@ const BackupScreen: React.FC = () => {
         <ImportSheet
           preview={preview}
           state={getState('import')}
-          onConfirm={() =>
-            startOperation({operation: 'import', backup: preview.backup})
+          onConfirm={choices =>
+            startOperation({
+              operation: 'import',
+              backup: preview.backup,
+              choices,
+            })
           }
           onClose={closePreview}
         />

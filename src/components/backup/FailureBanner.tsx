@@ -17,7 +17,10 @@ function describeFailure(failure: BackupFailure, t: TFunction): string {
     case 'invalidField':
       return t('backup.errors.invalidField', {fieldPath: failure.fieldPath});
     case 'fileTooLarge':
-      return t('backup.errors.fileTooLarge', {megabytes: MAX_FILE_MEGABYTES});
+    case 'exportTooLarge':
+      return t(`backup.errors.${failure.code}`, {
+        megabytes: MAX_FILE_MEGABYTES,
+      });
     default:
       return t(`backup.errors.${failure.code}`);
   }

@@ -1,23 +1,38 @@
-import React from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {OperationState} from '../../hooks/backup/useBackup';
 import {formatLongDate} from '../../i18n/formatDate';
 import type {ImportPreview} from '../../model/backup/importSummary';
+import type {JoinSide} from '../../model/goal/goalJoin';
+import type {ImportChoices} from '../../services/backup/importStatements';
 import {toLocalDate} from '../../utils/dates';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
+import SwitchRow from '../common/SwitchRow';
+import DeletedEntryList from './DeletedEntryList';
 import FailureBanner from './FailureBanner';
 import ImportChanges from './ImportChanges';
+import ImportGoalChoice from './ImportGoalChoice';
+import ImportOmissions from './ImportOmissions';
+
+const TEXT_KEYS = {
+  import: {title: 'backup.preview.title', action: 'backup.preview.confirm'},
+  restore: {
+    title: 'backup.deletedEntries.sheetTitle',
+    action: 'backup.deletedEntries.restore',
+  },
+  nothingNew: {title: 'backup.preview.nothingNewTitle', action: 'common.done'},
+} as const;
 
 interface ImportSheetProps {
   preview: ImportPreview;
   state: OperationState;
-  onConfirm: () => void;
+  onConfirm: (choices: ImportChoices) => void;
   onClose: () => void;
 }
 
@@ -30,44 +45,79 @@ const ImportSheet: React.FC<ImportSheetProps> = ({
   const {t} = useTranslation();
   const {locale} = useTheme();
   const {clock} = useServices().dependencies;
-  const date = formatLongDate(toLocalDate(backup.exportedAt, clock), locale);
-  const isImporting = state.isPending;
+  const {hasChanges, deletedEntries, goalConflict} = summary;
+  const hasDeletedEntries = deletedEntries.length > 0;
+  const unchangedMode = hasDeletedEntries ? 'restore' : 'nothingNew';
+  const mode = hasChanges ? 'import' : unchangedMode;
+  const [pickedSide, setPickedSide] = useState<JoinSide>('device');
+  const [shouldRestoreEntries, setShouldRestoreEntries] = useState(
+    mode === 'restore',
+  );
+  const exportCaption =
+    backup.exportedAt === null
+      ? undefined
+      : t('backup.preview.exportedOn', {
+          date: formatLongDate(toLocalDate(backup.exportedAt, clock), locale),
+        });
+  const confirmImport = (): void =>
+    onConfirm({
+      shouldRestoreEntries,
+      pickedSide: goalConflict ? pickedSide : undefined,
+    });
+
   return (
-    <Sheet
-      title={t(
-        summary.hasChanges
-          ? 'backup.preview.title'
-          : 'backup.preview.nothingNewTitle',
-      )}
-      onClose={onClose}>
+    <Sheet title={t(TEXT_KEYS[mode].title)} onClose={onClose}>
       <ListGroup>
         <ListRow
           icon="file-document-outline"
           title={fileName}
-          caption={t('backup.preview.exportedOn', {date})}
+          caption={exportCaption}
         />
       </ListGroup>
-      {summary.hasChanges ? (
-        <>
-          <ImportChanges summary={summary} />
-          <FailureBanner state={state} />
-          <Button
-            title={t(
-              isImporting ? 'backup.preview.running' : 'backup.preview.confirm',
-            )}
-            isBusy={isImporting}
-            onPress={onConfirm}
-          />
-        </>
-      ) : (
-        <>
-          <Banner
-            icon="check-circle-outline"
-            message={t('backup.preview.nothingNew')}
-          />
-          <Button title={t('common.done')} onPress={onClose} />
-        </>
+      {hasChanges && goalConflict && (
+        <ImportGoalChoice
+          goalConflict={goalConflict}
+          pickedSide={pickedSide}
+          onPick={setPickedSide}
+        />
       )}
+      {hasChanges && (
+        <ImportChanges
+          summary={summary}
+          goalSummary={summary.goalSummaries[pickedSide]}
+        />
+      )}
+      {hasDeletedEntries && (
+        <DeletedEntryList entries={deletedEntries}>
+          {hasChanges && (
+            <SwitchRow
+              icon="restore"
+              title={t('backup.deletedEntries.restoreSwitch')}
+              isOn={shouldRestoreEntries}
+              onChange={setShouldRestoreEntries}
+            />
+          )}
+        </DeletedEntryList>
+      )}
+      {!hasChanges && (
+        <Banner
+          icon="check-circle-outline"
+          message={t(
+            hasDeletedEntries
+              ? 'backup.deletedEntries.nothingElse'
+              : 'backup.preview.nothingNew',
+          )}
+        />
+      )}
+      <ImportOmissions backup={backup} />
+      <FailureBanner state={state} />
+      <Button
+        title={t(
+          state.isPending ? 'backup.preview.running' : TEXT_KEYS[mode].action,
+        )}
+        isBusy={state.isPending}
+        onPress={mode === 'nothingNew' ? onClose : confirmImport}
+      />
     </Sheet>
   );
 };

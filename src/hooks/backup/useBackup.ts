@@ -7,15 +7,17 @@ import {
   exportBackup,
   importBackup,
   previewImport,
+  type ExportResult,
 } from '../../services/backup/backupActions';
+import type {ImportChoices} from '../../services/backup/importStatements';
 import {useFormMutation} from '../common/mutations';
 
 type BackupRequest =
   | {operation: 'export'}
   | {operation: 'preview'}
-  | {operation: 'import'; backup: Backup};
+  | {operation: 'import'; backup: Backup; choices: ImportChoices};
 
-export interface OperationState {
+export interface OperationState extends Partial<ExportResult> {
   isPending?: boolean;
   isSuccess?: boolean;
   failure?: BackupFailure;
@@ -35,19 +37,20 @@ interface BackupControls {
 export function useBackup(): BackupControls {
   const services = useServices();
   const [preview, setPreview] = useState<ImportPreview | null>(null);
-  // Resolves to true when a file was saved or imported.
   const {mutate, variables, data, error, isPending} = useFormMutation(
-    async (request: BackupRequest) => {
+    async (request: BackupRequest): Promise<OperationState> => {
       switch (request.operation) {
-        case 'export':
-          return exportBackup(services);
+        case 'export': {
+          const result = await exportBackup(services);
+          return {...result, isSuccess: result !== null};
+        }
         case 'preview':
           setPreview(await previewImport(services));
-          return false;
+          return {};
         case 'import':
-          await importBackup(services, request.backup);
+          await importBackup(services, request.backup, request.choices);
           setPreview(null);
-          return true;
+          return {isSuccess: true};
       }
     },
   );
@@ -63,7 +66,7 @@ export function useBackup(): BackupControls {
       }
       return error
         ? {failure: {code: `${operation}Failed`}}
-        : {isPending, isSuccess: data};
+        : {...data, isPending};
     },
     preview,
     startOperation: mutate,

@@ -6,6 +6,8 @@ export const backup = {
     start: 'Export a backup',
     running: 'Preparing your backup…',
     succeeded: 'Your backup is saved.',
+    succeededPartly:
+      'Your backup is saved without the damaged records on this device, which no import could read. Records left out: {{recordCount}}.',
   },
   import: {
     title: 'Restore from a file',
@@ -36,10 +38,34 @@ export const backup = {
     addedFavourites: 'Favourites added',
     removedFavourites: 'Favourites removed',
     settings: 'Settings',
-    otherRecords: 'Counters, routines and goals',
-    reminderTimes: 'Reminder times',
+    otherRecords: 'Other records',
     disabledReminderTimes: 'Reminder times that are off',
     afterPrayerForm: 'After-prayer form',
+    goalCaption: 'From today, in place of {{goal}}',
+    goalDays: 'Days whose goal changes',
+    goalDaysCaption: 'A day that reached its goal still does',
+    addedTimes: 'Reminder times added',
+    removedTimes: 'Reminder times removed',
+    disabledTimes: 'Reminder times kept off',
+  },
+  goalChoice: {
+    title: 'Daily goal from today',
+    device: 'This device’s goal',
+    incoming: 'The backup’s goal',
+  },
+  deletedEntries: {
+    title: 'Deleted since this backup',
+    sheetTitle: 'Restore deleted entries?',
+    restoreSwitch: 'Restore these entries',
+    restore: 'Restore',
+    nothingElse: 'This device already has everything else in this backup.',
+  },
+  omissions: {
+    title: 'Left out',
+    exportDate: 'The date of this backup',
+    exportDateCaption: 'It is missing or could not be read',
+    settings: 'Missing or unknown settings',
+    tables: 'Unknown parts of the file',
   },
   recordTypes: {
     setting: 'settings',
@@ -59,7 +85,7 @@ export const backup = {
     damagedFile:
       'This backup is incomplete or damaged, so nothing was imported. Choose another copy, or export it again.',
     foreignFile:
-      'This file is not a Dhakir backup, so nothing was imported. Choose a file that Dhakir exported. If you edited it, save it as UTF-8 text.',
+      'This file is not a Dhakir backup, so nothing was imported. Choose a file that Dhakir exported.',
     newerVersion:
       'This backup comes from a newer version of Dhakir, so nothing was imported. Update the app, then try again.',
     invalidField:
@@ -70,6 +96,10 @@ export const backup = {
       'This file is larger than the limit of {{megabytes}} MB, so nothing was imported. Check that you chose a Dhakir backup.',
     unreadableFile:
       'This file could not be read, so nothing was imported. If it is in cloud storage, download it first, then try again.',
+    invalidEncoding:
+      'This file is not UTF-8 text, so nothing was imported. If it is a backup that was saved again in another encoding, such as Windows-1254, choose the original file.',
+    exportTooLarge:
+      'This backup would be larger than the {{megabytes}} MB that Dhakir can import, so it was not saved. Use sync to keep a copy.',
     unsavedTaps:
       'Your latest taps are not saved yet, so a backup would miss them. Check that your device has free space, then try again.',
     exportFailed:

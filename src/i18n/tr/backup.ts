@@ -8,6 +8,8 @@ export const backup: Translation<'backup', 'tr'> = {
     start: 'Yedeği dışa aktar',
     running: 'Yedeğiniz hazırlanıyor…',
     succeeded: 'Yedeğiniz kaydedildi.',
+    succeededPartly:
+      'Yedeğiniz, bu cihazdaki içe aktarılamayacak bozuk kayıtlar olmadan kaydedildi. Dışarıda kalan kayıt sayısı: {{recordCount}}.',
   },
   import: {
     title: 'Dosyadan geri yükleyin',
@@ -38,10 +40,34 @@ export const backup: Translation<'backup', 'tr'> = {
     addedFavourites: 'Eklenecek favoriler',
     removedFavourites: 'Çıkarılacak favoriler',
     settings: 'Ayarlar',
-    otherRecords: 'Sayaçlar, virdler ve hedefler',
-    reminderTimes: 'Hatırlatma saatleri',
+    otherRecords: 'Diğer kayıtlar',
     disabledReminderTimes: 'Kapalı hatırlatma saatleri',
     afterPrayerForm: 'Tesbihat türü',
+    goalCaption: 'Bugünden itibaren, {{goal}} yerine',
+    goalDays: 'Hedefi değişecek günler',
+    goalDaysCaption: 'Hedefe ulaşılan günler öyle kalır',
+    addedTimes: 'Eklenecek hatırlatma saatleri',
+    removedTimes: 'Kaldırılacak hatırlatma saatleri',
+    disabledTimes: 'Kapalı kalacak hatırlatma saatleri',
+  },
+  goalChoice: {
+    title: 'Bugünden itibaren günlük hedef',
+    device: 'Bu cihazdaki hedef',
+    incoming: 'Yedekteki hedef',
+  },
+  deletedEntries: {
+    title: 'Bu yedekten sonra silinenler',
+    sheetTitle: 'Silinenler geri yüklensin mi?',
+    restoreSwitch: 'Bu kayıtları geri yükle',
+    restore: 'Geri yükle',
+    nothingElse: 'Bu yedekteki diğer her şey bu cihazda zaten var.',
+  },
+  omissions: {
+    title: 'İçe aktarılmayacaklar',
+    exportDate: 'Yedeğin tarihi',
+    exportDateCaption: 'Eksik veya okunamadı',
+    settings: 'Eksik veya tanınmayan ayarlar',
+    tables: 'Dosyanın tanınmayan bölümleri',
   },
   recordTypes: {
     setting: 'ayarlar',
@@ -61,7 +87,7 @@ export const backup: Translation<'backup', 'tr'> = {
     damagedFile:
       'Bu yedek eksik veya bozuk; hiçbir şey içe aktarılmadı. Başka bir kopya seçin veya yedeği yeniden dışa aktarın.',
     foreignFile:
-      'Bu dosya bir Zâkir yedeği değil; hiçbir şey içe aktarılmadı. Zâkir’in dışa aktardığı bir dosya seçin. Dosyayı düzenlediyseniz UTF-8 metni olarak kaydedin.',
+      'Bu dosya bir Zâkir yedeği değil; hiçbir şey içe aktarılmadı. Zâkir’in dışa aktardığı bir dosya seçin.',
     newerVersion:
       'Bu yedek Zâkir’in daha yeni bir sürümüne ait; hiçbir şey içe aktarılmadı. Uygulamayı güncelleyip tekrar deneyin.',
     invalidField:
@@ -72,6 +98,10 @@ export const backup: Translation<'backup', 'tr'> = {
       'Bu dosya {{megabytes}} MB sınırını aşıyor; hiçbir şey içe aktarılmadı. Bir Zâkir yedeği seçtiğinizden emin olun.',
     unreadableFile:
       'Bu dosya okunamadı; hiçbir şey içe aktarılmadı. Dosya buluttaysa önce indirin, sonra tekrar deneyin.',
+    invalidEncoding:
+      'Bu dosya UTF-8 metni değil; hiçbir şey içe aktarılmadı. Windows-1254 gibi başka bir kodlamayla yeniden kaydedilmiş bir yedekse özgün dosyayı seçin.',
+    exportTooLarge:
+      'Bu yedek, Zâkir’in içe aktarabildiği {{megabytes}} MB sınırını aşacağı için kaydedilmedi. Bir kopya saklamak için eşitlemeyi kullanın.',
     unsavedTaps:
       'Son dokunuşlarınız henüz kaydedilmediği için yedek eksik kalırdı. Cihazınızda boş yer olduğundan emin olup tekrar deneyin.',
     exportFailed:

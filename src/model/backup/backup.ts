@@ -1,6 +1,7 @@
 import {z} from 'zod';
-import type {SyncedRecord} from '../sync/records';
+import {listEnabledTimes} from '../reminder/reminderTimes';
 import {deviceSettingsSchema, type DeviceSettings} from '../settings/settings';
+import type {SyncedRecord} from '../sync/records';
 
 const {shape} = deviceSettingsSchema;
 
@@ -10,42 +11,58 @@ export const preferencesSchema = z.object({
   arabicTextSize: shape.arabicTextSize.unwrap(),
   afterPrayerRoutineId: shape.afterPrayerRoutineId.unwrap(),
   hapticsOn: shape.hapticsOn.unwrap(),
-  disabledReminderTimes: shape.disabledReminderTimes.unwrap().default([]),
+  soundOn: shape.soundOn.unwrap(),
+  disabledReminderTimes: shape.disabledReminderTimes.unwrap(),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+export const PREFERENCE_NAMES = preferencesSchema.keyof().options;
+
+/** The parts of a file that an import skips, as the file names them. */
+export interface Omissions {
+  /** Preferences that are missing, invalid or unknown, and unknown settings. */
+  settingNames: string[];
+  tableNames: string[];
+}
+
 export interface Backup {
-  /** Epoch milliseconds. */
-  exportedAt: number;
-  preferences: Preferences;
+  /** Epoch milliseconds; null when the file has no valid time. */
+  exportedAt: number | null;
+  preferences: Partial<Preferences>;
   /** Unique by type and id; includes tombstones. */
   records: SyncedRecord[];
+  omissions: Omissions;
 }
 
 /**
- * Returns the entries of `preferences` that an import applies. They have no
- * `updatedAt`, so they replace only the defaults in `deviceSettings`. A reminder
- * time that is off on either side stays off.
+ * Returns the entries of `preferences` that an import applies, apart from
+ * `disabledReminderTimes`. They have no `updatedAt`, so they replace only the
+ * defaults in `deviceSettings`.
  */
 export function selectPreferenceChanges(
-  preferences: Preferences,
+  preferences: Partial<Preferences>,
   deviceSettings: DeviceSettings,
 ): Partial<Preferences> {
   const defaults = deviceSettingsSchema.parse({});
-  const changes = Object.fromEntries(
-    preferencesSchema
-      .omit({disabledReminderTimes: true})
-      .keyof()
-      .options.filter(name => deviceSettings[name] === defaults[name])
-      .filter(name => preferences[name] !== defaults[name])
-      .map(name => [name, preferences[name]]),
+  return Object.fromEntries(
+    PREFERENCE_NAMES.filter(
+      name =>
+        name !== 'disabledReminderTimes' &&
+        name in preferences &&
+        deviceSettings[name] === defaults[name] &&
+        preferences[name] !== defaults[name],
+    ).map(name => [name, preferences[name]]),
   );
-  const deviceTimes = deviceSettings.disabledReminderTimes;
-  const addedTimes = preferences.disabledReminderTimes.filter(
-    time => !deviceTimes.includes(time),
-  );
-  return addedTimes.length > 0
-    ? {...changes, disabledReminderTimes: [...deviceTimes, ...addedTimes]}
-    : changes;
+}
+
+/** Returns the backup's disabled times, except those that this device notifies at. */
+export function listTimesToDisable(
+  {disabledReminderTimes = []}: Partial<Preferences>,
+  {device, reminderTimes}: {device: DeviceSettings; reminderTimes: string[]},
+): string[] {
+  return listEnabledTimes(disabledReminderTimes, [
+    ...device.disabledReminderTimes,
+    ...(device.remindersOn ? reminderTimes : []),
+  ]);
 }

@@ -9,7 +9,9 @@ export type BackupFailure =
         | 'newerVersion'
         | 'fileTooLarge'
         | 'unreadableFile'
+        | 'invalidEncoding'
         | 'unsavedTaps'
+        | 'exportTooLarge'
         | 'exportFailed'
         | 'previewFailed'
         | 'importFailed';

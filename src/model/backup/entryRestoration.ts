@@ -1,19 +1,31 @@
+import {groupBy, sumBy} from '../../utils/arrays';
+import type {LocalDate} from '../../utils/dates';
 import {
   filterLiveRecords,
   getRecordKey,
   type LiveRecord,
   type SyncedRecord,
 } from '../sync/records';
-import {mapLatestVersions} from '../sync/recordVersions';
+import {isLaterVersion, mapLatestVersions} from '../sync/recordVersions';
 import {getTallyId} from '../sync/tally';
 
 type TallyRecord = LiveRecord<'tally'>;
 
-interface RestorationPlan {
+export interface RestorationPlan {
   /** The backup's records, less the tallies that the device has restored. */
   mergedRecords: SyncedRecord[];
   /** New tallies that stand in for deleted ones, which are final. */
   restoredTallies: TallyRecord[];
+}
+
+/** What one session or run held on one date before the device deleted it. */
+export interface DeletedEntry {
+  parentId: string;
+  /** Undefined when the backup lacks the session or run. */
+  parent: LiveRecord<'counterSession' | 'sequenceRun'> | undefined;
+  dhikrId: string | null;
+  date: LocalDate;
+  count: number;
 }
 
 function getOriginalId({data}: TallyRecord): string {
@@ -57,7 +69,16 @@ export function planRestoration(
   );
 
   const restoredTallies = filterLiveRecords(mergedRecords, 'tally')
-    .filter(({id, data}) => data.count > 0 && isDeleted(findStored(id)))
+    .filter(tally => {
+      const stored = findStored(tally.id);
+      // The merge itself replaces an emptied tally with a later version.
+      return (
+        tally.data.count > 0 &&
+        stored !== undefined &&
+        isDeleted(stored) &&
+        !isLaterVersion(tally, stored)
+      );
+    })
     .map(tally => {
       const data = {...tally.data};
       while (isDeleted(findStored(getTallyId(data)))) {
@@ -66,4 +87,26 @@ export function planRestoration(
       return {...tally, id: getTallyId(data), data};
     });
   return {mergedRecords, restoredTallies};
+}
+
+/** Returns the entries that `restoredTallies` form, the latest date first. */
+export function listDeletedEntries(
+  restoredTallies: readonly TallyRecord[],
+  backupRecords: readonly SyncedRecord[],
+): DeletedEntry[] {
+  const tallies = restoredTallies.map(({data}) => data);
+  const parentIds = new Set(tallies.map(({parentId}) => parentId));
+  const parentRecords = backupRecords.filter(({id}) => parentIds.has(id));
+  const parents = [
+    ...filterLiveRecords(parentRecords, 'counterSession'),
+    ...filterLiveRecords(parentRecords, 'sequenceRun'),
+  ];
+  return groupBy(tallies, ({parentId, date}) => `${parentId}:${date}`)
+    .map(group => {
+      const [{parentId, dhikrId, date}] = group;
+      const parent = parents.find(({id}) => id === parentId);
+      const count = sumBy(group, tally => tally.count);
+      return {parentId, parent, dhikrId, date, count};
+    })
+    .sort((a, b) => b.date.localeCompare(a.date));
 }

@@ -1,29 +1,60 @@
-import {sumBy} from '../../utils/arrays';
 import type {LocalDate} from '../../utils/dates';
-import {selectPreferenceChanges, type Backup, type Preferences} from './backup';
+import {resolveGoals, type GoalHistory} from '../goal/goalHistory';
+import type {GoalConflict, JoinSide} from '../goal/goalJoin';
+import {listReminderTimes} from '../reminder/reminderTimes';
+import {isLegacySetting} from '../sync/legacySettings';
 import {
-  getRecordKey,
+  filterLiveRecords,
   type LiveRecord,
+  type RecordType,
   type SyncedRecord,
 } from '../sync/records';
-import {isLaterVersion} from '../sync/recordVersions';
-import type {DeviceSettings} from '../settings/settings';
+import {isLaterVersion, mapLatestVersions} from '../sync/recordVersions';
+import type {Backup, Preferences} from './backup';
+import type {DeletedEntry} from './entryRestoration';
 
-export type SettingName = LiveRecord<'setting'>['id'] | keyof Preferences;
+export type SettingName = Exclude<
+  LiveRecord<'setting'>['id'] | keyof Preferences,
+  'dailyGoal' | 'reminderTimes'
+>;
 
-/** What merging a backup would change on this device. */
-export interface ImportSummary {
-  hasChanges: boolean;
+/** What the merge does to the records, apart from reminder times. */
+export interface RecordSummary {
   addedCount: number;
-  /** Counts that an undo or a correction in the backup removes. */
+  /** Counts that an undo or a deletion in the backup removes. */
   removedCount: number;
-  /** The dates whose counts change, ascending. */
-  changedDates: LocalDate[];
+  /** The dates whose counts change. */
+  changedDates: Set<LocalDate>;
   addedFavouriteCount: number;
   removedFavouriteCount: number;
   changedSettingNames: SettingName[];
-  /** The remaining changed records, such as sessions, runs and day goals. */
-  otherRecordCount: number;
+  /** The number of changed records of each remaining type. */
+  otherRecordCounts: Map<RecordType, number>;
+}
+
+export interface GoalSummary {
+  /** Today's goal before and after the import. */
+  previousGoal: number;
+  goal: number;
+  /** The other days with counts on this device whose goal changes. */
+  changedDayCount: number;
+}
+
+/** Each list holds HH:mm, ascending. */
+export interface ReminderSummary {
+  addedTimes: string[];
+  removedTimes: string[];
+  disabledTimes: string[];
+}
+
+/** What importing a backup would change on this device. */
+export interface ImportSummary extends RecordSummary, ReminderSummary {
+  /** Ignores `deletedEntries`, which return only on request. */
+  hasChanges: boolean;
+  deletedEntries: DeletedEntry[];
+  goalConflict: GoalConflict | null;
+  /** By the side that the user picks; equal without a `goalConflict`. */
+  goalSummaries: Record<JoinSide, GoalSummary>;
 }
 
 export interface ImportPreview {
@@ -32,82 +63,150 @@ export interface ImportPreview {
   summary: ImportSummary;
 }
 
-interface RecordChange {
-  record: SyncedRecord;
-  storedRecord?: SyncedRecord;
+export function createRecordSummary(): RecordSummary {
+  return {
+    addedCount: 0,
+    removedCount: 0,
+    changedDates: new Set(),
+    addedFavouriteCount: 0,
+    removedFavouriteCount: 0,
+    changedSettingNames: [],
+    otherRecordCounts: new Map(),
+  };
 }
 
-/** Equal for two versions that differ only in `updatedAt`, or are both absent. */
-function serializeContent(record?: SyncedRecord): string | null {
-  return record && !record.deleted ? JSON.stringify(record.data) : null;
+/** Equal for two versions that differ only in `updatedAt`, or are both deleted. */
+function serializeContent(record: SyncedRecord): string | null {
+  return record.deleted ? null : JSON.stringify(record.data);
 }
 
-function listRecordChanges(
-  records: SyncedRecord[],
-  storedRecords: SyncedRecord[],
-): RecordChange[] {
-  const storedByKey = new Map(
-    storedRecords.map(record => [getRecordKey(record), record]),
-  );
-  return records
-    .map(record => ({
-      record,
-      storedRecord: storedByKey.get(getRecordKey(record)),
-    }))
-    .filter(({record, storedRecord}) =>
-      storedRecord
-        ? isLaterVersion(record, storedRecord) &&
-          serializeContent(record) !== serializeContent(storedRecord)
-        : !record.deleted,
-    );
+function isChange(record: SyncedRecord, storedRecord?: SyncedRecord): boolean {
+  return storedRecord
+    ? isLaterVersion(record, storedRecord) &&
+        serializeContent(record) !== serializeContent(storedRecord)
+    : !record.deleted;
 }
 
-function getTallyCount(record?: SyncedRecord): number {
-  return record?.type === 'tally' && !record.deleted ? record.data.count : 0;
+function getTallyData(
+  record?: SyncedRecord,
+): LiveRecord<'tally'>['data'] | undefined {
+  return record?.type === 'tally' && !record.deleted ? record.data : undefined;
 }
 
-export function summarizeImport(
-  backup: Backup,
-  storedRecords: SyncedRecord[],
-  deviceSettings: DeviceSettings,
-): ImportSummary {
-  const changes = listRecordChanges(backup.records, storedRecords);
-  const countChanges: {date: LocalDate; difference: number}[] = [];
-  const changedSettingNames: SettingName[] = [];
-  let addedFavouriteCount = 0;
-  let removedFavouriteCount = 0;
-  let otherRecordCount = 0;
-
-  for (const {record, storedRecord} of changes) {
-    const difference = getTallyCount(record) - getTallyCount(storedRecord);
-    const isAddition = !storedRecord || storedRecord.deleted;
-    const tally = record.deleted ? storedRecord : record;
-    if (tally?.type === 'tally' && !tally.deleted && difference !== 0) {
-      countChanges.push({date: tally.data.date, difference});
-    } else if (record.type === 'setting') {
-      changedSettingNames.push(record.id);
-    } else if (record.type === 'favourite' && record.deleted) {
-      removedFavouriteCount += 1;
-    } else if (record.type === 'favourite' && isAddition) {
-      addedFavouriteCount += 1;
-    } else {
-      otherRecordCount += 1;
+/** Adds to `summary` the effect of merging `record` over `storedRecord`. */
+export function addRecordChange(
+  summary: RecordSummary,
+  record: SyncedRecord,
+  storedRecord?: SyncedRecord,
+): void {
+  if (!isChange(record, storedRecord)) {
+    return;
+  }
+  switch (record.type) {
+    case 'tally': {
+      const tally = getTallyData(record);
+      const storedTally = getTallyData(storedRecord);
+      const difference = (tally?.count ?? 0) - (storedTally?.count ?? 0);
+      const date = (tally ?? storedTally)?.date;
+      if (date && difference !== 0) {
+        summary.addedCount += Math.max(difference, 0);
+        summary.removedCount += Math.max(-difference, 0);
+        summary.changedDates.add(date);
+      }
+      break;
+    }
+    case 'favourite':
+      if (record.deleted) {
+        summary.removedFavouriteCount += 1;
+      } else if (!storedRecord || storedRecord.deleted) {
+        summary.addedFavouriteCount += 1;
+      }
+      break;
+    case 'setting':
+      if (!isLegacySetting(record)) {
+        summary.changedSettingNames.push(record.id as SettingName);
+      }
+      break;
+    case 'reminderTime':
+      // `summarizeReminders` covers it, since the default time has no record.
+      break;
+    default: {
+      const recordCount = summary.otherRecordCounts.get(record.type) ?? 0;
+      summary.otherRecordCounts.set(record.type, recordCount + 1);
     }
   }
+}
 
-  const preferenceNames = Object.keys(
-    selectPreferenceChanges(backup.preferences, deviceSettings),
-  ) as SettingName[];
-  return {
-    hasChanges: changes.length + preferenceNames.length > 0,
-    addedCount: sumBy(countChanges, ({difference}) => Math.max(difference, 0)),
-    removedCount: sumBy(countChanges, ({difference}) =>
-      Math.max(-difference, 0),
+function mergeRecords(
+  storedRecords: readonly SyncedRecord[],
+  records: readonly SyncedRecord[],
+): SyncedRecord[] {
+  return [...mapLatestVersions([...storedRecords, ...records]).values()];
+}
+
+/** `goalChanges` are written after the merge of `incomingRecords`. */
+export function summarizeGoals(
+  {changes, totals}: GoalHistory,
+  {
+    incomingRecords,
+    goalChanges,
+  }: {incomingRecords: SyncedRecord[]; goalChanges: SyncedRecord[]},
+  today: LocalDate,
+): GoalSummary {
+  const otherDates = [...totals.keys()].filter(date => date !== today);
+  const dates = [...otherDates, today];
+  const getPreviousGoal = resolveGoals(changes, dates);
+  const getGoal = resolveGoals(
+    filterLiveRecords(
+      [...mergeRecords(changes, incomingRecords), ...goalChanges],
+      'dayGoal',
     ),
-    changedDates: [...new Set(countChanges.map(({date}) => date))].sort(),
-    addedFavouriteCount,
-    removedFavouriteCount,
-    changedSettingNames: [...changedSettingNames, ...preferenceNames],
-    otherRecordCount,
+    dates,
+  );
+  return {
+    previousGoal: getPreviousGoal(today),
+    goal: getGoal(today),
+    changedDayCount: otherDates.filter(
+      date => getGoal(date) !== getPreviousGoal(date),
+    ).length,
   };
+}
+
+/** `storedRecords` are the device's reminder times, tombstones included. */
+export function summarizeReminders(
+  storedRecords: SyncedRecord[],
+  incomingRecords: SyncedRecord[],
+  timesToDisable: string[],
+): ReminderSummary {
+  const previousTimes = listReminderTimes(storedRecords);
+  const times = listReminderTimes(
+    mergeRecords(storedRecords, incomingRecords).filter(
+      ({type}) => type === 'reminderTime',
+    ),
+  );
+  return {
+    addedTimes: times.filter(time => !previousTimes.includes(time)),
+    removedTimes: previousTimes.filter(time => !times.includes(time)),
+    disabledTimes: times.filter(time => timesToDisable.includes(time)),
+  };
+}
+
+export function hasChanges(
+  summary: RecordSummary & ReminderSummary,
+  {previousGoal, goal, changedDayCount}: GoalSummary,
+): boolean {
+  return (
+    goal !== previousGoal ||
+    [
+      changedDayCount,
+      summary.changedDates.size,
+      summary.addedFavouriteCount,
+      summary.removedFavouriteCount,
+      summary.changedSettingNames.length,
+      summary.otherRecordCounts.size,
+      summary.addedTimes.length,
+      summary.removedTimes.length,
+      summary.disabledTimes.length,
+    ].some(changeCount => changeCount > 0)
+  );
 }

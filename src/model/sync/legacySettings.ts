@@ -5,6 +5,7 @@ import {
   resolveGoals,
   type ValuesByDate,
 } from '../goal/goalHistory';
+import {MAX_TIMESTAMP} from '../limits';
 import {DEFAULT_REMINDER_TIME} from '../reminder/reminderTimes';
 import {
   createTombstone,
@@ -30,8 +31,12 @@ interface LegacyHistory {
 
 type Setting<Id> = Extract<LiveRecord<'setting'>, {id: Id}>;
 
-export function isLegacySetting({id}: LiveRecord<'setting'>): boolean {
+export function isLegacySetting({id}: {id: string}): boolean {
   return id === 'dailyGoal' || id === 'reminderTimes';
+}
+
+function getNextVersion(updatedAt: number): number {
+  return Math.min(updatedAt + 1, MAX_TIMESTAMP);
 }
 
 /**
@@ -72,7 +77,10 @@ function convertGoal(
     now: updatedAt,
   }).map(change => ({
     ...change,
-    updatedAt: Math.max(updatedAt, (versions.get(change.id) ?? 0) + 1),
+    updatedAt: Math.max(
+      updatedAt,
+      getNextVersion(versions.get(change.id) ?? 0),
+    ),
   }));
 }
 
@@ -104,7 +112,10 @@ function convertReminderTimes(
  */
 export function convertLegacySettings(history: LegacyHistory): SyncedRecord[] {
   return filterLiveRecords(history.records, 'setting').flatMap(setting => {
-    const tombstone = createTombstone(setting, setting.updatedAt + 1);
+    const tombstone = createTombstone(
+      setting,
+      getNextVersion(setting.updatedAt),
+    );
     switch (setting.id) {
       case 'dailyGoal':
         return [tombstone, ...convertGoal(setting, history)];

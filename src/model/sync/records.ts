@@ -188,6 +188,14 @@ export function listDataFields(type: RecordType): string[] {
   return Object.keys(listSchemas(type)[0].shape.data.shape);
 }
 
+export function listNullableFields(type: RecordType): string[] {
+  return listSchemas(type).flatMap(({shape}) =>
+    Object.entries<z.ZodType>(shape.data.shape)
+      .filter(([, schema]) => schema.safeParse(null).success)
+      .map(([name]) => name),
+  );
+}
+
 export function createTombstone(
   {type, id}: Pick<SyncedRecord, 'type' | 'id'>,
   updatedAt: number,

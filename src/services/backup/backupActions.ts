@@ -1,60 +1,80 @@
 import {
+  listTimesToDisable,
   preferencesSchema,
   selectPreferenceChanges,
   type Backup,
 } from '../../model/backup/backup';
-import {
-  summarizeImport,
-  type ImportPreview,
-} from '../../model/backup/importSummary';
-import {MAX_FILE_MEGABYTES} from '../../model/limits';
-import {RECORD_TYPES, type SyncedRecord} from '../../model/sync/records';
-import type {AppDependencies} from '../../platform/dependencies';
 import {BackupError} from '../../model/backup/backupError';
-import {parseBackup} from './parseBackup';
-import {serializeBackup} from './serializeBackup';
-import {yieldToEventLoop} from './yieldToEventLoop';
-import {loadAllRecords} from '../db/recordRepository';
-import type {DatabaseQueue} from '../db/databaseQueue';
-import {buildImport, type ImportChoices} from './importStatements';
+import type {ImportPreview} from '../../model/backup/importSummary';
+import {MAX_FILE_MEGABYTES} from '../../model/limits';
+import {RECORD_TYPES} from '../../model/sync/records';
+import type {AppDependencies} from '../../platform/dependencies';
+import {FileEncodingError} from '../../platform/fileAccess';
 import {toLocalDate} from '../../utils/dates';
+import type {AppServices} from '../appServices';
 import {updateDeviceSettings} from '../settings/settingsActions';
 import {syncNow} from '../sync/syncActions';
-import type {AppServices} from '../appServices';
+import {buildImport, type ImportChoices} from './importStatements';
+import {loadImportSummary} from './loadImportSummary';
+import {parseBackup} from './parseBackup';
+import {serializeBackup, type SerializedBackup} from './serializeBackup';
+import {yieldToEventLoop} from './yieldToEventLoop';
 
-const BYTES_PER_MEGABYTE = 1_000_000;
+const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1_000_000;
+
+export type ExportResult = Pick<SerializedBackup, 'invalidRecordCount'>;
+
+/** An upper bound in UTF-8, where a non-ASCII code unit takes up to 3 bytes. */
+function estimateByteCount(text: string): number {
+  return text.length + 2 * (text.match(/[\u0080-\uffff]/g)?.length ?? 0);
+}
 
 /** Rejects instead of omitting taps whose write keeps failing. */
-function loadExportedRecords(queue: DatabaseQueue): Promise<SyncedRecord[]> {
-  queue.retryWrite();
-  return queue.runTask(async database => {
-    if (queue.listUnsavedChanges().length > 0) {
+function serializeStoredData(
+  {databaseQueue, settingsStore}: AppServices,
+  exportedAt: number,
+): Promise<SerializedBackup> {
+  databaseQueue.retryWrite();
+  return databaseQueue.runTask(async database => {
+    if (databaseQueue.listUnsavedChanges().length > 0) {
       throw new BackupError({code: 'unsavedTaps'});
     }
-    queue.closeSegment();
-    return loadAllRecords(database);
+    databaseQueue.closeSegment();
+    const preferences = preferencesSchema.parse(
+      settingsStore.getState().device,
+    );
+    return serializeBackup(database, {exportedAt, preferences});
   });
 }
 
-/** Resolves to `false` when the user cancels the save dialog. */
-export async function exportBackup(services: AppServices): Promise<boolean> {
+/** Resolves to `null` when the user cancels the save dialog. */
+export async function exportBackup(
+  services: AppServices,
+): Promise<ExportResult | null> {
   const {clock, fileAccess} = services.dependencies;
   await yieldToEventLoop(clock);
-  const records = await loadExportedRecords(services.databaseQueue);
   const exportedAt = clock.now();
-  const {device} = services.settingsStore.getState();
-  const preferences = preferencesSchema.parse(device);
-  return fileAccess.saveTextFile(
-    `dhakir-backup-${toLocalDate(exportedAt, clock)}.json`,
-    serializeBackup({exportedAt, preferences, records}),
+  const {text, invalidRecordCount} = await serializeStoredData(
+    services,
+    exportedAt,
   );
+  if (estimateByteCount(text) > MAX_FILE_BYTE_COUNT) {
+    throw new BackupError({code: 'exportTooLarge'});
+  }
+  const fileName = `dhakir-backup-${toLocalDate(exportedAt, clock)}.json`;
+  const isSaved = await fileAccess.saveTextFile(fileName, text);
+  return isSaved ? {invalidRecordCount} : null;
 }
 
-async function readPickedFile({
+async function readPickedBackup({
+  clock,
   fileAccess,
   reportError,
-}: AppDependencies): Promise<{name: string; text: string} | null> {
+}: AppDependencies): Promise<{fileName: string; backup: Backup} | null> {
   const rejectAsUnreadable = (error: unknown): never => {
+    if (error instanceof FileEncodingError) {
+      throw new BackupError({code: 'invalidEncoding'});
+    }
     reportError(error);
     throw new BackupError({code: 'unreadableFile'});
   };
@@ -62,54 +82,81 @@ async function readPickedFile({
   if (file === null) {
     return null;
   }
-  if (file.byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
+  if (file.byteCount > MAX_FILE_BYTE_COUNT) {
     throw new BackupError({code: 'fileTooLarge'});
   }
-  return {
-    name: file.name,
-    text: await file.readText().catch(rejectAsUnreadable),
-  };
-}
-
-/** Imports nothing; resolves to `null` when the user cancels the file dialog. */
-export async function previewImport(
-  services: AppServices,
-): Promise<ImportPreview | null> {
-  const {clock} = services.dependencies;
-  const file = await readPickedFile(services.dependencies);
-  if (file === null) {
-    return null;
-  }
+  const text = await file.readText().catch(rejectAsUnreadable);
   await yieldToEventLoop(clock);
-  const backup = await parseBackup(file.text, clock);
-  // Without this sync, records deleted on another device would count as stored.
-  await syncNow(services);
-  const storedRecords = await services.databaseQueue.runTask(loadAllRecords);
-  const {device} = services.settingsStore.getState();
-  const summary = summarizeImport(backup, storedRecords, device);
-  return {fileName: file.name, backup, summary};
+  return {fileName: file.name, backup: await parseBackup(text, clock)};
 }
 
-/** Merges the records of `backup` in one transaction, then its preferences. */
-export async function importBackup(
-  services: AppServices,
-  {records, preferences}: Backup,
-  choices: ImportChoices = {},
+function mergeRecords(
+  {databaseQueue, dependencies: {clock}, readToday, saveEdit}: AppServices,
+  {records}: Backup,
+  choices: ImportChoices,
 ): Promise<void> {
-  const {clock} = services.dependencies;
-  await yieldToEventLoop(clock);
-  await syncNow(services);
-  await services.saveEdit(RECORD_TYPES, database => {
-    services.databaseQueue.closeSegment();
+  return saveEdit(RECORD_TYPES, database => {
+    databaseQueue.closeSegment();
     return buildImport(database, records, {
       ...choices,
-      today: services.readToday(),
+      today: readToday(),
       clock,
     });
   });
-  const {device} = services.settingsStore.getState();
+}
+
+/**
+ * Changes nothing that the user sees; resolves to `null` when the user cancels
+ * the file dialog.
+ */
+export async function previewImport(
+  services: AppServices,
+): Promise<ImportPreview | null> {
+  const file = await readPickedBackup(services.dependencies);
+  if (file === null) {
+    return null;
+  }
+  // Without this sync, records deleted on another device would count as stored.
+  await syncNow(services);
+  const summary = await services.databaseQueue.runTask(database =>
+    loadImportSummary(services, database, file.backup),
+  );
+  // No confirmation follows. The merge marks the records as imported, so they
+  // survive a deletion that another device has requested and not yet sent.
+  if (!summary.hasChanges && services.syncStore.getState().account) {
+    await mergeRecords(services, file.backup, {
+      pickedSide: summary.goalConflict ? 'device' : undefined,
+    });
+  }
+  return {...file, summary};
+}
+
+/** Merges the records of `backup` in one transaction, and applies its preferences. */
+export async function importBackup(
+  services: AppServices,
+  backup: Backup,
+  choices: ImportChoices = {},
+): Promise<void> {
+  const {dependencies, settingsStore} = services;
+  await yieldToEventLoop(dependencies.clock);
+  await syncNow(services);
+  // Stored before the merge, so that an interruption leaves no such time enabled.
+  const settings = settingsStore.getState();
+  const timesToDisable = listTimesToDisable(backup.preferences, settings);
+  if (timesToDisable.length > 0) {
+    await updateDeviceSettings(services, {
+      disabledReminderTimes: [
+        ...settings.device.disabledReminderTimes,
+        ...timesToDisable,
+      ],
+    });
+  }
+  await mergeRecords(services, backup, choices);
   await updateDeviceSettings(
     services,
-    selectPreferenceChanges(preferences, device),
+    selectPreferenceChanges(
+      backup.preferences,
+      settingsStore.getState().device,
+    ),
   );
 }

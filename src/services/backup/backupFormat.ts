@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {preferencesSchema} from '../../model/backup/backup';
 import {RECORD_TYPES} from '../../model/sync/records';
 
 export const FORMAT_MARKER = 'dhakir-backup';
@@ -18,6 +17,14 @@ const FORMAT_1_TABLE_NAMES: TableName[] = [
   'tally',
 ];
 
+/** A file may lack the preferences that later formats added. */
+export const FORMAT_1_PREFERENCE_NAMES = [
+  'appearance',
+  'arabicTextSize',
+  'afterPrayerRoutineId',
+  'hapticsOn',
+];
+
 /** The fields that every format version has. */
 export const headerSchema = z.object({
   format: z.literal(FORMAT_MARKER),
@@ -32,22 +39,24 @@ const tableSchema = z.object({
   ),
 });
 
+/** An earlier format lacks the tables that later ones added. */
+const tablesSchema = z.looseObject(
+  Object.fromEntries(
+    TABLE_NAMES.map(name => [
+      name,
+      FORMAT_1_TABLE_NAMES.includes(name)
+        ? tableSchema
+        : tableSchema.optional(),
+    ]),
+  ),
+);
+
+/** The history imports even without a valid `exportedAt` and `preferences`. */
 export const backupFileSchema = headerSchema.extend({
-  exportedAt: z.iso.datetime({offset: true}),
-  preferences: preferencesSchema,
-  /** A `deviceId` column holds indexes into this list. */
+  exportedAt: z.iso.datetime({offset: true}).nullable().catch(null),
+  preferences: z.record(z.string(), z.unknown()).catch({}),
   deviceIds: z.array(z.string()),
-  /** An earlier format lacks the tables that later ones added. */
-  records: z
-    .partialRecord(z.enum(TABLE_NAMES), tableSchema)
-    .superRefine((tables, context) => {
-      for (const name of FORMAT_1_TABLE_NAMES.filter(
-        required => !tables[required],
-      )) {
-        context.addIssue({code: 'custom', path: [name]});
-      }
-    }),
+  records: tablesSchema,
 });
 
 export type BackupFile = z.infer<typeof backupFileSchema>;
-export type BackupTable = z.infer<typeof tableSchema>;

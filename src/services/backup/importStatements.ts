@@ -1,16 +1,13 @@
-import {planRestoration} from '../../model/backup/entryRestoration';
-import {addTotals} from '../../model/goal/goalHistory';
 import type {JoinSide} from '../../model/goal/goalJoin';
-import {CONVERTED_RECORD_TYPES} from '../../model/sync/legacySettings';
 import type {SyncedRecord} from '../../model/sync/records';
 import type {Clock} from '../../platform/clock';
 import type {Database, SqlStatement} from '../../platform/database';
 import type {LocalDate} from '../../utils/dates';
-import {loadGoalHistory} from '../db/goalRepository';
 import {loadRecords} from '../db/recordRepository';
 import {buildLocalWrite, buildMerge} from '../db/recordStatements';
 import {buildImportMark} from '../db/syncStatements';
 import {planHistoryJoin} from '../sync/historyJoin';
+import {loadImportPlan} from './importPlan';
 
 export interface ImportChoices {
   /** Whether the entries that were deleted after the export return. */
@@ -48,33 +45,22 @@ export async function buildImport(
   }: ImportChoices & {today: LocalDate; clock: Clock},
 ): Promise<SqlStatement[]> {
   const now = clock.now();
-  const {mergedRecords, restoredTallies} = planRestoration(
+  const {mergedRecords, restoredTallies, historyJoin} = await loadImportPlan(
+    database,
     records,
-    await loadRecords(
-      database,
-      'tally',
-      'deleted = 1 OR count = 0 OR restore_index > 0',
-    ),
+    today,
   );
   const addedTallies = shouldRestoreEntries ? restoredTallies : [];
   const importedRecords = [...mergedRecords, ...addedTallies];
   const parentIds = new Set(addedTallies.map(({data}) => data.parentId));
-  const {statements} = planHistoryJoin(
-    {
-      deviceHistory: await loadGoalHistory(database),
-      records: records.filter(({type}) =>
-        CONVERTED_RECORD_TYPES.includes(type),
-      ),
-      totals: addTotals(new Map(), records),
-      today,
-      pickedSide,
-    },
+  const {statements, incomingRecords} = planHistoryJoin(
+    {...historyJoin, pickedSide},
     clock,
   );
   return [
     ...buildMerge(importedRecords, 'device', now),
-    ...buildImportMark(importedRecords, now),
     ...(await buildParentRestoration(database, records, parentIds, now)),
     ...statements,
+    ...buildImportMark([...importedRecords, ...incomingRecords], now),
   ];
 }

@@ -1,20 +1,23 @@
-import type {ZodError} from 'zod';
-import type {Backup} from '../../model/backup/backup';
-import {syncedRecordSchema, type SyncedRecord} from '../../model/sync/records';
-import {mapLatestVersions} from '../../model/sync/recordVersions';
-import {getTallyId, tallySchema} from '../../model/sync/tally';
-import type {Clock} from '../../platform/clock';
+import {
+  PREFERENCE_NAMES,
+  preferencesSchema,
+  type Backup,
+} from '../../model/backup/backup';
 import {BackupError} from '../../model/backup/backupError';
+import type {SyncedRecord} from '../../model/sync/records';
+import {mapLatestVersions} from '../../model/sync/recordVersions';
+import type {Clock} from '../../platform/clock';
 import {
   backupFileSchema,
+  FORMAT_1_PREFERENCE_NAMES,
   FORMAT_MARKER,
   FORMAT_VERSION,
   headerSchema,
   TABLE_NAMES,
   type BackupFile,
-  type BackupTable,
   type TableName,
 } from './backupFormat';
+import {decodeRow} from './backupRows';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
 const ROWS_PER_CHUNK = 2000;
@@ -51,55 +54,67 @@ function parseFile(content: unknown): BackupFile {
   return result.data;
 }
 
-function createRowError(
-  tableName: TableName,
-  rowIndex: number,
-  {issues: [{path}]}: ZodError,
-): BackupError {
-  return new BackupError({
-    code: 'invalidRecord',
-    recordType: tableName,
-    rowNumber: rowIndex + 1,
-    columnName: String(path[0] === 'data' ? path[1] : path[0]),
-  });
+function parsePreferences(values: Record<string, unknown>): {
+  preferences: Backup['preferences'];
+  omittedNames: string[];
+} {
+  const validNames: string[] = PREFERENCE_NAMES.filter(
+    name => preferencesSchema.shape[name].safeParse(values[name]).success,
+  );
+  return {
+    preferences: Object.fromEntries(
+      validNames.map(name => [name, values[name]]),
+    ),
+    omittedNames: [...FORMAT_1_PREFERENCE_NAMES, ...Object.keys(values)].filter(
+      name => !validNames.includes(name),
+    ),
+  };
 }
 
-function parseRecord(
-  tableName: TableName,
-  {columns, rows}: BackupTable,
-  rowIndex: number,
-  deviceIds: string[],
-): SyncedRecord {
-  const fields = Object.fromEntries(
-    columns.map((name, columnIndex) => [name, rows[rowIndex][columnIndex]]),
+async function parseTables(
+  {records: tables, deviceIds}: BackupFile,
+  clock: Clock,
+): Promise<{
+  records: SyncedRecord[];
+  unknownSettingNames: string[];
+  unknownTableNames: string[];
+}> {
+  const records: SyncedRecord[] = [];
+  const unknownSettingNames: string[] = [];
+  const unknownTableNames = Object.keys(tables).filter(
+    name => !TABLE_NAMES.includes(name as TableName),
   );
-  fields.deviceId =
-    typeof fields.deviceId === 'number' ? deviceIds[fields.deviceId] : null;
-  if (typeof fields.label === 'string') {
-    // Counters are matched by label, and `parseLabel` stores the NFC form.
-    fields.label = fields.label.normalize('NFC');
-  }
-  if (tableName === 'tally') {
-    const {data, error} = tallySchema.safeParse(fields);
-    if (error) {
-      throw createRowError(tableName, rowIndex, error);
+  for (const tableName of TABLE_NAMES) {
+    const {columns = [], rows = []} = tables[tableName] ?? {};
+    const layout = {tableName, columns, deviceIds};
+    for (const [rowIndex, row] of rows.entries()) {
+      const result = decodeRow(row, layout);
+      if ('record' in result) {
+        records.push(result.record);
+      } else {
+        const columnName = result.invalidColumnName;
+        const value = row[columns.indexOf(columnName)];
+        const cellPath =
+          typeof value === 'string' && `${tableName}.${columnName}`;
+        if (cellPath === 'setting.id') {
+          unknownSettingNames.push(String(value));
+        } else if (cellPath === 'tombstone.type') {
+          unknownTableNames.push(String(value));
+        } else {
+          throw new BackupError({
+            code: 'invalidRecord',
+            recordType: tableName,
+            rowNumber: rowIndex + 1,
+            columnName,
+          });
+        }
+      }
+      if ((rowIndex + 1) % ROWS_PER_CHUNK === 0) {
+        await yieldToEventLoop(clock);
+      }
     }
-    fields.id = getTallyId(data);
   }
-  const isTombstone = tableName === 'tombstone';
-  // The schema removes the envelope's fields from `data`.
-  const {data: record, error} = syncedRecordSchema.safeParse({
-    type: isTombstone ? fields.type : tableName,
-    id: fields.id,
-    updatedAt: fields.updatedAt,
-    // Format 1 has a `deleted` column in place of the table of tombstones.
-    deleted: columns.includes('deleted') ? fields.deleted : isTombstone,
-    data: fields,
-  });
-  if (error) {
-    throw createRowError(tableName, rowIndex, error);
-  }
-  return record;
+  return {records, unknownSettingNames, unknownTableNames};
 }
 
 /**
@@ -108,19 +123,18 @@ function parseRecord(
  */
 export async function parseBackup(text: string, clock: Clock): Promise<Backup> {
   const file = parseFile(parseJson(text));
-  const records: SyncedRecord[] = [];
-  for (const tableName of TABLE_NAMES) {
-    const table = file.records[tableName] ?? {columns: [], rows: []};
-    for (const rowIndex of table.rows.keys()) {
-      records.push(parseRecord(tableName, table, rowIndex, file.deviceIds));
-      if ((rowIndex + 1) % ROWS_PER_CHUNK === 0) {
-        await yieldToEventLoop(clock);
-      }
-    }
-  }
+  const {preferences, omittedNames} = parsePreferences(file.preferences);
+  const {records, unknownSettingNames, unknownTableNames} = await parseTables(
+    file,
+    clock,
+  );
   return {
-    exportedAt: Date.parse(file.exportedAt),
-    preferences: file.preferences,
+    exportedAt: file.exportedAt === null ? null : Date.parse(file.exportedAt),
+    preferences,
     records: [...mapLatestVersions(records).values()],
+    omissions: {
+      settingNames: [...new Set([...omittedNames, ...unknownSettingNames])],
+      tableNames: [...new Set(unknownTableNames)],
+    },
   };
 }

@@ -1,73 +1,61 @@
-import type {Backup} from '../../model/backup/backup';
-import {
-  filterLiveRecords,
-  listDataFields,
-  RECORD_TYPES,
-  type RecordType,
-  type SyncedRecord,
-} from '../../model/sync/records';
-import {
-  FORMAT_MARKER,
-  FORMAT_VERSION,
-  type BackupFile,
-  type BackupTable,
-} from './backupFormat';
+import type {Preferences} from '../../model/backup/backup';
+import type {Database} from '../../platform/database';
+import {visitRecordPages} from '../db/recordRepository';
+import {FORMAT_MARKER, FORMAT_VERSION, TABLE_NAMES} from './backupFormat';
+import {decodeRow, encodeRow, listColumns} from './backupRows';
 
-function buildTable(
-  type: RecordType,
-  records: SyncedRecord[],
-  deviceIds: string[],
-): BackupTable {
-  // A tally's id is derived from its data.
-  const envelopeColumns: (keyof SyncedRecord)[] =
-    type === 'tally' ? ['updatedAt'] : ['id', 'updatedAt'];
-  const dataColumns = listDataFields(type);
-  const rows = filterLiveRecords(records, type).map(record => {
-    const data: Record<string, unknown> = record.data;
-    return [
-      ...envelopeColumns.map(name => record[name]),
-      ...dataColumns.map(name =>
-        name === 'deviceId'
-          ? deviceIds.indexOf(String(data[name]))
-          : data[name],
-      ),
-    ];
-  });
-  return {columns: [...envelopeColumns, ...dataColumns], rows};
+export interface SerializedBackup {
+  /** The JSON that docs/backup.md specifies. */
+  text: string;
+  /** Stored records that an import would refuse, and that `text` omits. */
+  invalidRecordCount: number;
 }
 
-/** Returns the JSON text that docs/backup.md specifies. */
-export function serializeBackup({
-  exportedAt,
-  preferences,
-  records,
-}: Backup): string {
-  const deviceIds = [
-    ...new Set(
-      records.flatMap(record =>
-        !record.deleted && 'deviceId' in record.data
-          ? [record.data.deviceId]
-          : [],
-      ),
-    ),
-  ];
-  const file: BackupFile = {
+/** Holds one page of records at a time, and the earlier pages as JSON text. */
+export async function serializeBackup(
+  database: Database,
+  {exportedAt, preferences}: {exportedAt: number; preferences: Preferences},
+): Promise<SerializedBackup> {
+  const deviceIds: string[] = [];
+  const tables = TABLE_NAMES.map(tableName => ({
+    tableName,
+    columns: listColumns(tableName),
+    deviceIds,
+    pageTexts: [] as string[],
+  }));
+  let invalidRecordCount = 0;
+
+  await visitRecordPages(database, records => {
+    invalidRecordCount += records.length;
+    for (const table of tables) {
+      const rows = records
+        .filter(
+          ({type, deleted}) =>
+            table.tableName === (deleted ? 'tombstone' : type),
+        )
+        .map(record => encodeRow(record, table))
+        .filter(row => 'record' in decodeRow(row, table));
+      invalidRecordCount -= rows.length;
+      if (rows.length > 0) {
+        table.pageTexts.push(JSON.stringify(rows).slice(1, -1));
+      }
+    }
+  });
+
+  const headerText = JSON.stringify({
     format: FORMAT_MARKER,
     version: FORMAT_VERSION,
     exportedAt: new Date(exportedAt).toISOString(),
     preferences,
     deviceIds,
-    records: {
-      ...Object.fromEntries(
-        RECORD_TYPES.map(type => [type, buildTable(type, records, deviceIds)]),
-      ),
-      tombstone: {
-        columns: ['type', 'id', 'updatedAt'],
-        rows: records
-          .filter(record => record.deleted)
-          .map(({type, id, updatedAt}) => [type, id, updatedAt]),
-      },
-    },
+  }).slice(1, -1);
+  const tableTexts = tables.map(({tableName, columns, pageTexts}) => {
+    const columnsText = JSON.stringify(columns);
+    const rowsText = pageTexts.join(',');
+    return `"${tableName}":{"columns":${columnsText},"rows":[${rowsText}]}`;
+  });
+  return {
+    text: `{${headerText},"records":{${tableTexts.join(',')}}}`,
+    invalidRecordCount,
   };
-  return JSON.stringify(file);
 }

@@ -12,6 +12,9 @@ import {
   type RecordTable,
 } from './recordTables';
 
+/** Below the limit of 999 parameters in one statement. */
+export const RECORDS_PER_PAGE = 900;
+
 export interface RecordRow extends Record<string, SqlValue> {
   id: string;
   updated_at: number;
@@ -78,6 +81,40 @@ export async function loadAllRecords(
         await selectRows(database, table, 'ORDER BY id')
       ).map(row => parseRow(table, row)),
     ),
+  );
+  return recordLists.flat();
+}
+
+/** Passes every record, tombstones included, to `visitPage` in id order. */
+export async function visitRecordPages(
+  database: Database,
+  visitPage: (records: SyncedRecord[]) => void,
+): Promise<void> {
+  const clauseSql = `WHERE id > ? ORDER BY id LIMIT ${RECORDS_PER_PAGE}`;
+  for (const table of RECORD_TABLES) {
+    let rows = await selectRows(database, table, clauseSql, ['']);
+    while (rows.length > 0) {
+      visitPage(rows.map(row => parseRow(table, row)));
+      const lastId = rows[rows.length - 1].id;
+      rows = await selectRows(database, table, clauseSql, [lastId]);
+    }
+  }
+}
+
+/** Returns the stored versions of at most `RECORDS_PER_PAGE` `records`. */
+export async function loadStoredVersions(
+  database: Database,
+  records: readonly SyncedRecord[],
+): Promise<SyncedRecord[]> {
+  const recordLists = await Promise.all(
+    RECORD_TABLES.map(async table => {
+      const ids = records
+        .filter(record => getRecordTable(record.type) === table)
+        .map(table.getRowId);
+      const clauseSql = `WHERE id IN (${ids.map(() => '?').join(', ')})`;
+      const rows = await selectRows(database, table, clauseSql, ids);
+      return rows.map(row => parseRow(table, row));
+    }),
   );
   return recordLists.flat();
 }

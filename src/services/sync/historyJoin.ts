@@ -19,7 +19,7 @@ import {loadGoalHistory} from '../db/goalRepository';
 import {loadLiveRecords, loadRecords} from '../db/recordRepository';
 import {buildLocalWrite, buildMerge} from '../db/recordStatements';
 
-interface HistoryJoin {
+export interface HistoryJoin {
   deviceHistory: GoalHistory;
   /** The other side's goals, settings and reminder times. */
   records: SyncedRecord[];
@@ -28,11 +28,20 @@ interface HistoryJoin {
   pickedSide?: JoinSide;
 }
 
+interface HistoryJoinPlan {
+  statements: SqlStatement[];
+  goalConflict: GoalConflict | null;
+  /** `records` with the settings of format 1 converted. */
+  incomingRecords: SyncedRecord[];
+  /** What `statements` write after the merge of `incomingRecords`. */
+  goalChanges: SyncedRecord[];
+}
+
 /** Returns what follows the merge of `records`, at a first sign-in or an import. */
 export function planHistoryJoin(
   {deviceHistory, records, totals, today, pickedSide}: HistoryJoin,
   clock: Clock,
-): {statements: SqlStatement[]; goalConflict: GoalConflict | null} {
+): HistoryJoinPlan {
   const now = clock.now();
   const converted = convertLegacySettings({
     records,
@@ -47,11 +56,14 @@ export function planHistoryJoin(
     device: deviceHistory,
     incoming: {totals, changes: filterLiveRecords(latestRecords, 'dayGoal')},
   };
+  const goalChanges = planGoalJoin(histories, {today, now, pickedSide});
   return {
+    incomingRecords: latestRecords,
+    goalChanges,
     goalConflict: findGoalConflict(histories, today),
     statements: [
       ...buildMerge(converted, 'device', now),
-      ...planGoalJoin(histories, {today, now, pickedSide}).map(buildLocalWrite),
+      ...goalChanges.map(buildLocalWrite),
     ],
   };
 }

@@ -1,0 +1,103 @@
+import {
+  listTimesToDisable,
+  selectPreferenceChanges,
+  type Backup,
+} from '../../model/backup/backup';
+import {listDeletedEntries} from '../../model/backup/entryRestoration';
+import {
+  addRecordChange,
+  createRecordSummary,
+  hasChanges,
+  summarizeGoals,
+  summarizeReminders,
+  type GoalSummary,
+  type ImportSummary,
+  type RecordSummary,
+  type SettingName,
+} from '../../model/backup/importSummary';
+import type {JoinSide} from '../../model/goal/goalJoin';
+import {CONVERTED_RECORD_TYPES} from '../../model/sync/legacySettings';
+import {getRecordKey, type SyncedRecord} from '../../model/sync/records';
+import {mapLatestVersions} from '../../model/sync/recordVersions';
+import type {Database} from '../../platform/database';
+import {splitIntoChunks} from '../../utils/arrays';
+import type {CoreServices} from '../coreServices';
+import {
+  loadRecords,
+  loadStoredVersions,
+  RECORDS_PER_PAGE,
+} from '../db/recordRepository';
+import {planHistoryJoin} from '../sync/historyJoin';
+import {loadImportPlan} from './importPlan';
+
+/** Holds one page of stored records at a time. */
+async function loadRecordSummary(
+  database: Database,
+  records: SyncedRecord[],
+): Promise<RecordSummary> {
+  const summary = createRecordSummary();
+  for (const page of splitIntoChunks(records, RECORDS_PER_PAGE)) {
+    const storedByKey = mapLatestVersions(
+      await loadStoredVersions(database, page),
+    );
+    for (const record of page) {
+      addRecordChange(summary, record, storedByKey.get(getRecordKey(record)));
+    }
+  }
+  return summary;
+}
+
+/** Compares `backup` with `database`, and writes nothing. */
+export async function loadImportSummary(
+  {dependencies: {clock}, readToday, settingsStore}: CoreServices,
+  database: Database,
+  {records, preferences}: Backup,
+): Promise<ImportSummary> {
+  const today = readToday();
+  const settings = settingsStore.getState();
+  const {mergedRecords, restoredTallies, historyJoin} = await loadImportPlan(
+    database,
+    records,
+    today,
+  );
+  const defaultJoin = planHistoryJoin(historyJoin, clock);
+  const {incomingRecords, goalConflict} = defaultJoin;
+  const summarizeSide = (pickedSide: JoinSide): GoalSummary =>
+    summarizeGoals(
+      historyJoin.deviceHistory,
+      goalConflict
+        ? planHistoryJoin({...historyJoin, pickedSide}, clock)
+        : defaultJoin,
+      today,
+    );
+  const goalSummaries = {
+    device: summarizeSide('device'),
+    incoming: summarizeSide('incoming'),
+  };
+
+  const changes = {
+    ...(await loadRecordSummary(database, [
+      ...incomingRecords,
+      ...mergedRecords.filter(
+        ({type}) => !CONVERTED_RECORD_TYPES.includes(type),
+      ),
+    ])),
+    ...summarizeReminders(
+      await loadRecords(database, 'reminderTime'),
+      incomingRecords,
+      listTimesToDisable(preferences, settings),
+    ),
+  };
+  const preferenceNames = Object.keys(
+    selectPreferenceChanges(preferences, settings.device),
+  );
+  changes.changedSettingNames.push(...(preferenceNames as SettingName[]));
+  return {
+    ...changes,
+    // A conflict alone is no change: an earlier import has settled it.
+    hasChanges: hasChanges(changes, goalSummaries.device),
+    deletedEntries: listDeletedEntries(restoredTallies, records),
+    goalConflict,
+    goalSummaries,
+  };
+}
