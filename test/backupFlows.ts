@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {createPickedFile} from './fakes/fileAccess';
-import type {LaunchedApp} from './launchApp';
+import {launchApp, type LaunchedApp} from './launchApp';
 
 /** 125 counts on 8 January 2027 and 100 on the 9th. Never regenerate it. */
 export const VERSION_1_BACKUP = readFileSync(
@@ -9,12 +9,59 @@ export const VERSION_1_BACKUP = readFileSync(
   'utf8',
 );
 
-// These flows use the English interface. All but `openBackup` start on the
-// backup screen.
+/** 14 counts on 7 January 2027, 75 on the 8th and 100 on the 9th. */
+export const VERSION_2_BACKUP = readFileSync(
+  path.join(__dirname, 'fixtures/backup-v2.json'),
+  'utf8',
+);
+
+/** Returns the JSON `text` after `applyEdit` has changed its content. */
+export function editBackup(text: string, applyEdit: (file) => unknown) {
+  const file = JSON.parse(text);
+  applyEdit(file);
+  return JSON.stringify(file);
+}
+
+/** Sets one cell of the first row of `tableName`. */
+export function setCell(
+  text: string,
+  tableName: string,
+  columnName: string,
+  value: unknown,
+) {
+  return editBackup(text, file => {
+    const {columns, rows} = file.records[tableName];
+    rows[0][columns.indexOf(columnName)] = value;
+  });
+}
+
+export function getStoredTotal(app: LaunchedApp) {
+  return app.device.database.selectValue(
+    'SELECT TOTAL(total) FROM daily_totals',
+  );
+}
+
+/** Returns the preview's row with `title`. */
+export function getPreviewRow(app: LaunchedApp, title: string) {
+  let element = app.getAllByText(title).at(-1)!.parent!;
+  while (!element.props.accessible) {
+    element = element.parent!;
+  }
+  return element;
+}
+
+// These flows use the English interface. Apart from the first two, they start
+// on the backup screen.
 
 export async function openBackup(app: LaunchedApp) {
   await app.pressTestId('tab-settings');
   await app.press('Backup');
+}
+
+export async function launchBackup() {
+  const app = await launchApp();
+  await openBackup(app);
+  return app;
 }
 
 /** Presses the button `name`, and runs the operation's zero-delay timers. */

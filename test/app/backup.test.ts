@@ -1,13 +1,26 @@
 import {fireEvent} from '@testing-library/react-native';
-import {loadAllRecords} from '../../src/services/db/recordRepository';
+import {Buffer} from 'node:buffer';
+import {MAX_TIMESTAMP} from '../../src/model/limits';
+import {
+  loadAllRecords,
+  loadLiveRecords,
+  RECORDS_PER_PAGE,
+} from '../../src/services/db/recordRepository';
 import {
   chooseFile,
   exportFile,
+  getPreviewRow,
+  getStoredTotal,
   importFile,
+  launchBackup,
   openBackup,
   runOperation,
+  setCell,
   VERSION_1_BACKUP,
+  VERSION_2_BACKUP,
 } from '../backupFlows';
+import {TODAY} from '../createDevice';
+import {createSessionRecords, createSyncedDevice} from '../historyRecords';
 import {createPickedFile} from '../fakes/fileAccess';
 import {actAndFlush, launchApp, type LaunchedApp} from '../launchApp';
 import {
@@ -16,16 +29,13 @@ import {
   setDailyGoal,
 } from '../userFlows';
 
-async function launchBackup() {
-  const app = await launchApp();
-  await openBackup(app);
-  return app;
-}
-
-function getStoredTotal(app: LaunchedApp) {
-  return app.device.database.selectValue(
-    'SELECT TOTAL(total) FROM daily_totals',
-  );
+/** Exports from `app`, and returns a new device's app that imported the file. */
+async function moveToNewDevice(app: LaunchedApp) {
+  const text = await exportFile(app);
+  app.unmount();
+  const newApp = await launchBackup();
+  await importFile(newApp, text);
+  return newApp;
 }
 
 describe('moving to a new phone', () => {
@@ -52,24 +62,15 @@ describe('moving to a new phone', () => {
     expect(await loadAllRecords(app.device.database)).toEqual(records);
   });
 
-  async function launchAfterImport() {
+  it('shows the imported counts and preferences without a restart', async () => {
     const {text} = await exportFromSourceDevice();
     const app = await launchBackup();
+
     await importFile(app, text);
     await app.press('Back');
-    return app;
-  }
-
-  it('shows the imported preferences without a restart', async () => {
-    const app = await launchAfterImport();
 
     expect(app.getByRole('switch', {name: 'Haptics'})).not.toBeChecked();
-  });
-
-  it('shows the imported counts without a restart', async () => {
-    const app = await launchAfterImport();
     await app.pressTestId('tab-home');
-
     expect(app.getByTestId('home-total')).toHaveTextContent('107');
   });
 
@@ -101,7 +102,7 @@ describe('moving to a new phone', () => {
 });
 
 describe('export', () => {
-  it('names the file after the local date', async () => {
+  it('names the file after the local date and confirms the save', async () => {
     const app = await launchBackup();
 
     await exportFile(app);
@@ -109,13 +110,6 @@ describe('export', () => {
     expect(app.device.fileAccess.savedFiles[0].fileName).toBe(
       'dhakir-backup-2027-01-10.json',
     );
-  });
-
-  it('confirms the save', async () => {
-    const app = await launchBackup();
-
-    await exportFile(app);
-
     expect(app.getByText('Your backup is saved.')).toBeOnTheScreen();
   });
 
@@ -140,6 +134,63 @@ describe('export', () => {
 
     expect(app.getByText(/a backup would miss them/)).toBeOnTheScreen();
     expect(app.device.fileAccess.savedFiles).toEqual([]);
+  });
+
+  it('writes a file that imports after a tap on a full tally', async () => {
+    const app = await launchApp();
+    await countOnGeneralCounter(app, 1);
+    await openBackup(app);
+    const text = setCell(await exportFile(app), 'tally', 'count', 2 ** 31 - 1);
+    await importFile(
+      app,
+      setCell(text, 'tally', 'updatedAt', app.device.clock.now() + 1000),
+    );
+    await app.press('Back');
+    await countOnGeneralCounter(app, 1);
+    await openBackup(app);
+
+    const newApp = await moveToNewDevice(app);
+
+    expect(getStoredTotal(newApp)).toBe(2 ** 31);
+  });
+
+  it('omits nothing after the import of a setting dated MAX_TIMESTAMP', async () => {
+    const app = await launchBackup();
+    await importFile(
+      app,
+      setCell(VERSION_1_BACKUP, 'setting', 'updatedAt', MAX_TIMESTAMP),
+    );
+
+    await exportFile(app);
+
+    expect(app.getByText('Your backup is saved.')).toBeOnTheScreen();
+  });
+
+  it('omits and reports a stored record that an import would refuse', async () => {
+    const app = await launchApp(
+      await createSyncedDevice([
+        ...createSessionRecords(TODAY, 7),
+        ...createSessionRecords(TODAY, 2 ** 31),
+      ]),
+    );
+    await openBackup(app);
+
+    await exportFile(app);
+
+    expect(app.getByText(/Records left out: 1\./)).toBeOnTheScreen();
+    expect(getStoredTotal(await moveToNewDevice(app))).toBe(7);
+  });
+
+  it('carries a history of several pages', async () => {
+    const records = Array.from({length: RECORDS_PER_PAGE + 1}, () =>
+      createSessionRecords(TODAY, 1),
+    );
+    const app = await launchApp(await createSyncedDevice(records.flat()));
+    await openBackup(app);
+
+    const newApp = await moveToNewDevice(app);
+
+    expect(getStoredTotal(newApp)).toBe(RECORDS_PER_PAGE + 1);
   });
 
   it('shows no message when the dialog is cancelled', async () => {
@@ -187,42 +238,38 @@ describe('import', () => {
     expect(selectValue('SELECT MAX(label) FROM counter_sessions')).toBe(
       'Şükür الحمد',
     );
-    expect(selectRows('SELECT id FROM favourites WHERE deleted = 0')).toEqual([
-      {id: 'astaghfirullah'},
-    ]);
+    expect(
+      await loadLiveRecords(app.device.database, 'favourite'),
+    ).toMatchObject([{id: 'astaghfirullah'}]);
   });
 
-  it('previews the count that it will add', async () => {
+  it('restores the stored version 2 backup', async () => {
+    const app = await launchBackup();
+
+    await importFile(app, VERSION_2_BACKUP);
+
+    expect(
+      app.device.database.selectRows('SELECT * FROM daily_totals'),
+    ).toEqual([
+      {date: '2027-01-07', total: 14},
+      {date: '2027-01-08', total: 75},
+      {date: '2027-01-09', total: 100},
+    ]);
+    expect(await loadAllRecords(app.device.database)).toHaveLength(21);
+  });
+
+  it('shows what it will add, and writes nothing before confirmation', async () => {
     const app = await launchBackup();
 
     await chooseFile(app, VERSION_1_BACKUP);
 
     expect(app.getByText('225')).toBeOnTheScreen();
-  });
-
-  it('previews the dates that it will change', async () => {
-    const app = await launchBackup();
-
-    await chooseFile(app, VERSION_1_BACKUP);
-
     expect(
       app.getByText(/Friday 8 January 2027.*Saturday 9 January 2027/s),
     ).toBeOnTheScreen();
-  });
-
-  it('previews the settings that it will change', async () => {
-    const app = await launchBackup();
-
-    await chooseFile(app, VERSION_1_BACKUP);
-
-    expect(app.getByText(/Daily goal · Reminder times/)).toBeOnTheScreen();
-  });
-
-  it('writes nothing before confirmation', async () => {
-    const app = await launchBackup();
-
-    await chooseFile(app, VERSION_1_BACKUP);
-
+    expect(getPreviewRow(app, 'Settings')).toHaveTextContent(
+      /Arabic text size · After-prayer form · Haptics/,
+    );
     expect(await loadAllRecords(app.device.database)).toEqual([]);
   });
 
@@ -286,6 +333,21 @@ describe('import', () => {
 });
 
 describe('a refused file', () => {
+  it('leaves counting and export working', async () => {
+    const app = await launchBackup();
+    await chooseFile(
+      app,
+      setCell(VERSION_1_BACKUP, 'tally', 'updatedAt', 2 ** 53 - 1),
+    );
+    await app.press('Back');
+    await countOnGeneralCounter(app, 3);
+    await openBackup(app);
+
+    const newApp = await moveToNewDevice(app);
+
+    expect(getStoredTotal(newApp)).toBe(3);
+  });
+
   const failRead = () => Promise.reject(new Error('Simulated read failure'));
 
   it.each([
@@ -302,13 +364,43 @@ describe('a refused file', () => {
     ],
     [
       'has a newer version',
-      createPickedFile('{"format": "dhakir-backup", "version": 2}'),
+      createPickedFile('{"format": "dhakir-backup", "version": 3}'),
       /newer version of Dhakir/,
     ],
     [
-      'has an invalid preference',
-      createPickedFile(VERSION_1_BACKUP.replace('"large"', '"huge"')),
-      /“preferences.arabicTextSize” part .* invalid/,
+      'was saved again as Windows-1254',
+      // These Latin-1 letters have the bytes of "Şükür" in Windows-1254.
+      createPickedFile(
+        Buffer.from(VERSION_1_BACKUP.replace('Şükür الحمد', 'Þükür'), 'latin1'),
+      ),
+      /not UTF-8 text.*Windows-1254/,
+    ],
+    [
+      'lacks its tallies',
+      createPickedFile(VERSION_1_BACKUP.replace('"tally"', '"tallies"')),
+      /“records.tally” part .* invalid/,
+    ],
+    [
+      'has an updatedAt of 2^53 - 1',
+      createPickedFile(
+        setCell(VERSION_1_BACKUP, 'dayGoal', 'updatedAt', 2 ** 53 - 1),
+      ),
+      /Entry 1 of the daily goals .* invalid “updatedAt”/,
+    ],
+    [
+      'has a cell nested 100,000 deep',
+      createPickedFile(
+        setCell(VERSION_1_BACKUP, 'tally', 'date', 'NESTED').replace(
+          '"NESTED"',
+          '['.repeat(100_000) + ']'.repeat(100_000),
+        ),
+      ),
+      /Entry 1 of the counts .* invalid “date”/,
+    ],
+    [
+      'has a count of 2^31',
+      createPickedFile(setCell(VERSION_1_BACKUP, 'tally', 'count', 2 ** 31)),
+      /Entry 1 of the counts .* invalid “count”/,
     ],
     [
       'has an invalid record',

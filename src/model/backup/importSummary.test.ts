@@ -1,17 +1,15 @@
 import {createTallyRecord} from '../../../test/historyRecords';
-import {preferencesSchema} from './backup';
-import {summarizeImport} from './importSummary';
-import type {SyncedRecord} from '../sync/records';
 import {deviceSettingsSchema} from '../settings/settings';
+import type {SyncedRecord} from '../sync/records';
+import {listTimesToDisable, selectPreferenceChanges} from './backup';
+import {planRestoration} from './entryRestoration';
+import {addRecordChange, createRecordSummary} from './importSummary';
 
+const DATE = '2027-01-01';
 const DEFAULT_SETTINGS = deviceSettingsSchema.parse({});
 
-function createTally(
-  date: string,
-  count: number,
-  updatedAt: number,
-): SyncedRecord {
-  return {...createTallyRecord('session', date, count), updatedAt};
+function createTally(count: number, updatedAt: number): SyncedRecord {
+  return {...createTallyRecord('session', DATE, count), updatedAt};
 }
 
 function createFavourite(updatedAt: number, deleted: boolean): SyncedRecord {
@@ -24,81 +22,78 @@ function createFavourite(updatedAt: number, deleted: boolean): SyncedRecord {
   };
 }
 
-function summarizeRecords(
-  records: SyncedRecord[],
-  storedRecords: SyncedRecord[],
-) {
-  const preferences = preferencesSchema.parse(DEFAULT_SETTINGS);
-  return summarizeImport(
-    {exportedAt: 0, preferences, records},
-    storedRecords,
-    DEFAULT_SETTINGS,
-  );
+function summarizeChange(record: SyncedRecord, storedRecord?: SyncedRecord) {
+  const summary = createRecordSummary();
+  addRecordChange(summary, record, storedRecord);
+  return summary;
 }
 
 it('adds only the difference from a stored tally', () => {
-  const summary = summarizeRecords(
-    [createTally('2027-01-02', 50, 2), createTally('2027-01-01', 7, 2)],
-    [createTally('2027-01-02', 30, 1)],
+  expect(summarizeChange(createTally(50, 2), createTally(30, 1))).toMatchObject(
+    {
+      addedCount: 20,
+      changedDates: new Set([DATE]),
+    },
   );
-
-  expect(summary).toMatchObject({
-    addedCount: 27,
-    changedDates: ['2027-01-01', '2027-01-02'],
-  });
 });
 
 it('reports the counts that a later correction removes', () => {
-  const summary = summarizeRecords(
-    [createTally('2027-01-01', 0, 2)],
-    [createTally('2027-01-01', 30, 1)],
-  );
-
-  expect(summary).toMatchObject({addedCount: 0, removedCount: 30});
+  expect(summarizeChange(createTally(0, 2), createTally(30, 1))).toMatchObject({
+    addedCount: 0,
+    removedCount: 30,
+  });
 });
 
 it.each([1, 2])(
   'ignores a record at %i when the stored one is at 2',
   updatedAt => {
-    const summary = summarizeRecords(
-      [createTally('2027-01-01', 50, updatedAt)],
-      [createTally('2027-01-01', 30, 2)],
-    );
-
-    expect(summary.hasChanges).toBe(false);
+    expect(
+      summarizeChange(createTally(50, updatedAt), createTally(30, 2)),
+    ).toEqual(createRecordSummary());
   },
 );
 
 it('ignores the tombstone of a record that is not stored', () => {
-  expect(summarizeRecords([createFavourite(2, true)], []).hasChanges).toBe(
-    false,
+  expect(summarizeChange(createFavourite(2, true))).toEqual(
+    createRecordSummary(),
   );
 });
 
 it('reports a favourite that a tombstone removes', () => {
-  const summary = summarizeRecords(
-    [createFavourite(2, true)],
-    [createFavourite(1, false)],
-  );
-
-  expect(summary).toMatchObject({
+  expect(
+    summarizeChange(createFavourite(2, true), createFavourite(1, false)),
+  ).toMatchObject({
     addedFavouriteCount: 0,
     removedFavouriteCount: 1,
   });
 });
 
-it('changes only the preferences that have their default value', () => {
-  const preferences = preferencesSchema.parse({
-    ...DEFAULT_SETTINGS,
-    appearance: 'dark',
-    hapticsOn: false,
-  });
+it('does not restore an emptied tally that the merge replaces', () => {
+  const {restoredTallies} = planRestoration(
+    [createTally(5, 2)],
+    [createTally(0, 1)],
+  );
 
-  const summary = summarizeImport(
-    {exportedAt: 0, preferences, records: []},
-    [],
+  expect(restoredTallies).toEqual([]);
+});
+
+it('changes only the preferences that have their default value', () => {
+  const changes = selectPreferenceChanges(
+    {appearance: 'dark', hapticsOn: false},
     {...DEFAULT_SETTINGS, appearance: 'light', arabicTextSize: 'large'},
   );
 
-  expect(summary.changedSettingNames).toEqual(['hapticsOn']);
+  expect(changes).toEqual({hapticsOn: false});
+});
+
+it('does not disable a time that the device notifies at', () => {
+  const times = listTimesToDisable(
+    {disabledReminderTimes: ['07:00', '20:00']},
+    {
+      device: {...DEFAULT_SETTINGS, remindersOn: true},
+      reminderTimes: ['20:00'],
+    },
+  );
+
+  expect(times).toEqual(['07:00']);
 });

@@ -99,7 +99,10 @@ export function addRecordChange(
   record: SyncedRecord,
   storedRecord?: SyncedRecord,
 ): void {
-  if (!isChange(record, storedRecord)) {
+  // Format 1 deleted a session with its entry; without counts it shows nowhere.
+  const isDeletedSession =
+    record.type === 'counterSession' && storedRecord?.deleted;
+  if (isDeletedSession || !isChange(record, storedRecord)) {
     return;
   }
   switch (record.type) {
