@@ -8,7 +8,7 @@ import type {Unsubscribe} from '../src/platform/subscription';
 import {addDomListener} from './addDomListener';
 import type {WebStorage} from './memoryStorage';
 
-/** What a phone's operating system holds for the app, also across launches. */
+/** The operating system's state for the app; it persists across launches. */
 interface DeviceState {
   hardwareId: string;
   permission: NotificationPermission;
@@ -17,7 +17,7 @@ interface DeviceState {
   liveActivity: {content: LiveActivityContent; hasEnded: boolean} | null;
 }
 
-/** What the user does outside the app, through the panel. */
+/** A system event that the panel simulates. */
 type DeviceEvent = 'noticePress' | 'systemSettingsReturn';
 
 export interface DeviceStore extends StoreApi<DeviceState> {

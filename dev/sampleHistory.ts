@@ -7,7 +7,7 @@ import {createSampleRecords, type SampleDay} from './sampleRecords';
 
 const FAVOURITE_IDS = ['subhanallahi-wa-bihamdihi', 'astaghfirullah'];
 
-/** A 12-day streak, some shorter days, a week away and an earlier, lower goal. */
+/** A 12-day streak, some shorter days, an inactive week and an earlier, lower goal. */
 function planDay(dayAge: number): SampleDay {
   const goal = dayAge > 75 ? 300 : 500;
   if (dayAge === 0) {
@@ -24,7 +24,7 @@ function planDay(dayAge: number): SampleDay {
   };
 }
 
-/** Today's sample taps follow a fixed timetable, part of which is still ahead. */
+/** Today's sample taps have fixed times, some of which are in the future. */
 function clampTimestamps(record: LiveRecord, now: number): LiveRecord {
   const updatedAt = Math.min(record.updatedAt, now);
   return record.type === 'tally'

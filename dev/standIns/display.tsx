@@ -40,7 +40,7 @@ function getScaledStyle(
   };
 }
 
-/** `fontScale` stands for the phone's text size setting; 2 is 200%. */
+/** `fontScale` simulates the phone's text size setting; 2 is 200%. */
 export function createDisplay(fontScale: number): Display {
   return {
     Text: props => {

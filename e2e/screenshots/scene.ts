@@ -6,6 +6,6 @@ import type {Translate} from '../support/translate';
 export interface Scene extends Pick<AppOptions, 'sample' | 'time' | 'query'> {
   /** Unique, in kebab case; the start of the screenshot's file name. */
   name: string;
-  /** Brings the freshly opened app into the state to capture. */
+  /** Navigates the launched app to the state to capture. */
   run(page: Page, t: Translate): Promise<void>;
 }

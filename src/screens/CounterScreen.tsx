@@ -9,12 +9,12 @@ import type {RootScreenProps} from '../navigation/routes';
 const CounterScreen: React.FC<
   RootScreenProps<'Counter' | 'GeneralCounter'>
 > = ({route: {params}}) => {
-  const opening = useOpenCounter(params);
-  return opening.isSuccess ? (
+  const storeQuery = useOpenCounter(params);
+  return storeQuery.isSuccess ? (
     <CounterView />
   ) : (
     <StackScreen title="">
-      <QueryResult query={opening} />
+      <QueryResult query={storeQuery} />
     </StackScreen>
   );
 };

@@ -15,7 +15,7 @@ const SequenceScreen: React.FC<RootScreenProps<'Sequence'>> = ({route}) => {
   const {routineId, prayer} = route.params;
   const {sequenceStore} = useServices();
   const {openSequence} = sequenceStore.getState();
-  const opening = useStoreQuery(route.params, () =>
+  const storeQuery = useStoreQuery(route.params, () =>
     openSequence(getBuiltInRoutine(routineId), prayer),
   );
   const isFinished = useFocusedStore(
@@ -23,10 +23,10 @@ const SequenceScreen: React.FC<RootScreenProps<'Sequence'>> = ({route}) => {
     state => selectVisibleStep(state) === undefined,
   );
 
-  if (!opening.isSuccess) {
+  if (!storeQuery.isSuccess) {
     return (
       <StackScreen title="">
-        <QueryResult query={opening} />
+        <QueryResult query={storeQuery} />
       </StackScreen>
     );
   }

@@ -21,7 +21,7 @@ function isPressable({props}: HostElement) {
   return Boolean(props.onClick ?? props.onPress ?? props.onAccessibilityTap);
 }
 
-/** Leaves out hidden text, such as an icon's glyph. */
+/** Excludes hidden text, such as an icon's glyph. */
 function getSpokenText(node: HostElement | string): string {
   if (typeof node === 'string') {
     return node;

@@ -52,7 +52,7 @@ describe('moving to a new phone', () => {
     return {text, records};
   }
 
-  it('carries every record', async () => {
+  it('exports and imports every record', async () => {
     const {text, records} = await exportFromSourceDevice();
     const app = await launchBackup();
 
@@ -74,7 +74,7 @@ describe('moving to a new phone', () => {
     expect(app.getByTestId('home-total')).toHaveTextContent('107');
   });
 
-  it('keeps what the new phone has already counted', async () => {
+  it('keeps the existing counts of the target device', async () => {
     const {text} = await exportFromSourceDevice();
     const app = await launchApp();
     await countOnGeneralCounter(app, 5);
@@ -88,7 +88,7 @@ describe('moving to a new phone', () => {
     );
   });
 
-  it('finds nothing new in a second import', async () => {
+  it('reports no changes in a second import', async () => {
     const {text} = await exportFromSourceDevice();
     const app = await launchBackup();
     await importFile(app, text);
@@ -286,7 +286,7 @@ describe('import', () => {
     );
   });
 
-  it('shows that it is working, and stays open until it ends', async () => {
+  it('stays open in its busy state until the import ends', async () => {
     const app = await launchBackup();
     await chooseFile(app, VERSION_1_BACKUP);
     app.device.database.writeDelayMs = 5000;
@@ -297,7 +297,7 @@ describe('import', () => {
     expect(app.getByRole('button', {name: 'Importing…'})).toBeBusy();
   });
 
-  it('changes nothing when a write fails halfway', async () => {
+  it('changes nothing when a write fails mid-transaction', async () => {
     const app = await launchBackup();
     app.device.database.connection.exec(`
       CREATE TRIGGER fail_last_tally BEFORE INSERT ON tallies

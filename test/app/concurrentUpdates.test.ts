@@ -5,7 +5,7 @@ import {startServices} from '../startServices';
 import {setReminderSwitches} from '../../src/services/reminder/reminderActions';
 import {deleteAllData} from '../../src/services/sync/dataDeletion';
 
-const DRAIN_DURATION_MS = 10_000;
+const QUEUE_FLUSH_DURATION_MS = 10_000;
 const ACTIONS = [
   'tap',
   'tap',
@@ -85,7 +85,7 @@ async function runActions(steps: [Action, number][], delayMs: number) {
     await flushPromises();
     await device.clock.advance(pauseMs);
   }
-  await device.clock.advance(DRAIN_DURATION_MS);
+  await device.clock.advance(QUEUE_FLUSH_DURATION_MS);
   return {device, expected};
 }
 

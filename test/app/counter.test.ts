@@ -41,7 +41,7 @@ describe('opening', () => {
     expect(app.device.keepAwake.isActive).toBe(true);
   });
 
-  it('lets the screen sleep again after leaving', async () => {
+  it('deactivates keep-awake after leaving', async () => {
     const app = await launchGeneralCounter();
 
     await app.press('Back');
@@ -148,7 +148,7 @@ describe('undo', () => {
     return app;
   }
 
-  it('names the day when it takes from an earlier one', async () => {
+  it('names the day when it removes a tap of an earlier date', async () => {
     const app = await launchWithTapsYesterday();
 
     await app.press('Undo');
@@ -167,7 +167,7 @@ describe('undo', () => {
     expect(app.queryByText(/another day/)).toBeNull();
   });
 
-  it('names no day when it takes from today', async () => {
+  it('names no day when it removes a tap of today', async () => {
     const app = await launchWithTapsYesterday();
     await app.tap();
 
@@ -260,7 +260,7 @@ describe('target', () => {
 });
 
 describe('feedback', () => {
-  it('makes taps 33, 66 and 100 feel different from tap 32', async () => {
+  it('lets taps 33, 66 and 100 play other cues than tap 32', async () => {
     const app = await launchDhikrCounter();
 
     await app.tap(100);

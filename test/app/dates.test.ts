@@ -34,7 +34,7 @@ describe('midnight', () => {
     expect(getDailyTotals(app)).toEqual({'2027-01-10': 3, '2027-01-11': 2});
   });
 
-  it('takes an undo at 00:01 from the tap at 23:59', async () => {
+  it('removes the tap of 23:59 on an undo at 00:01', async () => {
     const app = await countBeforeMidnight();
 
     await app.advanceTime(120_000);
@@ -44,7 +44,7 @@ describe('midnight', () => {
     expect(app.getByText('Today 0 of 100')).toBeOnTheScreen();
   });
 
-  it('rolls Home over while it is open', async () => {
+  it('updates the date of Home while it is open', async () => {
     const app = await countBeforeMidnight();
     await app.press('Back');
 

@@ -81,7 +81,7 @@ describe('day detail', () => {
   it.each([
     [TODAY, 'In progress'],
     [YESTERDAY, 'Not finished'],
-  ])('calls an unfinished run of %s "%s"', async (date, statusText) => {
+  ])('labels an unfinished run of %s "%s"', async (date, statusText) => {
     const app = await launchDay(
       date,
       createRunRecords(date, [20], {status: 'inProgress', completedAt: null}),
@@ -100,7 +100,7 @@ describe('day detail', () => {
     expect(app.getByLabelText('Delete Routine, 3')).toBeOnTheScreen();
   });
 
-  it('shows tallies whose session or run has not arrived', async () => {
+  it('shows tallies whose session or run has not synced', async () => {
     const records = [
       ...createRunRecords(TODAY, [33, 33, 34]),
       ...createSessionRecords(TODAY, 7),
@@ -169,7 +169,7 @@ describe('deleting an entry', () => {
     expect(app.getByText('No remembrance recorded yet')).toBeOnTheScreen();
   });
 
-  it('lets an unfinished sequence start again from its first step', async () => {
+  it('restarts an unfinished sequence at its first step', async () => {
     const app = await launchHistory();
     await app.pressTestId('tab-home');
     await app.pressTestId('shortcut-after-prayer');
@@ -186,7 +186,7 @@ describe('deleting an entry', () => {
     expect(app.getByTestId('home-total')).toHaveTextContent('100');
   });
 
-  it('lets an open counter continue from what is left', async () => {
+  it('resumes an open counter from its remaining count', async () => {
     const app = await launchHistory();
     await countOnGeneralCounter(app, 12);
     await app.pressTestId('tab-history');

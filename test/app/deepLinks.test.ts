@@ -37,7 +37,7 @@ describe('a deep link', () => {
     expect(await app.findByText('Free dhikr')).toBeOnTheScreen();
   });
 
-  it('leaves Home beneath the screen that it opens', async () => {
+  it('keeps Home below the opened screen in the stack', async () => {
     const app = await launchApp();
     await app.pressTestId('tab-settings');
     await app.openLink('dhakir://general-counter');

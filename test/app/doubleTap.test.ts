@@ -61,7 +61,7 @@ describe('after the press that opens "Delete all my data"', () => {
     expect(app.getByText('Delete everything')).toBeOnTheScreen();
   });
 
-  it('takes a press once the transition has ended', async () => {
+  it('accepts a press once the transition has ended', async () => {
     const app = await launchDeletionDialog();
 
     await touchButton(app, 'Delete everything', {
@@ -138,7 +138,7 @@ it('counts both taps of a double tap on the tap area', async () => {
   expect(getStoredTotal(app)).toBe(2);
 });
 
-it('takes both presses of a double tap on Undo', async () => {
+it('accepts both presses of a double tap on Undo', async () => {
   const app = await launchGeneralCounter();
   await app.tap(5);
   await touchButton(app, 'Undo');

@@ -19,7 +19,7 @@ describe('a slow database', () => {
     const app = await launchGeneralCounter();
     app.device.database.writeDelayMs = 130;
 
-    for (let burst = 0; burst < 100; burst++) {
+    for (let batchIndex = 0; batchIndex < 100; batchIndex++) {
       await app.tap(10);
       await app.advanceTime(50);
     }

@@ -35,7 +35,7 @@ function findTodayWidgetEntry(app: LaunchedApp) {
 }
 
 describe('today’s reminder', () => {
-  it('names what is left after a manual entry', async () => {
+  it('states the remaining count after a manual entry', async () => {
     const app = await launchWithReminders();
 
     await addEntry(app, 'Today', '60');
@@ -71,7 +71,7 @@ describe('the widget snapshot', () => {
     expect(findTodayWidgetEntry(app)).toMatchObject({total: 100, streak: 1});
   });
 
-  it('has the streak that an entry for yesterday repaired', async () => {
+  it('has the streak that an entry for yesterday restored', async () => {
     const app = await launchHistory(createSessionRecords('2027-01-08', 100));
 
     await addEntry(app, 'Yesterday', '500');

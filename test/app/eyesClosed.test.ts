@@ -91,7 +91,7 @@ it('plays cues even when haptics are off', async () => {
   expect(app.device.haptics.cues).toEqual(['tap', 'tap']);
 });
 
-it('runs a sequence through to its summary', async () => {
+it('completes a sequence and shows its summary', async () => {
   const app = await launchApp();
   await app.pressTestId('shortcut-after-prayer');
   await app.press('Eyes closed');

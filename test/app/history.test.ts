@@ -53,7 +53,7 @@ describe('the calendar', () => {
     'Today, Sunday 10 January 2027, 40 of 100',
     'Saturday 9 January 2027, 120 of 100, goal reached',
     'Friday 8 January 2027, nothing recorded',
-  ])('speaks "%s"', async name => {
+  ])('has the accessibility label "%s"', async name => {
     const app = await launchHistory(
       createDays({[TODAY]: 40, [YESTERDAY]: 120}),
     );
@@ -183,7 +183,7 @@ describe('the insights', () => {
     );
   });
 
-  it('leave out a day after today', async () => {
+  it('exclude a day after today', async () => {
     const app = await launchHistory(createDays({'2027-01-11': 500}));
 
     expect(app.getByLabelText('Best streak: 0')).toBeOnTheScreen();
@@ -206,7 +206,7 @@ describe('the list of days', () => {
   const scrollToEnd = (app: LaunchedApp) =>
     actAndFlush(() => fireEvent(app.getByTestId('history-list'), 'endReached'));
 
-  it('says what a day consisted of', async () => {
+  it('summarizes the runs and counters of a day', async () => {
     const app = await launchHistory([
       ...createRunRecords(TODAY, [33, 33, 34]),
       ...createRunRecords(TODAY, [3], {routineId: 'morning'}),

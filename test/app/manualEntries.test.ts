@@ -15,7 +15,7 @@ async function launchCounterChoice(
 }
 
 describe('a manual entry', () => {
-  it('adds 500 counted on beads to yesterday and repairs the streak', async () => {
+  it('adds 500 counted on beads to yesterday and restores the streak', async () => {
     const app = await launchHistory(
       ['2027-01-07', '2027-01-08', TODAY].flatMap(date =>
         createSessionRecords(date, 100),
@@ -58,7 +58,7 @@ describe('a manual entry', () => {
     ).toBeOnTheScreen();
   });
 
-  it('goes to a month before the first record', async () => {
+  it('can be dated in a month before the first record', async () => {
     const app = await launchHistory();
     await app.press('Add a count');
 
@@ -93,7 +93,7 @@ describe('a manual entry', () => {
     expect(app.getByLabelText('Name')).toHaveDisplayValue('Ya Latif');
   });
 
-  it('takes a dhikr that was found by search', async () => {
+  it('accepts a dhikr that was found by search', async () => {
     const app = await launchCounterChoice();
 
     await actAndFlush(() =>
@@ -108,7 +108,7 @@ describe('a manual entry', () => {
     ).toBeOnTheScreen();
   });
 
-  it('takes the label of a closed counter', async () => {
+  it('accepts the label of a closed counter', async () => {
     const app = await launchCounterChoice(
       createSessionRecords('2027-01-01', 1, {label: 'Beads'}),
     );
@@ -120,7 +120,7 @@ describe('a manual entry', () => {
     expect(app.getByLabelText('Delete Beads, 10')).toBeOnTheScreen();
   });
 
-  it('takes a new label as plain text', async () => {
+  it('accepts a new label as plain text', async () => {
     const app = await launchCounterChoice();
 
     await app.press('New name');
@@ -133,7 +133,7 @@ describe('a manual entry', () => {
     ).toBeOnTheScreen();
   });
 
-  it('needs a name for a new label', async () => {
+  it('requires a name for a new label', async () => {
     const app = await launchCounterChoice();
 
     await app.press('New name');

@@ -97,7 +97,7 @@ describe('a routine', () => {
     );
   });
 
-  it('is not called complete when every step was skipped', async () => {
+  it('is not labelled complete when every step was skipped', async () => {
     const app = await openMorningRoutine();
 
     for (let stepNumber = 1; stepNumber <= 21; stepNumber++) {

@@ -23,7 +23,7 @@ describe('the prayer', () => {
     expect(app.getByRole('button', {name: 'After Dhuhr'})).toBeOnTheScreen();
   });
 
-  it('moves on once the prayer of the hour is complete', async () => {
+  it('advances once the current prayer is complete', async () => {
     const app = await launchApp(
       createDevice({time: '2027-01-10T14:30:00+03:00'}),
     );
@@ -55,7 +55,7 @@ describe('the prayer', () => {
     expect(app.getAllByRole('button', {name: /, Done$/})).toHaveLength(1);
   });
 
-  it('leaves the coming Isha open after one completed past midnight', async () => {
+  it('leaves the next Isha incomplete after one completed past midnight', async () => {
     const app = await launchApp(
       createDevice({time: '2027-01-10T00:30:00+03:00'}),
     );
@@ -87,7 +87,7 @@ describe('resuming', () => {
     expect(app.getByText('Step 2/3')).toBeOnTheScreen();
   });
 
-  it('is left to the device that started the run', async () => {
+  it('is possible only on the device that started the run', async () => {
     const firstLaunch = await openSequence();
     await firstLaunch.tap(10);
     firstLaunch.device.secureStorage.items.clear();
@@ -126,7 +126,7 @@ describe('two idle hours', () => {
     ).toBe('abandoned');
   });
 
-  it('start the open screen afresh', async () => {
+  it('reset the open screen', async () => {
     const app = await openSequence();
     await app.tap(20);
 

@@ -123,7 +123,7 @@ it('keeps the best streak through a missed week', async () => {
   ]);
 });
 
-it('judges each day by the goal that it had', async () => {
+it('evaluates each day against its own goal', async () => {
   const {client} = await startMonth();
 
   await completeDailySequences(client, 1, 11);
@@ -179,7 +179,7 @@ it('shares the month with a second device that also counts offline', async () =>
   await expectHistory(tablet, ['Current streak: 30', '7-day average: 570']);
 });
 
-it('shows the whole month in a language chosen halfway', async () => {
+it('shows the whole month in a language chosen mid-month', async () => {
   const {client} = await startMonth();
 
   await completeDailySequences(client, 1, 15);

@@ -3,7 +3,7 @@ import {pressButton} from '../../support/pressButton';
 import type {Translate} from '../../support/translate';
 import type {Scene} from '../scene';
 
-/** The preview's database lives in localStorage, so this acts as a full disk. */
+/** The preview's database is in localStorage, so this simulates a full disk. */
 function failStorageWrites(page: Page): Promise<void> {
   return page.evaluate(() => {
     Storage.prototype.setItem = () => {

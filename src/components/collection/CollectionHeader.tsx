@@ -16,7 +16,7 @@ interface CollectionHeaderProps {
   onSelectFilter: (filter: CollectionFilter) => void;
 }
 
-/** What stands above the list while there is no query. */
+/** The list's header while the query is empty. */
 const CollectionHeader: React.FC<CollectionHeaderProps> = ({
   selectedFilter,
   onSelectFilter,

@@ -11,7 +11,7 @@ import IconButton from '../common/IconButton';
 
 interface DetailActionsProps {
   entry: OccasionEntry;
-  /** Replaces the counter's own target for one visit. */
+  /** Overrides the counter's target while this screen is open. */
   occasionTarget?: number;
 }
 

@@ -19,7 +19,7 @@ import AppText from '../common/AppText';
 import ArabicText from '../common/ArabicText';
 
 const ARABIC_FONT_SIZE = 21;
-/** Generous average widths of a letter at the default sizes, in points. */
+/** Upper estimates of the mean width of a letter at the default sizes, in points. */
 const ARABIC_LETTER_WIDTH = 7.9;
 const LATIN_LETTER_WIDTH = 6.9;
 /** The margins of the screen and the padding of a card. */

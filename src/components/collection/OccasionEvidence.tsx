@@ -12,7 +12,7 @@ interface OccasionEvidenceProps {
   occasion: Occasion;
 }
 
-/** What an occasion's narrations say, and their citations; or that it has none. */
+/** An occasion's virtue and citations, or a notice that it has no source. */
 const OccasionEvidence: React.FC<OccasionEvidenceProps> = ({occasion}) => {
   const {t} = useTranslation();
   const {colors, language} = useTheme();

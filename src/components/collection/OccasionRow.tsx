@@ -16,7 +16,7 @@ import DhikrRow from './DhikrRow';
 interface OccasionRowProps {
   entry: OccasionEntry;
   isFavourite: boolean;
-  /** The row stands for its occasion, and not for the dhikr in general. */
+  /** The row represents one occasion of the dhikr. */
   opensOccasion: boolean;
 }
 
@@ -50,7 +50,7 @@ const OccasionRow: React.FC<OccasionRowProps> = ({
       title={title}
       onPress={openDetail}
       accessory={
-        <View style={styles.marks}>
+        <View style={styles.indicators}>
           {isDisputed(occasion) && (
             <AppText variant="caption" color="textSecondary">
               {t('sources.disputed')}
@@ -69,7 +69,7 @@ const OccasionRow: React.FC<OccasionRowProps> = ({
 };
 
 const styles = StyleSheet.create({
-  marks: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  indicators: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
 });
 
 export default React.memo(OccasionRow);

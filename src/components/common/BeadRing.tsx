@@ -13,7 +13,7 @@ import {BEAD_COUNT, getBeadProgress} from '../../model/counter/beads';
 
 const LATEST_BEAD_SCALE = 1.3;
 const EMPTY_BEAD_SCALE = 1;
-/** A ring with fewer beads shows mostly its thread, so both are heavier. */
+/** A ring with fewer beads shows mostly its thread, so both are drawn thicker. */
 const SPARSE_BEAD_COUNT = 10;
 
 interface RingGeometry {
@@ -71,7 +71,7 @@ const Beads = React.memo<RingGeometry & {latestIndex: number}>(
   },
 );
 
-/** The gold bead. It grows as it fills, and settles after each change. */
+/** The gold bead. Its scale follows its fill, and animates after each change. */
 const LatestBead: React.FC<RingGeometry & {filledBeadCount: number}> = ({
   filledBeadCount,
   ...geometry

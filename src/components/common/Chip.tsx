@@ -11,7 +11,7 @@ interface ChipProps {
   onPress: () => void;
 }
 
-/** One choice among several; it sits on the `background` colour. */
+/** One choice among several; it expects the `background` colour behind it. */
 const Chip: React.FC<ChipProps> = ({title, isSelected, onPress}) => {
   const {colors} = useTheme();
   const backgroundColor = isSelected ? colors.primary : colors.surface;

@@ -38,9 +38,12 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {mutate, isPending, isError} = useFormMutation(onConfirm, onClose);
-  const cancel = (): void => (isPending ? undefined : onClose());
+  const cancelDialog = (): void => (isPending ? undefined : onClose());
   return (
-    <Overlay position="center" onRequestClose={cancel} onBackdropPress={cancel}>
+    <Overlay
+      position="center"
+      onRequestClose={cancelDialog}
+      onBackdropPress={cancelDialog}>
       <View
         role="alertdialog"
         style={[styles.dialog, {backgroundColor: colors.surface}]}>
@@ -78,7 +81,7 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
             title={t('common.cancel')}
             variant="plain"
             disabled={isPending}
-            onPress={cancel}
+            onPress={cancelDialog}
           />
         </View>
       </View>

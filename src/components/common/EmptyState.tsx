@@ -15,7 +15,7 @@ export interface EmptyStateProps extends React.PropsWithChildren {
   action?: {title: string; onPress: () => void};
 }
 
-/** Fills the place of content that is absent or could not be loaded. */
+/** Replaces content that is absent or failed to load. */
 const EmptyState: React.FC<EmptyStateProps> = ({
   icon,
   title,

@@ -8,7 +8,7 @@ import {MIN_TOUCH_SIZE, spacing} from '../../theme/spacing';
 import Banner from './Banner';
 import Column from './Column';
 
-/** Floats below the header of any screen while a save has failed. */
+/** Overlays the area below the header of any screen while a save has failed. */
 const SaveFailureBanner: React.FC = () => {
   const {t} = useTranslation();
   const {saveStatusStore} = useServices();

@@ -6,7 +6,7 @@ import AppText from './AppText';
 
 interface TagProps {
   title: string;
-  /** For a status that is no approval. */
+  /** For a neutral status. */
   isNeutral?: boolean;
 }
 

@@ -22,7 +22,7 @@ interface DhikrReadingProps {
   occasion?: Occasion;
 }
 
-/** The text that the user recites. It scrolls when it outgrows its space. */
+/** The text that the user recites. It scrolls when it overflows. */
 const DhikrReading: React.FC<DhikrReadingProps> = ({dhikr, occasion}) => {
   const {language} = useTheme();
   const transliteration = getTransliteration(dhikr, language);

@@ -48,7 +48,7 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
   const labelField = useLabelField();
   const [page, setPage] = useState<keyof typeof PAGE_TITLE_KEYS>('form');
   const [date, setDate] = useState(initialDate);
-  // Null stands for a new label, which `labelField` holds.
+  // Null selects a new label, which `labelField` holds.
   const [counterKey, setCounterKey] = useState<CounterKey | null>(
     FREE_DHIKR_KEY,
   );

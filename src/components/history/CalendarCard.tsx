@@ -44,7 +44,7 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
     useServices().dependencies.deviceLocale.getRegion(),
   );
   const today = useToday();
-  // Undefined follows today, also into a new month.
+  // Undefined selects the current month, also after the month changes.
   const [pagedDate, setPagedDate] = useState(initialDate);
   const monthStart = getMonthStart(pagedDate ?? today);
   const monthEnd = getMonthEnd(monthStart);

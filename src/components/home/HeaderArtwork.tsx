@@ -50,7 +50,7 @@ const HeaderArtwork: React.FC = () => {
   const {phase, top, light} = useSky();
   const {useFontScale} = useDisplay();
   const {cx, cy} = useFontScale() > 1 ? CORNER_CENTER : LIGHT_CENTERS[phase];
-  // On a narrow phone it shrinks to stay clear of the greeting.
+  // On a narrow phone it shrinks to avoid overlapping the greeting.
   const scale = useWindowDimensions().width < 360 ? 0.7 : 1;
   return (
     <View

@@ -15,7 +15,7 @@ import AppText from '../common/AppText';
 import Column from '../common/Column';
 import HeaderArtwork from './HeaderArtwork';
 
-/** How far the green continues behind the first card. */
+/** The header background's overlap with the first card, in points. */
 const CARD_OVERLAP = 52;
 const OVERSCROLL_HEIGHT = 1000;
 const HILL_HEIGHT = 8;

@@ -32,13 +32,13 @@ const SequenceSummary: React.FC = () => {
     state => state.sequence,
   );
   const hasCount = sequence.count > 0;
-  const returnHome = (): void =>
+  const navigateHome = (): void =>
     navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
 
   return (
     <StackScreen
       title={getSequenceTitle(sequence, t)}
-      footer={<Button title={t('common.done')} onPress={returnHome} />}>
+      footer={<Button title={t('common.done')} onPress={navigateHome} />}>
       <ScrollColumn
         testID="sequence-summary"
         contentContainerStyle={styles.content}>

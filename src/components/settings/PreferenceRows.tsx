@@ -11,7 +11,7 @@ import Card from '../common/Card';
 import SwitchRow from '../common/SwitchRow';
 import ChoiceRow from './ChoiceRow';
 
-// Each language is named in itself, so that its readers can always find it.
+// Each language is named in itself, so that it is readable in any interface language.
 const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   tr: 'Türkçe',

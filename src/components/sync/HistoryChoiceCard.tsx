@@ -12,7 +12,7 @@ interface HistoryChoiceCardProps {
   historyOwner: NonNullable<PendingSignIn['historyOwner']>;
 }
 
-/** Asks what becomes of the device's history on joining another account. */
+/** Asks whether to merge or erase the local records on a sign-in to another account. */
 const HistoryChoiceCard: React.FC<HistoryChoiceCardProps> = ({
   historyOwner,
 }) => {

@@ -14,7 +14,7 @@ interface StatusCardProps extends React.PropsWithChildren {
   testID?: string;
 }
 
-/** The head of the sync screen; `children` are its actions. */
+/** The header card of the sync screen; `children` are its actions. */
 const StatusCard: React.FC<StatusCardProps> = ({
   icon,
   title,

@@ -3,8 +3,8 @@ import {useCallback, useSyncExternalStore} from 'react';
 import type {StoreApi} from 'zustand';
 
 /**
- * Like zustand's `useStore`, but a hidden screen does not re-render; it catches
- * up when it regains focus. Use it for any state that a tap changes.
+ * Like zustand's `useStore`, but a hidden screen does not re-render; it rereads
+ * the store when it regains focus. Use it for any state that a tap changes.
  */
 export function useFocusedStore<State, Slice>(
   store: StoreApi<State>,

@@ -15,7 +15,7 @@ interface CountingMode {
   playCue: (cue: HapticCue | null, getAnnouncement?: () => string) => void;
 }
 
-/** What the counter and the sequence share: keep-awake, cues and eyes closed. */
+/** Keep-awake, cues and eyes-closed mode for the counter and the sequence. */
 export function useCountingMode(): CountingMode {
   const {dependencies, events, settingsStore} = useServices();
   const {haptics, sounds, keepAwake} = dependencies;
@@ -33,7 +33,7 @@ export function useCountingMode(): CountingMode {
   );
 
   usePreventRemove(isEyesClosed, ({data: {action}}) => {
-    // A link resets the stack on purpose; a back gesture is a stray touch.
+    // A link resets the stack on purpose; a back gesture is accidental.
     if (action.type === 'RESET') {
       navigation.dispatch(action);
     }

@@ -23,7 +23,7 @@ interface Reminders extends ReminderState {
   saveTime(edit: ReminderTimeEdit): Promise<void>;
   removeTime(time: string): Promise<void>;
   isPermissionDenied: boolean;
-  /** The two switches read off while notifications are not permitted. */
+  /** Both switches are false while notifications are not permitted. */
   remindersOn: boolean;
   inactivityOn: boolean;
   /** HH:mm, ascending. */
