@@ -40,7 +40,7 @@ const INVALID_RECORDS = {
     ['a count of 2^31', buildTally({count: 2 ** 31})],
     ['a fractional count', buildTally({count: 1.5})],
     ['a count in a string', buildTally({count: '1'})],
-    ['a stepIndex of 10^6', buildTally({stepIndex: 1e6})],
+    ['a stepIndex of 2^53', buildTally({stepIndex: 2 ** 53})],
     ['a negative segmentIndex', buildTally({segmentIndex: -1})],
     ['a restoreIndex of 10^6', buildTally({restoreIndex: 1e6})],
     [

@@ -27,7 +27,7 @@ const RECORDS = [
   buildSession(),
   buildRun(),
   buildTally({
-    stepIndex: 999_999,
+    stepIndex: Number.MAX_SAFE_INTEGER,
     segmentIndex: 2 ** 53 - 1,
     restoreIndex: 999_999,
   }),

@@ -2,6 +2,12 @@
 export const MAX_AMOUNT = 100_000;
 /** In Unicode code points. */
 export const MAX_LABEL_LENGTH = 60;
+/** Of a custom dhikr's Arabic, pronunciation or meaning, in code points. */
+export const MAX_TEXT_LENGTH = 5000;
+export const MAX_STEP_COUNT = 100;
+/** A user can add this many of each; two devices' additions can total more. */
+export const MAX_CUSTOM_DHIKR_COUNT = 500;
+export const MAX_CUSTOM_ROUTINE_COUNT = 50;
 export const MAX_TALLY_COUNT = 2 ** 31 - 1;
 /** Epoch milliseconds of 1 January 9000. */
 export const MAX_TIMESTAMP = Date.UTC(9000, 0, 1);

@@ -12,6 +12,7 @@ import {
 } from '../platform/database';
 import type {AppDependencies} from '../platform/dependencies';
 import {createCounterStore, type CounterState} from '../stores/counterStore';
+import {createLibraryStore, type LibraryState} from '../stores/libraryStore';
 import {createProgressStore, type ProgressState} from '../stores/progressStore';
 import {createReminderStore, type ReminderState} from '../stores/reminderStore';
 import {
@@ -41,6 +42,7 @@ export interface CoreServices extends StoreContext, DeviceIdentity {
   i18n: i18n;
   timeStore: StoreApi<TimeState>;
   saveStatusStore: StoreApi<SaveStatus>;
+  libraryStore: StoreApi<LibraryState>;
   settingsStore: StoreApi<SettingsState>;
   progressStore: StoreApi<ProgressState>;
   counterStore: StoreApi<CounterState>;
@@ -90,11 +92,13 @@ export async function createCoreServices(
     },
     onCorruption: () => events.emit('corruptionFound'),
   });
+  const libraryStore = createLibraryStore();
   const context: StoreContext = {
     dependencies,
     databaseQueue,
     deviceId: identity.deviceId,
     recordChanges,
+    readLibrary: () => libraryStore.getState().library,
     readToday: () => {
       timeStore.getState().updateTime();
       return timeStore.getState().today;
@@ -104,7 +108,9 @@ export async function createCoreServices(
       return timeStore.getState().schedule;
     },
   };
+  // Stores load in this order, and the later ones read the library.
   const stores = {
+    libraryStore,
     settingsStore: createSettingsStore(context, deviceSettings),
     progressStore: createProgressStore(context),
     counterStore: createCounterStore(context),

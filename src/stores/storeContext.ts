@@ -1,4 +1,5 @@
 import type {CountingChange} from '../model/counter/countingChanges';
+import type {Library} from '../model/library/library';
 import type {Schedule} from '../model/schedule/schedule';
 import type {RecordType} from '../model/sync/records';
 import type {Database} from '../platform/database';
@@ -15,6 +16,7 @@ export interface StoreContext {
   readToday(): LocalDate;
   /** Returns the prayer schedule of the device's current position. */
   readSchedule(): Schedule;
+  readLibrary(): Library;
   /** Shows `changes` in today's progress at once and queues their write. */
   recordChanges(changes: CountingChange[]): void;
 }

@@ -106,6 +106,54 @@ const longTermGoalRecordSchema = z
   })
   .meta({id: 'LongTermGoalRecord'});
 
+const longTextSchema = createTextSchema(5000).nullable();
+
+const customDhikrRecordSchema = z
+  .object({
+    type: z.literal('customDhikr'),
+    id: z.uuid(),
+    ...versionFields,
+    data: z.strictObject({
+      name: createTextSchema(60),
+      arabic: longTextSchema,
+      transliteration: longTextSchema,
+      meaning: longTextSchema,
+      target: goalSchema.nullable(),
+      createdAt: timestampSchema,
+      isArchived: z.boolean(),
+    }),
+  })
+  .meta({id: 'CustomDhikrRecord'});
+
+const customStepSchema = z.strictObject({
+  number: nonNegativeIntegerSchema,
+  dhikrId: slugSchema,
+  occasionId: slugSchema.optional(),
+  target: goalSchema,
+});
+
+const customRoutineRecordSchema = z
+  .object({
+    type: z.literal('customRoutine'),
+    id: z.uuid(),
+    ...versionFields,
+    data: z.strictObject({
+      name: createTextSchema(60),
+      steps: z
+        .array(customStepSchema)
+        .max(100)
+        .refine(
+          steps =>
+            new Set(steps.map(step => step.number)).size === steps.length,
+        )
+        .meta({description: 'No two steps have the same number.'}),
+      weekdays: z.array(z.int().min(0).max(6)).max(7),
+      createdAt: timestampSchema,
+      isArchived: z.boolean(),
+    }),
+  })
+  .meta({id: 'CustomRoutineRecord'});
+
 const favouriteRecordSchema = z
   .object({
     type: z.literal('favourite'),
@@ -168,6 +216,8 @@ const PLAIN_RECORD_SCHEMAS = [
   sequenceRunRecordSchema,
   dayGoalRecordSchema,
   longTermGoalRecordSchema,
+  customDhikrRecordSchema,
+  customRoutineRecordSchema,
   favouriteRecordSchema,
   reminderTimeRecordSchema,
 ] as const;

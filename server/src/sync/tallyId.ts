@@ -2,16 +2,14 @@ import {z} from 'zod';
 import {nonNegativeIntegerSchema} from '../http/validation.js';
 import {deviceIdSchema} from './fieldSchemas.js';
 
-const indexSchema = z.int().min(0).max(999_999);
-
 /** The fields of a tally's data that make up its id. */
 export const tallyKeySchema = z.strictObject({
   parentId: z.uuid(),
-  stepIndex: indexSchema,
+  stepIndex: nonNegativeIntegerSchema,
   deviceId: deviceIdSchema,
   date: z.iso.date(),
   segmentIndex: nonNegativeIntegerSchema.optional(),
-  restoreIndex: indexSchema.optional(),
+  restoreIndex: z.int().min(0).max(999_999).optional(),
 });
 
 const TALLY_ID_PATTERN =

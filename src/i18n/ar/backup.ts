@@ -74,6 +74,8 @@ export const backup: Translation<'backup', 'ar'> = {
     counterTarget: 'أهداف العدّادات',
     tombstone: 'العناصر المحذوفة',
     dayGoal: 'الأهداف اليومية',
+    customDhikr: 'أذكارك الخاصة',
+    customRoutine: 'أورادك الخاصة',
     longTermGoal: 'الأهداف طويلة المدى',
     counterSession: 'العدّادات',
     sequenceRun: 'الأوراد',

@@ -74,6 +74,8 @@ export const backup = {
     counterTarget: 'counter targets',
     tombstone: 'deleted items',
     dayGoal: 'daily goals',
+    customDhikr: 'own dhikrs',
+    customRoutine: 'own routines',
     longTermGoal: 'long-term goals',
     counterSession: 'counters',
     sequenceRun: 'routines',

@@ -76,6 +76,8 @@ export const backup: Translation<'backup', 'tr'> = {
     counterTarget: 'sayaç hedefleri',
     tombstone: 'silinen kayıtlar',
     dayGoal: 'günlük hedefler',
+    customDhikr: 'kendi zikirleriniz',
+    customRoutine: 'kendi virdleriniz',
     longTermGoal: 'uzun vadeli hedefler',
     counterSession: 'sayaçlar',
     sequenceRun: 'virdler',

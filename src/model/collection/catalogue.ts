@@ -53,12 +53,19 @@ function loadFile(fileName: FileName): Dhikr[] {
   return dhikrs;
 }
 
+function findFileName(occasionId: string): FileName | undefined {
+  return FILE_NAMES.find(name => idsByFile[name].includes(occasionId));
+}
+
+/** Loads no file. */
+export function hasOccasion(occasionId: string): boolean {
+  return findFileName(occasionId) !== undefined;
+}
+
 /** Loads only the file that holds `occasionId`. */
 export function findOccasion(occasionId: string): OccasionEntry | undefined {
   if (!entriesByOccasionId.has(occasionId)) {
-    const fileName = FILE_NAMES.find(name =>
-      idsByFile[name].includes(occasionId),
-    );
+    const fileName = findFileName(occasionId);
     if (fileName) {
       loadFile(fileName);
     }

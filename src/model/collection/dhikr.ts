@@ -61,7 +61,10 @@ export const dhikrSchema = evidenceSchema.extend({
 
 export type LocalizedText = z.infer<typeof localizedTextSchema>;
 export type Occasion = z.infer<typeof occasionSchema>;
-export type Dhikr = z.infer<typeof dhikrSchema>;
+export type Dhikr = z.infer<typeof dhikrSchema> & {
+  /** The user wrote it: it has no source, and each of its texts can be empty. */
+  isCustom?: true;
+};
 
 export interface OccasionEntry {
   dhikr: Dhikr;

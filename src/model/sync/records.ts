@@ -4,6 +4,8 @@ import {PRAYERS} from '../routine/prayers';
 import {DAY_START_HOURS} from '../schedule/countingDate';
 import {HIJRI_ADJUSTMENTS} from '../schedule/islamicDay';
 import {LANGUAGES} from '../settings/language';
+import {customDhikrSchema} from './customDhikr';
+import {customRoutineSchema} from './customRoutine';
 import {
   amountSchema,
   dateSchema,
@@ -62,6 +64,16 @@ const SETTING_SCHEMAS = [
 
 /** Parents precede their tallies. */
 const OTHER_SCHEMAS = [
+  envelopeSchema.extend({
+    type: z.literal('customDhikr'),
+    id: z.uuid(),
+    data: customDhikrSchema,
+  }),
+  envelopeSchema.extend({
+    type: z.literal('customRoutine'),
+    id: z.uuid(),
+    data: customRoutineSchema,
+  }),
   envelopeSchema.extend({
     type: z.literal('favourite'),
     id: slugSchema,
@@ -159,6 +171,12 @@ export const COUNTING_RECORD_TYPES: readonly RecordType[] = [
   'counterSession',
   'sequenceRun',
   'tally',
+];
+
+/** The types that a `Library` is built from. */
+export const LIBRARY_RECORD_TYPES: readonly RecordType[] = [
+  'customDhikr',
+  'customRoutine',
 ];
 
 function listSchemas(type: RecordType): typeof RECORD_SCHEMAS {

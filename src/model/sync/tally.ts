@@ -4,20 +4,21 @@ import {
   dateSchema,
   deviceIdSchema,
   slugSchema,
+  stepNumberSchema,
   timestampSchema,
 } from './fieldSchemas';
 
-const MAX_INDEX = 999_999;
+const MAX_RESTORE_INDEX = 999_999;
 
 export const tallySchema = z.object({
   parentId: z.uuid(),
-  stepIndex: z.int().min(0).max(MAX_INDEX),
+  stepIndex: stepNumberSchema,
   deviceId: deviceIdSchema,
   date: dateSchema,
   /** 0 in a manual entry and in the tallies of protocol version 1. */
   segmentIndex: z.int().min(0).default(0),
   /** How many times a backup has restored this tally after its deletion. */
-  restoreIndex: z.int().min(0).max(MAX_INDEX).default(0),
+  restoreIndex: z.int().min(0).max(MAX_RESTORE_INDEX).default(0),
   dhikrId: slugSchema.nullable(),
   count: z.int().min(0).max(MAX_TALLY_COUNT),
   lastTapAt: timestampSchema,
