@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {LongTermGoal} from '../src/model/sync/longTermGoal';
 import {
   type CounterSession,
   type SequenceRun,
@@ -95,6 +96,24 @@ export function createRunRecords(
 
 export function createGoalRecord(date: string, goal: number): SyncedRecord {
   return {...ENVELOPE, type: 'dayGoal', id: date, data: {goal, isChosen: true}};
+}
+
+/** 70,000 of Astaghfirullah, without an end date. */
+export function createLongTermGoalRecord(
+  startDate: string,
+  {id = randomUUID(), ...fields}: Partial<LongTermGoal> = {},
+): SyncedRecord {
+  const data = {
+    dhikrId: 'astaghfirullah',
+    total: 70_000,
+    startDate,
+    endDate: null,
+    initialCount: 0,
+    excludedCount: 0,
+    createdAt: getTimestamp(startDate),
+    ...fields,
+  };
+  return {...ENVELOPE, type: 'longTermGoal', id, data};
 }
 
 export async function createSyncedDevice(

@@ -38,6 +38,18 @@ export function formatLongDate(date: LocalDate, locale: Locale): string {
   return joinWeekday(weekdays[getWeekday(date)], dateText, locale);
 }
 
+/** For example "3 March", with the year unless it is that of `today`. */
+export function formatDayAndMonth(
+  date: LocalDate,
+  today: LocalDate,
+  locale: Locale,
+): string {
+  const {year, month, day} = splitDate(date);
+  const monthName = CALENDAR_NAMES[locale.language].months[month - 1];
+  const yearText = year === splitDate(today).year ? '' : ` ${year}`;
+  return localizeDigits(`${day} ${monthName}${yearText}`, locale);
+}
+
 /** For example "2 Sha‘ban 1448". */
 export function formatHijriDate(
   date: LocalDate,

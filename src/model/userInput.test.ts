@@ -38,7 +38,11 @@ it.each([
   ['-5', 'amountOutOfRange'],
   ['9'.repeat(30), 'amountOutOfRange'],
 ])('refuses the amount %j as %s', (text, errorCode) => {
-  expect(parseAmount(text)).toEqual({isValid: false, errorCode});
+  expect(parseAmount(text)).toEqual({
+    isValid: false,
+    errorCode,
+    maxAmount: 100_000,
+  });
 });
 
 it('reads a blank target as none', () => {

@@ -1,10 +1,12 @@
 import {toLatinDigits} from '../utils/digits';
-import {amountSchema, labelSchema} from './sync/fieldSchemas';
+import {MAX_AMOUNT, MAX_GOAL_TOTAL} from './limits';
+import {labelSchema} from './sync/fieldSchemas';
 
 type InputErrorCode =
   | 'amountRequired'
   | 'amountNotWhole'
   | 'amountOutOfRange'
+  | 'initialCountTooLarge'
   | 'labelRequired'
   | 'labelTooLong'
   | 'labelInvalid'
@@ -16,6 +18,8 @@ export interface InputError {
   errorCode: InputErrorCode;
   /** The existing name that a reserved or duplicate label matches. */
   conflictingName?: string;
+  /** The upper bound that an invalid amount was checked against. */
+  maxAmount?: number;
 }
 
 export type ParsedInput<Value> =
@@ -33,20 +37,23 @@ const DECIMAL_FRACTION = /^\d+[,،.]\d{1,2}$|^0+[,،.]/;
 const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}]/u;
 
 /** Parses a goal, target or count typed in Latin, Arabic or Persian digits. */
-export function parseAmount(text: string): ParsedInput<number> {
+export function parseAmount(
+  text: string,
+  maxAmount = MAX_AMOUNT,
+): ParsedInput<number> {
   const digits = toLatinDigits(text)
     .replace(DIRECTION_MARKS, '')
     .replace(GROUP_SEPARATORS, '');
   if (digits === '') {
-    return {isValid: false, errorCode: 'amountRequired'};
+    return {isValid: false, errorCode: 'amountRequired', maxAmount};
   }
   if (!GROUPED_INTEGER.test(digits) || DECIMAL_FRACTION.test(digits)) {
-    return {isValid: false, errorCode: 'amountNotWhole'};
+    return {isValid: false, errorCode: 'amountNotWhole', maxAmount};
   }
   const value = Number(digits.replace(/[^\d-]/g, ''));
-  return amountSchema.safeParse(value).success
+  return value >= 1 && value <= maxAmount
     ? {isValid: true, value}
-    : {isValid: false, errorCode: 'amountOutOfRange'};
+    : {isValid: false, errorCode: 'amountOutOfRange', maxAmount};
 }
 
 /** Like `parseAmount`, but blank `text` means no target. */
@@ -54,6 +61,20 @@ export function parseTarget(text: string): ParsedInput<number | null> {
   const amount = parseAmount(text);
   return !amount.isValid && amount.errorCode === 'amountRequired'
     ? {isValid: true, value: null}
+    : amount;
+}
+
+/** Parses what was counted before a goal of `total`. Blank `text` means 0. */
+export function parseInitialCount(
+  text: string,
+  total: number,
+): ParsedInput<number> {
+  if (/^\s*0*\s*$/.test(toLatinDigits(text))) {
+    return {isValid: true, value: 0};
+  }
+  const amount = parseAmount(text, MAX_GOAL_TOTAL);
+  return amount.isValid && amount.value >= total
+    ? {isValid: false, errorCode: 'initialCountTooLarge'}
     : amount;
 }
 

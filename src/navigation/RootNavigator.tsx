@@ -16,6 +16,8 @@ import DayDetailScreen from '../screens/DayDetailScreen';
 import DhikrDetailScreen from '../screens/DhikrDetailScreen';
 import DhikrGroupScreen from '../screens/DhikrGroupScreen';
 import NamesOfAllahScreen from '../screens/NamesOfAllahScreen';
+import LongTermGoalFormScreen from '../screens/LongTermGoalFormScreen';
+import LongTermGoalScreen from '../screens/LongTermGoalScreen';
 import SequenceScreen from '../screens/SequenceScreen';
 import SyncScreen from '../screens/SyncScreen';
 import type {RestoreRouteName, RootStackParamList} from './routes';
@@ -79,6 +81,11 @@ const RootNavigator: React.FC<RootNavigatorProps> = ({
         <Stack.Screen name="NamesOfAllah" component={NamesOfAllahScreen} />
         <Stack.Screen name="DhikrDetail" component={DhikrDetailScreen} />
         <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+        <Stack.Screen name="LongTermGoal" component={LongTermGoalScreen} />
+        <Stack.Screen
+          name="LongTermGoalForm"
+          component={LongTermGoalFormScreen}
+        />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

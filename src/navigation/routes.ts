@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {GroupId} from '../model/collection/groups';
 import type {PrayerChoice} from '../model/routine/prayers';
 import type {RoutineId} from '../model/routine/routines';
+import type {LongTermGoal} from '../model/sync/longTermGoal';
 import type {LocalDate} from '../utils/dates';
 
 export type TabParamList = {
@@ -14,7 +15,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Counter: {dhikrId: string; occasionTarget?: number};
+  Counter: {dhikrId: string; occasionTarget?: number; goalId?: string};
   /** Without parameters, reopens the chosen general counter. */
   GeneralCounter: {label: string | null} | undefined;
   Sequence: {routineId: RoutineId; prayer?: PrayerChoice};
@@ -23,6 +24,9 @@ export type RootStackParamList = {
   /** With `occasionId`, the screen leads with that occasion and its count. */
   DhikrDetail: {dhikrId: string; occasionId?: string};
   DayDetail: {date: LocalDate};
+  LongTermGoal: {goalId: string};
+  /** Without `editedGoal`, creates a goal, of `dhikrId` if that is given. */
+  LongTermGoalForm: {editedGoal?: LongTermGoal; dhikrId?: string} | undefined;
   Sync: undefined;
   Backup: undefined;
   About: undefined;

@@ -11,7 +11,9 @@ const CounterScreen: React.FC<
 > = ({route: {params}}) => {
   const storeQuery = useOpenCounter(params);
   return storeQuery.isSuccess ? (
-    <CounterView />
+    <CounterView
+      goalId={params && 'goalId' in params ? params.goalId : undefined}
+    />
   ) : (
     <StackScreen title="">
       <QueryResult query={storeQuery} />

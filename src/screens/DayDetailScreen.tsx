@@ -6,6 +6,7 @@ import Card from '../components/common/Card';
 import ConfirmationDialog from '../components/common/ConfirmationDialog';
 import AddEntrySheet from '../components/history/AddEntrySheet';
 import CounterGroupCard from '../components/history/CounterGroupCard';
+import DayPracticeCard from '../components/history/DayPracticeCard';
 import DaySummaryCard from '../components/history/DaySummaryCard';
 import type {TitledEntry} from '../components/history/EntryRow';
 import RunCard from '../components/history/RunCard';
@@ -45,6 +46,7 @@ const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
           {({day, counterGroups, runEntries}) => (
             <>
               <DaySummaryCard day={day} />
+              <DayPracticeCard date={date} />
               {day.total === 0 && (
                 <Card isTinted>
                   <AppText role="heading" variant="bodyStrong">

@@ -10,6 +10,7 @@ import IconButton from '../components/common/IconButton';
 import ScrollColumn from '../components/common/ScrollColumn';
 import StackScreen from '../components/common/StackScreen';
 import QueryResult from '../components/common/QueryResult';
+import GoalList from '../components/longTermGoal/GoalList';
 import {useTheme} from '../contexts/ThemeContext';
 import {
   useDhikrDetail,
@@ -56,10 +57,11 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
         <RecitationCard dhikr={dhikr} />
         <MeaningCard dhikr={dhikr} occasion={occasion} />
         <QueryResult query={detail}>
-          {({todayCount, totalCount}) => (
-            <DhikrCounts todayCount={todayCount} totalCount={totalCount} />
+          {({recentDays, totalCount}) => (
+            <DhikrCounts recentDays={recentDays} totalCount={totalCount} />
           )}
         </QueryResult>
+        <GoalList dhikrId={dhikrId} />
         <FurtherOccasions
           occasions={listOccasions(dhikr).filter(({id}) => id !== occasion.id)}
         />

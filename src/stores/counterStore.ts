@@ -35,6 +35,7 @@ export interface CounterState extends Reloadable {
   /** Opens the general counter named `label`, and stores it if it is new. */
   openNamedCounter(label: string | null): Promise<void>;
   addTap(): HapticCue;
+  addTaps(count: number): void;
   undoTap(): void;
   /** The target belongs to a dhikr's counter, and outlives its sessions. */
   setTarget(target: number | null): void;
@@ -130,12 +131,16 @@ export function createCounterStore(
         }
       },
 
-      addTap: () => {
+      addTaps: count => {
         const {activeSession, dhikrId} = get().counter;
         const session = activeSession ?? createSession();
         const parent = {kind: 'saveSession', session} as const;
-        const tap = createTap(context, parent, {stepIndex: 0, dhikrId});
+        const tap = createTap(context, parent, {stepIndex: 0, dhikrId}, count);
         commitChanges(activeSession ? [tap] : [parent, tap]);
+      },
+
+      addTap: () => {
+        get().addTaps(1);
         const {count, target} = get().counter;
         return getMilestone(count, target) ?? 'tap';
       },

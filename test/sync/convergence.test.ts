@@ -1,11 +1,18 @@
 import fc from 'fast-check';
 import {getBuiltInRoutine} from '../../src/model/routine/routines';
 import {STEP_ADVANCE_DELAY_MS} from '../../src/model/routine/sequence';
+import {addBeads} from '../../src/services/counter/beadActions';
+import {loadDatedProgress} from '../../src/services/db/longTermGoalRepository';
+import {
+  deleteLongTermGoal,
+  saveLongTermGoal,
+} from '../../src/services/goal/longTermGoalActions';
 import {
   addManualEntry,
   deleteEntry,
 } from '../../src/services/history/entryActions';
 import {HOUR_MS, toLocalDate} from '../../src/utils/dates';
+import {TODAY} from '../createDevice';
 import {flushPromises} from '../flushPromises';
 import {
   createSyncFixture,
@@ -14,6 +21,9 @@ import {
 } from './support/syncClient';
 
 const PARAMETERS = {seed: 20270110, numRuns: 60};
+const GOAL_IDS = [0, 1, 2].map(
+  index => `00000000-0000-4000-8000-00000000000${index}`,
+);
 const DHIKR_IDS = ['subhanallah', 'astaghfirullah'];
 
 function createStepsArbitrary<Action extends string>(actions: Action[]) {
@@ -27,9 +37,16 @@ function createStepsArbitrary<Action extends string>(actions: Action[]) {
 
 type Fixture = ReturnType<typeof createSyncFixture>;
 
+function getCounterKey(amount: number) {
+  return {dhikrId: DHIKR_IDS[amount % 2], label: null};
+}
+
+function loadGoals(client: SyncClient) {
+  return loadDatedProgress(client.device.database, TODAY);
+}
+
 async function openCounter(client: SyncClient, amount: number) {
-  const key = {dhikrId: DHIKR_IDS[amount % 2], label: null};
-  await client.counterStore.getState().openCounter(key);
+  await client.counterStore.getState().openCounter(getCounterKey(amount));
   return client.counterStore.getState();
 }
 
@@ -57,6 +74,7 @@ async function expectConvergence(clients: SyncClient[]) {
     expect(client.device.reportedErrors).toEqual([]);
     expect(await client.listRecords()).toEqual(await clients[0].listRecords());
     expect(client.getTotal()).toBe(clients[0].getTotal());
+    expect(await loadGoals(client)).toEqual(await loadGoals(clients[0]));
   }
 }
 
@@ -124,6 +142,20 @@ describe('three devices with their own clocks', () => {
       setGoal: (client: SyncClient, amount: number) => client.setGoal(amount),
       setFavourite: (client: SyncClient, amount: number) =>
         client.setFavourite(DHIKR_IDS[amount % 2], amount > 5),
+      saveLongTermGoal: (client: SyncClient, amount: number) =>
+        saveLongTermGoal(client, {
+          id: GOAL_IDS[amount % 3],
+          dhikrId: DHIKR_IDS[amount % 2],
+          total: amount * 3,
+          endDate: null,
+          initialCount: amount,
+        }),
+      deleteLongTermGoal: (client: SyncClient, amount: number) =>
+        deleteLongTermGoal(client, GOAL_IDS[amount % 3]),
+      addBeads: async (client: SyncClient, amount: number) => {
+        await addBeads(client, getCounterKey(amount), amount);
+        return amount;
+      },
       jumpClock: async ({device: {clock}}: SyncClient, amount: number) =>
         clock.setTime(clock.now() + (amount - 6) * 7 * HOUR_MS),
       setOnline: (client: SyncClient, amount: number) =>

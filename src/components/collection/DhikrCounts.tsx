@@ -1,50 +1,31 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {useTheme} from '../../contexts/ThemeContext';
-import {useLargeText} from '../../hooks/common/useLargeText';
-import {formatNumber} from '../../i18n/formatNumber';
-import {spacing} from '../../theme/spacing';
-import AppText from '../common/AppText';
-import Card from '../common/Card';
+import type {DateTotal} from '../../model/goal/progress';
+import StatisticCards from '../common/StatisticCards';
+import DailyChart from '../history/DailyChart';
 
 interface DhikrCountsProps {
-  todayCount: number;
   totalCount: number;
+  /** Consecutive days ending today. */
+  recentDays: DateTotal[];
 }
 
-const DhikrCounts: React.FC<DhikrCountsProps> = ({todayCount, totalCount}) => {
+const DhikrCounts: React.FC<DhikrCountsProps> = ({totalCount, recentDays}) => {
   const {t} = useTranslation();
-  const {locale} = useTheme();
-  const isLargeText = useLargeText();
-  const counts = [
-    {label: t('common.today'), text: formatNumber(todayCount, locale)},
-    {label: t('collection.total'), text: formatNumber(totalCount, locale)},
-  ];
+  const todayCount = recentDays[recentDays.length - 1].total;
   return (
-    <View style={[styles.counts, !isLargeText && styles.row]}>
-      {counts.map(({label, text}) => (
-        <Card
-          key={label}
-          accessible
-          aria-label={`${label}: ${text}`}
-          style={!isLargeText && styles.cell}>
-          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-            {text}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {label}
-          </AppText>
-        </Card>
-      ))}
-    </View>
+    <>
+      <StatisticCards
+        statistics={[
+          {label: t('common.today'), value: todayCount},
+          {label: t('collection.total'), value: totalCount},
+        ]}
+      />
+      {totalCount > 0 && (
+        <DailyChart title={t('history.chart.title')} days={recentDays} />
+      )}
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  counts: {gap: spacing.md},
-  row: {flexDirection: 'row'},
-  cell: {flex: 1},
-});
 
 export default DhikrCounts;

@@ -23,9 +23,7 @@ const FormScreen: React.FC<FormScreenProps> = ({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <StackScreen {...screenProps}>
-        <ScrollColumn keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollColumn>
+        <ScrollColumn>{children}</ScrollColumn>
       </StackScreen>
       {leaveGuard.isConfirming && (
         <ConfirmationDialog

@@ -29,18 +29,20 @@ const NumberField: React.FC<NumberFieldProps> = ({presets, ...fieldProps}) => {
         inputAccessoryViewButtonLabel={t('common.done')}
         {...fieldProps}
       />
-      <ChipGroup>
-        {presets.map(preset => (
-          <Chip
-            key={preset}
-            title={formatNumber(preset, locale)}
-            isSelected={amount.isValid && amount.value === preset}
-            onPress={() =>
-              fieldProps.onChangeText(formatEditableNumber(preset, locale))
-            }
-          />
-        ))}
-      </ChipGroup>
+      {presets.length > 0 && (
+        <ChipGroup>
+          {presets.map(preset => (
+            <Chip
+              key={preset}
+              title={formatNumber(preset, locale)}
+              isSelected={amount.isValid && amount.value === preset}
+              onPress={() =>
+                fieldProps.onChangeText(formatEditableNumber(preset, locale))
+              }
+            />
+          ))}
+        </ChipGroup>
+      )}
     </View>
   );
 };

@@ -9,10 +9,12 @@ import Button from '../common/Button';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
+import BeadsForm from './BeadsForm';
 import CounterNameForm from './CounterNameForm';
 
 const PAGE_TITLE_KEYS = {
   menu: 'counter.menu',
+  beads: 'beads.title',
   rename: 'counter.rename.title',
   finish: 'counter.finishConfirmation.title',
 } as const;
@@ -44,10 +46,16 @@ const CounterMenuSheet: React.FC<CounterMenuSheetProps> = ({
   return (
     <Sheet
       title={t(PAGE_TITLE_KEYS[page])}
-      isDirty={field.isDirty}
+      isDirty={field.isDirty || page === 'beads'}
       onClose={onClose}>
       {page === 'menu' && (
         <ListGroup>
+          <ListRow
+            icon="plus-circle-outline"
+            accessory={null}
+            title={t('beads.title')}
+            onPress={() => setPage('beads')}
+          />
           <ListRow
             icon="eye-off-outline"
             accessory={null}
@@ -76,6 +84,12 @@ const CounterMenuSheet: React.FC<CounterMenuSheetProps> = ({
             }
           />
         </ListGroup>
+      )}
+      {page === 'beads' && (
+        <BeadsForm
+          counterKey={counterStore.getState().counter}
+          onSaved={onClose}
+        />
       )}
       {page === 'rename' && (
         <CounterNameForm

@@ -9,6 +9,7 @@ import {getCounterTitle} from '../../i18n/titles';
 import {findDhikr} from '../../model/collection/catalogue';
 import IconButton from '../common/IconButton';
 import StackScreen from '../common/StackScreen';
+import GoalCounterLine from '../longTermGoal/GoalCounterLine';
 import ControlBar from './ControlBar';
 import ControlButton from './ControlButton';
 import CounterDisplay from './CounterDisplay';
@@ -16,8 +17,13 @@ import CounterOverlay, {type CounterOverlayName} from './CounterOverlay';
 import EyesClosedView from './EyesClosedView';
 import TapArea from './TapArea';
 
+interface CounterViewProps {
+  /** The long-term goal that the counter was opened from. */
+  goalId: string | undefined;
+}
+
 /** The counter that the counter store has open. */
-const CounterView: React.FC = () => {
+const CounterView: React.FC<CounterViewProps> = ({goalId}) => {
   const {t} = useTranslation();
   const {language, locale} = useTheme();
   const {counterStore} = useServices();
@@ -81,6 +87,7 @@ const CounterView: React.FC = () => {
           />
         </ControlBar>
       }>
+      {goalId && <GoalCounterLine goalId={goalId} />}
       <TapArea onTap={countTap}>
         <CounterDisplay dhikr={findDhikr(dhikrId)} onTap={countTap} />
       </TapArea>

@@ -13,6 +13,7 @@ import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
+import {SIX_WEEK_HEIGHT} from '../common/MonthCalendar';
 import NumberField from '../common/NumberField';
 import Sheet from '../common/Sheet';
 import TextField from '../common/TextField';
@@ -151,8 +152,7 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
 };
 
 const styles = StyleSheet.create({
-  // Fits six weeks, so that paging does not move the month buttons.
-  calendar: {minHeight: 372},
+  calendar: {minHeight: SIX_WEEK_HEIGHT},
 });
 
 export default AddEntrySheet;

@@ -23,8 +23,8 @@ import SelectionIcon from '../common/SelectionIcon';
 interface CounterChoiceProps {
   selectedKey: CounterKey | null;
   onSelect: (key: CounterKey) => void;
-  /** Receives the search text, as a suggestion for the label. */
-  onRequestNewLabel: (query: string) => void;
+  /** Receives the search text. Without it, the list has no labels. */
+  onRequestNewLabel?: (query: string) => void;
 }
 
 /** A searchable list of the user's labels and the catalogue. */
@@ -48,7 +48,7 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
     );
   const isSelected = ({dhikrId, label}: CounterKey): boolean =>
     selectedKey?.dhikrId === dhikrId && selectedKey.label === label;
-  const header = (
+  const header = onRequestNewLabel && (
     <View style={styles.header}>
       <QueryResult query={labelsQuery}>
         {labels => (
@@ -104,7 +104,11 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
         ListHeaderComponent={header}
         ListEmptyComponent={
           <AppText color="textSecondary" align="center">
-            {t('history.entry.noResults')}
+            {t(
+              onRequestNewLabel
+                ? 'history.entry.noResults'
+                : 'history.entry.noDhikrs',
+            )}
           </AppText>
         }
         keyboardShouldPersistTaps="handled"

@@ -4,16 +4,19 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useDaySummaries} from '../../hooks/history/useHistory';
 import {useToday} from '../../hooks/goal/useProgress';
+import {isGoalMet} from '../../model/goal/progress';
 import type {DaySummary, HistoryOverview} from '../../model/history/history';
 import {spacing} from '../../theme/spacing';
+import {sumBy} from '../../utils/arrays';
 import type {LocalDate} from '../../utils/dates';
 import Banner from '../common/Banner';
 import {columnStyle} from '../common/Column';
 import SectionTitle from '../common/SectionTitle';
+import GoalList from '../longTermGoal/GoalList';
 import CalendarCard from './CalendarCard';
+import DailyChart from './DailyChart';
 import DayRow from './DayRow';
 import InsightsCard from './InsightsCard';
-import RecentDaysChart from './RecentDaysChart';
 
 interface HistoryListProps {
   overview: HistoryOverview;
@@ -24,6 +27,7 @@ const HistoryList: React.FC<HistoryListProps> = ({overview}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const {recentDays} = overview;
   const {
     data: days = [],
     isError,
@@ -63,7 +67,17 @@ const HistoryList: React.FC<HistoryListProps> = ({overview}) => {
             onSelectDate={openDay}
           />
           <InsightsCard overview={overview} />
-          <RecentDaysChart days={overview.recentDays} />
+          <DailyChart
+            title={t('history.chart.title')}
+            days={recentDays}
+            goalLabel={t('history.chart.goal')}
+            description={t('history.chart.description', {
+              total: sumBy(recentDays, day => day.total),
+              highest: Math.max(...recentDays.map(day => day.total)),
+              goalDays: recentDays.filter(isGoalMet).length,
+            })}
+          />
+          <GoalList />
           {days.length > 0 && <SectionTitle title={t('history.days.title')} />}
         </View>
       }

@@ -9,17 +9,9 @@ import {PRAYERS, type Prayer} from '../../model/routine/prayers';
 import {MIN_TOUCH_SIZE, radius, spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
-import type {IconName} from '../common/Icon';
 import IconBadge from '../common/IconBadge';
 import Touchable from '../common/Touchable';
-
-const PRAYER_ICONS: Record<Prayer, IconName> = {
-  fajr: 'weather-sunset-up',
-  dhuhr: 'white-balance-sunny',
-  asr: 'weather-partly-cloudy',
-  maghrib: 'weather-sunset-down',
-  isha: 'weather-night',
-};
+import {PRAYER_ICONS} from './prayerIcons';
 
 const BEAD_COLORS = {
   completed: {color: 'onCompletedBead', backgroundColor: 'completedBead'},

@@ -16,6 +16,7 @@ import IconButton from '../common/IconButton';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
+import NewGoalRow from '../longTermGoal/NewGoalRow';
 
 interface TodayEditorProps {
   items: TodayItem[];
@@ -80,6 +81,9 @@ const TodayEditor: React.FC<TodayEditorProps> = ({items, onClose}) => {
           ))}
         </ListGroup>
       )}
+      <ListGroup>
+        <NewGoalRow onNavigate={onClose} />
+      </ListGroup>
     </Sheet>
   );
 };

@@ -22,7 +22,6 @@ export function useInputField<Value>(
   const {t} = useTranslation();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<InputError>();
-  const limits = {maxAmount: MAX_AMOUNT, maxLabelLength: MAX_LABEL_LENGTH};
 
   return {
     fieldProps: {
@@ -34,7 +33,8 @@ export function useInputField<Value>(
       errorMessage:
         error &&
         t(`common.inputErrors.${error.errorCode}`, {
-          ...limits,
+          maxAmount: error.maxAmount ?? MAX_AMOUNT,
+          maxLabelLength: MAX_LABEL_LENGTH,
           name: error.conflictingName ?? '',
         }),
     },

@@ -31,6 +31,7 @@ export function useHome(): UseQueryResult<HomeContent> {
         deviceId,
         afterPrayerRoutineId,
         layout: todayLayout,
+        goalProgresses: data.goalProgresses,
       }),
     }),
   );

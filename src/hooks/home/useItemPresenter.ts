@@ -2,9 +2,12 @@ import type {MaterialDesignIconsIconName as IconName} from '@react-native-vector
 import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import {getRunTitle} from '../../i18n/titles';
+import {useTheme} from '../../contexts/ThemeContext';
+import {describeGoalProgress} from '../../i18n/goalTexts';
+import {getDhikrName, getRunTitle} from '../../i18n/titles';
 import type {RoutineItem, TodayItem} from '../../model/home/dayPlan';
 import {isAfterPrayerRoutine} from '../../model/routine/routines';
+import {useOpenGoalCounter} from '../longTermGoal/useOpenGoalCounter';
 
 export interface ItemPresentation {
   title: string;
@@ -46,8 +49,23 @@ function getRoutineCaption(item: RoutineItem, t: TFunction): string {
 export function useItemPresenter(): (item: TodayItem) => ItemPresentation {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {language} = useTheme();
+  const openGoalCounter = useOpenGoalCounter();
   return item => {
     switch (item.kind) {
+      case 'goal': {
+        const {goal, count, status} = item.progress;
+        return {
+          title: getDhikrName(goal.dhikrId, t, language),
+          caption: describeGoalProgress(item.progress, t, language),
+          icon: 'flag-outline',
+          progress: count / goal.total,
+          open: () =>
+            status === 'active'
+              ? openGoalCounter(goal)
+              : navigation.navigate('LongTermGoal', {goalId: goal.id}),
+        };
+      }
       case 'routine': {
         const {routineId, sequence} = item;
         const {prayer, steps} = sequence;

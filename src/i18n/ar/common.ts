@@ -45,6 +45,7 @@ export const common: Translation<'common', 'ar'> = {
     none: 'دون تحديد صلاة',
   },
   inputErrors: {
+    initialCountTooLarge: 'يجب أن يكون هذا العدد أقل من المجموع.',
     amountRequired: 'أدخل عددًا صحيحًا من ١ إلى {{maxAmount}}',
     amountNotWhole: 'استخدم الأرقام فقط: عدد صحيح من ١ إلى {{maxAmount}}',
     amountOutOfRange: 'يجب أن يكون العدد من ١ إلى {{maxAmount}}',

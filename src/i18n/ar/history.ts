@@ -28,6 +28,7 @@ export const history: Translation<'history', 'ar'> = {
     mostUsed: 'الأكثر تكرارًا',
   },
   chart: {
+    summary: 'رسم بياني: {{title}}. المجموع: {{total}}. أعلى يوم: {{highest}}.',
     title: 'آخر ٣٠ يومًا',
     goal: 'الهدف',
     highest: 'الأعلى {{value}}',
@@ -86,6 +87,7 @@ export const history: Translation<'history', 'ar'> = {
     chooseDay: 'اختيار يوم',
     chooseCounter: 'اختيار ذِكر',
     noResults: 'لا يوجد ذِكر مطابق. جرّب كلمة أخرى أو أضف اسمًا جديدًا.',
+    noDhikrs: 'لا يوجد ذِكر مطابق. جرّب كلمة أخرى.',
     newLabel: 'اسم جديد',
     count: 'العدد',
     save: 'إضافة',

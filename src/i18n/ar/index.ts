@@ -1,10 +1,12 @@
 import {about} from './about';
 import {backup} from './backup';
+import {beads} from './beads';
 import {collection} from './collection';
 import {common} from './common';
 import {counter} from './counter';
 import {history} from './history';
 import {home} from './home';
+import {longTermGoal} from './longTermGoal';
 import {reminders} from './reminders';
 import {sequence} from './sequence';
 import {settings} from './settings';
@@ -14,11 +16,13 @@ import {sync} from './sync';
 export const ar = {
   about,
   backup,
+  beads,
   collection,
   common,
   counter,
   history,
   home,
+  longTermGoal,
   reminders,
   sequence,
   settings,

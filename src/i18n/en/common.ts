@@ -39,6 +39,7 @@ export const common = {
     none: 'None',
   },
   inputErrors: {
+    initialCountTooLarge: 'This must be less than the total.',
     amountRequired: 'Enter a whole number from 1 to {{maxAmount}}.',
     amountNotWhole: 'Use digits only: a whole number from 1 to {{maxAmount}}.',
     amountOutOfRange: 'The number must be from 1 to {{maxAmount}}.',

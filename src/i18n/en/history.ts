@@ -22,6 +22,7 @@ export const history = {
     mostUsed: 'Most used',
   },
   chart: {
+    summary: 'Chart: {{title}}. Total: {{total}}. Highest day: {{highest}}.',
     title: 'Last 30 days',
     goal: 'Goal',
     highest: 'Highest {{value}}',
@@ -69,6 +70,7 @@ export const history = {
     chooseCounter: 'Choose a dhikr',
     noResults:
       'Nothing in the collection matches. Try another word, or give it a new name.',
+    noDhikrs: 'Nothing matches. Try another word.',
     newLabel: 'New name',
     count: 'How many',
     save: 'Add',

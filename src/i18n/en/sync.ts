@@ -14,7 +14,7 @@ export const sync = {
     unknown: 'Please try again.',
   },
   privacy:
-    'Sync stores your counts, counter names, goals, favourites, reminder times and language on Dhakir’s server. It never asks for your name or email address.',
+    'Sync stores your counts, counter names, daily and long-term goals, favourites, reminder times and language on Dhakir’s server. It never asks for your name or email address.',
   introduction: {
     title: 'One history on all your devices',
     message:

@@ -41,6 +41,7 @@ export const common: Translation<'common', 'tr'> = {
     none: 'Hiçbiri',
   },
   inputErrors: {
+    initialCountTooLarge: 'Bu sayı toplamdan küçük olmalı.',
     amountRequired: '1 ile {{maxAmount}} arasında bir tam sayı girin.',
     amountNotWhole:
       'Yalnızca rakam kullanın: 1 ile {{maxAmount}} arasında bir tam sayı.',

@@ -25,6 +25,8 @@ export const history: Translation<'history', 'tr'> = {
     mostUsed: 'En çok çekilen',
   },
   chart: {
+    summary:
+      'Grafik: {{title}}. Toplam: {{total}}. En yüksek gün: {{highest}}.',
     title: 'Son 30 gün',
     goal: 'Hedef',
     highest: 'En yüksek {{value}}',
@@ -72,6 +74,7 @@ export const history: Translation<'history', 'tr'> = {
     chooseCounter: 'Zikir seçin',
     noResults:
       'Eşleşen zikir yok. Başka bir kelime deneyin veya yeni bir ad verin.',
+    noDhikrs: 'Eşleşen zikir yok. Başka bir kelime deneyin.',
     newLabel: 'Yeni ad',
     count: 'Adet',
     save: 'Ekle',

@@ -1,9 +1,12 @@
 import type {LocalDate} from '../../utils/dates';
 import type {CountingChange} from '../counter/countingChanges';
 
-export interface DailyTotal {
+export interface DateTotal {
   date: LocalDate;
   total: number;
+}
+
+export interface DailyTotal extends DateTotal {
   goal: number;
 }
 

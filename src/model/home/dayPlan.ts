@@ -1,4 +1,10 @@
 import type {CountingRecords} from '../counter/countingChanges';
+import {
+  isGoalCompleted,
+  isGoalDue,
+  wasUnfinishedYesterday,
+  type LongTermProgress,
+} from '../goal/longTermProgress';
 import {deriveDailyPractice} from '../routine/dailyPractice';
 import type {Prayer, PrayerChoice} from '../routine/prayers';
 import {
@@ -33,8 +39,13 @@ export interface RoutineItem extends ItemState {
   sequence: Sequence;
 }
 
+export interface GoalItem extends ItemState {
+  kind: 'goal';
+  progress: LongTermProgress;
+}
+
 /** What the due button or a row of the Today list opens. */
-export type TodayItem = RoutineItem;
+export type TodayItem = RoutineItem | GoalItem;
 
 export interface DayPlan {
   completedPrayers: Prayer[];
@@ -50,6 +61,7 @@ export interface DayPlan {
 interface DayPlanContext extends RunContext {
   afterPrayerRoutineId: AfterPrayerRoutineId;
   layout: TodayLayout;
+  goalProgresses: readonly LongTermProgress[];
 }
 
 function createRoutineItem(
@@ -70,6 +82,18 @@ function createRoutineItem(
   };
 }
 
+/** A completed goal stays until the end of its last day. */
+function listGoalItems(progresses: readonly LongTermProgress[]): GoalItem[] {
+  return progresses.filter(wasUnfinishedYesterday).map(progress => ({
+    kind: 'goal',
+    key: progress.goal.id,
+    progress,
+    isCompleted:
+      isGoalCompleted(progress) || progress.pace?.remainingTodayCount === 0,
+    isCurrent: false,
+  }));
+}
+
 function findUnfinishedItem(
   records: CountingRecords,
   context: DayPlanContext,
@@ -84,7 +108,7 @@ function findUnfinishedItem(
 
 /**
  * The due item is an unfinished run, else the current prayer's sequence, else
- * the first visible item whose time it is.
+ * the first visible item whose time it is, else the first due goal.
  */
 export function deriveDayPlan(
   records: CountingRecords,
@@ -99,17 +123,19 @@ export function deriveDayPlan(
   const duePrayer = completedPrayers.includes(currentPrayer)
     ? undefined
     : currentPrayer;
-  const items: TodayItem[] = DAILY_ROUTINE_IDS.map(routineId => ({
+  const routineItems = DAILY_ROUTINE_IDS.map(routineId => ({
     ...createRoutineItem(records, context, routineId, 'none'),
     isCompleted: completedRoutineIds.includes(routineId),
     isCurrent: isInPeriod(findPeriod(schedule, routineId, now), now),
   }));
+  const items = [...routineItems, ...listGoalItems(context.goalProgresses)];
   const {visibleItems} = arrangeItems(items, layout);
   const dueItem =
     findUnfinishedItem(records, context) ??
     (duePrayer &&
       createRoutineItem(records, context, afterPrayerRoutineId, duePrayer)) ??
-    visibleItems.find(item => item.isCurrent && !item.isCompleted);
+    visibleItems.find(item => item.isCurrent && !item.isCompleted) ??
+    visibleItems.find(item => item.kind === 'goal' && isGoalDue(item.progress));
   return {
     completedPrayers,
     duePrayer,

@@ -1,6 +1,7 @@
-import {HOUR_MS} from '../../utils/dates';
+import {HOUR_MS, type LocalDate} from '../../utils/dates';
 import {sumTallies, type CountingRecords} from '../counter/countingChanges';
 import {getCurrentPrayer, getScheduleDate} from '../schedule/periods';
+import type {Schedule} from '../schedule/schedule';
 import type {SequenceRun} from '../sync/records';
 import {PRAYERS, type Prayer, type PrayerChoice} from './prayers';
 import {isAfterPrayerRoutine} from './routines';
@@ -15,32 +16,43 @@ export interface DailyPractice {
   completedRoutineIds: string[];
 }
 
+function listCompletedRuns(records: CountingRecords): SequenceRun[] {
+  return records.runs.filter(
+    run =>
+      run.status === 'completed' &&
+      sumTallies(listRunTallies(records, run)) > 0,
+  );
+}
+
 /** A run belongs to the period in which it started, and a day ends at Fajr. */
-function isRunCompletedToday(
-  run: SequenceRun,
+export function listRunsCompletedOn(
   records: CountingRecords,
-  {now, schedule}: RunTime,
-): boolean {
-  return (
-    run.status === 'completed' &&
-    sumTallies(listRunTallies(records, run)) > 0 &&
-    getRunDate(run, schedule) >= getScheduleDate(schedule, now)
+  date: LocalDate,
+  schedule: Schedule,
+): SequenceRun[] {
+  return listCompletedRuns(records)
+    .filter(run => getRunDate(run, schedule) === date)
+    .sort((a, b) => a.startedAt - b.startedAt);
+}
+
+export function listCompletedPrayers(runs: readonly SequenceRun[]): Prayer[] {
+  return PRAYERS.filter(prayer =>
+    runs.some(
+      run => isAfterPrayerRoutine(run.routineId) && run.prayer === prayer,
+    ),
   );
 }
 
 export function deriveDailyPractice(
   records: CountingRecords,
-  time: RunTime,
+  {now, schedule}: RunTime,
 ): DailyPractice {
-  const runs = records.runs.filter(run =>
-    isRunCompletedToday(run, records, time),
+  const today = getScheduleDate(schedule, now);
+  const runs = listCompletedRuns(records).filter(
+    run => getRunDate(run, schedule) >= today,
   );
   return {
-    completedPrayers: PRAYERS.filter(prayer =>
-      runs.some(
-        run => isAfterPrayerRoutine(run.routineId) && run.prayer === prayer,
-      ),
-    ),
+    completedPrayers: listCompletedPrayers(runs),
     completedRoutineIds: [...new Set(runs.map(run => run.routineId))],
   };
 }

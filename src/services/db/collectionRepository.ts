@@ -1,14 +1,18 @@
+import type {DateTotal} from '../../model/goal/progress';
+import {RECENT_DAY_COUNT} from '../../model/history/history';
 import {createTombstone} from '../../model/sync/records';
 import type {Database, SqlStatement} from '../../platform/database';
 import type {LocalDate} from '../../utils/dates';
+import {loadDhikrDays} from './dhikrTotalRepository';
 import {loadLiveRecords} from './recordRepository';
 import {buildLocalWrite} from './recordStatements';
 
 export interface DhikrDetailData {
   isFavourite: boolean;
-  /** Both counts include the dhikr's taps in sequences and routines. */
-  todayCount: number;
+  /** The counts include the dhikr's taps in sequences and routines. */
   totalCount: number;
+  /** `RECENT_DAY_COUNT` consecutive days ending today. */
+  recentDays: DateTotal[];
 }
 
 export async function loadFavouriteIds(database: Database): Promise<string[]> {
@@ -33,17 +37,16 @@ export async function loadDhikrDetailData(
   dhikrId: string,
   today: LocalDate,
 ): Promise<DhikrDetailData> {
-  const [counts] = await database.query<{
-    todayCount: number;
-    totalCount: number;
-  }>(
-    `SELECT
-      (SELECT COALESCE(SUM(count), 0) FROM tallies
-        WHERE date = ? AND dhikr_id = ?) AS todayCount,
-      (SELECT COALESCE(SUM(total), 0) FROM dhikr_totals
-        WHERE dhikr_id = ?) AS totalCount`,
-    [today, dhikrId, dhikrId],
+  const [{totalCount}] = await database.query<{totalCount: number}>(
+    'SELECT TOTAL(total) AS totalCount FROM dhikr_totals WHERE dhikr_id = ?',
+    [dhikrId],
+  );
+  const recentDays = await loadDhikrDays(
+    database,
+    dhikrId,
+    today,
+    RECENT_DAY_COUNT,
   );
   const favouriteIds = await loadFavouriteIds(database);
-  return {...counts, isFavourite: favouriteIds.includes(dhikrId)};
+  return {totalCount, recentDays, isFavourite: favouriteIds.includes(dhikrId)};
 }

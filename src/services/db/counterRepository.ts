@@ -14,7 +14,7 @@ import {loadLiveRecords} from './recordRepository';
 import {buildLocalWriteAssignments} from './recordStatements';
 import {listDataColumns} from './recordTables';
 
-const OPEN_SESSIONS_SQL = `status = 'open' AND dhikr_id IS ? AND label IS ?`;
+export const OPEN_SESSIONS_SQL = `status = 'open' AND dhikr_id IS ? AND label IS ?`;
 
 const SESSION_COUNT_SQL = `COALESCE(
   (SELECT total FROM parent_totals WHERE parent_id = counter_sessions.id), 0)`;

@@ -1,7 +1,13 @@
 import type {SqlStatement} from '../../platform/database';
 import {RECORD_TABLES} from './recordTables';
 
-const CACHE_TABLE_NAMES = ['daily_totals', 'dhikr_totals', 'parent_totals'];
+const CACHE_TABLE_NAMES = [
+  'daily_totals',
+  'dhikr_totals',
+  'parent_totals',
+  'dhikr_daily_totals',
+  'dhikr_monthly_totals',
+];
 const IS_UNUSED_SQL = `id NOT IN (SELECT parent_id FROM tallies WHERE deleted = 0)`;
 
 /** Each table with what it must also satisfy; tallies go before their parents. */

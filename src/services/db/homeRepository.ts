@@ -1,17 +1,20 @@
 import {deriveCounter, type Counter} from '../../model/counter/counter';
 import type {CountingRecords} from '../../model/counter/countingChanges';
+import type {LongTermProgress} from '../../model/goal/longTermProgress';
 import type {DailyTotal} from '../../model/goal/progress';
 import type {Database} from '../../platform/database';
 import {addDays, type LocalDate} from '../../utils/dates';
 import {loadCounterRecords} from './counterRepository';
 import {loadDailyTotals} from './dailyTotalRepository';
 import {loadLatestTap} from './latestTapRepository';
+import {loadLongTermProgress} from './longTermGoalRepository';
 import {loadCurrentRunRecords} from './runRepository';
 
 export interface HomeData {
   /** The days with counts among the six before today. */
   previousDays: DailyTotal[];
   runRecords: CountingRecords;
+  goalProgresses: LongTermProgress[];
   lastUsedCounter: Counter | undefined;
 }
 
@@ -31,6 +34,7 @@ export async function loadHomeData(
     );
   const isFinishedLabel = counter?.label && !counter.activeSession;
   return {
+    goalProgresses: await loadLongTermProgress(database, today),
     previousDays: await loadDailyTotals(
       database,
       addDays(today, -6),

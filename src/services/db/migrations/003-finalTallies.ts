@@ -74,7 +74,31 @@ function buildCacheTrigger(
     INSERT INTO parent_totals (parent_id, total)
       VALUES (${row}.parent_id, ${amount})
       ON CONFLICT (parent_id) DO UPDATE SET total = total + excluded.total;
+    INSERT INTO dhikr_daily_totals (dhikr_id, date, total)
+      VALUES (COALESCE(${row}.dhikr_id, ''), ${row}.date, ${amount})
+      ON CONFLICT (dhikr_id, date) DO UPDATE SET total = total + excluded.total;
+    INSERT INTO dhikr_monthly_totals (dhikr_id, month, total)
+      VALUES (COALESCE(${row}.dhikr_id, ''), SUBSTR(${row}.date, 1, 7), ${amount})
+      ON CONFLICT (dhikr_id, month) DO UPDATE SET total = total + excluded.total;
   END`;
+}
+
+/** Creates and fills a cache of each dhikr's total for each `periodSql`. */
+function buildDhikrCache(
+  tableName: string,
+  periodName: string,
+  periodSql: string,
+): string[] {
+  return [
+    `CREATE TABLE ${tableName} (
+      dhikr_id TEXT NOT NULL,
+      ${periodName} TEXT NOT NULL,
+      total INTEGER NOT NULL,
+      PRIMARY KEY (dhikr_id, ${periodName})) WITHOUT ROWID`,
+    `INSERT INTO ${tableName}
+      SELECT COALESCE(dhikr_id, ''), ${periodSql}, SUM(count) FROM tallies
+        WHERE deleted = 0 GROUP BY 1, 2`,
+  ];
 }
 
 export const FINAL_TALLIES: string[] = [
@@ -196,6 +220,8 @@ export const FINAL_TALLIES: string[] = [
   `CREATE INDEX received_tallies ON tallies (MIN(last_tap_at, changed_at))
     WHERE write_index IS NULL`,
 
+  ...buildDhikrCache('dhikr_daily_totals', 'date', 'date'),
+  ...buildDhikrCache('dhikr_monthly_totals', 'month', 'SUBSTR(date, 1, 7)'),
   buildCacheTrigger('tally_inserted', 'INSERT', 'NEW'),
   buildCacheTrigger('tally_replaced', 'UPDATE OF count', 'OLD'),
   buildCacheTrigger('tally_updated', 'UPDATE OF count', 'NEW'),

@@ -2,9 +2,10 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useToday} from '../../hooks/goal/useProgress';
 import {formatShortDate} from '../../i18n/formatDate';
-import {isGoalMet, type DailyTotal} from '../../model/goal/progress';
-import {radius, spacing} from '../../theme/spacing';
+import type {DateTotal} from '../../model/goal/progress';
+import {spacing} from '../../theme/spacing';
 import {sumBy} from '../../utils/arrays';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -12,37 +13,57 @@ import Card from '../common/Card';
 const PLOT_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;
 
-interface RecentDaysChartProps {
-  /** Consecutive days ending today. */
-  days: DailyTotal[];
+interface ChartDay extends DateTotal {
+  goal?: number;
+}
+
+interface DailyChartProps {
+  title: string;
+  /** At least one day, consecutive and ascending. */
+  days: ChartDay[];
+  /** Names the line that is drawn at each day's `goal`. */
+  goalLabel?: string;
+  /** Replaces the spoken title, total and highest day. */
+  description?: string;
 }
 
 /** A bar for each day's total, under a line at that day's goal. */
-const RecentDaysChart: React.FC<RecentDaysChartProps> = ({days}) => {
+const DailyChart: React.FC<DailyChartProps> = ({
+  title,
+  days,
+  goalLabel,
+  description,
+}) => {
   const {t} = useTranslation();
   const {colors, locale} = useTheme();
+  const today = useToday();
+  const lastDate = days[days.length - 1].date;
   const highest = Math.max(...days.map(day => day.total));
-  const scale = PLOT_HEIGHT / Math.max(highest, ...days.map(day => day.goal));
+  const scale =
+    PLOT_HEIGHT / Math.max(1, highest, ...days.map(day => day.goal ?? 0));
   const goalColor = {backgroundColor: colors.highlight};
 
-  const getBarColor = (day: DailyTotal): string => {
+  const getBarColor = (day: ChartDay): string => {
     if (day.total === 0) {
       return colors.track;
     }
-    return isGoalMet(day) ? colors.primary : colors.heatmapHigh;
+    return day.total >= (day.goal ?? 0) ? colors.primary : colors.heatmapHigh;
   };
   return (
     <Card
       accessible
       role="img"
-      aria-label={t('history.chart.description', {
-        total: sumBy(days, day => day.total),
-        highest,
-        goalDays: days.filter(isGoalMet).length,
-      })}
+      aria-label={
+        description ??
+        t('history.chart.summary', {
+          title,
+          total: sumBy(days, day => day.total),
+          highest,
+        })
+      }
       style={styles.card}>
       <View style={styles.captions}>
-        <AppText variant="bodyStrong">{t('history.chart.title')}</AppText>
+        <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="small" color="textSecondary">
           {t('history.chart.highest', {value: highest})}
         </AppText>
@@ -59,13 +80,15 @@ const RecentDaysChart: React.FC<RecentDaysChartProps> = ({days}) => {
                 },
               ]}
             />
-            <View
-              style={[
-                styles.goalLine,
-                goalColor,
-                {bottom: day.goal * scale - 1},
-              ]}
-            />
+            {day.goal !== undefined && (
+              <View
+                style={[
+                  styles.goalLine,
+                  goalColor,
+                  {bottom: day.goal * scale - 1},
+                ]}
+              />
+            )}
           </View>
         ))}
       </View>
@@ -73,14 +96,18 @@ const RecentDaysChart: React.FC<RecentDaysChartProps> = ({days}) => {
         <AppText variant="small" color="textSecondary" isCompact>
           {formatShortDate(days[0].date, locale)}
         </AppText>
-        <View style={styles.legend}>
-          <View style={[styles.legendLine, goalColor]} />
-          <AppText variant="small" color="textSecondary" isCompact>
-            {t('history.chart.goal')}
-          </AppText>
-        </View>
+        {goalLabel !== undefined && (
+          <View style={styles.legend}>
+            <View style={[styles.legendLine, goalColor]} />
+            <AppText variant="small" color="textSecondary" isCompact>
+              {goalLabel}
+            </AppText>
+          </View>
+        )}
         <AppText variant="small" color="textSecondary" isCompact>
-          {t('common.today')}
+          {lastDate === today
+            ? t('common.today')
+            : formatShortDate(lastDate, locale)}
         </AppText>
       </View>
     </Card>
@@ -98,10 +125,10 @@ const styles = StyleSheet.create({
   },
   plot: {flexDirection: 'row', height: PLOT_HEIGHT, marginTop: spacing.xs},
   column: {flex: 1, alignItems: 'center', justifyContent: 'flex-end'},
-  bar: {width: '62%', borderRadius: radius.full},
+  bar: {width: '62%', maxWidth: spacing.xl, borderRadius: spacing.sm},
   goalLine: {position: 'absolute', width: '100%', height: 2},
   legend: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   legendLine: {width: spacing.lg, height: 2},
 });
 
-export default RecentDaysChart;
+export default DailyChart;

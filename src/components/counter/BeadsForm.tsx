@@ -1,0 +1,78 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useServices} from '../../contexts/ServicesContext';
+import {useFormMutation} from '../../hooks/common/mutations';
+import {useInputField} from '../../hooks/common/useInputField';
+import {useCorrectableCount} from '../../hooks/counter/useCorrectableCount';
+import type {CounterKey} from '../../model/counter/counter';
+import {MAX_AMOUNT} from '../../model/limits';
+import {parseAmount} from '../../model/userInput';
+import {addBeads, removeBeads} from '../../services/counter/beadActions';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import Chip from '../common/Chip';
+import ChipGroup from '../common/ChipGroup';
+import NumberField from '../common/NumberField';
+
+const COUNT_PRESETS = [33, 100, 500, 1000];
+const ACTIONS = {add: addBeads, remove: removeBeads};
+const MODES = ['add', 'remove'] as const;
+
+interface BeadsFormProps {
+  counterKey: CounterKey;
+  onSaved: () => void;
+}
+
+/** A sheet's content that adds a count to a counter, or corrects today's. */
+const BeadsForm: React.FC<BeadsFormProps> = ({counterKey, onSaved}) => {
+  const {t} = useTranslation();
+  const services = useServices();
+  const correctableCount = useCorrectableCount(counterKey);
+  const [mode, setMode] = useState<(typeof MODES)[number]>('add');
+  const maxCount = mode === 'add' ? MAX_AMOUNT : correctableCount;
+  const field = useInputField(text => parseAmount(text, maxCount));
+  const {mutate, isPending, isError} = useFormMutation(
+    (count: number) => ACTIONS[mode](services, counterKey, count),
+    onSaved,
+  );
+
+  const submitCount = (): void => {
+    const count = field.validate();
+    if (count.isValid) {
+      mutate(count.value);
+    }
+  };
+  return (
+    <>
+      {correctableCount > 0 && (
+        <ChipGroup>
+          {MODES.map(name => (
+            <Chip
+              key={name}
+              title={t(`beads.${name}.mode`)}
+              isSelected={name === mode}
+              onPress={() => setMode(name)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <NumberField
+        label={t('history.entry.count')}
+        hint={t(`beads.${mode}.hint`, {value: correctableCount})}
+        presets={COUNT_PRESETS.filter(preset => preset <= maxCount)}
+        onSubmitEditing={submitCount}
+        {...field.fieldProps}
+      />
+      {isError && (
+        <Banner tone="error" message={t('common.errors.saveFailed')} />
+      )}
+      <Button
+        title={t(`beads.${mode}.submit`)}
+        isBusy={isPending}
+        onPress={submitCount}
+      />
+    </>
+  );
+};
+
+export default BeadsForm;

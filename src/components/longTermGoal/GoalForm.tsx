@@ -1,0 +1,117 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useGoalForm} from '../../hooks/longTermGoal/useGoalForm';
+import {useIncludedCount} from '../../hooks/longTermGoal/useLongTermGoals';
+import {getDhikrName} from '../../i18n/titles';
+import {MAX_GOAL_TOTAL} from '../../model/limits';
+import type {LongTermGoal} from '../../model/sync/longTermGoal';
+import DhikrPickerSheet from '../collection/DhikrPickerSheet';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import ConfirmationDialog from '../common/ConfirmationDialog';
+import FormScreen from '../common/FormScreen';
+import IconButton from '../common/IconButton';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+import NumberField from '../common/NumberField';
+import EndDateField from './EndDateField';
+
+const TOTAL_PRESETS = [1000, 10_000, 70_000, 100_000];
+
+interface GoalFormProps {
+  editedGoal: LongTermGoal | undefined;
+  initialDhikrId: string | undefined;
+}
+
+const GoalForm: React.FC<GoalFormProps> = ({editedGoal, initialDhikrId}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const form = useGoalForm(editedGoal, initialDhikrId);
+  const includedCount = useIncludedCount(form.dhikrId);
+  const [overlay, setOverlay] = useState<'dhikr' | 'deletion'>();
+  const closeOverlay = (): void => setOverlay(undefined);
+
+  return (
+    <FormScreen
+      title={t(`longTermGoal.form.${editedGoal ? 'editTitle' : 'newTitle'}`)}
+      leaveGuard={form.leaveGuard}
+      headerAction={
+        editedGoal && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('longTermGoal.deletion.label')}
+            onPress={() => setOverlay('deletion')}
+          />
+        )
+      }
+      footer={
+        <>
+          {form.saving.isError && (
+            <Banner tone="error" message={t('common.errors.saveFailed')} />
+          )}
+          <Button
+            title={t('common.save')}
+            isBusy={form.saving.isPending}
+            onPress={form.submitGoal}
+          />
+        </>
+      }>
+      <ListGroup title={t('longTermGoal.form.dhikr')}>
+        <ListRow
+          testID="goal-dhikr"
+          icon="book-open-variant"
+          title={
+            form.dhikrId === undefined
+              ? t('history.entry.chooseCounter')
+              : getDhikrName(form.dhikrId, t, language)
+          }
+          onPress={editedGoal ? undefined : () => setOverlay('dhikr')}
+        />
+      </ListGroup>
+      {form.isDhikrMissing && (
+        <Banner tone="error" message={t('longTermGoal.form.dhikrRequired')} />
+      )}
+      <NumberField
+        label={t('longTermGoal.form.total')}
+        hint={t('longTermGoal.form.totalHint', {value: MAX_GOAL_TOTAL})}
+        presets={TOTAL_PRESETS}
+        {...form.totalField.fieldProps}
+      />
+      <EndDateField endDate={form.endDate} onChange={form.setEndDate} />
+      <NumberField
+        label={t('longTermGoal.form.initialCount')}
+        hint={
+          includedCount > 0 && !editedGoal
+            ? t('longTermGoal.form.includedHint', {value: includedCount})
+            : t('longTermGoal.form.initialCountHint')
+        }
+        presets={[]}
+        {...form.initialCountField.fieldProps}
+      />
+      {overlay === 'dhikr' && (
+        <DhikrPickerSheet
+          selectedId={form.dhikrId}
+          onSelect={dhikrId => {
+            form.setDhikrId(dhikrId);
+            closeOverlay();
+          }}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'deletion' && (
+        <ConfirmationDialog
+          icon="trash-can-outline"
+          isDestructive
+          title={t('longTermGoal.deletion.title')}
+          message={t('longTermGoal.deletion.message')}
+          confirmTitle={t('longTermGoal.deletion.confirm')}
+          onConfirm={form.deleteGoal}
+          onClose={closeOverlay}
+        />
+      )}
+    </FormScreen>
+  );
+};
+
+export default GoalForm;

@@ -1,0 +1,106 @@
+import {useNavigation} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import {useState} from 'react';
+import {useServices} from '../../contexts/ServicesContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {formatEditableNumber} from '../../i18n/formatNumber';
+import {MAX_GOAL_TOTAL} from '../../model/limits';
+import type {LongTermGoal} from '../../model/sync/longTermGoal';
+import {parseAmount, parseInitialCount} from '../../model/userInput';
+import type {RootStackParamList} from '../../navigation/routes';
+import {
+  deleteLongTermGoal,
+  saveLongTermGoal,
+  type GoalInput,
+} from '../../services/goal/longTermGoalActions';
+import type {LocalDate} from '../../utils/dates';
+import {useFormMutation, type FormMutation} from '../common/mutations';
+import {useInputField, type InputField} from '../common/useInputField';
+import {useLeaveGuard, type LeaveGuard} from '../common/useLeaveGuard';
+
+interface GoalForm {
+  dhikrId: string | undefined;
+  setDhikrId(dhikrId: string): void;
+  /** True after a submit without a dhikr. */
+  isDhikrMissing: boolean;
+  totalField: InputField<number>;
+  initialCountField: InputField<number>;
+  endDate: LocalDate | null;
+  setEndDate(endDate: LocalDate | null): void;
+  leaveGuard: LeaveGuard;
+  saving: FormMutation<GoalInput>;
+  submitGoal(): void;
+  deleteGoal(): Promise<void>;
+}
+
+/** Without `editedGoal`, creates one goal per mount, so a retry adds no second. */
+export function useGoalForm(
+  editedGoal: LongTermGoal | undefined,
+  initialDhikrId: string | undefined,
+): GoalForm {
+  const services = useServices();
+  const navigation =
+    useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const {locale} = useTheme();
+  const formatText = (value = 0): string =>
+    value === 0 ? '' : formatEditableNumber(value, locale);
+  const initialEndDate = editedGoal?.endDate ?? null;
+
+  const [id] = useState(editedGoal?.id ?? services.dependencies.generateId);
+  const [dhikrId, setDhikrId] = useState(initialDhikrId);
+  const [endDate, setEndDate] = useState(initialEndDate);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const parseTotal = (text: string): ReturnType<typeof parseAmount> =>
+    parseAmount(text, MAX_GOAL_TOTAL);
+  const totalField = useInputField(parseTotal, formatText(editedGoal?.total));
+  const initialCountField = useInputField(text => {
+    const total = parseTotal(totalField.fieldProps.value);
+    return parseInitialCount(text, total.isValid ? total.value : Infinity);
+  }, formatText(editedGoal?.initialCount));
+
+  const leaveGuard = useLeaveGuard(
+    totalField.isDirty ||
+      initialCountField.isDirty ||
+      dhikrId !== initialDhikrId ||
+      endDate !== initialEndDate,
+  );
+  const saving = useFormMutation(
+    (input: GoalInput) => saveLongTermGoal(services, input, editedGoal),
+    () => {
+      leaveGuard.allowLeave();
+      // Replaces the form when no goal's screen is below it.
+      navigation.popTo('LongTermGoal', {goalId: id});
+    },
+  );
+
+  return {
+    dhikrId,
+    setDhikrId,
+    isDhikrMissing: isSubmitted && dhikrId === undefined,
+    totalField,
+    initialCountField,
+    endDate,
+    setEndDate,
+    leaveGuard,
+    saving,
+    submitGoal: () => {
+      setIsSubmitted(true);
+      const total = totalField.validate();
+      const initialCount = initialCountField.validate();
+      if (dhikrId !== undefined && total.isValid && initialCount.isValid) {
+        saving.mutate({
+          id,
+          dhikrId,
+          endDate,
+          total: total.value,
+          initialCount: initialCount.value,
+        });
+      }
+    },
+    deleteGoal: async () => {
+      await deleteLongTermGoal(services, id);
+      leaveGuard.allowLeave();
+      navigation.popToTop();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+export const longTermGoal = {
+  title: 'Long-term goal',
+  listTitle: 'Long-term goals',
+  create: 'New long-term goal',
+  showAll: 'Show all goals',
+  moreToday: '{{value}} more today keeps you on course',
+  onCourse: 'Today’s amount is done',
+  remainingToday: '{{value}} more today',
+  doneToday: 'Done for today',
+  pace: '{{value}} a day to finish by {{date}}',
+  dailyAmount: 'Daily amount',
+  dailyAverage: 'Daily average',
+  daysLeft: 'Days left',
+  daysTaken: 'Days',
+  since: 'Since {{date}}',
+  completed: 'Goal complete',
+  completedOn: 'Completed on {{date}}',
+  acceptance: 'May Allah accept it from you',
+  pastEndDate: {
+    message:
+      'The date you chose has passed. Everything you counted is kept, and you can carry on at your own pace.',
+    action: 'Choose a new date',
+  },
+  form: {
+    newTitle: 'New goal',
+    editTitle: 'Edit goal',
+    dhikr: 'Dhikr',
+    dhikrRequired: 'Choose the dhikr for this goal.',
+    total: 'Total',
+    totalHint: 'Any number you choose, up to {{value}}.',
+    endDate: 'End date',
+    noEndDate: 'None',
+    initialCount: 'Already counted',
+    initialCountHint: 'Optional. What you counted before the goal’s first day.',
+    includedHint:
+      'Optional. Today’s {{value}} in Dhakir are included already, so leave them out.',
+    dayCount_one: '{{count}} day',
+    dayCount_other: '{{count}} days',
+  },
+  limit: {
+    title: 'Your list of goals is full',
+    message:
+      'You can have {{value}} unfinished goals at a time. Finish or delete one to start another.',
+  },
+  deletion: {
+    label: 'Delete goal',
+    title: 'Delete this goal?',
+    message: 'What you counted in Dhakir stays in History.',
+    confirm: 'Delete',
+  },
+  deleted: {
+    title: 'This goal was deleted',
+    message: 'You can start a new one from History.',
+  },
+} as const;
