@@ -3,10 +3,13 @@ const TAP_AREA_SELECTOR = '[data-testid="tap-area"]';
 /** Desktop Safari and Firefox have no `TouchEvent` constructor. */
 function createTouchEvent(
   type: 'touchstart' | 'touchmove' | 'touchend',
-  {target, pageX, pageY, clientX, clientY}: PointerEvent,
+  {target, pageX, pageY, clientX, clientY, timeStamp}: PointerEvent,
 ): Event {
   const touch = {identifier: 0, target, pageX, pageY, clientX, clientY};
-  return Object.assign(new Event(type, {bubbles: true}), {
+  const event = new Event(type, {bubbles: true});
+  // The time of the input, which a slow render does not delay.
+  Object.defineProperty(event, 'timeStamp', {value: timeStamp});
+  return Object.assign(event, {
     changedTouches: [touch],
     touches: type === 'touchend' ? [] : [touch],
   });

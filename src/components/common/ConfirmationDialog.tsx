@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useFormMutation} from '../../hooks/common/mutations';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {spacing} from '../../theme/spacing';
 import AppText from './AppText';
 import Banner from './Banner';
@@ -37,6 +38,7 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
 }) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const isLargeText = useLargeText();
   const {mutate, isPending, isError} = useFormMutation(onConfirm, onClose);
   const cancelDialog = (): void => (isPending ? undefined : onClose());
   return (
@@ -50,13 +52,17 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.texts}>
-          <IconBadge
-            name={icon}
-            size={52}
-            isRound
-            color={isDestructive ? 'danger' : 'primary'}
-            backgroundColor={isDestructive ? 'dangerSurface' : 'surfaceTinted'}
-          />
+          {!isLargeText && (
+            <IconBadge
+              name={icon}
+              size={52}
+              isRound
+              color={isDestructive ? 'danger' : 'primary'}
+              backgroundColor={
+                isDestructive ? 'dangerSurface' : 'surfaceTinted'
+              }
+            />
+          )}
           <AppText role="heading" variant="heading" align="center">
             {title}
           </AppText>
@@ -100,14 +106,10 @@ const styles = StyleSheet.create({
   texts: {
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingTop: spacing.xl,
   },
-  actions: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-  },
+  actions: {gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.md},
 });
 
 export default ConfirmationDialog;

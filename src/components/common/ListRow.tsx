@@ -7,6 +7,7 @@ import AppText from './AppText';
 import DisclosureIcon from './DisclosureIcon';
 import type {IconName} from './Icon';
 import IconBadge from './IconBadge';
+import Tag from './Tag';
 import Touchable, {type TouchableProps} from './Touchable';
 
 export interface ListRowProps
@@ -18,6 +19,8 @@ export interface ListRowProps
   icon?: IconName;
   /** Replaces `icon`, and emphasizes the title. */
   artwork?: React.ReactNode;
+  /** A status after the title; it wraps below when both do not fit. */
+  tag?: string;
   caption?: string;
   value?: string;
   isDestructive?: boolean;
@@ -30,6 +33,7 @@ const ListRow: React.FC<ListRowProps> = ({
   title,
   icon,
   artwork,
+  tag,
   caption,
   value,
   isDestructive = false,
@@ -61,11 +65,15 @@ const ListRow: React.FC<ListRowProps> = ({
         />
       )}
       <View style={styles.texts}>
-        <AppText
-          variant={artwork ? 'bodyStrong' : 'body'}
-          color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            variant={artwork ? 'bodyStrong' : 'body'}
+            color={isDestructive ? 'danger' : 'text'}
+            style={styles.title}>
+            {title}
+          </AppText>
+          {tag !== undefined && <Tag title={tag} />}
+        </View>
         {caption !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {caption}
@@ -107,6 +115,13 @@ const styles = StyleSheet.create({
   },
   paragraph: {alignItems: 'flex-start', paddingVertical: spacing.md},
   texts: {flex: 1},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: {flexShrink: 1},
   value: {maxWidth: '45%'},
 });
 

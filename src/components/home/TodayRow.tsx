@@ -3,10 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useItemPresenter} from '../../hooks/home/useItemPresenter';
 import type {TodayItem} from '../../model/home/dayPlan';
 import BeadRing from '../common/BeadRing';
-import DisclosureIcon from '../common/DisclosureIcon';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
-import Tag from '../common/Tag';
 
 export const ROW_ARTWORK_SIZE = 42;
 const ROW_BEAD_COUNT = 14;
@@ -35,12 +33,7 @@ const TodayRow: React.FC<TodayRowProps> = ({item}) => {
       }
       title={title}
       caption={caption}
-      accessory={
-        <>
-          {isCurrent && !isCompleted && <Tag title={t('home.routines.now')} />}
-          <DisclosureIcon />
-        </>
-      }
+      tag={isCurrent && !isCompleted ? t('home.routines.now') : undefined}
       onPress={open}
     />
   );
