@@ -1,11 +1,15 @@
 import type {TFunction} from 'i18next';
-import {findDhikr} from '../model/collection/catalogue';
+import {findDhikr, findOccasion} from '../model/collection/catalogue';
 import type {CounterKey} from '../model/counter/counter';
-import type {Dhikr} from '../model/collection/dhikr';
+import {isLongDhikr, type Dhikr} from '../model/collection/dhikr';
 import type {Language} from '../model/settings/language';
 import type {Locale} from '../model/settings/locale';
 import type {SequenceRun} from '../model/sync/records';
-import {isAfterPrayerRoutine, isDailyRoutine} from '../model/routine/routines';
+import {
+  isAfterPrayerRoutine,
+  isDailyRoutine,
+  type RoutineStep,
+} from '../model/routine/routines';
 import type {Sequence} from '../model/routine/sequence';
 import {addDays, splitDate, type LocalDate} from '../utils/dates';
 import {formatShortDate} from './formatDate';
@@ -78,6 +82,20 @@ export function getDhikrName(
   return dhikr
     ? getStepTitle(dhikr, language)
     : getCounterTitle({dhikrId, label: null}, t, language);
+}
+
+/** Prefers the title that the step's occasion gives to its dhikr. */
+export function getRoutineStepTitle(
+  {dhikrId, occasionId = dhikrId}: RoutineStep,
+  t: TFunction,
+  language: Language,
+): string {
+  const entry = findOccasion(occasionId);
+  return entry?.dhikr.id === dhikrId &&
+    entry.occasion.titles &&
+    isLongDhikr(entry.dhikr)
+    ? entry.occasion.titles[language]
+    : getDhikrName(dhikrId, t, language);
 }
 
 /** "Today", "Yesterday" or a short date, with the year unless it is today's. */

@@ -33,6 +33,14 @@ export const ARABIC_TEXT_SCALES: Record<ArabicTextSize, number> = {
   extraLarge: 1.45,
 };
 
+/** The size of a dhikr's pronunciation and meaning. */
+export const READING_FONT_SIZES: Record<ArabicTextSize, number> = {
+  small: 14,
+  medium: 15,
+  large: 17,
+  extraLarge: 19,
+};
+
 /** Sora's mean letter width in a long word, as a fraction of the font size. */
 const LETTER_WIDTH_RATIO = 0.62;
 /** The screen's margins, a card's padding and a row's accessory, in points. */

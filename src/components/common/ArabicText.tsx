@@ -3,20 +3,28 @@ import {StyleSheet, useWindowDimensions, type TextProps} from 'react-native';
 import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useSettings} from '../../hooks/settings/useSettings';
+import {attachPauseMarks} from '../../model/collection/recitation';
+import type {ColorName} from '../../theme/colors';
 import {
   ARABIC_TEXT_SCALES,
   DHIKR_FONT_FAMILY,
   DHIKR_LINE_HEIGHT_RATIO,
   MAX_COMPACT_FONT_SCALE,
 } from '../../theme/typography';
+import {toArabicIndicDigits} from '../../utils/digits';
 
 interface ArabicTextProps extends TextProps {
   children: string;
   /** The size at the medium setting. By default, longer texts are smaller. */
   fontSize?: number;
   align?: 'start' | 'center';
+  color?: ColorName;
+  /** Follows the text, inside the end-of-verse sign. */
+  verseNumber?: number | null;
 }
 
+/** A no-break space and the Arabic end of ayah, which encloses the next digits. */
+const VERSE_END_PREFIX = '\u00a0\u06dd';
 const REFERENCE_WINDOW_WIDTH = 390;
 const RIGHT_TO_LEFT_STYLE = {
   direction: 'rtl',
@@ -37,6 +45,8 @@ const ArabicText: React.FC<ArabicTextProps> = ({
   children,
   fontSize,
   align = 'center',
+  color = 'text',
+  verseNumber = null,
   style,
   ...textProps
 }) => {
@@ -55,14 +65,19 @@ const ArabicText: React.FC<ArabicTextProps> = ({
         styles.text,
         styles[align],
         {
-          color: colors.text,
+          color: colors[color],
           fontSize: scaledSize,
           lineHeight: Math.ceil(scaledSize * DHIKR_LINE_HEIGHT_RATIO),
         },
         style,
       ]}
       {...textProps}>
-      {children}
+      {attachPauseMarks(children)}
+      {verseNumber !== null && (
+        <Text style={{color: colors.primary}}>
+          {VERSE_END_PREFIX + toArabicIndicDigits(String(verseNumber))}
+        </Text>
+      )}
     </Text>
   );
 };

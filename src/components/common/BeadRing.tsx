@@ -6,7 +6,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, {Circle} from 'react-native-svg';
+import Svg, {Circle, Path} from 'react-native-svg';
 import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {BEAD_COUNT, getBeadProgress} from '../../model/counter/beads';
@@ -44,28 +44,46 @@ function getBeadCenter(
   };
 }
 
+/** Returns one path for the first `count` beads, so that a tap updates one node. */
+function buildBeadsPath(geometry: RingGeometry, count: number): string {
+  const r = getBeadRadius(geometry);
+  return Array.from({length: count}, (_, index) => {
+    const {cx, cy} = getBeadCenter(geometry, index);
+    const arc = `A${r} ${r} 0 1 0`;
+    return `M${cx - r} ${cy}${arc} ${cx + r} ${cy}${arc} ${cx - r} ${cy}Z`;
+  }).join('');
+}
+
+const EmptyBeads = React.memo<RingGeometry>(geometry => {
+  const {colors} = useTheme();
+  const {size, beadCount} = geometry;
+  return (
+    <>
+      <Circle
+        cx={size / 2}
+        cy={size / 2}
+        r={getThreadRadius(geometry)}
+        fill="none"
+        stroke={colors.track}
+        strokeWidth={beadCount < SPARSE_BEAD_COUNT ? 4 : 1.5}
+      />
+      <Path d={buildBeadsPath(geometry, beadCount)} fill={colors.track} />
+    </>
+  );
+});
+
 const Beads = React.memo<RingGeometry & {latestIndex: number}>(
   ({latestIndex, ...geometry}) => {
     const {colors} = useTheme();
-    const {size, beadCount} = geometry;
     return (
-      <Svg width={size} height={size}>
-        <Circle
-          cx={size / 2}
-          cy={size / 2}
-          r={getThreadRadius(geometry)}
-          fill="none"
-          stroke={colors.track}
-          strokeWidth={beadCount < SPARSE_BEAD_COUNT ? 4 : 1.5}
-        />
-        {Array.from({length: beadCount}, (_, index) => (
-          <Circle
-            key={index}
-            {...getBeadCenter(geometry, index)}
-            r={getBeadRadius(geometry)}
-            fill={index < latestIndex ? colors.primary : colors.track}
+      <Svg width={geometry.size} height={geometry.size}>
+        <EmptyBeads {...geometry} />
+        {latestIndex > 0 && (
+          <Path
+            d={buildBeadsPath(geometry, latestIndex)}
+            fill={colors.primary}
           />
-        ))}
+        )}
       </Svg>
     );
   },

@@ -16,6 +16,9 @@ interface SheetProps extends React.PropsWithChildren {
   isDirty?: boolean;
   /** The content is a virtualized list, which scrolls by itself. */
   hasList?: boolean;
+  /** Stays below the content while that scrolls. */
+  footer?: React.ReactNode;
+  scrollRef?: React.Ref<ScrollView>;
 }
 
 /** A bottom sheet, open while it is mounted. */
@@ -24,6 +27,8 @@ const Sheet: React.FC<SheetProps> = ({
   onClose,
   isDirty = false,
   hasList = false,
+  footer,
+  scrollRef,
   children,
 }) => {
   const {t} = useTranslation();
@@ -62,11 +67,13 @@ const Sheet: React.FC<SheetProps> = ({
         ) : (
           <ScrollView
             key={title}
+ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, {paddingBottom}]}>
+            contentContainerStyle={[styles.content, !footer && {paddingBottom}]}>
             {children}
           </ScrollView>
+{footer && <View style={[styles.footer, {paddingBottom}]}>{footer}</View>}
         )}
       </EnterAnimation>
     </Overlay>
@@ -90,6 +97,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: {flex: 1, paddingStart: spacing.xs},
+  footer: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,

@@ -1,7 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useDeviceSetting} from '../../hooks/settings/useSettings';
 import {spacing} from '../../theme/spacing';
 import Card from '../common/Card';
 import ControlButton from './ControlButton';
@@ -12,10 +11,9 @@ interface ControlBarProps extends React.PropsWithChildren {
   onUndo: () => void;
 }
 
-/** Undo and the haptics switch, followed by the screen's own controls. */
+/** Undo, followed by the screen's own controls. */
 const ControlBar: React.FC<ControlBarProps> = ({canUndo, onUndo, children}) => {
   const {t} = useTranslation();
-  const [hapticsOn, setHapticsOn] = useDeviceSetting('hapticsOn');
   return (
     <>
       <UndoNotice />
@@ -26,13 +24,6 @@ const ControlBar: React.FC<ControlBarProps> = ({canUndo, onUndo, children}) => {
           title={t('counter.undo')}
           disabled={!canUndo}
           onPress={onUndo}
-        />
-        <ControlButton
-          role="switch"
-          aria-checked={hapticsOn}
-          icon={hapticsOn ? 'vibrate' : 'vibrate-off'}
-          title={t('counter.haptics')}
-          onPress={() => setHapticsOn(!hapticsOn)}
         />
         {children}
       </Card>

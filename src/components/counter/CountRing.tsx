@@ -11,6 +11,8 @@ import RingNumber from '../common/RingNumber';
 import AccessibleAction from './AccessibleAction';
 
 const MAX_RING_SIZE = 440;
+/** Of the window's height. A text that leaves less goes to the reader. */
+const MIN_RING_HEIGHT_RATIO = 0.23;
 /** A smaller ring has room for one short line below its number. */
 const SMALL_RING_SIZE = 190;
 
@@ -44,7 +46,10 @@ const CountRing: React.FC<CountRingProps> = ({count, target, onTap}) => {
       aria-valuetext={spokenValue}
       onActivate={onTap}
       onLayout={event => setSize(Math.floor(event.nativeEvent.layout.height))}
-      style={[styles.ring, {flexBasis: height * 0.19, maxHeight: maxSize}]}>
+      style={[
+        styles.ring,
+        {flexBasis: height * MIN_RING_HEIGHT_RATIO, maxHeight: maxSize},
+      ]}>
       <BeadRing size={size} count={countInRound} target={roundLength}>
         <RingNumber testID="count-value" value={count} ringSize={size} />
         {isLaterRound && !isSmall && (

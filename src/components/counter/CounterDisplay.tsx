@@ -2,10 +2,13 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
-import type {Dhikr} from '../../model/collection/dhikr';
+import {listOccasions, type Dhikr} from '../../model/collection/dhikr';
 import AppText from '../common/AppText';
+import DhikrLayout from '../reader/DhikrLayout';
 import CountingLayout from './CountingLayout';
-import DhikrReading from './DhikrReading';
+
+/** A longer text fits above the ring on no phone, so it is not measured there. */
+const MAX_RING_TEXT_LENGTH = 250;
 
 interface CounterDisplayProps {
   /** Undefined for a general counter. */
@@ -20,15 +23,19 @@ const CounterDisplay: React.FC<CounterDisplayProps> = ({dhikr, onTap}) => {
     useServices().counterStore,
     state => state.counter,
   );
-  return (
-    <CountingLayout count={count} target={target} onTap={onTap}>
-      {dhikr ? (
-        <DhikrReading dhikr={dhikr} />
-      ) : (
-        <AppText color="textSecondary" align="center" isCompact>
-          {t('counter.tapHint')}
-        </AppText>
-      )}
+  const countProps = {count, target, onTap};
+  return dhikr ? (
+    <DhikrLayout
+      dhikr={dhikr}
+      occasion={listOccasions(dhikr)[0]}
+      prefersRing={dhikr.arabic.length <= MAX_RING_TEXT_LENGTH}
+      {...countProps}
+    />
+  ) : (
+    <CountingLayout {...countProps}>
+      <AppText color="textSecondary" align="center" isCompact>
+        {t('counter.tapHint')}
+      </AppText>
     </CountingLayout>
   );
 };

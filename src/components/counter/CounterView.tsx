@@ -10,11 +10,13 @@ import {findDhikr} from '../../model/collection/catalogue';
 import IconButton from '../common/IconButton';
 import StackScreen from '../common/StackScreen';
 import GoalCounterLine from '../longTermGoal/GoalCounterLine';
+import TextOptionsButton from '../reader/TextOptionsButton';
 import ControlBar from './ControlBar';
 import ControlButton from './ControlButton';
 import CounterDisplay from './CounterDisplay';
 import CounterOverlay, {type CounterOverlayName} from './CounterOverlay';
 import EyesClosedView from './EyesClosedView';
+import HapticsButton from './HapticsButton';
 import TapArea from './TapArea';
 
 interface CounterViewProps {
@@ -58,14 +60,19 @@ const CounterView: React.FC<CounterViewProps> = ({goalId}) => {
     <StackScreen
       title={getCounterTitle({dhikrId, label}, t, language)}
       headerAction={
-        <IconButton
-          icon="dots-horizontal"
-          label={t('counter.menu')}
-          onPress={() => setOverlayName('menu')}
-        />
+        dhikrId === null ? (
+          <IconButton
+            icon="dots-horizontal"
+            label={t('counter.menu')}
+            onPress={() => setOverlayName('menu')}
+          />
+        ) : (
+          <TextOptionsButton />
+        )
       }
       footer={
         <ControlBar canUndo={canUndo} onUndo={undoTap}>
+          <HapticsButton />
           {dhikrId === null ? (
             <ControlButton
               icon="format-list-bulleted"
@@ -85,6 +92,14 @@ const CounterView: React.FC<CounterViewProps> = ({goalId}) => {
             disabled={!hasCount}
             onPress={() => setOverlayName('reset')}
           />
+          {dhikrId !== null && (
+            <ControlButton
+              icon="dots-horizontal"
+              title={t('reader.more')}
+              aria-label={t('counter.menu')}
+              onPress={() => setOverlayName('menu')}
+            />
+          )}
         </ControlBar>
       }>
       {goalId && <GoalCounterLine goalId={goalId} />}

@@ -7,16 +7,18 @@ import TodayProgress from './TodayProgress';
 interface CountingLayoutProps extends React.ComponentProps<typeof CountRing> {
   /** The text above the ring. */
   children: React.ReactNode;
+  hasTodayProgress?: boolean;
 }
 
 const CountingLayout: React.FC<CountingLayoutProps> = ({
   children,
+  hasTodayProgress = true,
   ...ringProps
 }) => (
   <View style={styles.layout}>
     {children}
     <CountRing {...ringProps} />
-    <TodayProgress />
+    {hasTodayProgress && <TodayProgress />}
   </View>
 );
 

@@ -1,16 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
-import React from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useServices} from '../../contexts/ServicesContext';
-import {useFocusedStore} from '../../hooks/common/useFocusedStore';
-import {useDeviceSetting} from '../../hooks/settings/useSettings';
+import {useSelectForm} from '../../hooks/routine/useSelectForm';
+import {
+  useSequence,
+  useSequenceDispatch,
+} from '../../hooks/routine/useSequence';
 import {PRAYERS, type PrayerChoice} from '../../model/routine/prayers';
 import {
   AFTER_PRAYER_ROUTINE_IDS,
   type AfterPrayerRoutineId,
 } from '../../model/routine/routines';
-import type {RootScreenProps} from '../../navigation/routes';
+import {isRunFinished, isStepUsed} from '../../model/routine/sequence';
 import {spacing} from '../../theme/spacing';
 import Chip from '../common/Chip';
 import ChipGroup from '../common/ChipGroup';
@@ -18,6 +19,7 @@ import ListGroup from '../common/ListGroup';
 import OptionRow from '../common/OptionRow';
 import SectionTitle from '../common/SectionTitle';
 import Sheet from '../common/Sheet';
+import RestartPrompt from './RestartPrompt';
 
 const PRAYER_CHOICES: PrayerChoice[] = [...PRAYERS, 'none'];
 
@@ -28,22 +30,41 @@ interface AfterPrayerSheetProps {
 /** Chooses the prayer that the run follows, and the form that Home opens. */
 const AfterPrayerSheet: React.FC<AfterPrayerSheetProps> = ({onClose}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation<RootScreenProps<'Sequence'>['navigation']>();
-  const {sequence, dispatchAction} = useFocusedStore(
-    useServices().sequenceStore,
-    state => state,
-  );
-  const [, setPreferredRoutineId] = useDeviceSetting('afterPrayerRoutineId');
+  const sequence = useSequence(state => state.sequence);
+  const dispatchAction = useSequenceDispatch();
+  const selectForm = useSelectForm();
+  const [pendingRoutineId, setPendingRoutineId] =
+    useState<AfterPrayerRoutineId>();
 
   const choosePrayer = (prayer: PrayerChoice): void => {
     dispatchAction({type: 'setPrayer', prayer});
     onClose();
   };
-  const chooseForm = (routineId: AfterPrayerRoutineId): void => {
-    setPreferredRoutineId(routineId);
-    navigation.setParams({routineId, prayer: sequence.prayer});
+  const openForm = (routineId: AfterPrayerRoutineId): void => {
+    selectForm(routineId);
     onClose();
   };
+  const chooseForm = (routineId: AfterPrayerRoutineId): void => {
+    if (routineId === sequence.routine.id) {
+      onClose();
+    } else if (sequence.steps.some(isStepUsed)) {
+      setPendingRoutineId(routineId);
+    } else {
+      openForm(routineId);
+    }
+  };
+
+  if (pendingRoutineId) {
+    return (
+      <Sheet title={t('sequence.restart.formTitle')} onClose={onClose}>
+        <RestartPrompt
+          confirmTitle={t('sequence.restart.changeForm')}
+          onConfirm={() => openForm(pendingRoutineId)}
+          onCancel={() => setPendingRoutineId(undefined)}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t('sequence.options.title')} onClose={onClose}>
       <View style={styles.section}>
@@ -59,17 +80,19 @@ const AfterPrayerSheet: React.FC<AfterPrayerSheetProps> = ({onClose}) => {
           ))}
         </ChipGroup>
       </View>
-      <ListGroup title={t('sequence.options.form')}>
-        {AFTER_PRAYER_ROUTINE_IDS.map(routineId => (
-          <OptionRow
-            key={routineId}
-            title={t(`sequence.forms.${routineId}`)}
-            caption={t(`sequence.formCaptions.${routineId}`)}
-            isSelected={routineId === sequence.routine.id}
-            onPress={() => chooseForm(routineId)}
-          />
-        ))}
-      </ListGroup>
+      {!isRunFinished(sequence.run) && (
+        <ListGroup title={t('sequence.options.form')}>
+          {AFTER_PRAYER_ROUTINE_IDS.map(routineId => (
+            <OptionRow
+              key={routineId}
+              title={t(`sequence.forms.${routineId}`)}
+              caption={t(`sequence.formCaptions.${routineId}`)}
+              isSelected={routineId === sequence.routine.id}
+              onPress={() => chooseForm(routineId)}
+            />
+          ))}
+        </ListGroup>
+      )}
     </Sheet>
   );
 };

@@ -2,87 +2,90 @@ import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useServices} from '../../contexts/ServicesContext';
-import {useTheme} from '../../contexts/ThemeContext';
-import {useFocusedStore} from '../../hooks/common/useFocusedStore';
-import {formatNumber} from '../../i18n/formatNumber';
-import {getSequenceTitle, getDhikrName} from '../../i18n/titles';
+import {
+  useSequence,
+  useSequenceDispatch,
+} from '../../hooks/routine/useSequence';
 import {BEAD_COUNT} from '../../model/counter/beads';
+import {
+  getRecitedFraction,
+  isMostlySkipped,
+} from '../../model/routine/sequence';
+import {selectCanUndo} from '../../model/routine/stepActions';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 import BeadRing from '../common/BeadRing';
 import Button from '../common/Button';
-import TodayProgress from '../counter/TodayProgress';
 import EnterAnimation from '../common/EnterAnimation';
 import Icon from '../common/Icon';
+import IconButton from '../common/IconButton';
 import ListGroup from '../common/ListGroup';
-import ListRow from '../common/ListRow';
 import RingNumber from '../common/RingNumber';
 import ScrollColumn from '../common/ScrollColumn';
-import StackScreen from '../common/StackScreen';
+import TodayProgress from '../counter/TodayProgress';
+import SequenceFrame from './SequenceFrame';
+import StepRow from './StepRow';
 
 const RING_SIZE = 196;
 
 const SequenceSummary: React.FC = () => {
   const {t} = useTranslation();
-  const {language, locale} = useTheme();
   const navigation = useNavigation();
-  const sequence = useFocusedStore(
-    useServices().sequenceStore,
-    state => state.sequence,
-  );
-  const hasCount = sequence.count > 0;
+  const sequence = useSequence(state => state.sequence);
+  const canUndo = useSequence(selectCanUndo);
+  const dispatchAction = useSequenceDispatch();
+  const isCompleted = !isMostlySkipped(sequence);
+  const outcome = isCompleted ? 'completed' : 'skipped';
   const navigateHome = (): void =>
     navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
 
   return (
-    <StackScreen
-      title={getSequenceTitle(sequence, t)}
-      footer={<Button title={t('common.done')} onPress={navigateHome} />}>
+    <SequenceFrame
+      headerAction={
+        <IconButton
+          testID="undo-button"
+          icon="undo-variant"
+          label={t('counter.undo')}
+          disabled={!canUndo}
+          onPress={() => dispatchAction({type: 'undo'})}
+        />
+      }
+      footer={
+        <Button
+          title={t(isCompleted ? 'common.done' : 'common.close')}
+          onPress={navigateHome}
+        />
+      }>
       <ScrollColumn
         testID="sequence-summary"
         contentContainerStyle={styles.content}>
         <EnterAnimation style={styles.result}>
           <BeadRing
             size={RING_SIZE}
-            count={hasCount ? BEAD_COUNT : 0}
+            count={Math.floor(getRecitedFraction(sequence) * BEAD_COUNT)}
             target={BEAD_COUNT}>
-            {hasCount && <Icon name="check-circle" size={26} color="primary" />}
+            {isCompleted && (
+              <Icon name="check-circle" size={26} color="primary" />
+            )}
             <RingNumber value={sequence.count} ringSize={RING_SIZE} />
           </BeadRing>
           <View>
             <AppText role="heading" variant="title" align="center">
-              {t(
-                hasCount
-                  ? 'sequence.summary.title'
-                  : 'sequence.summary.skippedTitle',
-              )}
+              {t(`sequence.summary.${outcome}.title`)}
             </AppText>
             <AppText color="textSecondary" align="center">
-              {t(
-                hasCount
-                  ? 'sequence.summary.message'
-                  : 'sequence.summary.skippedMessage',
-              )}
+              {t(`sequence.summary.${outcome}.message`)}
             </AppText>
           </View>
         </EnterAnimation>
         <ListGroup>
-          {sequence.steps.map(({number, dhikrId, count}) => (
-            <ListRow
-              key={number}
-              title={getDhikrName(dhikrId, t, language)}
-              value={
-                count === 0
-                  ? t('sequence.skipped')
-                  : formatNumber(count, locale)
-              }
-            />
+          {sequence.steps.map((step, index) => (
+            <StepRow key={step.number} step={step} position={index + 1} />
           ))}
         </ListGroup>
         <TodayProgress />
       </ScrollColumn>
-    </StackScreen>
+    </SequenceFrame>
   );
 };
 

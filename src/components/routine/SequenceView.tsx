@@ -3,55 +3,61 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useCountingMode} from '../../hooks/counter/useCountingMode';
-import {useFocusedStore} from '../../hooks/common/useFocusedStore';
-import {formatNumber} from '../../i18n/formatNumber';
-import {getDhikrName, getSequenceTitle} from '../../i18n/titles';
 import {
-  hasFixedSteps,
-  isAfterPrayerRoutine,
-} from '../../model/routine/routines';
-import {findUndoableStep} from '../../model/routine/stepActions';
+  useSequence,
+  useSequenceDispatch,
+} from '../../hooks/routine/useSequence';
+import {formatNumber} from '../../i18n/formatNumber';
+import {getRoutineStepTitle} from '../../i18n/titles';
+import {hasFixedSteps} from '../../model/routine/routines';
+import {isMostlySkipped} from '../../model/routine/sequence';
+import {selectCanUndo} from '../../model/routine/stepActions';
 import ControlBar from '../counter/ControlBar';
 import ControlButton from '../counter/ControlButton';
 import EyesClosedView from '../counter/EyesClosedView';
+import HapticsButton from '../counter/HapticsButton';
 import TapArea from '../counter/TapArea';
-import StackScreen from '../common/StackScreen';
-import AfterPrayerSheet from './AfterPrayerSheet';
+import TextOptionsButton from '../reader/TextOptionsButton';
+import ProgressLine from './ProgressLine';
+import SequenceFrame from './SequenceFrame';
+import SequenceMenu from './SequenceMenu';
 import StepDisplay from './StepDisplay';
+import StepIndicator from './StepIndicator';
+import StepListSheet from './StepListSheet';
+import TesbihatOffer from './TesbihatOffer';
 
 /** The unfinished sequence that the sequence store has open. */
 const SequenceView: React.FC = () => {
   const {t} = useTranslation();
   const {language, locale} = useTheme();
   const {sequenceStore} = useServices();
-  const routine = useFocusedStore(
-    sequenceStore,
-    state => state.sequence.routine,
+  const isTasbih = useSequence(state =>
+    hasFixedSteps(state.sequence.routine.id),
   );
-  const prayer = useFocusedStore(sequenceStore, state => state.sequence.prayer);
-  const canUndo = useFocusedStore(
-    sequenceStore,
-    state => findUndoableStep(state) !== undefined,
-  );
+  const canUndo = useSequence(selectCanUndo);
+  const dispatchAction = useSequenceDispatch();
   const {isEyesClosed, setIsEyesClosed, playCue} = useCountingMode();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {dispatchAction} = sequenceStore.getState();
+  const [sheetName, setSheetName] = useState<'steps' | 'menu'>();
 
   const getAnnouncement = (): string => {
-    const step = sequenceStore.getState().sequence.currentStep;
+    const {sequence} = sequenceStore.getState();
+    const step = sequence.currentStep;
     if (!step) {
-      return t('sequence.summary.title');
+      const outcome = isMostlySkipped(sequence) ? 'skipped' : 'completed';
+      return t(`sequence.summary.${outcome}.title`);
     }
     return step.count === 0
-      ? getDhikrName(step.dhikrId, t, language)
+      ? getRoutineStepTitle(step, t, language)
       : formatNumber(step.count, locale);
   };
-  const countTap = (): void =>
-    playCue(dispatchAction({type: 'addTap'}), getAnnouncement);
-  const undoTap = (): void => {
+  const applyToStep = (type: 'addTap' | 'creditStep' | 'skipStep'): void =>
+    playCue(dispatchAction({type}), getAnnouncement);
+  const countTap = (): void => applyToStep('addTap');
+  const undoChange = (): void => {
     dispatchAction({type: 'undo'});
     playCue('undo');
   };
+  const closeSheet = (): void => setSheetName(undefined);
 
   if (isEyesClosed) {
     return (
@@ -59,41 +65,59 @@ const SequenceView: React.FC = () => {
     );
   }
   return (
-    <StackScreen
-      title={getSequenceTitle({routine, prayer}, t)}
-      titleAction={
-        isAfterPrayerRoutine(routine.id)
-          ? {
-              hint: t('sequence.options.open'),
-              onPress: () => setIsSheetOpen(true),
-            }
-          : undefined
-      }
+    <SequenceFrame
+      headerAction={<TextOptionsButton />}
       footer={
-        <ControlBar canUndo={canUndo} onUndo={undoTap}>
+        <ControlBar canUndo={canUndo} onUndo={undoChange}>
           <ControlButton
-            icon="eye-off-outline"
-            title={t('counter.eyesClosed.title')}
-            onPress={() => setIsEyesClosed(true)}
+            icon="check-all"
+            title={t('sequence.credit')}
+            accessibilityHint={t('sequence.creditHint')}
+            onPress={() => applyToStep('creditStep')}
           />
-          {!hasFixedSteps(routine.id) && (
-            <ControlButton
-              icon="skip-next-outline"
-              title={t('sequence.skip')}
-              onPress={() =>
-                playCue(dispatchAction({type: 'skipStep'}), getAnnouncement)
-              }
-            />
+          {isTasbih ? (
+            <>
+              <HapticsButton />
+              <ControlButton
+                icon="eye-off-outline"
+                title={t('counter.eyesClosed.title')}
+                onPress={() => setIsEyesClosed(true)}
+              />
+            </>
+          ) : (
+            <>
+              <ControlButton
+                icon="skip-next-outline"
+                title={t('sequence.skip')}
+                onPress={() => applyToStep('skipStep')}
+              />
+              <ControlButton
+                icon="dots-horizontal"
+                title={t('reader.more')}
+                aria-label={t('counter.menu')}
+                onPress={() => setSheetName('menu')}
+              />
+            </>
           )}
         </ControlBar>
       }>
+      {isTasbih ? (
+        <TesbihatOffer />
+      ) : (
+        <ProgressLine onPress={() => setSheetName('steps')} />
+      )}
       <TapArea onTap={countTap}>
+        {isTasbih && <StepIndicator />}
         <StepDisplay onTap={countTap} />
       </TapArea>
-      {isSheetOpen && (
-        <AfterPrayerSheet onClose={() => setIsSheetOpen(false)} />
+      {sheetName === 'steps' && <StepListSheet onClose={closeSheet} />}
+      {sheetName === 'menu' && (
+        <SequenceMenu
+          onEnableEyesClosedMode={() => setIsEyesClosed(true)}
+          onClose={closeSheet}
+        />
       )}
-    </StackScreen>
+    </SequenceFrame>
   );
 };
 

@@ -1,11 +1,17 @@
 import React from 'react';
-import {useServices} from '../../contexts/ServicesContext';
-import {useFocusedStore} from '../../hooks/common/useFocusedStore';
+import {useTranslation} from 'react-i18next';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useSequence} from '../../hooks/routine/useSequence';
+import {getRoutineStepTitle} from '../../i18n/titles';
 import {findDhikr, findOccasion} from '../../model/collection/catalogue';
+import {isLongDhikr} from '../../model/collection/dhikr';
+import {hasFixedSteps} from '../../model/routine/routines';
 import {selectVisibleStep} from '../../model/routine/sequenceState';
+import AppText from '../common/AppText';
 import CountingLayout from '../counter/CountingLayout';
-import DhikrReading from '../counter/DhikrReading';
-import StepIndicator from './StepIndicator';
+import DhikrLayout from '../reader/DhikrLayout';
+
+const MIN_RING_TARGET = 10;
 
 interface StepDisplayProps {
   onTap: () => void;
@@ -13,32 +19,37 @@ interface StepDisplayProps {
 
 /** The part of the sequence screen that a tap re-renders. */
 const StepDisplay: React.FC<StepDisplayProps> = ({onTap}) => {
-  const state = useFocusedStore(
-    useServices().sequenceStore,
-    current => current,
-  );
-  const step = selectVisibleStep(state);
-  const dhikr = findDhikr(step?.dhikrId ?? null);
-  if (!step || !dhikr) {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  const routineId = useSequence(state => state.sequence.routine.id);
+  const step = useSequence(selectVisibleStep);
+  if (!step) {
     return null;
   }
-  // The 33/33/34 sequence has short phrases; the other routines are for reading.
-  const isTasbih = state.sequence.routine.id === 'post-prayer';
-  return (
-    <>
-      <StepIndicator sequence={state.sequence} step={step} dhikr={dhikr} />
-      <CountingLayout count={step.count} target={step.target} onTap={onTap}>
-        <DhikrReading
-          key={step.number}
-          dhikr={dhikr}
-          occasion={
-            isTasbih || !step.occasionId
-              ? undefined
-              : findOccasion(step.occasionId)?.occasion
-          }
-        />
+  const countProps = {count: step.count, target: step.target, onTap};
+  const title = getRoutineStepTitle(step, t, language);
+  const dhikr = findDhikr(step.dhikrId);
+  const occasion = findOccasion(step.occasionId ?? step.dhikrId)?.occasion;
+  // A routine that a later release synced can name a dhikr that this one lacks.
+  if (!dhikr || !occasion) {
+    return (
+      <CountingLayout {...countProps}>
+        <AppText variant="heading" align="center">
+          {title}
+        </AppText>
       </CountingLayout>
-    </>
+    );
+  }
+  return (
+    <DhikrLayout
+      key={step.number}
+      dhikr={dhikr}
+      occasion={occasion}
+      title={isLongDhikr(dhikr) ? title : undefined}
+      prefersRing={!isLongDhikr(dhikr) && step.target >= MIN_RING_TARGET}
+      hasEvidenceAboveRing={!hasFixedSteps(routineId)}
+      {...countProps}
+    />
   );
 };
 

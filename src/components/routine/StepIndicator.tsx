@@ -2,66 +2,55 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {getDhikrName} from '../../i18n/titles';
-import {isLongDhikr, type Dhikr} from '../../model/collection/dhikr';
-import type {Sequence, StepProgress} from '../../model/routine/sequence';
+import {useSequence} from '../../hooks/routine/useSequence';
+import {getRoutineStepTitle} from '../../i18n/titles';
+import {selectVisibleStepIndex} from '../../model/routine/sequenceState';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import ProgressBar from '../common/ProgressBar';
 
-interface StepIndicatorProps {
-  sequence: Sequence;
-  step: StepProgress;
-  dhikr: Dhikr;
-}
+const OverallCount: React.FC = () => {
+  const {t} = useTranslation();
+  const {count, target} = useSequence(state => state.sequence);
+  return (
+    <AppText variant="caption" color="textSecondary" isCompact>
+      {t('common.countOfTotal', {value: count, total: target})}
+    </AppText>
+  );
+};
 
-const StepIndicator: React.FC<StepIndicatorProps> = ({
-  sequence,
-  step,
-  dhikr,
-}) => {
+const StepBar: React.FC<{stepIndex: number}> = ({stepIndex}) => {
+  const fraction = useSequence(({sequence}) => {
+    const step = sequence.steps[stepIndex];
+    return step ? step.count / step.target : 0;
+  });
+  return <ProgressBar fraction={fraction} style={styles.bar} />;
+};
+
+/** The progress of 33/33/34: its step, and a bar out of 100. */
+const StepIndicator: React.FC = () => {
   const {t} = useTranslation();
   const {language} = useTheme();
-  const {steps, count, target} = sequence;
-  const stepNumber = steps.indexOf(step) + 1;
-  const nextStep: StepProgress | undefined = steps[stepNumber];
-
-  const getNextStepText = (): string => {
-    if (!nextStep) {
-      return t('sequence.lastStep');
-    }
-    const text = t('sequence.next', {
-      title: getDhikrName(nextStep.dhikrId, t, language),
-    });
-    return nextStep.target > 1
-      ? `${text} ${t('common.times', {value: nextStep.target})}`
-      : text;
-  };
+  const steps = useSequence(state => state.sequence.routine.steps);
+  const stepIndex = useSequence(selectVisibleStepIndex);
+  const nextStep = steps[stepIndex + 1];
+  const nextStepText = nextStep
+    ? `${t('sequence.next', {
+        title: getRoutineStepTitle(nextStep, t, language),
+      })} ${t('common.times', {value: nextStep.target})}`
+    : t('sequence.lastStep');
   return (
     <Column accessible style={styles.indicator}>
       <View style={styles.row}>
         <AppText variant="label" color="primary" isCompact>
-          {t('sequence.step', {step: stepNumber, total: steps.length})}
+          {t('sequence.step', {step: stepIndex + 1, total: steps.length})}
         </AppText>
-        <AppText
-          variant="label"
-          isCompact
-          numberOfLines={1}
-          style={styles.title}>
-          {isLongDhikr(dhikr) && dhikr.titles[language]}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" isCompact>
-          {t('common.countOfTotal', {value: count, total: target})}
-        </AppText>
+        <OverallCount />
       </View>
       <View style={styles.row}>
-        {steps.map(segment => (
-          <ProgressBar
-            key={segment.number}
-            fraction={segment.count / segment.target}
-            style={styles.fill}
-          />
+        {steps.map((step, index) => (
+          <StepBar key={step.number} stepIndex={index} />
         ))}
       </View>
       <AppText
@@ -70,7 +59,7 @@ const StepIndicator: React.FC<StepIndicatorProps> = ({
         align="end"
         isCompact
         numberOfLines={1}>
-        {getNextStepText()}
+        {nextStepText}
       </AppText>
     </Column>
   );
@@ -82,9 +71,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg + spacing.xs,
     paddingVertical: spacing.xs,
   },
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  title: {flex: 1, paddingHorizontal: spacing.xs},
-  fill: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  bar: {flex: 1},
 });
 
 export default StepIndicator;

@@ -37,10 +37,31 @@ export const sequence: Translation<'sequence', 'ar'> = {
   lastStep: 'الخطوة الأخيرة',
   skip: 'تخطٍّ',
   skipped: 'تم تخطّيه',
+  showSteps: 'يعرض قائمة الخطوات',
+  credit: 'قرأتُه',
+  creditHint: 'يحتسب ما بقي من هذه الخطوة',
+  partial: 'تم تخطّي الباقي',
+  optional: 'اختياري',
+  startOver: 'البدء من جديد',
+  restart: {
+    title: 'هل تبدأ من جديد؟',
+    formTitle: 'هل تغيّر الصيغة؟',
+    message: 'ستبدأ من الخطوة الأولى، ويبقى ما عددته في مجموع يومك وفي السجل.',
+    changeForm: 'تغيير الصيغة',
+  },
+  tesbihatOffer: {
+    message:
+      'اتبع الترتيب المقروء في المساجد، مع الصلاة على النبي وآية الكرسي.',
+    accept: 'استخدام هذا الترتيب',
+  },
   summary: {
-    title: 'أتممت الذِّكر',
-    message: 'تقبّل الله منك',
-    skippedTitle: 'تخطّيت جميع الخطوات',
-    skippedMessage: 'يمكنك البدء من جديد متى شئت',
+    completed: {
+      title: 'أتممت الذِّكر',
+      message: 'تقبّل الله منك',
+    },
+    skipped: {
+      title: 'تخطّيت أكثر الخطوات',
+      message: 'لم يُحتسب مكتملًا اليوم، وما عددته محفوظ.',
+    },
   },
 };

@@ -7,6 +7,7 @@ import {counter} from './counter';
 import {history} from './history';
 import {home} from './home';
 import {longTermGoal} from './longTermGoal';
+import {reader} from './reader';
 import {reminders} from './reminders';
 import {sequence} from './sequence';
 import {settings} from './settings';
@@ -23,6 +24,7 @@ export const en = {
   history,
   home,
   longTermGoal,
+  reader,
   reminders,
   sequence,
   settings,

@@ -36,10 +36,32 @@ export const sequence = {
   lastStep: 'Last step',
   skip: 'Skip',
   skipped: 'Skipped',
+  showSteps: 'Shows the list of steps',
+  credit: 'I said it',
+  creditHint: 'Counts what is left of this step',
+  partial: 'The rest was skipped',
+  optional: 'Optional',
+  startOver: 'Start over',
+  restart: {
+    title: 'Start over?',
+    formTitle: 'Change the form?',
+    message:
+      'You will begin again at the first step. What you have counted stays in your daily total and history.',
+    changeForm: 'Change the form',
+  },
+  tesbihatOffer: {
+    message:
+      'Follow the order recited in mosques, with the salawat and Ayat al-Kursi.',
+    accept: 'Use this order',
+  },
   summary: {
-    title: 'Completed',
-    message: 'May Allah accept it',
-    skippedTitle: 'Every step was skipped',
-    skippedMessage: 'You can begin again whenever you like',
+    completed: {
+      title: 'Completed',
+      message: 'May Allah accept it',
+    },
+    skipped: {
+      title: 'Mostly skipped',
+      message: 'It stays open for today, and what you counted is kept.',
+    },
   },
 } as const;

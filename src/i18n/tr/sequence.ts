@@ -37,10 +37,31 @@ export const sequence: Translation<'sequence', 'tr'> = {
   lastStep: 'Son adım',
   skip: 'Atla',
   skipped: 'Atlandı',
+  showSteps: 'Adımların listesini gösterir',
+  credit: 'Okudum',
+  creditHint: 'Bu adımın kalanını sayar',
+  partial: 'Kalanı atlandı',
+  optional: 'İsteğe bağlı',
+  startOver: 'Baştan başla',
+  restart: {
+    title: 'Baştan başlansın mı?',
+    formTitle: 'Tesbihat türü değişsin mi?',
+    message:
+      'İlk adımdan yeniden başlayacaksınız. Saydıklarınız günlük toplamınızda ve geçmişinizde kalır.',
+    changeForm: 'Türü değiştir',
+  },
+  tesbihatOffer: {
+    message: 'Salavat ve Âyetü’l-Kürsî ile, camide okunan sırayı izleyin.',
+    accept: 'Bu sırayı kullan',
+  },
   summary: {
-    title: 'Tamamlandı',
-    message: 'Allah kabul etsin',
-    skippedTitle: 'Bütün adımlar atlandı',
-    skippedMessage: 'Dilediğiniz zaman yeniden başlayabilirsiniz',
+    completed: {
+      title: 'Tamamlandı',
+      message: 'Allah kabul etsin',
+    },
+    skipped: {
+      title: 'Çoğu atlandı',
+      message: 'Bugün için tamamlanmış sayılmadı; saydıklarınız kaydedildi.',
+    },
   },
 };

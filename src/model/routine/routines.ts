@@ -1,5 +1,5 @@
 import builtInSteps from '../../assets/routines.json';
-import type {Prayer} from './prayers';
+import type {Prayer, PrayerChoice} from './prayers';
 
 export const AFTER_PRAYER_ROUTINE_IDS = [
   'post-prayer',
@@ -38,7 +38,7 @@ export interface Routine {
   name: string | null;
   steps: readonly RoutineStep[];
   /** The optional steps that the user has switched on. */
-  enabledStepNumbers?: readonly number[];
+  enabledStepNumbers?: number[];
 }
 
 /** `Routine.enabledStepNumbers` by routine id. */
@@ -65,7 +65,23 @@ export function isStepEnabled(routine: Routine, step: RoutineStep): boolean {
   );
 }
 
-export function isStepForPrayer(step: RoutineStep, prayer: string): boolean {
+export function toggleOptionalStep(
+  routine: Routine,
+  step: RoutineStep,
+): Routine {
+  const numbers = routine.enabledStepNumbers ?? [];
+  return {
+    ...routine,
+    enabledStepNumbers: numbers.includes(step.number)
+      ? numbers.filter(number => number !== step.number)
+      : [...numbers, step.number],
+  };
+}
+
+export function isStepForPrayer(
+  step: RoutineStep,
+  prayer: PrayerChoice,
+): boolean {
   return (step.onlyAfterPrayer ?? prayer) === prayer;
 }
 

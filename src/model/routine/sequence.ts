@@ -61,11 +61,29 @@ export function isRunFinished(run: SequenceRun | undefined): boolean {
 }
 
 /** Each step weighs the same, and a partial step counts for its fraction. */
-export function isMostlySkipped({steps}: Sequence): boolean {
-  const recitedStepCount = sumBy(steps, step =>
-    Math.min(1, step.count / step.target),
+export function getRecitedFraction({steps}: Sequence): number {
+  return (
+    sumBy(steps, step => Math.min(1, step.count / step.target)) / steps.length
   );
-  return recitedStepCount < steps.length / 2;
+}
+
+export function isMostlySkipped(sequence: Sequence): boolean {
+  return getRecitedFraction(sequence) < 0.5;
+}
+
+/** Returns the steps of `sequence`, with the optional ones that are off. */
+export function listStepsWithOptions({
+  routine,
+  prayer,
+  steps,
+}: Sequence): StepProgress[] {
+  return routine.steps.flatMap(
+    step =>
+      steps.find(({number}) => number === step.number) ??
+      (isStepForPrayer(step, prayer)
+        ? {...step, count: 0, isSkipped: false, creditedCount: 0}
+        : []),
+  );
 }
 
 /** Searches from `stepNumber` to the routine's end, and then from its start. */

@@ -101,12 +101,16 @@ export function finishRunIfExhausted(
   return {state, changes: [...result.changes, ...changes]};
 }
 
-/** Returns the step on screen; undefined once the summary should show. */
-export function selectVisibleStep({
-  sequence,
+/** Returns the index of the step on screen; -1 once the summary should show. */
+export function selectVisibleStepIndex({
+  sequence: {steps, currentStep},
   completedStepIndex,
-}: SequenceState): StepProgress | undefined {
-  return completedStepIndex === null
-    ? sequence.currentStep
-    : sequence.steps[completedStepIndex];
+}: SequenceState): number {
+  return completedStepIndex ?? steps.findIndex(step => step === currentStep);
+}
+
+export function selectVisibleStep(
+  state: SequenceState,
+): StepProgress | undefined {
+  return state.sequence.steps[selectVisibleStepIndex(state)];
 }

@@ -21,6 +21,9 @@ import {
   type SequenceState,
 } from './sequenceState';
 
+/** In a shorter step, the cue of tap 33 would be taken for the step's end. */
+const MIN_MILESTONE_TARGET = 100;
+
 /** Returns undefined while a completed step is on screen, or no step is left. */
 function getActiveStep(state: SequenceState): StepProgress | undefined {
   return state.completedStepIndex === null
@@ -112,8 +115,12 @@ export function addTap(
     ...(step.isSkipped ? [unmarkStep(run, step)] : []),
     context.createTaps(run, step, 1),
   ]);
+  const milestone =
+    step.target >= MIN_MILESTONE_TARGET
+      ? getMilestone(step.count + 1, step.target)
+      : null;
   return step.count + 1 < step.target
-    ? {...result, cue: getMilestone(step.count + 1, step.target) ?? 'tap'}
+    ? {...result, cue: milestone ?? 'tap'}
     : completeStep(result, step, context.now);
 }
 
@@ -151,7 +158,7 @@ export function skipStep(
 }
 
 /** Returns the nearest used step at or before the one that changed last. */
-export function findUndoableStep({
+function findUndoableStep({
   records,
   sequence: {run, steps, currentStep},
   changedStepNumber,
@@ -165,6 +172,10 @@ export function findUndoableStep({
   return [...steps.slice(startIndex + 1), ...steps.slice(0, startIndex + 1)]
     .reverse()
     .find(isStepUsed);
+}
+
+export function selectCanUndo(state: SequenceState): boolean {
+  return findUndoableStep(state) !== undefined;
 }
 
 /** Reverses the latest tap, credit or skip, which reopens a finished run. */

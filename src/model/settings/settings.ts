@@ -19,10 +19,16 @@ export const ARABIC_TEXT_SIZES = [
   'extraLarge',
 ] as const;
 
+export const TEXT_PARTS = ['arabic', 'pronunciation', 'meaning'] as const;
+
 /** Settings that stay on this device. A missing value takes its default. */
 export const deviceSettingsSchema = z.object({
   appearance: z.enum(APPEARANCES).catch('system'),
   arabicTextSize: z.enum(ARABIC_TEXT_SIZES).catch('medium'),
+  hiddenTextParts: z.array(z.enum(TEXT_PARTS)).catch([]),
+  /** By routine id, the numbers of the optional steps that are on. */
+  enabledSteps: z.record(z.string(), z.array(z.int()).optional()).catch({}),
+  isTesbihatOfferAnswered: z.boolean().catch(false),
   afterPrayerRoutineId: z.enum(AFTER_PRAYER_ROUTINE_IDS).catch('post-prayer'),
   hapticsOn: z.boolean().catch(true),
   soundOn: z.boolean().catch(false),
@@ -42,4 +48,5 @@ export const deviceSettingsSchema = z.object({
 
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
 export type Appearance = DeviceSettings['appearance'];
+export type TextPart = (typeof TEXT_PARTS)[number];
 export type ArabicTextSize = DeviceSettings['arabicTextSize'];

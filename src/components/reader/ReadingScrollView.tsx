@@ -1,4 +1,4 @@
-import React, {useRef, useState} from 'react';
+import React, {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
@@ -12,11 +12,18 @@ const FADE_HEIGHT = spacing.lg;
 /** Less than the viewport, so that the cut line stays in view. */
 const SCROLL_STEP_RATIO = 0.7;
 
+interface ReadingScrollViewProps extends React.PropsWithChildren {
+  onOverflow?: () => void;
+}
+
 /**
  * Scrolls inside a `TapArea`. A text that is cut between two lines looks
  * complete, so a text that overflows has an arrow that scrolls it.
  */
-const ReadingScrollView: React.FC<React.PropsWithChildren> = ({children}) => {
+const ReadingScrollView: React.FC<ReadingScrollViewProps> = ({
+  onOverflow,
+  children,
+}) => {
   const {t} = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const {colors} = useTheme();
@@ -27,6 +34,12 @@ const ReadingScrollView: React.FC<React.PropsWithChildren> = ({children}) => {
   const isScrollable = contentHeight - viewportHeight > FADE_HEIGHT;
   const hasContentBelow =
     contentHeight - viewportHeight - scrollOffset > FADE_HEIGHT;
+
+  useEffect(() => {
+    if (isScrollable) {
+      onOverflow?.();
+    }
+  }, [isScrollable, onOverflow]);
 
   return (
     <>
@@ -80,7 +93,7 @@ const ReadingScrollView: React.FC<React.PropsWithChildren> = ({children}) => {
 };
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.lg, paddingBottom: FADE_HEIGHT},
+  content: {gap: spacing.sm, paddingBottom: FADE_HEIGHT},
   fade: {position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none'},
   arrow: {position: 'absolute', bottom: 0, end: spacing.sm},
   arrowInset: {paddingBottom: MIN_TOUCH_SIZE},

@@ -1,0 +1,79 @@
+import React from 'react';
+import {StyleSheet} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useTextParts} from '../../hooks/reader/useTextParts';
+import type {Dhikr} from '../../model/collection/dhikr';
+import {radius, spacing} from '../../theme/spacing';
+import AppText from '../common/AppText';
+import EnterAnimation from '../common/EnterAnimation';
+import Icon from '../common/Icon';
+import Touchable from '../common/Touchable';
+import ReadingScrollView from './ReadingScrollView';
+import RecitationText from './RecitationText';
+
+interface DhikrReadingProps {
+  dhikr: Dhikr;
+  title?: string;
+  /** Takes the available height instead of the height of its text. */
+  isExpanded?: boolean;
+  /** Adds a button with this title below the text. */
+  evidenceTitle?: string;
+  onShowEvidence: () => void;
+  onOverflow?: () => void;
+}
+
+/** The text that the user recites. It scrolls when it outgrows its space. */
+const DhikrReading: React.FC<DhikrReadingProps> = ({
+  dhikr,
+  title,
+  isExpanded = false,
+  evidenceTitle,
+  onShowEvidence,
+  onOverflow,
+}) => {
+  const {colors} = useTheme();
+  const {visibleParts} = useTextParts();
+  return (
+    <EnterAnimation style={isExpanded ? styles.expanded : styles.fitted}>
+      <ReadingScrollView onOverflow={onOverflow}>
+        {title !== undefined && (
+          <AppText
+            role="heading"
+            variant="label"
+            color="primary"
+            align="center"
+            isCompact>
+            {title}
+          </AppText>
+        )}
+        <RecitationText dhikr={dhikr} parts={visibleParts} />
+        {evidenceTitle !== undefined && (
+          <Touchable
+            onPress={onShowEvidence}
+            style={[styles.evidence, {backgroundColor: colors.surface}]}>
+            <Icon name="book-open-variant" size={18} color="primary" />
+            <AppText variant="label" isCompact>
+              {evidenceTitle}
+            </AppText>
+          </Touchable>
+        )}
+      </ReadingScrollView>
+    </EnterAnimation>
+  );
+};
+
+const styles = StyleSheet.create({
+  expanded: {flex: 1},
+  fitted: {flexShrink: 1},
+  evidence: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.full,
+  },
+});
+
+export default React.memo(DhikrReading);

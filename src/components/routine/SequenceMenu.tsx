@@ -1,0 +1,46 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDeviceSetting} from '../../hooks/settings/useSettings';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+import Sheet from '../common/Sheet';
+import SwitchRow from '../common/SwitchRow';
+import TodayProgress from '../counter/TodayProgress';
+
+interface SequenceMenuProps {
+  onEnableEyesClosedMode: () => void;
+  onClose: () => void;
+}
+
+const SequenceMenu: React.FC<SequenceMenuProps> = ({
+  onEnableEyesClosedMode,
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const [hapticsOn, setHapticsOn] = useDeviceSetting('hapticsOn');
+  return (
+    <Sheet title={t('counter.menu')} onClose={onClose}>
+      <ListGroup>
+        <ListRow
+          icon="eye-off-outline"
+          accessory={null}
+          title={t('counter.eyesClosed.title')}
+          caption={t('counter.eyesClosed.caption')}
+          onPress={() => {
+            onClose();
+            onEnableEyesClosedMode();
+          }}
+        />
+        <SwitchRow
+          icon="vibrate"
+          title={t('counter.haptics')}
+          isOn={hapticsOn}
+          onChange={setHapticsOn}
+        />
+      </ListGroup>
+      <TodayProgress />
+    </Sheet>
+  );
+};
+
+export default SequenceMenu;
