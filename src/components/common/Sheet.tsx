@@ -67,13 +67,18 @@ const Sheet: React.FC<SheetProps> = ({
         ) : (
           <ScrollView
             key={title}
-ref={scrollRef}
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, !footer && {paddingBottom}]}>
+            contentContainerStyle={[
+              styles.content,
+              !footer && {paddingBottom},
+            ]}>
             {children}
           </ScrollView>
-{footer && <View style={[styles.footer, {paddingBottom}]}>{footer}</View>}
+        )}
+        {footer && (
+          <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
         )}
       </EnterAnimation>
     </Overlay>

@@ -39,6 +39,7 @@ const CountStrip: React.FC<React.ComponentProps<typeof CountRing>> = ({
   return (
     <Column style={styles.column}>
       <AccessibleAction
+        testID="count-strip"
         aria-label={t('counter.count')}
         aria-valuetext={
           hasTarget

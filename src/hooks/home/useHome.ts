@@ -15,7 +15,7 @@ interface HomeContent extends Omit<HomeData, 'runRecords'> {
 export function useHome(): UseQueryResult<HomeContent> {
   const {deviceId, timeStore, dependencies} = useServices();
   const {currentMinute, schedule} = useFocusedStore(timeStore, time => time);
-  const {afterPrayerRoutineId, todayLayout} = useSettings(
+  const {afterPrayerRoutineId, enabledSteps, todayLayout} = useSettings(
     state => state.device,
   );
   return useRecordQuery(
@@ -30,6 +30,7 @@ export function useHome(): UseQueryResult<HomeContent> {
         schedule,
         deviceId,
         afterPrayerRoutineId,
+        enabledSteps,
         layout: todayLayout,
         goalProgresses: data.goalProgresses,
       }),

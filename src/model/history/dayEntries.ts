@@ -1,6 +1,7 @@
 import {groupBy, sumBy} from '../../utils/arrays';
 import type {CounterKey} from '../counter/counter';
 import type {DailyTotal} from '../goal/progress';
+import {getBuiltInRoutine, isRoutineId} from '../routine/routines';
 import type {SequenceRun} from '../sync/records';
 
 type SessionState = 'open' | 'closed' | 'manual';
@@ -58,6 +59,19 @@ function sumCounts(steps: StepTotal[]): number {
   return sumBy(steps, step => step.count);
 }
 
+/** Sorts in the routine's order, or by step number when that is unknown. */
+function sortSteps(steps: StepTotal[], run: DayRun | undefined): StepTotal[] {
+  const routineSteps =
+    run && isRoutineId(run.routineId)
+      ? getBuiltInRoutine(run.routineId).steps
+      : [];
+  const getIndex = ({stepIndex}: StepTotal): number =>
+    routineSteps.findIndex(step => step.number === stepIndex);
+  return steps.sort(
+    (a, b) => getIndex(a) - getIndex(b) || a.stepIndex - b.stepIndex,
+  );
+}
+
 /** Splits a day into its counters, the greatest first, and its runs. */
 export function deriveDayEntries({stepTotals, runs}: DayRecords): DayEntries {
   // A session has only step 0, so a later step identifies a run that is absent.
@@ -78,12 +92,16 @@ export function deriveDayEntries({stepTotals, runs}: DayRecords): DayEntries {
         entries: steps,
       }))
       .sort((a, b) => b.count - a.count),
-    runEntries: groupBy(runSteps, step => step.parentId).map(steps => ({
-      parentId: steps[0].parentId,
-      run: runs.find(run => run.id === steps[0].parentId),
-      count: sumCounts(steps),
-      lastTapAt: Math.max(...steps.map(step => step.lastTapAt)),
-      steps: steps.sort((a, b) => a.stepIndex - b.stepIndex),
-    })),
+    runEntries: groupBy(runSteps, step => step.parentId).map(steps => {
+      const {parentId} = steps[0];
+      const run = runs.find(({id}) => id === parentId);
+      return {
+        parentId,
+        run,
+        count: sumCounts(steps),
+        lastTapAt: Math.max(...steps.map(step => step.lastTapAt)),
+        steps: sortSteps(steps, run),
+      };
+    }),
   };
 }

@@ -12,6 +12,7 @@ import {
   getBuiltInRoutine,
   isRoutineId,
   type AfterPrayerRoutineId,
+  type EnabledSteps,
   type RoutineId,
 } from '../routine/routines';
 import {
@@ -60,6 +61,7 @@ export interface DayPlan {
 
 interface DayPlanContext extends RunContext {
   afterPrayerRoutineId: AfterPrayerRoutineId;
+  enabledSteps: EnabledSteps;
   layout: TodayLayout;
   goalProgresses: readonly LongTermProgress[];
 }
@@ -70,7 +72,7 @@ function createRoutineItem(
   routineId: RoutineId,
   prayer: PrayerChoice,
 ): RoutineItem {
-  const routine = getBuiltInRoutine(routineId);
+  const routine = getBuiltInRoutine(routineId, context.enabledSteps);
   const run = findResumableRun(records, context, routineId, prayer);
   return {
     kind: 'routine',
