@@ -9,17 +9,15 @@ interface RecitationCardProps {
   dhikr: Dhikr;
 }
 
-const RecitationCard: React.FC<RecitationCardProps> = ({dhikr}) => {
-  return (
-    <Card isTinted style={styles.card}>
-      <RecitationText
-        selectable
-        dhikr={dhikr}
-        parts={['arabic', 'pronunciation']}
-      />
-    </Card>
-  );
-};
+const RecitationCard: React.FC<RecitationCardProps> = ({dhikr}) => (
+  <Card isTinted style={styles.card}>
+    <RecitationText
+      selectable
+      dhikr={dhikr}
+      parts={['arabic', 'pronunciation']}
+    />
+  </Card>
+);
 
 const styles = StyleSheet.create({
   card: {paddingVertical: spacing.xl},
