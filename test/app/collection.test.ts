@@ -488,7 +488,9 @@ describe('dhikr detail', () => {
 
     const app = await openDetail(dhikr.id);
 
-    expect(app.getByText(dhikr.arabic).props.numberOfLines).toBeUndefined();
+    const [firstVerse, lastVerse] = dhikr.arabic.split('\n');
+    expect(app.getByText(`${firstVerse} \u06dd٢٨٥`)).toBeOnTheScreen();
+    expect(app.getByText(`${lastVerse} \u06dd٢٨٦`)).toBeOnTheScreen();
     expect(app.getByText('Qur’an 2:285-286')).toBeOnTheScreen();
     expect(app.getByText('Bukhari 5009')).toBeOnTheScreen();
   });

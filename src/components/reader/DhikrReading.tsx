@@ -22,7 +22,7 @@ interface DhikrReadingProps {
   onOverflow?: () => void;
 }
 
-/** The text that the user recites. It scrolls when it outgrows its space. */
+/** The text that the user recites. It scrolls when it overflows. */
 const DhikrReading: React.FC<DhikrReadingProps> = ({
   dhikr,
   title,
