@@ -15,7 +15,7 @@ const ARABIC_TITLE = 'الْأَسْمَاءُ الْحُسْنَى';
 const NamesBanner: React.FC = () => {
   const {t} = useTranslation();
   const {colorScheme, direction} = useTheme();
-  const sky = SKY_COLORS[colorScheme].night;
+  const sky = SKY_COLORS[colorScheme].day;
   const navigation = useNavigation();
   const [startX, endX] = direction === 'rtl' ? [1, 0] : [0, 1];
   return (

@@ -44,6 +44,10 @@ it('returns null when no clause fits two lines', () => {
   expect(previewEnglish('tahlil-hundred', 15)).toBeNull();
 });
 
+it('returns null when a word is longer than a line', () => {
+  expect(previewEnglish('astaghfirullah', 10)).toBeNull();
+});
+
 it('does not part a condition from its consequence', () => {
   expect(previewEnglish('ma-asbaha-bi-min-nimah', 40)).toBeNull();
 });

@@ -20,27 +20,31 @@ function startsWithBasmala({source}: Dhikr): boolean {
 
 /**
  * Returns `text` or one of its `openings`, which are in ascending length: the
- * longest that fills one line, else the longest within two, else null.
+ * longest that fills one line, else `text` or the shortest that takes two. A
+ * candidate with a word longer than a line would break inside it.
  */
 function choosePreview(
   text: string,
   openings: string[],
   lineLength: number,
 ): string | null {
-  const countLines = (candidate: string): number =>
-    candidate.replace(MARKS, '').length / lineLength;
+  const countLines = (words: string): number =>
+    words.replace(MARKS, '').length / lineLength;
   const candidates = [
+    ...openings.map(opening => `${opening.replace(/،$/, '')}…`),
     text,
-    ...openings.map(opening => `${opening.replace(/،$/, '')}…`).reverse(),
-  ].map(candidate => candidate.replace(/\n/g, ' '));
-  const oneLine = candidates.find(candidate => countLines(candidate) <= 1);
+  ].filter(
+    candidate =>
+      countLines(candidate) <= MAX_LINE_COUNT &&
+      candidate.split(/[ -]/).every(word => countLines(word) <= 1),
+  );
+  const oneLine = candidates.filter(words => countLines(words) <= 1).pop();
   if (oneLine !== undefined && countLines(oneLine) >= MIN_LINE_FILL) {
     return oneLine;
   }
-  return (
-    candidates.find(candidate => countLines(candidate) <= MAX_LINE_COUNT) ??
-    null
-  );
+  return candidates.includes(text)
+    ? text
+    : candidates.find(words => countLines(words) > 1) ?? oneLine ?? null;
 }
 
 /**
@@ -69,8 +73,13 @@ export function getTransliterationPreview(
   const text = startsWithBasmala(dhikr)
     ? transliteration.replace(/^[^.]*\.\s/, '')
     : transliteration;
+  const joinVerses = (verses: string): string => verses.replace(/\n/g, ' ');
   const openings = [...text.matchAll(CLAUSE_END)].map(({index}) =>
-    text.slice(0, index),
+    joinVerses(text.slice(0, index)),
   );
-  return choosePreview(text.replace(/\.$/, ''), openings, lineLength);
+  return choosePreview(
+    joinVerses(text).replace(/\.$/, ''),
+    openings,
+    lineLength,
+  );
 }
