@@ -40,7 +40,6 @@ const StackScreen: React.FC<StackScreenProps> = ({
       variant="heading"
       align="center"
       isCompact
-      numberOfLines={2}
       style={styles.titleText}>
       {title}
     </AppText>

@@ -66,7 +66,7 @@ describe('the catalogue', () => {
   });
 
   it.each(LANGUAGES)('has distinct titles in %s', language => {
-    const titles = listTitles().map(titles => titles[language]);
+    const titles = listTitles().map(texts => texts[language]);
 
     expect(findDuplicates(titles)).toEqual([]);
   });
