@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import NameCard from '../components/collection/NameCard';
 import OccasionEvidence from '../components/collection/OccasionEvidence';
@@ -10,14 +10,20 @@ import {columnStyle} from '../components/common/Column';
 import IconButton from '../components/common/IconButton';
 import Sheet from '../components/common/Sheet';
 import StackScreen from '../components/common/StackScreen';
+import {useArabicScale} from '../hooks/common/useArabicScale';
 import {useLargeText} from '../hooks/common/useLargeText';
 import {listNamesOfAllah} from '../model/collection/catalogue';
 import {listOccasions} from '../model/collection/dhikr';
 import {spacing} from '../theme/spacing';
 
+/** Two cards that each fit the longest word of a Name at the default size. */
+const MIN_TWO_COLUMN_WIDTH = 300;
+
 const NamesOfAllahScreen: React.FC = () => {
   const {t} = useTranslation();
-  const columnCount = useLargeText() ? 1 : 2;
+  const isNarrow =
+    useWindowDimensions().width < MIN_TWO_COLUMN_WIDTH * useArabicScale();
+  const columnCount = useLargeText() || isNarrow ? 1 : 2;
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const [isSourceOpen, setIsSourceOpen] = useState(false);
   const names = listNamesOfAllah();

@@ -111,7 +111,13 @@ export const scenes: Scene[] = [
   createDetailScene('detail-disputed', 'Thanks for the morning', 330),
   createDetailScene('detail-customary', 'Salat Tafrijiyya', 5000),
   createDetailScene('detail-placeholder', 'When praising someone'),
-  createDetailScene('detail-summary', 'Surah al-Mulk', 50_000),
+  {
+    name: 'detail-summary',
+    run: async (page, t) => {
+      await createDetailScene('detail-summary', 'Surah al-Mulk').run(page, t);
+      await page.getByText(t('sources.summary')).scrollIntoViewIfNeeded();
+    },
+  },
   createDetailScene('detail-name', 'Al-Wadud'),
   createGroupScene('group', 'hardship'),
   createNamesScene('names'),

@@ -2,7 +2,7 @@ import React from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useSettings} from '../../hooks/settings/useSettings';
+import {useArabicScale} from '../../hooks/common/useArabicScale';
 import {getTransliteration} from '../../i18n/titles';
 import type {Dhikr} from '../../model/collection/dhikr';
 import {
@@ -10,11 +10,7 @@ import {
   getTransliterationPreview,
 } from '../../model/collection/textPreview';
 import {MAX_CONTENT_WIDTH, spacing} from '../../theme/spacing';
-import {
-  ARABIC_TEXT_SCALES,
-  MAX_COMPACT_FONT_SCALE,
-  MAX_FONT_SCALE,
-} from '../../theme/typography';
+import {MAX_FONT_SCALE} from '../../theme/typography';
 import AppText from '../common/AppText';
 import ArabicText from '../common/ArabicText';
 
@@ -36,15 +32,11 @@ interface DhikrPreviewProps {
 const DhikrPreview: React.FC<DhikrPreviewProps> = ({dhikr}) => {
   const {language} = useTheme();
   const {useFontScale} = useDisplay();
-  const fontScale = useFontScale();
-  const arabicTextSize = useSettings(state => state.device.arabicTextSize);
+  const arabicScale = useArabicScale();
   const width =
     Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) -
     HORIZONTAL_INSETS;
-  const arabicScale =
-    ARABIC_TEXT_SCALES[arabicTextSize] *
-    Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
-  const latinScale = Math.min(fontScale, MAX_FONT_SCALE);
+  const latinScale = Math.min(useFontScale(), MAX_FONT_SCALE);
 
   const arabic = getArabicPreview(
     dhikr,

@@ -37,7 +37,7 @@ const NamesBanner: React.FC = () => {
       <AppText variant="bodyStrong" color="onHeader" style={styles.title}>
         {t('collection.names.title')}
       </AppText>
-      <ArabicText fontSize={26} style={{color: sky.light}}>
+      <ArabicText fontSize={23} style={{color: sky.light}}>
         {ARABIC_TITLE}
       </ArabicText>
     </Touchable>
@@ -49,14 +49,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     borderRadius: radius.lg,
     overflow: 'hidden',
   },
-  title: {flexShrink: 1, paddingVertical: spacing.xs},
+  title: {flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs},
 });
 
 export default NamesBanner;
