@@ -51,7 +51,7 @@ describe('midnight', () => {
     await app.advanceTime(60_000);
 
     expect(app.getByTestId('home-total')).toHaveTextContent('0');
-    expect(app.getByText(/Mon 11 Jan/)).toBeOnTheScreen();
+    expect(app.getByText('Night of 3 Sha‘ban 1448')).toBeOnTheScreen();
   });
 });
 
