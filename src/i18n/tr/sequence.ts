@@ -24,7 +24,7 @@ export const sequence: Translation<'sequence', 'tr'> = {
   formCaptions: {
     'post-prayer': '33, 33 ve 34',
     'post-prayer-full': 'İstiğfar, 33’er tesbih, tehlil ve dualar',
-    'post-prayer-tesbihat': 'Salavat, Âyetü’l-Kürsî ve 33’er tesbih',
+    'post-prayer-tesbihat': 'Salavat, Âyetü’l-kürsî ve 33’er tesbih',
   },
   options: {
     title: 'Namaz tesbihatı',
@@ -51,7 +51,7 @@ export const sequence: Translation<'sequence', 'tr'> = {
     changeForm: 'Türü değiştir',
   },
   tesbihatOffer: {
-    message: 'Salavat ve Âyetü’l-Kürsî ile, camide okunan sırayı izleyin.',
+    message: 'Salavat ve Âyetü’l-kürsî ile, camide okunan sırayı izleyin.',
     accept: 'Bu sırayı kullan',
   },
   summary: {
