@@ -18,7 +18,7 @@ interface LinkRowProps {
 const LinkRow: React.FC<LinkRowProps> = ({icon, title, url}) => {
   const {t} = useTranslation();
   const {links} = useServices().dependencies;
-  const {mutate: openUrl, isError} = useFormMutation(links.openUrl);
+  const {mutate: openUrl, isError} = useFormMutation(() => links.openUrl(url));
   const address = url.replace(/^https:\/\//, '');
   return (
     <>
@@ -27,7 +27,7 @@ const LinkRow: React.FC<LinkRowProps> = ({icon, title, url}) => {
         icon={icon}
         title={title}
         accessory={<Icon name="open-in-new" size={18} color="textSecondary" />}
-        onPress={() => openUrl(url)}
+        onPress={() => openUrl()}
       />
       {isError && (
         <View style={styles.banner}>
