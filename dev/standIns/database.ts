@@ -26,8 +26,11 @@ async function simulateReadFault(): Promise<void> {
   }
 }
 
+/** The module can be initialized only once per page. */
+let sqliteModule: ReturnType<typeof initializeSqlite> | undefined;
+
 async function openDatabase(location: DatabaseLocation): Promise<Database> {
-  const {oo1} = await initializeSqlite();
+  const {oo1} = await (sqliteModule ??= initializeSqlite());
   const connection =
     location === 'memory'
       ? new oo1.DB(':memory:')

@@ -21,7 +21,8 @@ export default async function startPreviewServer(): Promise<
     configFile: path.join(__dirname, '../../dev/vite.config.mts'),
     logLevel: 'error',
     build: {outDir: outputDirectory, minify: false},
-    preview: {port: 0},
+    // A request that a closing page sends past its stub must reach no other API.
+    preview: {port: 0, proxy: {}},
   };
   try {
     await build(config);

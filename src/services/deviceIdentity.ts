@@ -1,6 +1,6 @@
 import type {Database} from '../platform/database';
 import type {AppDependencies} from '../platform/dependencies';
-import {applyTimeout} from '../utils/applyTimeout';
+import {applyTimeout} from './applyTimeout';
 import {buildMetadataWrite, loadMetadata} from './db/metadataRepository';
 
 const INSTALLATION_ID_KEY = 'installationId';

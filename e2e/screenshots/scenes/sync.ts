@@ -11,7 +11,6 @@ import {
   openDeleteDialog,
   pressButton,
   showHomePrompt,
-  signIn,
   signInToRecreatedAccount,
   signInWithOtherGoal,
   signOut,

@@ -4,14 +4,15 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useFormMutation} from '../../hooks/common/mutations';
+import {useDescribeFailure} from '../../hooks/sync/useDescribeFailure';
 import {useSyncActions} from '../../hooks/sync/useSyncActions';
-import {classifyFailure} from '../../services/sync/syncFailure';
 import {radius} from '../../theme/spacing';
 import Banner from '../common/Banner';
 
 const AppleSignInButton: React.FC = () => {
   const {t} = useTranslation();
   const {colors, colorScheme} = useTheme();
+  const describeFailure = useDescribeFailure();
   const {signIn} = useSyncActions();
   const {AppleButton} = useServices().dependencies;
   const {mutate, isPending, error} = useFormMutation(signIn);
@@ -20,9 +21,7 @@ const AppleSignInButton: React.FC = () => {
       {error && (
         <Banner
           tone="error"
-          message={`${t('sync.signInFailure')} ${t(
-            `sync.causes.${classifyFailure(error)}`,
-          )}`}
+          message={describeFailure(t('sync.signInFailure'), error)}
         />
       )}
       <AppleButton

@@ -1,9 +1,8 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDescribeFailure} from '../../hooks/sync/useDescribeFailure';
 import {useSync} from '../../hooks/sync/useSync';
 import {useSyncActions} from '../../hooks/sync/useSyncActions';
-import type {SyncFailure} from '../../model/sync/syncStatus';
-import {classifyFailure} from '../../services/sync/syncFailure';
 import Banner from '../common/Banner';
 import ConfirmationDialog from '../common/ConfirmationDialog';
 
@@ -12,7 +11,8 @@ const DeleteAccountDialog: React.FC<{onClose: () => void}> = ({onClose}) => {
   const {t} = useTranslation();
   const {deleteAccount} = useSyncActions();
   const {account, isSignedIn} = useSync(state => state);
-  const [failure, setFailure] = useState<SyncFailure>('unknown');
+  const describeFailure = useDescribeFailure();
+  const [lastError, setLastError] = useState<unknown>();
 
   if (account?.deletionSource === 'remote') {
     return (
@@ -27,13 +27,13 @@ const DeleteAccountDialog: React.FC<{onClose: () => void}> = ({onClose}) => {
       confirmTitle={t('sync.deleteAccount.confirm')}
       failureMessage={
         isSignedIn
-          ? `${t('sync.deleteAccount.failure')} ${t(`sync.causes.${failure}`)}`
+          ? describeFailure(t('sync.deleteAccount.failure'), lastError)
           : t('sync.deleteAccount.signInFailure')
       }
       isDestructive
       onConfirm={() =>
         deleteAccount().catch(error => {
-          setFailure(classifyFailure(error));
+          setLastError(error);
           throw error;
         })
       }

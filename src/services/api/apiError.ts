@@ -1,7 +1,9 @@
+import {SyncError} from '../../model/sync/syncError';
+import type {SyncFailure} from '../../model/sync/syncStatus';
 import type {components} from './schema.generated';
 
 /** A request that got an error status, or no response. */
-export class ApiError extends Error {
+export class ApiError extends SyncError {
   constructor(
     message: string,
     /** Null after a timeout or a network failure. */
@@ -13,6 +15,16 @@ export class ApiError extends Error {
     readonly retryAfterMs: number = 0,
   ) {
     super(message);
+  }
+
+  getFailure(): SyncFailure {
+    if (this.status === null) {
+      return 'network';
+    }
+    if (hasErrorCode(this, 'upgrade_required')) {
+      return 'upgradeRequired';
+    }
+    return this.retryAfterMs > 0 ? 'throttled' : 'server';
   }
 }
 

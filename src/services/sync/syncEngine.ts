@@ -1,6 +1,7 @@
 import type {AxiosInstance} from 'axios';
 import type {StoreApi} from 'zustand';
 import {hasPendingDeletion} from '../../model/sync/syncAccount';
+import {classifyFailure} from '../../model/sync/syncError';
 import type {SyncOutcome} from '../../model/sync/syncStatus';
 import type {SyncState} from '../../stores/syncStore';
 import {createApiClient} from '../api/apiClient';
@@ -10,7 +11,6 @@ import {loadSyncMetadata, loadUploadStatus} from '../db/syncRepository';
 import {createCursorStorage} from './cursorStorage';
 import {MAX_BATCH_SIZE} from './pushRecords';
 import {createSession, SignInRequiredError} from './session';
-import {classifyFailure} from './syncFailure';
 import {synchronize} from './synchronize';
 import {RunCancelledError, type SyncContext} from './syncRun';
 import {

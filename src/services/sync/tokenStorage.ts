@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import type {AppDependencies} from '../../platform/dependencies';
-import {applyTimeout} from '../../utils/applyTimeout';
 import type {TokenPair} from '../api/apiClient';
 import {tokenPairSchema} from '../api/responseSchemas';
+import {applyTimeout} from '../applyTimeout';
 
 const STORAGE_KEY = 'syncTokens';
 
