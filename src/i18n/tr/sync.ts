@@ -116,7 +116,7 @@ export const sync: Translation<'sync', 'tr'> = {
   corruption: {
     title: 'Kayıtlarınız hasar görmüş',
     message:
-      'Hiçbir şey silinmedi, ancak Zâkir kayıt dosyasını kullanamıyor. Dosyayı ayırıp baştan başlayın, ardından geçmişinizi yedekten veya eşitlemeden geri yükleyin. Hasarlı dosya, Zâkir kaldırılana kadar bu cihazda kalır.',
+      'Hiçbir şey silinmedi, ancak Zâkir kayıt dosyasını kullanamıyor. Dosyayı ayırıp baştan başlayın, ardından geçmişinizi yedekten veya hesabınızdan geri yükleyin. Hasarlı dosya, Zâkir kaldırılana kadar bu cihazda kalır.',
     setAside: 'Dosyayı ayır ve baştan başla',
     failure: 'Dosya ayrılamadı. Cihazınızı yeniden başlatıp tekrar deneyin.',
   },
@@ -124,7 +124,7 @@ export const sync: Translation<'sync', 'tr'> = {
     title: 'Geçmişinizi geri getirin',
     message:
       'Hasarlı dosya ayrıldı; Zâkir şu an boş. Daha sonra Ayarlar’dan da geri yükleyebilirsiniz.',
-    sync: 'Eşitlemeden geri yükle',
+    sync: 'Hesaptan geri yükle',
     backup: 'Yedekten geri yükle',
     skip: 'Geri yüklemeden devam et',
   },
