@@ -93,7 +93,7 @@ const COLOR_LITERALS = [
 ].map(selector => ({selector, message: 'Define colours in src/theme.'}));
 
 const DIRECT_DATA_ACCESS = [
-  'ImportDeclaration[source.value=/services/]:not([source.value=/(Actions|Repository|appServices|appEvents|dataDeletion)$/])',
+  'ImportDeclaration[importKind="value"][source.value=/services/]:not([source.value=/(Actions|Repository|appServices|appEvents|dataDeletion)$/])',
   'ImportDeclaration[source.value=/Repository$/] > ImportSpecifier[imported.name!=/^(load|[A-Z])/]',
   'Identifier[name=/^(saveEdit|recordChanges|enqueueChanges|executeBatch)$/]',
   'CallExpression[callee.property.name="query"]',

@@ -1,13 +1,11 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../contexts/ServicesContext';
-import {useFormMutation} from '../../hooks/common/mutations';
 import {useInputField} from '../../hooks/common/useInputField';
 import {useCorrectableCount} from '../../hooks/counter/useCorrectableCount';
+import {useSaveBeads} from '../../hooks/counter/useSaveBeads';
 import type {CounterKey} from '../../model/counter/counter';
 import {MAX_AMOUNT} from '../../model/limits';
 import {parseAmount} from '../../model/userInput';
-import {addBeads, removeBeads} from '../../services/counter/beadActions';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Chip from '../common/Chip';
@@ -15,7 +13,6 @@ import ChipGroup from '../common/ChipGroup';
 import NumberField from '../common/NumberField';
 
 const COUNT_PRESETS = [33, 100, 500, 1000];
-const ACTIONS = {add: addBeads, remove: removeBeads};
 const MODES = ['add', 'remove'] as const;
 
 interface BeadsFormProps {
@@ -26,15 +23,11 @@ interface BeadsFormProps {
 /** A sheet's content that adds a count to a counter, or corrects today's. */
 const BeadsForm: React.FC<BeadsFormProps> = ({counterKey, onSaved}) => {
   const {t} = useTranslation();
-  const services = useServices();
   const correctableCount = useCorrectableCount(counterKey);
   const [mode, setMode] = useState<(typeof MODES)[number]>('add');
   const maxCount = mode === 'add' ? MAX_AMOUNT : correctableCount;
   const field = useInputField(text => parseAmount(text, maxCount));
-  const {mutate, isPending, isError} = useFormMutation(
-    (count: number) => ACTIONS[mode](services, counterKey, count),
-    onSaved,
-  );
+  const {mutate, isPending, isError} = useSaveBeads(counterKey, mode, onSaved);
 
   const submitCount = (): void => {
     const count = field.validate();
