@@ -62,15 +62,24 @@ describe('moving to a new phone', () => {
     expect(await loadAllRecords(app.device.database)).toEqual(records);
   });
 
-  it('shows the imported counts and preferences without a restart', async () => {
+  async function launchAfterImport() {
     const {text} = await exportFromSourceDevice();
     const app = await launchBackup();
-
     await importFile(app, text);
     await app.press('Back');
+    return app;
+  }
+
+  it('shows the imported preferences without a restart', async () => {
+    const app = await launchAfterImport();
 
     expect(app.getByRole('switch', {name: 'Haptics'})).not.toBeChecked();
+  });
+
+  it('shows the imported counts without a restart', async () => {
+    const app = await launchAfterImport();
     await app.pressTestId('tab-home');
+
     expect(app.getByTestId('home-total')).toHaveTextContent('107');
   });
 
@@ -102,7 +111,7 @@ describe('moving to a new phone', () => {
 });
 
 describe('export', () => {
-  it('names the file after the local date and confirms the save', async () => {
+  it('names the file after the local date', async () => {
     const app = await launchBackup();
 
     await exportFile(app);
@@ -110,6 +119,13 @@ describe('export', () => {
     expect(app.device.fileAccess.savedFiles[0].fileName).toBe(
       'dhakir-backup-2027-01-10.json',
     );
+  });
+
+  it('confirms the save', async () => {
+    const app = await launchBackup();
+
+    await exportFile(app);
+
     expect(app.getByText('Your backup is saved.')).toBeOnTheScreen();
   });
 
@@ -258,18 +274,39 @@ describe('import', () => {
     expect(await loadAllRecords(app.device.database)).toHaveLength(21);
   });
 
-  it('shows what it will add, and writes nothing before confirmation', async () => {
+  it('previews the count that it will add', async () => {
     const app = await launchBackup();
 
     await chooseFile(app, VERSION_1_BACKUP);
 
     expect(app.getByText('225')).toBeOnTheScreen();
+  });
+
+  it('previews the dates that it will change', async () => {
+    const app = await launchBackup();
+
+    await chooseFile(app, VERSION_1_BACKUP);
+
     expect(
       app.getByText(/Friday 8 January 2027.*Saturday 9 January 2027/s),
     ).toBeOnTheScreen();
+  });
+
+  it('previews the settings that it will change', async () => {
+    const app = await launchBackup();
+
+    await chooseFile(app, VERSION_1_BACKUP);
+
     expect(getPreviewRow(app, 'Settings')).toHaveTextContent(
       /Arabic text size · After-prayer form · Haptics/,
     );
+  });
+
+  it('writes nothing before confirmation', async () => {
+    const app = await launchBackup();
+
+    await chooseFile(app, VERSION_1_BACKUP);
+
     expect(await loadAllRecords(app.device.database)).toEqual([]);
   });
 

@@ -1,5 +1,6 @@
 import {copyFileSync} from 'node:fs';
 import path from 'node:path';
+import {loadLiveRecords} from '../../src/services/db/recordRepository';
 import {
   chooseFile,
   editBackup,
@@ -23,7 +24,11 @@ import {
   pressReminderSwitch,
 } from '../reminderFlows';
 import {createSyncFixture} from '../sync/support/syncClient';
-import {deleteAllData, launchSignedIn} from '../sync/support/syncFlows';
+import {
+  deleteAllData,
+  launchSignedIn,
+  setOnline,
+} from '../sync/support/syncFlows';
 import {setUpTemporaryDirectory} from '../temporaryDirectory';
 import {countOnGeneralCounter, setDailyGoal} from '../userFlows';
 
@@ -277,6 +282,21 @@ describe('reminder times', () => {
     ).not.toBeChecked();
     expect(app.getByRole('switch', {name: 'Reminder at 20:00'})).toBeChecked();
   });
+});
+
+it('keeps a favourite removed whose removal has synced', async () => {
+  const fixture = createSyncFixture();
+  const otherClient = await fixture.addSignedInClient();
+  await otherClient.setFavourite('astaghfirullah', true);
+  await otherClient.setFavourite('astaghfirullah', false);
+  await otherClient.sync();
+  const app = await launchSignedIn(fixture);
+  await app.press('Back');
+  await setOnline(app, false);
+
+  await runOnBackupScreen(app, () => importFile(app, VERSION_1_BACKUP));
+
+  expect(await loadLiveRecords(app.device.database, 'favourite')).toEqual([]);
 });
 
 it('protects an import with nothing new from an earlier, unsent deletion', async () => {

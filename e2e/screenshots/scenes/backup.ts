@@ -9,6 +9,37 @@ const BACKUP = readFileSync(
   path.join(__dirname, '../../../test/fixtures/backup-v1.json'),
 );
 
+function editFixture(applyEdit: (file) => unknown): Buffer {
+  const file = JSON.parse(BACKUP.toString());
+  applyEdit(file);
+  return Buffer.from(JSON.stringify(file));
+}
+
+/** Sets three tallies to 0, as format 1 did to delete their entries. */
+const BACKUP_WITH_DELETIONS = editFixture(({records: {tally}}) => {
+  for (const row of tally.rows.slice(1, 4)) {
+    row[tally.columns.indexOf('count')] = 0;
+    row[tally.columns.indexOf('updatedAt')] += 1;
+  }
+});
+
+const BACKUP_WITH_OMISSIONS = editFixture(file => {
+  file.exportedAt = '09.01.2027 21:00';
+  file.preferences = {
+    appearance: 'system',
+    hapticsOn: true,
+    beadColour: 'amber',
+  };
+  file.records.notes = {columns: [], rows: []};
+});
+
+/** Has another goal, chosen a day earlier, and one more favourite. */
+const BACKUP_WITH_OTHER_GOAL = editFixture(({records}) => {
+  records.setting.rows = [['dailyGoal', 1799380000000, false, 33]];
+  records.dayGoal.rows = [];
+  records.favourite.rows.push(['alhamdulillah', 1, false, 1]);
+});
+
 function createBackupScene(name: string, run?: Scene['run']): Scene {
   return {
     name,
@@ -21,8 +52,12 @@ function createBackupScene(name: string, run?: Scene['run']): Scene {
   };
 }
 
-async function importFixture(page: Page, t: Translate): Promise<void> {
-  await chooseBackupFile(page, t, BACKUP);
+async function importFixture(
+  page: Page,
+  t: Translate,
+  content = BACKUP,
+): Promise<void> {
+  await chooseBackupFile(page, t, content);
   await page
     .getByRole('button', {name: t('backup.preview.confirm'), exact: true})
     .click();
@@ -50,6 +85,30 @@ export const scenes: Scene[] = [
     await importFixture(page, t);
     await chooseBackupFile(page, t, BACKUP);
     await page.getByText(t('backup.preview.nothingNew')).waitFor();
+  }),
+  createBackupScene('backup-restore', async (page, t) => {
+    await importFixture(page, t, BACKUP_WITH_DELETIONS);
+    await chooseBackupFile(page, t, BACKUP);
+    await page.getByText(t('backup.deletedEntries.sheetTitle')).waitFor();
+  }),
+  createBackupScene('backup-goal-choice', async (page, t) => {
+    await importFixture(page, t, BACKUP_WITH_OTHER_GOAL);
+    await chooseBackupFile(page, t, BACKUP);
+    await page.getByText(t('backup.goalChoice.incoming')).click();
+  }),
+  createBackupScene('backup-restore-switch', async (page, t) => {
+    await importFixture(page, t, BACKUP_WITH_DELETIONS);
+    await chooseBackupFile(page, t, BACKUP_WITH_OTHER_GOAL);
+    await page.getByText(t('backup.deletedEntries.restoreSwitch')).click();
+  }),
+  createBackupScene('backup-omissions', async (page, t) => {
+    await importFixture(page, t);
+    await chooseBackupFile(page, t, BACKUP_WITH_OMISSIONS);
+    await page.getByText(t('backup.omissions.tables')).scrollIntoViewIfNeeded();
+  }),
+  createBackupScene('backup-encoding', async (page, t) => {
+    await chooseBackupFile(page, t, Buffer.from(BACKUP.toString(), 'latin1'));
+    await page.getByText(t('backup.errors.invalidEncoding')).waitFor();
   }),
   createBackupScene('backup-damaged', async (page, t) => {
     await chooseBackupFile(page, t, BACKUP.subarray(0, 500));

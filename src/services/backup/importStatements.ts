@@ -2,8 +2,9 @@ import type {JoinSide} from '../../model/goal/goalJoin';
 import type {SyncedRecord} from '../../model/sync/records';
 import type {Clock} from '../../platform/clock';
 import type {Database, SqlStatement} from '../../platform/database';
+import {splitIntoChunks} from '../../utils/arrays';
 import type {LocalDate} from '../../utils/dates';
-import {loadRecords} from '../db/recordRepository';
+import {loadRecords, RECORDS_PER_PAGE} from '../db/recordRepository';
 import {buildLocalWrite, buildMerge} from '../db/recordStatements';
 import {buildImportMark} from '../db/syncStatements';
 import {planHistoryJoin} from '../sync/historyJoin';
@@ -58,9 +59,13 @@ export async function buildImport(
     clock,
   );
   return [
-    ...buildMerge(importedRecords, 'device', now),
+    // By page, so that few intermediate rows are in memory at a time.
+    ...splitIntoChunks(importedRecords, RECORDS_PER_PAGE).flatMap(page => [
+      ...buildMerge(page, 'device', now),
+      ...buildImportMark(page, now),
+    ]),
     ...(await buildParentRestoration(database, records, parentIds, now)),
     ...statements,
-    ...buildImportMark([...importedRecords, ...incomingRecords], now),
+    ...buildImportMark(incomingRecords, now),
   ];
 }
