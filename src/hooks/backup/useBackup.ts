@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
-import type {Backup} from '../../model/backup/backup';
+import type {Backup, ImportChoices} from '../../model/backup/backup';
 import {BackupError, type BackupFailure} from '../../model/backup/backupError';
 import type {ImportPreview} from '../../model/backup/importSummary';
 import {
@@ -9,7 +9,6 @@ import {
   previewImport,
   type ExportResult,
 } from '../../services/backup/backupActions';
-import type {ImportChoices} from '../../services/backup/importStatements';
 import {useFormMutation} from '../common/mutations';
 
 type BackupRequest =

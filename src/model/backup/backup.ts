@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {JoinSide} from '../goal/goalJoin';
 import {listEnabledTimes} from '../reminder/reminderTimes';
 import {deviceSettingsSchema, type DeviceSettings} from '../settings/settings';
 import type {SyncedRecord} from '../sync/records';
@@ -33,6 +34,13 @@ export interface Backup {
   /** Unique by type and id; includes tombstones. */
   records: SyncedRecord[];
   omissions: Omissions;
+}
+
+export interface ImportChoices {
+  /** Whether the entries that were deleted after the export return. */
+  shouldRestoreEntries?: boolean;
+  /** Whose goal applies from today, when both sides chose one. */
+  pickedSide?: JoinSide;
 }
 
 /**

@@ -3,6 +3,7 @@ import {
   preferencesSchema,
   selectPreferenceChanges,
   type Backup,
+  type ImportChoices,
 } from '../../model/backup/backup';
 import {BackupError} from '../../model/backup/backupError';
 import type {ImportPreview} from '../../model/backup/importSummary';
@@ -14,7 +15,7 @@ import {toLocalDate} from '../../utils/dates';
 import type {AppServices} from '../appServices';
 import {updateDeviceSettings} from '../settings/settingsActions';
 import {syncNow} from '../sync/syncActions';
-import {buildImport, type ImportChoices} from './importStatements';
+import {buildImport} from './importStatements';
 import {loadImportSummary} from './loadImportSummary';
 import {parseBackup} from './parseBackup';
 import {serializeBackup, type SerializedBackup} from './serializeBackup';

@@ -1,4 +1,4 @@
-import type {JoinSide} from '../../model/goal/goalJoin';
+import type {ImportChoices} from '../../model/backup/backup';
 import type {SyncedRecord} from '../../model/sync/records';
 import type {Clock} from '../../platform/clock';
 import type {Database, SqlStatement} from '../../platform/database';
@@ -9,13 +9,6 @@ import {buildLocalWrite, buildMerge} from '../db/recordStatements';
 import {buildImportMark} from '../db/syncStatements';
 import {planHistoryJoin} from '../sync/historyJoin';
 import {loadImportPlan} from './importPlan';
-
-export interface ImportChoices {
-  /** Whether the entries that were deleted after the export return. */
-  shouldRestoreEntries?: boolean;
-  /** Whose goal applies from today, when both sides chose one. */
-  pickedSide?: JoinSide;
-}
 
 /** Format 1 deleted an entry's finished session or run along with it. */
 async function buildParentRestoration(

@@ -3,7 +3,7 @@ import {
   importBackup,
   previewImport,
 } from '../../../src/services/backup/backupActions';
-import type {ImportChoices} from '../../../src/services/backup/importStatements';
+import type {ImportChoices} from '../../../src/model/backup/backup';
 import {createPickedFile} from '../../fakes/fileAccess';
 import {flushPromises} from '../../flushPromises';
 import type {SyncClient} from './syncClient';
