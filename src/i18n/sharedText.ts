@@ -25,7 +25,10 @@ function formatCitation(
   );
 }
 
-/** The title, the Arabic, the meaning and the source, with its caveats. */
+/**
+ * The title, the Arabic, the meaning and the source, with its caveats. A custom
+ * dhikr has its pronunciation, and no source.
+ */
 export function formatSharedText(
   entry: OccasionEntry,
   t: TFunction,
@@ -34,6 +37,16 @@ export function formatSharedText(
   const {dhikr, occasion} = entry;
   const {language} = locale;
   const meaning = dhikr.translations[language];
+  if (dhikr.isCustom) {
+    return [
+      dhikr.titles[language],
+      dhikr.arabic,
+      dhikr.transliteration,
+      meaning,
+    ]
+      .filter(Boolean)
+      .join('\n\n');
+  }
   const sourceLines = [
     occasion.source
       ? formatCitation(occasion.source, t, locale)

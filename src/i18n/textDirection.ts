@@ -24,3 +24,8 @@ export function isolateText(text: string, language: Language): string {
     ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
     : text;
 }
+
+/** Applies `isolateText` to each line, since a line break ends an isolate. */
+export function isolateLines(text: string, language: Language): string {
+  return text.replace(/.+/g, line => isolateText(line, language));
+}

@@ -1,52 +1,33 @@
 import type {TFunction} from 'i18next';
-import {findDhikr, findOccasion} from '../model/collection/catalogue';
-import type {CounterKey} from '../model/counter/counter';
 import {isLongDhikr, type Dhikr} from '../model/collection/dhikr';
-import type {Language} from '../model/settings/language';
-import type {Locale} from '../model/settings/locale';
-import type {SequenceRun} from '../model/sync/records';
+import type {CounterKey} from '../model/counter/counter';
+import type {Library} from '../model/library/library';
 import {
   isAfterPrayerRoutine,
   isDailyRoutine,
   type RoutineStep,
 } from '../model/routine/routines';
 import type {Sequence} from '../model/routine/sequence';
+import type {Language} from '../model/settings/language';
+import type {Locale} from '../model/settings/locale';
+import type {SequenceRun} from '../model/sync/records';
 import {addDays, splitDate, type LocalDate} from '../utils/dates';
 import {formatShortDate} from './formatDate';
 import {isolateText} from './textDirection';
 
-/** Returns the user's label, else the dhikr's title, else "Free dhikr". */
-export function getCounterTitle(
-  {dhikrId, label}: CounterKey,
-  t: TFunction,
-  language: Language,
-): string {
-  if (dhikrId === null) {
-    return label === null
-      ? t('counter.freeDhikr')
-      : isolateText(label, language);
-  }
-  return findDhikr(dhikrId)?.titles[language] ?? t('counter.unknownDhikr');
-}
+const MAX_PHRASE_LENGTH = 20;
 
-/** For example "After Maghrib" or "Morning adhkar". */
-export function getRunTitle(
-  {routineId, prayer}: Pick<SequenceRun, 'routineId' | 'prayer'>,
-  t: TFunction,
-): string {
-  if (isAfterPrayerRoutine(routineId)) {
-    return t(`sequence.afterPrayer.${prayer}`);
-  }
-  return isDailyRoutine(routineId)
-    ? t(`sequence.routines.${routineId}`)
-    : t('sequence.unknownRoutine');
-}
-
-export function getSequenceTitle(
-  {routine, prayer}: Pick<Sequence, 'routine' | 'prayer'>,
-  t: TFunction,
-): string {
-  return routine.name ?? getRunTitle({routineId: routine.id, prayer}, t);
+/** The names of dhikrs, counters and routines; a user's own text is isolated. */
+export interface Titles {
+  /** Returns the user's label, else the dhikr's title, else "Free dhikr". */
+  getCounterTitle(key: CounterKey): string;
+  /** The short name of `dhikrId`, which can be null or from a later release. */
+  getDhikrName(dhikrId: string | null): string;
+  /** For example "After Maghrib" or "Morning adhkar". */
+  getRunTitle(run: Pick<SequenceRun, 'routineId' | 'prayer'>): string;
+  getSequenceTitle(sequence: Pick<Sequence, 'routine' | 'prayer'>): string;
+  /** Prefers the title that the step's occasion gives to its dhikr. */
+  getRoutineStepTitle(step: RoutineStep): string;
 }
 
 /** Returns null in Arabic, whose readers need no transliteration. */
@@ -62,40 +43,55 @@ export function getTransliteration(
     : dhikr.transliteration;
 }
 
-const MAX_PHRASE_LENGTH = 20;
-
-/** A short phrase is best known by its words, such as "Alhamdulillah". */
-export function getStepTitle(dhikr: Dhikr, language: Language): string {
-  const phrase = getTransliteration(dhikr, language);
-  return phrase !== null && phrase.length <= MAX_PHRASE_LENGTH
-    ? phrase
-    : dhikr.titles[language];
-}
-
-/** The short name of `dhikrId`, which can be null or from a later release. */
-export function getDhikrName(
-  dhikrId: string | null,
+export function createTitles(
+  library: Library,
   t: TFunction,
   language: Language,
-): string {
-  const dhikr = findDhikr(dhikrId);
-  return dhikr
-    ? getStepTitle(dhikr, language)
-    : getCounterTitle({dhikrId, label: null}, t, language);
-}
+): Titles {
+  const getCounterTitle: Titles['getCounterTitle'] = ({dhikrId, label}) => {
+    const title =
+      dhikrId === null
+        ? label ?? t('counter.freeDhikr')
+        : library.findDhikr(dhikrId)?.titles[language];
+    return isolateText(title ?? t('counter.unknownDhikr'), language);
+  };
 
-/** Prefers the title that the step's occasion gives to its dhikr. */
-export function getRoutineStepTitle(
-  {dhikrId, occasionId = dhikrId}: RoutineStep,
-  t: TFunction,
-  language: Language,
-): string {
-  const entry = findOccasion(occasionId);
-  return entry?.dhikr.id === dhikrId &&
-    entry.occasion.titles &&
-    isLongDhikr(entry.dhikr)
-    ? entry.occasion.titles[language]
-    : getDhikrName(dhikrId, t, language);
+  const getDhikrName: Titles['getDhikrName'] = dhikrId => {
+    const dhikr = library.findDhikr(dhikrId);
+    // A short phrase is best known by its words, such as "Alhamdulillah".
+    const phrase =
+      dhikr && !dhikr.isCustom && getTransliteration(dhikr, language);
+    return phrase && phrase.length <= MAX_PHRASE_LENGTH
+      ? phrase
+      : getCounterTitle({dhikrId, label: null});
+  };
+
+  const getRunTitle: Titles['getRunTitle'] = ({routineId, prayer}) => {
+    if (isAfterPrayerRoutine(routineId)) {
+      return t(`sequence.afterPrayer.${prayer}`);
+    }
+    if (isDailyRoutine(routineId)) {
+      return t(`sequence.routines.${routineId}`);
+    }
+    const name = library.findRoutine(routineId)?.name;
+    return name ? isolateText(name, language) : t('sequence.unknownRoutine');
+  };
+
+  return {
+    getCounterTitle,
+    getDhikrName,
+    getRunTitle,
+    getSequenceTitle: ({routine, prayer}) =>
+      getRunTitle({routineId: routine.id, prayer}),
+    getRoutineStepTitle: ({dhikrId, occasionId = dhikrId}) => {
+      const entry = library.findOccasion(occasionId);
+      return entry?.dhikr.id === dhikrId &&
+        entry.occasion.titles &&
+        isLongDhikr(entry.dhikr)
+        ? entry.occasion.titles[language]
+        : getDhikrName(dhikrId);
+    },
+  };
 }
 
 /** "Today", "Yesterday" or a short date, with the year unless it is today's. */

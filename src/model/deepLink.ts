@@ -1,6 +1,5 @@
-import {findDhikr} from './collection/catalogue';
 import type {CounterKey} from './counter/counter';
-import {isRoutineId, type RoutineId} from './routine/routines';
+import type {Library} from './library/library';
 
 const URL_PREFIX = 'dhakir://';
 
@@ -8,7 +7,7 @@ export type DeepLink =
   | {screen: 'home'}
   | {screen: 'generalCounter'}
   | {screen: 'counter'; dhikrId: string}
-  | {screen: 'sequence'; routineId: RoutineId};
+  | {screen: 'sequence'; routineId: string};
 
 export function buildCounterUrl({dhikrId}: CounterKey): string {
   return dhikrId === null
@@ -21,7 +20,7 @@ export function buildSequenceUrl(routineId: string): string {
 }
 
 /** An unknown `url` leads to Home. */
-export function parseDeepLink(url: string): DeepLink {
+export function parseDeepLink(url: string, library: Library): DeepLink {
   const [host, id = ''] = url
     .toLowerCase()
     .replace(URL_PREFIX, '')
@@ -29,10 +28,10 @@ export function parseDeepLink(url: string): DeepLink {
   if (host === 'general-counter') {
     return {screen: 'generalCounter'};
   }
-  if (host === 'counter' && findDhikr(id)) {
+  if (host === 'counter' && library.findDhikr(id)) {
     return {screen: 'counter', dhikrId: id};
   }
-  if (host === 'sequence' && isRoutineId(id)) {
+  if (host === 'sequence' && library.findRoutine(id)) {
     return {screen: 'sequence', routineId: id};
   }
   return {screen: 'home'};

@@ -1,6 +1,6 @@
 import {toLatinDigits} from '../utils/digits';
-import {MAX_AMOUNT, MAX_GOAL_TOTAL} from './limits';
-import {labelSchema} from './sync/fieldSchemas';
+import {MAX_AMOUNT, MAX_GOAL_TOTAL, MAX_TEXT_LENGTH} from './limits';
+import {labelSchema, longTextSchema} from './sync/fieldSchemas';
 
 type InputErrorCode =
   | 'amountRequired'
@@ -12,6 +12,8 @@ type InputErrorCode =
   | 'labelInvalid'
   | 'labelInvisible'
   | 'labelReserved'
+  | 'textTooLong'
+  | 'textInvalid'
   | 'labelDuplicate';
 
 export interface InputError {
@@ -94,4 +96,20 @@ export function parseLabel(text: string): ParsedInput<string> {
   return labelSchema.safeParse(value).success
     ? {isValid: true, value}
     : {isValid: false, errorCode: 'labelTooLong'};
+}
+
+/**
+ * Keeps the line breaks, vowel marks and direction marks of a pasted text. It is
+ * not normalized, since that reorders vowel marks. Blank `text` gives null.
+ */
+export function parseLongText(text: string): ParsedInput<string | null> {
+  const value = text.replace(/\r\n?/g, '\n').trim();
+  if (value.replace(DIRECTION_MARKS, '').trim() === '') {
+    return {isValid: true, value: null};
+  }
+  if (longTextSchema.safeParse(value).success) {
+    return {isValid: true, value};
+  }
+  const isTooLong = [...value].length > MAX_TEXT_LENGTH;
+  return {isValid: false, errorCode: isTooLong ? 'textTooLong' : 'textInvalid'};
 }

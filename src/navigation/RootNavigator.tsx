@@ -12,12 +12,15 @@ import {useTheme} from '../contexts/ThemeContext';
 import AboutScreen from '../screens/AboutScreen';
 import BackupScreen from '../screens/BackupScreen';
 import CounterScreen from '../screens/CounterScreen';
+import CustomLibraryScreen from '../screens/CustomLibraryScreen';
 import DayDetailScreen from '../screens/DayDetailScreen';
 import DhikrDetailScreen from '../screens/DhikrDetailScreen';
+import DhikrFormScreen from '../screens/DhikrFormScreen';
 import DhikrGroupScreen from '../screens/DhikrGroupScreen';
 import NamesOfAllahScreen from '../screens/NamesOfAllahScreen';
 import LongTermGoalFormScreen from '../screens/LongTermGoalFormScreen';
 import LongTermGoalScreen from '../screens/LongTermGoalScreen';
+import RoutineFormScreen from '../screens/RoutineFormScreen';
 import SequenceScreen from '../screens/SequenceScreen';
 import SyncScreen from '../screens/SyncScreen';
 import type {RestoreRouteName, RootStackParamList} from './routes';
@@ -86,6 +89,9 @@ const RootNavigator: React.FC<RootNavigatorProps> = ({
           name="LongTermGoalForm"
           component={LongTermGoalFormScreen}
         />
+        <Stack.Screen name="CustomLibrary" component={CustomLibraryScreen} />
+        <Stack.Screen name="DhikrForm" component={DhikrFormScreen} />
+        <Stack.Screen name="RoutineForm" component={RoutineFormScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -1,8 +1,8 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {GroupId} from '../model/collection/groups';
+import type {StepContent} from '../model/library/customRoutines';
 import type {PrayerChoice} from '../model/routine/prayers';
-import type {RoutineId} from '../model/routine/routines';
 import type {LongTermGoal} from '../model/sync/longTermGoal';
 import type {LocalDate} from '../utils/dates';
 
@@ -18,7 +18,7 @@ export type RootStackParamList = {
   Counter: {dhikrId: string; occasionTarget?: number; goalId?: string};
   /** Without parameters, reopens the chosen general counter. */
   GeneralCounter: {label: string | null} | undefined;
-  Sequence: {routineId: RoutineId; prayer?: PrayerChoice};
+  Sequence: {routineId: string; prayer?: PrayerChoice};
   DhikrGroup: {groupId: GroupId};
   NamesOfAllah: undefined;
   /** With `occasionId`, the screen leads with that occasion and its count. */
@@ -27,6 +27,13 @@ export type RootStackParamList = {
   LongTermGoal: {goalId: string};
   /** Without `editedGoal`, creates a goal, of `dhikrId` if that is given. */
   LongTermGoalForm: {editedGoal?: LongTermGoal; dhikrId?: string} | undefined;
+  CustomLibrary: undefined;
+  /** Edits or creates `dhikrId`. Without it, a save opens the new dhikr. */
+  DhikrForm: {dhikrId?: string; name?: string} | undefined;
+  /** Without `routineId`, creates a routine, from `template` if that is given. */
+  RoutineForm:
+    | {routineId?: string; template?: {name: string; steps: StepContent[]}}
+    | undefined;
   Sync: undefined;
   Backup: undefined;
   About: undefined;

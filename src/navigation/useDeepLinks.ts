@@ -51,7 +51,8 @@ export function useDeepLinks(
   isReady: boolean,
   shouldOpenInitialUrl: boolean,
 ): void {
-  const {links, notifier, reportError} = useServices().dependencies;
+  const {dependencies, readLibrary} = useServices();
+  const {links, notifier, reportError} = dependencies;
 
   useEffect(() => {
     if (!isReady) {
@@ -59,7 +60,7 @@ export function useDeepLinks(
     }
     const openUrl = (url: string | null): void => {
       if (url !== null) {
-        openLink(navigation, parseDeepLink(url));
+        openLink(navigation, parseDeepLink(url, readLibrary()));
       }
     };
 
@@ -74,5 +75,13 @@ export function useDeepLinks(
       removeUrlListener();
       removePressListener();
     };
-  }, [navigation, isReady, shouldOpenInitialUrl, links, notifier, reportError]);
+  }, [
+    navigation,
+    isReady,
+    shouldOpenInitialUrl,
+    links,
+    notifier,
+    readLibrary,
+    reportError,
+  ]);
 }

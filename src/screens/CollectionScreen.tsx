@@ -1,10 +1,11 @@
-import {useScrollToTop} from '@react-navigation/native';
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import React, {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import CollectionHeader from '../components/collection/CollectionHeader';
 import OccasionRow from '../components/collection/OccasionRow';
 import SearchField from '../components/collection/SearchField';
+import Button from '../components/common/Button';
 import CardSegment from '../components/common/CardSegment';
 import Column, {columnStyle} from '../components/common/Column';
 import EmptyState from '../components/common/EmptyState';
@@ -12,6 +13,7 @@ import QueryResult from '../components/common/QueryResult';
 import TabScreen from '../components/common/TabScreen';
 import {useDhikrSearch} from '../hooks/collection/useDhikrSearch';
 import {useFavouriteIds} from '../hooks/collection/useFavouriteIds';
+import {useLibrary} from '../hooks/library/useLibrary';
 import {
   listCollectionEntries,
   type CollectionFilter,
@@ -21,14 +23,16 @@ import {spacing} from '../theme/spacing';
 
 const CollectionScreen: React.FC = () => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const library = useLibrary();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CollectionFilter>('all');
   // The list does not wait for the favourites, since the catalogue is bundled.
   const favourites = useFavouriteIds();
   const matches = useDhikrSearch(query);
   const filteredEntries = useMemo(
-    () => listCollectionEntries(filter, favourites.data ?? []),
-    [filter, favourites.data],
+    () => listCollectionEntries(filter, favourites.data ?? [], library),
+    [filter, favourites.data, library],
   );
   const isSearching = query.trim() !== '';
   const entries = isSearching ? matches : filteredEntries;
@@ -50,8 +54,14 @@ const CollectionScreen: React.FC = () => {
           setQuery('');
           setFilter('all');
         },
-      }}
-    />
+      }}>
+      <Button
+        variant="secondary"
+        icon="plus"
+        title={t('library.dhikr.add')}
+        onPress={() => navigation.navigate('DhikrForm', {name: query.trim()})}
+      />
+    </EmptyState>
   ) : (
     <QueryResult query={favourites}>
       {() => (

@@ -10,13 +10,16 @@ import IconButton from '../components/common/IconButton';
 import ScrollColumn from '../components/common/ScrollColumn';
 import StackScreen from '../components/common/StackScreen';
 import QueryResult from '../components/common/QueryResult';
+import CustomDhikrCard from '../components/library/CustomDhikrCard';
+import MissingItemScreen from '../components/library/MissingItemScreen';
 import GoalList from '../components/longTermGoal/GoalList';
 import {useTheme} from '../contexts/ThemeContext';
 import {
   useDhikrDetail,
   useSetFavourite,
 } from '../hooks/collection/useDhikrDetail';
-import {findOccasion} from '../model/collection/catalogue';
+import {useLibrary} from '../hooks/library/useLibrary';
+import {isolateText} from '../i18n/textDirection';
 import {getEntryTitles, listOccasions} from '../model/collection/dhikr';
 import type {RootScreenProps} from '../navigation/routes';
 
@@ -28,9 +31,10 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
   const {language} = useTheme();
   const detail = useDhikrDetail(dhikrId);
   const setFavourite = useSetFavourite(dhikrId);
-  const entry = findOccasion(occasionId ?? dhikrId);
-  if (!entry) {
-    throw new Error(`"${occasionId ?? dhikrId}" is not in the catalogue`);
+  const library = useLibrary();
+  const entry = library.findOccasion(occasionId ?? dhikrId);
+  if (!entry || !library.isDhikrAvailable(dhikrId)) {
+    return <MissingItemScreen kind="dhikr" />;
   }
 
   const {dhikr, occasion} = entry;
@@ -39,7 +43,7 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
   const isFavourite = detail.isSuccess && detail.data.isFavourite;
   return (
     <StackScreen
-      title={getEntryTitles(entry)[language]}
+      title={isolateText(getEntryTitles(entry)[language], language)}
       headerAction={
         <IconButton
           role="switch"
@@ -53,9 +57,15 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
       }
       footer={<DetailActions entry={entry} occasionTarget={occasionTarget} />}>
       <ScrollColumn>
-        <OccasionTags occasion={occasion} />
-        <RecitationCard dhikr={dhikr} />
-        <MeaningCard dhikr={dhikr} occasion={occasion} />
+        {dhikr.isCustom ? (
+          <CustomDhikrCard dhikr={dhikr} />
+        ) : (
+          <>
+            <OccasionTags occasion={occasion} />
+            <RecitationCard dhikr={dhikr} />
+            <MeaningCard dhikr={dhikr} occasion={occasion} />
+          </>
+        )}
         <QueryResult query={detail}>
           {({recentDays, totalCount}) => (
             <DhikrCounts recentDays={recentDays} totalCount={totalCount} />

@@ -1,13 +1,14 @@
 import React from 'react';
+import EmptyRoutineScreen from '../components/library/EmptyRoutineScreen';
 import SequenceSummary from '../components/routine/SequenceSummary';
 import SequenceView from '../components/routine/SequenceView';
 import StackScreen from '../components/common/StackScreen';
 import QueryResult from '../components/common/QueryResult';
 import {useServices} from '../contexts/ServicesContext';
 import {useStoreQuery} from '../hooks/common/queries';
+import {useLibrary} from '../hooks/library/useLibrary';
 import {useSequence} from '../hooks/routine/useSequence';
 import {useSettings} from '../hooks/settings/useSettings';
-import {getBuiltInRoutine} from '../model/routine/routines';
 import type {RootScreenProps} from '../navigation/routes';
 import {selectVisibleStep} from '../model/routine/sequenceState';
 
@@ -17,13 +18,19 @@ const SequenceScreen: React.FC<RootScreenProps<'Sequence'>> = ({route}) => {
   const {sequenceStore} = useServices();
   const {openSequence} = sequenceStore.getState();
   const enabledSteps = useSettings(state => state.device.enabledSteps);
-  const storeQuery = useStoreQuery(route.params, () =>
-    openSequence(getBuiltInRoutine(routineId, enabledSteps), prayer),
+  const routine = useLibrary().findRoutine(routineId, enabledSteps);
+  const hasSteps = routine !== undefined && routine.steps.length > 0;
+  const storeQuery = useStoreQuery(
+    [route.params, hasSteps],
+    async () => hasSteps && openSequence(routine, prayer),
   );
   const isFinished = useSequence(
     state => selectVisibleStep(state) === undefined,
   );
 
+  if (!hasSteps) {
+    return <EmptyRoutineScreen routineId={routineId} />;
+  }
   if (!storeQuery.isSuccess) {
     return (
       <StackScreen title="">

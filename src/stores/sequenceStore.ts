@@ -6,7 +6,11 @@ import {
 } from '../model/counter/countingChanges';
 import type {PrayerChoice} from '../model/routine/prayers';
 import {getBuiltInRoutine, type Routine} from '../model/routine/routines';
-import {deriveSequence, STEP_ADVANCE_DELAY_MS} from '../model/routine/sequence';
+import {
+  deriveSequence,
+  isRunFinished,
+  STEP_ADVANCE_DELAY_MS,
+} from '../model/routine/sequence';
 import {
   applySequenceAction,
   type SequenceAction,
@@ -15,6 +19,7 @@ import type {
   SequenceContext,
   SequenceState,
 } from '../model/routine/sequenceState';
+import {LIBRARY_RECORD_TYPES} from '../model/sync/records';
 import type {CancelTimer} from '../platform/clock';
 import type {Database} from '../platform/database';
 import type {HapticCue} from '../platform/haptics';
@@ -77,6 +82,21 @@ export function createSequenceStore(
       return result.cue ?? null;
     }
 
+    /** A finished run keeps the steps that it had, as does a deleted routine. */
+    function applyRoutineEdit(): void {
+      const {routine: openRoutine, run} = get().sequence;
+      const routine = context
+        .readLibrary()
+        .customRoutines.find(({id}) => id === openRoutine.id);
+      if (
+        routine?.steps.length &&
+        routine !== openRoutine &&
+        !isRunFinished(run)
+      ) {
+        applyAction({type: 'replaceRoutine', routine});
+      }
+    }
+
     return {
       records: EMPTY_RECORDS,
       sequence: deriveSequence(
@@ -89,10 +109,11 @@ export function createSequenceStore(
       completedStepIndex: null,
       changedStepNumber: null,
 
-      recordTypes: ['sequenceRun', 'tally'],
+      recordTypes: ['sequenceRun', 'tally', ...LIBRARY_RECORD_TYPES],
       load: async database => {
         const records = await loadRecords(database);
         applyAction({type: 'replaceRecords', records});
+        applyRoutineEdit();
       },
 
       openSequence: (routine, prayer) =>

@@ -3,6 +3,7 @@ import {createDeletedAccountError} from '../auth/authenticate.js';
 import type {WriteQueue} from '../database/writeQueue.js';
 import {assertVersionAccepted} from '../sync/protocolVersion.js';
 import {deleteRecordBatches} from './deleteRecordBatches.js';
+import {listParentIds, PARENT_TYPES} from './listParentIds.js';
 
 const REMEMBERED_DELETION_COUNT = 1000;
 
@@ -43,17 +44,15 @@ async function deleteCoveredRecords(
       : 'received_at <= ?',
     [cutoff],
   );
-  const parents = await transaction('records')
-    .distinct<{id: string}[]>(transaction.raw("data ->> 'parentId' AS id"))
-    .where({user_id: userId, type: 'tally', deleted: false})
-    .whereRaw('NOT (?)', [isCovered]);
+  const parentIds = await listParentIds(transaction, userId, isCovered);
   return deleteRecordBatches(
     transaction,
     userId,
-    transaction.raw(
-      "? AND NOT (type IN ('counterSession', 'sequenceRun') AND id = ANY(?))",
-      [isCovered, parents.map(parent => parent.id)],
-    ),
+    transaction.raw('? AND NOT (type = ANY(?) AND id = ANY(?))', [
+      isCovered,
+      PARENT_TYPES,
+      parentIds,
+    ]),
   );
 }
 

@@ -1,8 +1,8 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useTitles} from '../../hooks/library/useTitles';
 import {formatLongDate} from '../../i18n/formatDate';
-import {getCounterTitle, getRunTitle} from '../../i18n/titles';
 import type {DeletedEntry} from '../../model/backup/entryRestoration';
 import ListGroup from '../common/ListGroup';
 import AmountRow from './AmountRow';
@@ -17,11 +17,12 @@ const DeletedEntryList: React.FC<DeletedEntryListProps> = ({
   children,
 }) => {
   const {t} = useTranslation();
-  const {language, locale} = useTheme();
+  const {getCounterTitle, getRunTitle} = useTitles();
+  const {locale} = useTheme();
   const getTitle = ({parent, dhikrId}: DeletedEntry): string =>
     parent?.type === 'sequenceRun'
-      ? getRunTitle(parent.data, t)
-      : getCounterTitle(parent?.data ?? {dhikrId, label: null}, t, language);
+      ? getRunTitle(parent.data)
+      : getCounterTitle(parent?.data ?? {dhikrId, label: null});
 
   return (
     <ListGroup title={t('backup.deletedEntries.title')}>

@@ -8,6 +8,8 @@ import {
 import {spacing} from '../../theme/spacing';
 import Chip from '../common/Chip';
 import ChipGroup from '../common/ChipGroup';
+import ListGroup from '../common/ListGroup';
+import LibraryRow from '../library/LibraryRow';
 import GroupGrid from './GroupGrid';
 import NamesBanner from './NamesBanner';
 
@@ -26,6 +28,9 @@ const CollectionHeader: React.FC<CollectionHeaderProps> = ({
     <View style={styles.header}>
       <GroupGrid />
       <NamesBanner />
+      <ListGroup>
+        <LibraryRow />
+      </ListGroup>
       <ChipGroup>
         {COLLECTION_FILTERS.map(filter => (
           <Chip

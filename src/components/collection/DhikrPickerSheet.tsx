@@ -6,12 +6,14 @@ import CounterChoice from '../history/CounterChoice';
 interface DhikrPickerSheetProps {
   selectedId?: string;
   onSelect: (dhikrId: string) => void;
+  onRequestNewDhikr?: (query: string) => void;
   onClose: () => void;
 }
 
 const DhikrPickerSheet: React.FC<DhikrPickerSheetProps> = ({
   selectedId,
   onSelect,
+  onRequestNewDhikr,
   onClose,
 }) => {
   const {t} = useTranslation();
@@ -20,6 +22,7 @@ const DhikrPickerSheet: React.FC<DhikrPickerSheetProps> = ({
       <CounterChoice
         selectedKey={selectedId ? {dhikrId: selectedId, label: null} : null}
         onSelect={({dhikrId}) => dhikrId && onSelect(dhikrId)}
+        onRequestNewDhikr={onRequestNewDhikr}
       />
     </Sheet>
   );

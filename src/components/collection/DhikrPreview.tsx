@@ -3,6 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useArabicScale} from '../../hooks/common/useArabicScale';
+import {isolateText} from '../../i18n/textDirection';
 import {getTransliteration} from '../../i18n/titles';
 import type {Dhikr} from '../../model/collection/dhikr';
 import {
@@ -52,12 +53,12 @@ const DhikrPreview: React.FC<DhikrPreviewProps> = ({dhikr}) => {
     );
   return (
     <>
-      {pronunciation !== null && (
+      {!!pronunciation && (
         <AppText variant="caption" color="textSecondary">
-          {pronunciation}
+          {isolateText(pronunciation, language)}
         </AppText>
       )}
-      {arabic !== null && (
+      {!!arabic && (
         <ArabicText fontSize={ARABIC_FONT_SIZE} align="start">
           {arabic}
         </ArabicText>

@@ -1,8 +1,12 @@
 import React from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../contexts/ThemeContext';
+import {isolateText} from '../../i18n/textDirection';
 import type {Dhikr} from '../../model/collection/dhikr';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
+import Tag from '../common/Tag';
 import Touchable, {type TouchableProps} from '../common/Touchable';
 import DhikrPreview from './DhikrPreview';
 
@@ -18,17 +22,22 @@ const DhikrRow: React.FC<DhikrRowProps> = ({
   title,
   accessory,
   ...touchableProps
-}) => (
-  <Touchable aria-label={title} style={styles.row} {...touchableProps}>
-    <View style={styles.heading}>
-      <AppText variant="bodyStrong" style={styles.title}>
-        {title}
-      </AppText>
-      {accessory}
-    </View>
-    <DhikrPreview dhikr={dhikr} />
-  </Touchable>
-);
+}) => {
+  const {t} = useTranslation();
+  const {language} = useTheme();
+  return (
+    <Touchable aria-label={title} style={styles.row} {...touchableProps}>
+      <View style={styles.heading}>
+        <AppText variant="bodyStrong" style={styles.title}>
+          {isolateText(title, language)}
+        </AppText>
+        {dhikr.isCustom && <Tag title={t('library.mine')} />}
+        {accessory}
+      </View>
+      <DhikrPreview dhikr={dhikr} />
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {paddingTop: spacing.md, paddingBottom: spacing.sm},

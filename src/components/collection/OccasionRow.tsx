@@ -33,6 +33,7 @@ const OccasionRow: React.FC<OccasionRowProps> = ({
   const title = getEntryTitles(entry)[language];
   const labelParts = [
     title,
+    dhikr.isCustom && t('library.mine'),
     isDisputed(occasion) && t('sources.disputed'),
     repeatCount !== null && t('collection.repeatCount', {count: repeatCount}),
     isFavourite && t('collection.favourite'),

@@ -17,6 +17,7 @@ const TextField: React.FC<TextFieldProps> = ({
   label,
   hint,
   errorMessage,
+  style,
   ...inputProps
 }) => {
   const {colors} = useTheme();
@@ -39,7 +40,11 @@ const TextField: React.FC<TextFieldProps> = ({
         submitBehavior="submit"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, {borderColor, backgroundColor: colors.surface}]}
+        style={[
+          styles.input,
+          {borderColor, backgroundColor: colors.surface},
+          style,
+        ]}
         {...inputProps}
       />
       {caption !== undefined && (

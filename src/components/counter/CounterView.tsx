@@ -4,9 +4,9 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useCountingMode} from '../../hooks/counter/useCountingMode';
 import {useFocusedStore} from '../../hooks/common/useFocusedStore';
+import {useLibrary} from '../../hooks/library/useLibrary';
+import {useTitles} from '../../hooks/library/useTitles';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getCounterTitle} from '../../i18n/titles';
-import {findDhikr} from '../../model/collection/catalogue';
 import IconButton from '../common/IconButton';
 import StackScreen from '../common/StackScreen';
 import GoalCounterLine from '../longTermGoal/GoalCounterLine';
@@ -27,7 +27,9 @@ interface CounterViewProps {
 /** The counter that the counter store has open. */
 const CounterView: React.FC<CounterViewProps> = ({goalId}) => {
   const {t} = useTranslation();
-  const {language, locale} = useTheme();
+  const {getCounterTitle} = useTitles();
+  const {findDhikr} = useLibrary();
+  const {locale} = useTheme();
   const {counterStore} = useServices();
   const dhikrId = useFocusedStore(counterStore, ({counter}) => counter.dhikrId);
   const label = useFocusedStore(counterStore, ({counter}) => counter.label);
@@ -58,7 +60,7 @@ const CounterView: React.FC<CounterViewProps> = ({goalId}) => {
   }
   return (
     <StackScreen
-      title={getCounterTitle({dhikrId, label}, t, language)}
+      title={getCounterTitle({dhikrId, label})}
       headerAction={
         dhikrId === null ? (
           <IconButton

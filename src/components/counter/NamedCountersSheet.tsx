@@ -6,8 +6,8 @@ import {
   useChooseCounter,
   useGeneralCounters,
 } from '../../hooks/counter/useNamedCounters';
+import {useTitles} from '../../hooks/library/useTitles';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getCounterTitle} from '../../i18n/titles';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ListGroup from '../common/ListGroup';
@@ -27,7 +27,8 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
   onClose,
 }) => {
   const {t} = useTranslation();
-  const {language, locale} = useTheme();
+  const {getCounterTitle} = useTitles();
+  const {locale} = useTheme();
   const query = useGeneralCounters();
   const field = useLabelField();
   const choice = useChooseCounter(onClose);
@@ -62,7 +63,7 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
                 ].map(({label, count}) => (
                   <OptionRow
                     key={label ?? ''}
-                    title={getCounterTitle({dhikrId: null, label}, t, language)}
+                    title={getCounterTitle({dhikrId: null, label})}
                     value={formatNumber(count, locale)}
                     isSelected={label === currentLabel}
                     onPress={() => choice.mutate(label)}

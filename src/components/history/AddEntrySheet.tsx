@@ -1,11 +1,10 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useTheme} from '../../contexts/ThemeContext';
 import {useAddEntry} from '../../hooks/history/useDayEntries';
 import {useInputField} from '../../hooks/common/useInputField';
 import {useLabelField} from '../../hooks/counter/useLabelField';
-import {getCounterTitle} from '../../i18n/titles';
+import {useTitles} from '../../hooks/library/useTitles';
 import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter/counter';
 import {parseAmount} from '../../model/userInput';
 import type {LocalDate} from '../../utils/dates';
@@ -43,7 +42,7 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
   onClose,
 }) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {getCounterTitle} = useTitles();
   const {mutate, isPending, isError} = useAddEntry(onClose);
   const countField = useInputField(parseAmount);
   const labelField = useLabelField();
@@ -115,7 +114,7 @@ const AddEntrySheet: React.FC<AddEntrySheetProps> = ({
               icon="book-open-variant"
               title={
                 counterKey
-                  ? getCounterTitle(counterKey, t, language)
+                  ? getCounterTitle(counterKey)
                   : t('history.entry.newLabel')
               }
               caption={t('history.entry.chooseCounter')}

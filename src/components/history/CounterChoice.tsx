@@ -5,13 +5,14 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useDhikrSearch} from '../../hooks/collection/useDhikrSearch';
 import {useLabels} from '../../hooks/counter/useNamedCounters';
-import {getCounterTitle} from '../../i18n/titles';
+import {useTitles} from '../../hooks/library/useTitles';
 import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter/counter';
 import {spacing} from '../../theme/spacing';
 import {normalizeSearchText} from '../../utils/searchText';
 import DhikrRow from '../collection/DhikrRow';
 import SearchField from '../collection/SearchField';
 import AppText from '../common/AppText';
+import Button from '../common/Button';
 import CardSegment from '../common/CardSegment';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
@@ -25,6 +26,8 @@ interface CounterChoiceProps {
   onSelect: (key: CounterKey) => void;
   /** Receives the search text. Without it, the list has no labels. */
   onRequestNewLabel?: (query: string) => void;
+  /** Receives the search text; adds the offer to write a dhikr. */
+  onRequestNewDhikr?: (query: string) => void;
 }
 
 /** A searchable list of the user's labels and the catalogue. */
@@ -32,8 +35,10 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
   selectedKey,
   onSelect,
   onRequestNewLabel,
+  onRequestNewDhikr,
 }) => {
   const {t} = useTranslation();
+  const {getCounterTitle} = useTitles();
   const {language} = useTheme();
   // A sheet that shrank with the results would move the search field.
   const {height} = useWindowDimensions();
@@ -43,7 +48,7 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
   const entries = useDhikrSearch(query);
 
   const matchesQuery = (key: CounterKey): boolean =>
-    normalizeSearchText(getCounterTitle(key, t, language)).includes(
+    normalizeSearchText(getCounterTitle(key)).includes(
       normalizeSearchText(query),
     );
   const isSelected = ({dhikrId, label}: CounterKey): boolean =>
@@ -58,7 +63,7 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
               .map(key => (
                 <OptionRow
                   key={key.label ?? ''}
-                  title={getCounterTitle(key, t, language)}
+                  title={getCounterTitle(key)}
                   isSelected={isSelected(key)}
                   onPress={() => onSelect(key)}
                 />
@@ -102,6 +107,17 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
           );
         }}
         ListHeaderComponent={header}
+        ListFooterComponent={
+          onRequestNewDhikr && (
+            <Button
+              variant="secondary"
+              icon="plus"
+              title={t('library.dhikr.add')}
+              onPress={() => onRequestNewDhikr(query.trim())}
+              style={styles.footer}
+            />
+          )
+        }
         ListEmptyComponent={
           <AppText color="textSecondary" align="center">
             {t(
@@ -122,6 +138,7 @@ const styles = StyleSheet.create({
   choice: {flexShrink: 1},
   search: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
   list: {paddingHorizontal: spacing.lg},
+  footer: {marginTop: spacing.md},
   header: {gap: spacing.md, paddingVertical: spacing.sm},
 });
 

@@ -1,8 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTheme} from '../../contexts/ThemeContext';
 import {useFormatTime} from '../../hooks/common/useFormatTime';
-import {getCounterTitle} from '../../i18n/titles';
+import {useTitles} from '../../hooks/library/useTitles';
 import type {CounterGroup} from '../../model/history/dayEntries';
 import EntryCard from './EntryCard';
 import EntryRow, {type TitledEntry} from './EntryRow';
@@ -18,9 +17,9 @@ const CounterGroupCard: React.FC<CounterGroupCardProps> = ({
   onRequestDeletion,
 }) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {getCounterTitle} = useTitles();
   const formatTime = useFormatTime();
-  const title = getCounterTitle(group, t, language);
+  const title = getCounterTitle(group);
   const deletions = group.entries.map(entry => ({
     entry: {...entry, title, isOpen: entry.sessionState === 'open'},
     onRequest: onRequestDeletion,

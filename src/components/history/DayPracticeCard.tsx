@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCompletedRuns} from '../../hooks/history/useCompletedRuns';
-import {getRunTitle} from '../../i18n/titles';
+import {useTitles} from '../../hooks/library/useTitles';
 import {listCompletedPrayers} from '../../model/routine/dailyPractice';
 import {PRAYERS} from '../../model/routine/prayers';
 import {isAfterPrayerRoutine} from '../../model/routine/routines';
@@ -22,6 +22,7 @@ interface DayPracticeCardProps {
 /** The prayers and routines that were completed on `date`, if there are any. */
 const DayPracticeCard: React.FC<DayPracticeCardProps> = ({date}) => {
   const {t} = useTranslation();
+  const {getRunTitle} = useTitles();
   const {data: runs = []} = useCompletedRuns(date);
   const completedPrayers = listCompletedPrayers(runs);
   const routineRuns = groupBy(
@@ -64,7 +65,7 @@ const DayPracticeCard: React.FC<DayPracticeCardProps> = ({date}) => {
         })}
       </View>
       {routineRuns.map(run => {
-        const title = getRunTitle(run, t);
+        const title = getRunTitle(run);
         return (
           <View
             key={run.routineId}

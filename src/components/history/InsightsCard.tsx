@@ -4,8 +4,8 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useLargeText} from '../../hooks/common/useLargeText';
 import {useProgress} from '../../hooks/goal/useProgress';
+import {useTitles} from '../../hooks/library/useTitles';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getCounterTitle, getDhikrName} from '../../i18n/titles';
 import {
   getDailyAverage,
   RECENT_DAY_COUNT,
@@ -24,7 +24,8 @@ interface InsightsCardProps {
 
 const InsightsCard: React.FC<InsightsCardProps> = ({overview}) => {
   const {t} = useTranslation();
-  const {language, locale} = useTheme();
+  const {getCounterTitle, getDhikrName} = useTitles();
+  const {locale} = useTheme();
   const isNarrow = useWindowDimensions().width < MIN_THREE_COLUMN_WIDTH;
   const gridColumnCount = isNarrow ? 2 : 3;
   const columnCount = useLargeText() ? 1 : gridColumnCount;
@@ -50,8 +51,8 @@ const InsightsCard: React.FC<InsightsCardProps> = ({overview}) => {
     {
       label: t('history.insights.mostUsed'),
       value: mostUsedKey.dhikrId
-        ? getDhikrName(mostUsedKey.dhikrId, t, language)
-        : getCounterTitle(mostUsedKey, t, language),
+        ? getDhikrName(mostUsedKey.dhikrId)
+        : getCounterTitle(mostUsedKey),
     },
   ];
 

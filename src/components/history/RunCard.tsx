@@ -1,9 +1,8 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
-import {useTheme} from '../../contexts/ThemeContext';
 import {useFormatTime} from '../../hooks/common/useFormatTime';
-import {getDhikrName, getRunTitle} from '../../i18n/titles';
+import {useTitles} from '../../hooks/library/useTitles';
 import type {RunEntry} from '../../model/history/dayEntries';
 import {getRunStatus} from '../../model/routine/runs';
 import Button from '../common/Button';
@@ -19,12 +18,12 @@ interface RunCardProps {
 
 const RunCard: React.FC<RunCardProps> = ({entry, onRequestDeletion}) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {getDhikrName, getRunTitle} = useTitles();
   const {dependencies, readSchedule} = useServices();
   const formatTime = useFormatTime();
   const [isExpanded, setIsExpanded] = useState(false);
   const {run, steps, count} = entry;
-  const title = run ? getRunTitle(run, t) : t('sequence.unknownRoutine');
+  const title = run ? getRunTitle(run) : t('sequence.unknownRoutine');
   const status =
     run &&
     getRunStatus(run, run.lastTapAt, {
@@ -50,7 +49,7 @@ const RunCard: React.FC<RunCardProps> = ({entry, onRequestDeletion}) => {
         <EntryRow
           key={step.stepIndex}
           isNested
-          title={getDhikrName(step.dhikrId, t, language)}
+          title={getDhikrName(step.dhikrId)}
           count={step.count}
         />
       ))}

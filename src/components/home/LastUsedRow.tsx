@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useTitles} from '../../hooks/library/useTitles';
 import {joinPhrases} from '../../i18n/joinPhrases';
-import {getCounterTitle} from '../../i18n/titles';
 import type {Counter} from '../../model/counter/counter';
 import IconBadge from '../common/IconBadge';
 import ListRow from '../common/ListRow';
@@ -15,6 +15,7 @@ interface LastUsedRowProps {
 
 const LastUsedRow: React.FC<LastUsedRowProps> = ({counter}) => {
   const {t} = useTranslation();
+  const {getCounterTitle} = useTitles();
   const {language} = useTheme();
   const navigation = useNavigation();
   const {dhikrId, label, count, target} = counter;
@@ -36,7 +37,7 @@ const LastUsedRow: React.FC<LastUsedRowProps> = ({counter}) => {
     <ListRow
       testID="last-used"
       artwork={<IconBadge name="history" size={ROW_ARTWORK_SIZE} />}
-      title={getCounterTitle(counter, t, language)}
+      title={getCounterTitle(counter)}
       caption={joinPhrases([t('home.lastUsed'), getCountText()], language)}
       onPress={openCounter}
     />

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -16,6 +17,7 @@ import IconButton from '../common/IconButton';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
+import LibraryRow from '../library/LibraryRow';
 import NewGoalRow from '../longTermGoal/NewGoalRow';
 
 interface TodayEditorProps {
@@ -25,6 +27,7 @@ interface TodayEditorProps {
 
 const TodayEditor: React.FC<TodayEditorProps> = ({items, onClose}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const presentItem = useItemPresenter();
   const isLargeText = useLargeText();
   const [layout, setLayout] = useDeviceSetting('todayLayout');
@@ -82,7 +85,16 @@ const TodayEditor: React.FC<TodayEditorProps> = ({items, onClose}) => {
         </ListGroup>
       )}
       <ListGroup>
+        <ListRow
+          icon="playlist-plus"
+          title={t('library.routine.create')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('RoutineForm');
+          }}
+        />
         <NewGoalRow onNavigate={onClose} />
+        <LibraryRow onNavigate={onClose} />
       </ListGroup>
     </Sheet>
   );

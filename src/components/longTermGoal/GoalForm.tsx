@@ -1,9 +1,8 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTheme} from '../../contexts/ThemeContext';
+import {useTitles} from '../../hooks/library/useTitles';
 import {useGoalForm} from '../../hooks/longTermGoal/useGoalForm';
 import {useIncludedCount} from '../../hooks/longTermGoal/useLongTermGoals';
-import {getDhikrName} from '../../i18n/titles';
 import {MAX_GOAL_TOTAL} from '../../model/limits';
 import type {LongTermGoal} from '../../model/sync/longTermGoal';
 import DhikrPickerSheet from '../collection/DhikrPickerSheet';
@@ -26,7 +25,7 @@ interface GoalFormProps {
 
 const GoalForm: React.FC<GoalFormProps> = ({editedGoal, initialDhikrId}) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {getDhikrName} = useTitles();
   const form = useGoalForm(editedGoal, initialDhikrId);
   const includedCount = useIncludedCount(form.dhikrId);
   const [overlay, setOverlay] = useState<'dhikr' | 'deletion'>();
@@ -64,7 +63,7 @@ const GoalForm: React.FC<GoalFormProps> = ({editedGoal, initialDhikrId}) => {
           title={
             form.dhikrId === undefined
               ? t('history.entry.chooseCounter')
-              : getDhikrName(form.dhikrId, t, language)
+              : getDhikrName(form.dhikrId)
           }
           onPress={editedGoal ? undefined : () => setOverlay('dhikr')}
         />

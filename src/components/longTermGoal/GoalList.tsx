@@ -3,12 +3,12 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useToday} from '../../hooks/goal/useProgress';
+import {useTitles} from '../../hooks/library/useTitles';
 import {useLongTermGoals} from '../../hooks/longTermGoal/useLongTermGoals';
 import {formatDayAndMonth} from '../../i18n/formatDate';
 import {formatNumber} from '../../i18n/formatNumber';
 import {describeGoalCount} from '../../i18n/goalTexts';
 import {joinPhrases} from '../../i18n/joinPhrases';
-import {getDhikrName} from '../../i18n/titles';
 import {
   isGoalCompleted,
   type DatedProgress,
@@ -28,6 +28,7 @@ interface GoalListProps {
 /** The unfinished goals and then the completed ones, each newest first. */
 const GoalList: React.FC<GoalListProps> = ({dhikrId}) => {
   const {t} = useTranslation();
+  const {getDhikrName} = useTitles();
   const {language, locale} = useTheme();
   const navigation = useNavigation();
   const today = useToday();
@@ -62,7 +63,7 @@ const GoalList: React.FC<GoalListProps> = ({dhikrId}) => {
         <ListRow
           key={progress.goal.id}
           icon={isGoalCompleted(progress) ? 'check-bold' : 'flag-outline'}
-          title={getDhikrName(progress.goal.dhikrId, t, language)}
+          title={getDhikrName(progress.goal.dhikrId)}
           caption={getCaption(progress)}
           onPress={() =>
             navigation.navigate('LongTermGoal', {goalId: progress.goal.id})

@@ -4,10 +4,10 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useAnnouncement} from '../../hooks/common/useAnnouncement';
 import {useToday} from '../../hooks/goal/useProgress';
+import {useLibrary} from '../../hooks/library/useLibrary';
+import {useTitles} from '../../hooks/library/useTitles';
 import {formatDayAndMonth} from '../../i18n/formatDate';
 import {describeGoalCount} from '../../i18n/goalTexts';
-import {getDhikrName} from '../../i18n/titles';
-import {findDhikr} from '../../model/collection/catalogue';
 import type {DatedProgress} from '../../model/goal/longTermProgress';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
@@ -26,7 +26,9 @@ interface GoalRingCardProps {
 
 const GoalRingCard: React.FC<GoalRingCardProps> = ({progress}) => {
   const {t} = useTranslation();
-  const {language, locale} = useTheme();
+  const {getDhikrName} = useTitles();
+  const {findDhikr} = useLibrary();
+  const {locale} = useTheme();
   const today = useToday();
   const ringSize = Math.min(MAX_RING_SIZE, useWindowDimensions().height / 4);
   const {goal, pace, remainingCount, completionDate} = progress;
@@ -74,7 +76,7 @@ const GoalRingCard: React.FC<GoalRingCardProps> = ({progress}) => {
         </ArabicText>
       ) : (
         <AppText variant="heading" align="center">
-          {getDhikrName(goal.dhikrId, t, language)}
+          {getDhikrName(goal.dhikrId)}
         </AppText>
       )}
       <View

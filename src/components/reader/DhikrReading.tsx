@@ -8,6 +8,7 @@ import AppText from '../common/AppText';
 import EnterAnimation from '../common/EnterAnimation';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
+import CustomDhikrText from '../library/CustomDhikrText';
 import ReadingScrollView from './ReadingScrollView';
 import RecitationText from './RecitationText';
 
@@ -46,8 +47,12 @@ const DhikrReading: React.FC<DhikrReadingProps> = ({
             {title}
           </AppText>
         )}
-        <RecitationText dhikr={dhikr} parts={visibleParts} />
-        {evidenceTitle !== undefined && (
+        {dhikr.isCustom ? (
+          <CustomDhikrText dhikr={dhikr} parts={visibleParts} />
+        ) : (
+          <RecitationText dhikr={dhikr} parts={visibleParts} />
+        )}
+        {evidenceTitle !== undefined && !dhikr.isCustom && (
           <Touchable
             onPress={onShowEvidence}
             style={[styles.evidence, {backgroundColor: colors.surface}]}>

@@ -1,7 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useTitles} from '../../hooks/library/useTitles';
 import {useSequence} from '../../hooks/routine/useSequence';
-import {getSequenceTitle} from '../../i18n/titles';
 import {isAfterPrayerRoutine} from '../../model/routine/routines';
 import StackScreen from '../common/StackScreen';
 import AfterPrayerSheet from './AfterPrayerSheet';
@@ -17,12 +17,13 @@ const SequenceFrame: React.FC<SequenceFrameProps> = ({
   ...screenProps
 }) => {
   const {t} = useTranslation();
+  const {getSequenceTitle} = useTitles();
   const routine = useSequence(state => state.sequence.routine);
   const prayer = useSequence(state => state.sequence.prayer);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <StackScreen
-      title={getSequenceTitle({routine, prayer}, t)}
+      title={getSequenceTitle({routine, prayer})}
       titleAction={
         isAfterPrayerRoutine(routine.id)
           ? {

@@ -6,6 +6,7 @@ import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
 import SwitchRow from '../common/SwitchRow';
 import TodayProgress from '../counter/TodayProgress';
+import EditRoutineRow from '../library/EditRoutineRow';
 
 interface SequenceMenuProps {
   onEnableEyesClosedMode: () => void;
@@ -37,6 +38,7 @@ const SequenceMenu: React.FC<SequenceMenuProps> = ({
           isOn={hapticsOn}
           onChange={setHapticsOn}
         />
+        <EditRoutineRow onNavigate={onClose} />
       </ListGroup>
       <TodayProgress />
     </Sheet>

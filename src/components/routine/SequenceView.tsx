@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useCountingMode} from '../../hooks/counter/useCountingMode';
+import {useTitles} from '../../hooks/library/useTitles';
 import {
   useSequence,
   useSequenceDispatch,
 } from '../../hooks/routine/useSequence';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getRoutineStepTitle} from '../../i18n/titles';
 import {hasFixedSteps} from '../../model/routine/routines';
 import {isMostlySkipped} from '../../model/routine/sequence';
 import {selectCanUndo} from '../../model/routine/stepActions';
@@ -29,7 +29,8 @@ import TesbihatOffer from './TesbihatOffer';
 /** The unfinished sequence that the sequence store has open. */
 const SequenceView: React.FC = () => {
   const {t} = useTranslation();
-  const {language, locale} = useTheme();
+  const {getRoutineStepTitle} = useTitles();
+  const {locale} = useTheme();
   const {sequenceStore} = useServices();
   const isTasbih = useSequence(state =>
     hasFixedSteps(state.sequence.routine.id),
@@ -47,7 +48,7 @@ const SequenceView: React.FC = () => {
       return t(`sequence.summary.${outcome}.title`);
     }
     return step.count === 0
-      ? getRoutineStepTitle(step, t, language)
+      ? getRoutineStepTitle(step)
       : formatNumber(step.count, locale);
   };
   const applyToStep = (type: 'addTap' | 'creditStep' | 'skipStep'): void =>

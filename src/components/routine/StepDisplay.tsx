@@ -1,9 +1,7 @@
 import React from 'react';
-import {useTranslation} from 'react-i18next';
-import {useTheme} from '../../contexts/ThemeContext';
+import {useLibrary} from '../../hooks/library/useLibrary';
+import {useTitles} from '../../hooks/library/useTitles';
 import {useSequence} from '../../hooks/routine/useSequence';
-import {getRoutineStepTitle} from '../../i18n/titles';
-import {findDhikr, findOccasion} from '../../model/collection/catalogue';
 import {isLongDhikr} from '../../model/collection/dhikr';
 import {hasFixedSteps} from '../../model/routine/routines';
 import {selectVisibleStep} from '../../model/routine/sequenceState';
@@ -19,15 +17,15 @@ interface StepDisplayProps {
 
 /** The part of the sequence screen that a tap re-renders. */
 const StepDisplay: React.FC<StepDisplayProps> = ({onTap}) => {
-  const {t} = useTranslation();
-  const {language} = useTheme();
+  const {getRoutineStepTitle} = useTitles();
+  const {findDhikr, findOccasion} = useLibrary();
   const routineId = useSequence(state => state.sequence.routine.id);
   const step = useSequence(selectVisibleStep);
   if (!step) {
     return null;
   }
   const countProps = {count: step.count, target: step.target, onTap};
-  const title = getRoutineStepTitle(step, t, language);
+  const title = getRoutineStepTitle(step);
   const dhikr = findDhikr(step.dhikrId);
   const occasion = findOccasion(step.occasionId ?? step.dhikrId)?.occasion;
   // A routine that a later release synced can name a dhikr that this one lacks.

@@ -1,9 +1,8 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useTheme} from '../../contexts/ThemeContext';
+import {useTitles} from '../../hooks/library/useTitles';
 import {useSequence} from '../../hooks/routine/useSequence';
-import {getRoutineStepTitle} from '../../i18n/titles';
 import {selectVisibleStepIndex} from '../../model/routine/sequenceState';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
@@ -31,13 +30,13 @@ const StepBar: React.FC<{stepIndex: number}> = ({stepIndex}) => {
 /** The progress of 33/33/34: its step, and a bar out of 100. */
 const StepIndicator: React.FC = () => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {getRoutineStepTitle} = useTitles();
   const steps = useSequence(state => state.sequence.routine.steps);
   const stepIndex = useSequence(selectVisibleStepIndex);
   const nextStep = steps[stepIndex + 1];
   const nextStepText = nextStep
     ? `${t('sequence.next', {
-        title: getRoutineStepTitle(nextStep, t, language),
+        title: getRoutineStepTitle(nextStep),
       })} ${t('common.times', {value: nextStep.target})}`
     : t('sequence.lastStep');
   return (

@@ -1,13 +1,12 @@
 import React, {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type ScrollView} from 'react-native';
-import {useTheme} from '../../contexts/ThemeContext';
+import {useTitles} from '../../hooks/library/useTitles';
 import {
   useSequence,
   useSequenceDispatch,
 } from '../../hooks/routine/useSequence';
 import {useDeviceSetting} from '../../hooks/settings/useSettings';
-import {getRoutineStepTitle, getSequenceTitle} from '../../i18n/titles';
 import {findOccasion} from '../../model/collection/catalogue';
 import {isDisputed} from '../../model/collection/dhikr';
 import {
@@ -32,7 +31,7 @@ interface StepListSheetProps {
 
 const StepListSheet: React.FC<StepListSheetProps> = ({onClose}) => {
   const {t} = useTranslation();
-  const {language} = useTheme();
+  const {getSequenceTitle, getRoutineStepTitle} = useTitles();
   const sequence = useSequence(state => state.sequence);
   const dispatchAction = useSequenceDispatch();
   const [enabledSteps, setEnabledSteps] = useDeviceSetting('enabledSteps');
@@ -80,7 +79,7 @@ const StepListSheet: React.FC<StepListSheetProps> = ({onClose}) => {
   }
   return (
     <Sheet
-      title={getSequenceTitle(sequence, t)}
+      title={getSequenceTitle(sequence)}
       scrollRef={scrollRef}
       onClose={onClose}
       footer={
@@ -113,7 +112,7 @@ const StepListSheet: React.FC<StepListSheetProps> = ({onClose}) => {
                 step.isOptional && (
                   <Touchable
                     role="switch"
-                    aria-label={getRoutineStepTitle(step, t, language)}
+                    aria-label={getRoutineStepTitle(step)}
                     aria-checked={isOn}
                     onPress={() => toggleStep(step)}
                     style={styles.switch}>

@@ -2,8 +2,8 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useTitles} from '../../hooks/library/useTitles';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getRoutineStepTitle} from '../../i18n/titles';
 import {getStepStatus, type StepProgress} from '../../model/routine/sequence';
 import {radius, spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
@@ -62,7 +62,8 @@ const StepRow: React.FC<StepRowProps> = ({
   ...badgeProps
 }) => {
   const {t} = useTranslation();
-  const {colors, language} = useTheme();
+  const {getRoutineStepTitle} = useTitles();
+  const {colors} = useTheme();
   const {step, position, isCurrent} = badgeProps;
 
   const getCountText = (): string => {
@@ -82,7 +83,7 @@ const StepRow: React.FC<StepRowProps> = ({
         <AppText
           variant={isCurrent ? 'bodyStrong' : 'body'}
           color={position === undefined ? 'textSecondary' : 'text'}>
-          {getRoutineStepTitle(step, t, language)}
+          {getRoutineStepTitle(step)}
         </AppText>
         {note !== undefined && (
           <AppText variant="caption" color="textSecondary">

@@ -4,6 +4,8 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {listDhikrs, listNamesOfAllah} from '../../model/collection/catalogue';
 import type {OccasionEntry} from '../../model/collection/dhikr';
 import {createDhikrSearch} from '../../model/collection/dhikrSearch';
+import {convertCustomDhikr} from '../../model/library/customDhikrs';
+import {useLibrary} from '../library/useLibrary';
 
 /**
  * Returns the dhikrs and Names that match `query`, best first; for a blank one,
@@ -12,14 +14,19 @@ import {createDhikrSearch} from '../../model/collection/dhikrSearch';
 export function useDhikrSearch(query: string): readonly OccasionEntry[] {
   const {t} = useTranslation();
   const {language} = useTheme();
+  const {customDhikrs} = useLibrary();
   const index = useMemo(
     () =>
       createDhikrSearch(
-        [...listDhikrs(), ...listNamesOfAllah()],
+        [
+          ...customDhikrs.map(convertCustomDhikr),
+          ...listDhikrs(),
+          ...listNamesOfAllah(),
+        ],
         language,
         collection => t(`sources.collections.${collection}`),
       ),
-    [language, t],
+    [customDhikrs, language, t],
   );
 
   useEffect(() => {

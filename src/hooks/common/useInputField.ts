@@ -1,6 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MAX_AMOUNT, MAX_LABEL_LENGTH} from '../../model/limits';
+import {
+  MAX_AMOUNT,
+  MAX_LABEL_LENGTH,
+  MAX_TEXT_LENGTH,
+} from '../../model/limits';
 import type {InputError, ParsedInput} from '../../model/userInput';
 
 export interface InputField<Value> {
@@ -35,6 +39,7 @@ export function useInputField<Value>(
         t(`common.inputErrors.${error.errorCode}`, {
           maxAmount: error.maxAmount ?? MAX_AMOUNT,
           maxLabelLength: MAX_LABEL_LENGTH,
+          maxTextLength: MAX_TEXT_LENGTH,
           name: error.conflictingName ?? '',
         }),
     },

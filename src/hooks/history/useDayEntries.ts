@@ -19,9 +19,10 @@ type EntryInput = CounterKey & {date: LocalDate; count: number};
 export function useDayEntries(
   date: LocalDate,
 ): UseQueryResult<DayEntries & {day: DailyTotal}> {
+  const {readLibrary} = useServices();
   return useRecordQuery(['dayEntries', date], RECORD_TYPES, async database => {
     const records = await loadDayRecords(database, date);
-    return {day: records, ...deriveDayEntries(records)};
+    return {day: records, ...deriveDayEntries(records, readLibrary())};
   });
 }
 

@@ -1,10 +1,12 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useServices} from '../../contexts/ServicesContext';
 import {deriveDayPlan, type DayPlan} from '../../model/home/dayPlan';
+import {isCustomId} from '../../model/library/customDhikrs';
 import {RECORD_TYPES} from '../../model/sync/records';
 import {loadHomeData, type HomeData} from '../../services/db/homeRepository';
 import {useRecordQuery} from '../common/queries';
 import {useFocusedStore} from '../common/useFocusedStore';
+import {useLibrary} from '../library/useLibrary';
 import {useSettings} from '../settings/useSettings';
 
 interface HomeContent extends Omit<HomeData, 'runRecords'> {
@@ -18,6 +20,11 @@ export function useHome(): UseQueryResult<HomeContent> {
   const {afterPrayerRoutineId, enabledSteps, todayLayout} = useSettings(
     state => state.device,
   );
+  const library = useLibrary();
+  const isDeleted = (counter: HomeData['lastUsedCounter']): boolean =>
+    !!counter?.dhikrId &&
+    isCustomId(counter.dhikrId) &&
+    !library.isDhikrAvailable(counter.dhikrId);
   return useRecordQuery(
     ['home'],
     RECORD_TYPES,
@@ -25,6 +32,9 @@ export function useHome(): UseQueryResult<HomeContent> {
       loadHomeData(database, deviceId, today, dependencies.clock.now()),
     ({runRecords, ...data}) => ({
       ...data,
+      lastUsedCounter: isDeleted(data.lastUsedCounter)
+        ? undefined
+        : data.lastUsedCounter,
       plan: deriveDayPlan(runRecords, {
         now: currentMinute,
         schedule,
@@ -32,6 +42,7 @@ export function useHome(): UseQueryResult<HomeContent> {
         afterPrayerRoutineId,
         enabledSteps,
         layout: todayLayout,
+        library,
         goalProgresses: data.goalProgresses,
       }),
     }),

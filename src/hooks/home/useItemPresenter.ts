@@ -4,9 +4,10 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
 import {describeGoalProgress} from '../../i18n/goalTexts';
-import {getDhikrName, getRunTitle} from '../../i18n/titles';
 import type {RoutineItem, TodayItem} from '../../model/home/dayPlan';
 import {isAfterPrayerRoutine} from '../../model/routine/routines';
+import {getRecitedFraction} from '../../model/routine/sequence';
+import {useTitles} from '../library/useTitles';
 import {useOpenGoalCounter} from '../longTermGoal/useOpenGoalCounter';
 
 export interface ItemPresentation {
@@ -48,6 +49,7 @@ function getRoutineCaption(item: RoutineItem, t: TFunction): string {
 /** Returns the function that gives an item's texts and its destination. */
 export function useItemPresenter(): (item: TodayItem) => ItemPresentation {
   const {t} = useTranslation();
+  const {getDhikrName, getRunTitle} = useTitles();
   const navigation = useNavigation();
   const {language} = useTheme();
   const openGoalCounter = useOpenGoalCounter();
@@ -56,7 +58,7 @@ export function useItemPresenter(): (item: TodayItem) => ItemPresentation {
       case 'goal': {
         const {goal, count, status} = item.progress;
         return {
-          title: getDhikrName(goal.dhikrId, t, language),
+          title: getDhikrName(goal.dhikrId),
           caption: describeGoalProgress(item.progress, t, language),
           icon: 'flag-outline',
           progress: count / goal.total,
@@ -68,12 +70,12 @@ export function useItemPresenter(): (item: TodayItem) => ItemPresentation {
       }
       case 'routine': {
         const {routineId, sequence} = item;
-        const {prayer, steps} = sequence;
+        const {prayer} = sequence;
         return {
-          title: getRunTitle({routineId, prayer}, t),
+          title: getRunTitle({routineId, prayer}),
           caption: getRoutineCaption(item, t),
           icon: ROUTINE_ICONS[routineId] ?? 'format-list-checks',
-          progress: (findResumeIndex(item) ?? 0) / steps.length,
+          progress: sequence.currentStep ? getRecitedFraction(sequence) : 0,
           open: () => navigation.navigate('Sequence', {routineId, prayer}),
         };
       }

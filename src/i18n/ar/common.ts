@@ -25,6 +25,11 @@ export const common: Translation<'common', 'ar'> = {
   streak_many: '{{count}} يومًا متتاليًا',
   streak_other: '{{count}} يوم على التوالي',
   noStreak: 'ابدأ المداومة',
+  weekdays: {
+    title: 'الأيام',
+    all: 'كل يوم',
+    none: 'بلا يوم محدد',
+  },
   discard: {
     title: 'هل تريد تجاهل التغييرات؟',
     message: 'لم يُحفظ ما غيّرته هنا.',
@@ -49,6 +54,8 @@ export const common: Translation<'common', 'ar'> = {
     amountRequired: 'أدخل عددًا صحيحًا من ١ إلى {{maxAmount}}',
     amountNotWhole: 'استخدم الأرقام فقط: عدد صحيح من ١ إلى {{maxAmount}}',
     amountOutOfRange: 'يجب أن يكون العدد من ١ إلى {{maxAmount}}',
+    textTooLong: 'الحد الأقصى لعدد أحرف النص {{maxTextLength}}.',
+    textInvalid: 'في النص رمز لا يمكن حفظه. الصقه من جديد.',
     labelRequired: 'أدخل اسمًا لا يزيد على {{maxLabelLength}} حرفًا.',
     labelTooLong: 'يجب ألا يزيد الاسم على {{maxLabelLength}} حرفًا.',
     labelInvisible: 'ليس في الاسم حروف ظاهرة. اكتب كلمة.',

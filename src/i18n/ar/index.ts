@@ -6,6 +6,7 @@ import {common} from './common';
 import {counter} from './counter';
 import {history} from './history';
 import {home} from './home';
+import {library} from './library';
 import {longTermGoal} from './longTermGoal';
 import {reader} from './reader';
 import {reminders} from './reminders';
@@ -23,6 +24,7 @@ export const ar = {
   counter,
   history,
   home,
+  library,
   longTermGoal,
   reader,
   reminders,

@@ -19,6 +19,11 @@ export const common = {
   streak_one: '{{count}}-day streak',
   streak_other: '{{count}}-day streak',
   noStreak: 'Start a streak',
+  weekdays: {
+    title: 'Days',
+    all: 'Every day',
+    none: 'No fixed day',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you changed here has not been saved.',
@@ -43,6 +48,9 @@ export const common = {
     amountRequired: 'Enter a whole number from 1 to {{maxAmount}}.',
     amountNotWhole: 'Use digits only: a whole number from 1 to {{maxAmount}}.',
     amountOutOfRange: 'The number must be from 1 to {{maxAmount}}.',
+    textTooLong: 'A text can have at most {{maxTextLength}} characters.',
+    textInvalid:
+      'The text contains a character that cannot be saved. Paste it again.',
     labelRequired: 'Enter a name of up to {{maxLabelLength}} characters.',
     labelTooLong: 'A name can have at most {{maxLabelLength}} characters.',
     labelInvisible: 'The name has no visible characters. Type a word.',

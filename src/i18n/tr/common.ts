@@ -21,6 +21,11 @@ export const common: Translation<'common', 'tr'> = {
   streak_one: '{{count}} günlük seri',
   streak_other: '{{count}} günlük seri',
   noStreak: 'Seri başlatın',
+  weekdays: {
+    title: 'Günler',
+    all: 'Her gün',
+    none: 'Belirli bir gün yok',
+  },
   discard: {
     title: 'Değişikliklerden vazgeçilsin mi?',
     message: 'Burada yaptığınız değişiklikler kaydedilmedi.',
@@ -46,6 +51,8 @@ export const common: Translation<'common', 'tr'> = {
     amountNotWhole:
       'Yalnızca rakam kullanın: 1 ile {{maxAmount}} arasında bir tam sayı.',
     amountOutOfRange: 'Sayı 1 ile {{maxAmount}} arasında olmalı.',
+    textTooLong: 'Bir metin en fazla {{maxTextLength}} karakter olabilir.',
+    textInvalid: 'Metinde kaydedilemeyen bir karakter var. Yeniden yapıştırın.',
     labelRequired: 'En fazla {{maxLabelLength}} karakterlik bir ad girin.',
     labelTooLong: 'Ad en fazla {{maxLabelLength}} karakter olabilir.',
     labelInvisible: 'Adda görünür bir karakter yok. Bir kelime yazın.',

@@ -1,3 +1,4 @@
+import {BUILT_IN_LIBRARY} from '../library/library';
 import {listDhikrs} from './catalogue';
 import {listCategorySections, listCollectionEntries} from './collection';
 import {listOccasions} from './dhikr';
@@ -5,17 +6,17 @@ import {listCategories, listGroups} from './groups';
 
 describe('listCollectionEntries', () => {
   it('lists every dhikr once without a filter', () => {
-    const entries = listCollectionEntries('all', []);
+    const entries = listCollectionEntries('all', [], BUILT_IN_LIBRARY);
 
     expect(entries.map(({dhikr}) => dhikr)).toEqual(listDhikrs());
   });
 
   it('lists the favourites that the catalogue has, in its order', () => {
-    const entries = listCollectionEntries('favourites', [
-      'name-al-wadud',
-      'unknown-id',
-      'hasbunallah',
-    ]);
+    const entries = listCollectionEntries(
+      'favourites',
+      ['name-al-wadud', 'unknown-id', 'hasbunallah'],
+      BUILT_IN_LIBRARY,
+    );
 
     expect(entries.map(({dhikr}) => dhikr.id)).toEqual([
       'hasbunallah',

@@ -1,4 +1,6 @@
-import {findDhikr, listDhikrs} from './catalogue';
+import {convertCustomDhikr} from '../library/customDhikrs';
+import type {Library} from '../library/library';
+import {listDhikrs} from './catalogue';
 import {listOccasionEntries, type Dhikr, type OccasionEntry} from './dhikr';
 import type {Category} from './groups';
 
@@ -19,12 +21,14 @@ function getOwnEntry(dhikr: Dhikr): OccasionEntry {
 export function listCollectionEntries(
   filter: CollectionFilter,
   favouriteIds: readonly string[],
+  library: Library,
 ): OccasionEntry[] {
   const dhikrs =
     filter === 'all'
-      ? listDhikrs()
+      ? [...listDhikrs(), ...library.customDhikrs.map(convertCustomDhikr)]
       : favouriteIds
-          .flatMap(id => findDhikr(id) ?? [])
+          .filter(library.isDhikrAvailable)
+          .flatMap(id => library.findDhikr(id) ?? [])
           .sort((a, b) => a.sortOrder - b.sortOrder);
   return dhikrs.map(getOwnEntry);
 }

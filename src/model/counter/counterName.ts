@@ -23,19 +23,13 @@ function getComparisonKey(name: string): string {
     .replace(/\s/g, '');
 }
 
-/** Accepts an existing label's exact text, which resumes it, except in a rename. */
-export function parseCounterName(
+/** Rejects a name that looks like another one, unless it is `currentLabel`. */
+export function parseUniqueName(
   text: string,
   {labels, reservedNames, currentLabel}: NameContext,
 ): ParsedInput<string> {
   const label = parseLabel(text);
-  if (!label.isValid) {
-    return label;
-  }
-  const isExistingLabel = currentLabel
-    ? label.value === currentLabel
-    : labels.includes(label.value);
-  if (isExistingLabel) {
+  if (!label.isValid || label.value === currentLabel) {
     return label;
   }
   const key = getComparisonKey(label.value);
@@ -56,4 +50,17 @@ export function parseCounterName(
   return conflictingName
     ? {isValid: false, errorCode: 'labelDuplicate', conflictingName}
     : label;
+}
+
+/** Accepts an existing label's exact text, which resumes it, except in a rename. */
+export function parseCounterName(
+  text: string,
+  context: NameContext,
+): ParsedInput<string> {
+  const label = parseLabel(text);
+  return label.isValid &&
+    !context.currentLabel &&
+    context.labels.includes(label.value)
+    ? label
+    : parseUniqueName(text, context);
 }

@@ -1,7 +1,7 @@
 import {groupBy, sumBy} from '../../utils/arrays';
 import type {CounterKey} from '../counter/counter';
 import type {DailyTotal} from '../goal/progress';
-import {getBuiltInRoutine, isRoutineId} from '../routine/routines';
+import type {Library} from '../library/library';
 import type {SequenceRun} from '../sync/records';
 
 type SessionState = 'open' | 'closed' | 'manual';
@@ -60,11 +60,12 @@ function sumCounts(steps: StepTotal[]): number {
 }
 
 /** Sorts in the routine's order, or by step number when that is unknown. */
-function sortSteps(steps: StepTotal[], run: DayRun | undefined): StepTotal[] {
-  const routineSteps =
-    run && isRoutineId(run.routineId)
-      ? getBuiltInRoutine(run.routineId).steps
-      : [];
+function sortSteps(
+  steps: StepTotal[],
+  run: DayRun | undefined,
+  library: Library,
+): StepTotal[] {
+  const routineSteps = (run && library.findRoutine(run.routineId)?.steps) ?? [];
   const getIndex = ({stepIndex}: StepTotal): number =>
     routineSteps.findIndex(step => step.number === stepIndex);
   return steps.sort(
@@ -73,7 +74,10 @@ function sortSteps(steps: StepTotal[], run: DayRun | undefined): StepTotal[] {
 }
 
 /** Splits a day into its counters, the greatest first, and its runs. */
-export function deriveDayEntries({stepTotals, runs}: DayRecords): DayEntries {
+export function deriveDayEntries(
+  {stepTotals, runs}: DayRecords,
+  library: Library,
+): DayEntries {
   // A session has only step 0, so a later step identifies a run that is absent.
   const runIds = new Set([
     ...runs.map(run => run.id),
@@ -100,7 +104,7 @@ export function deriveDayEntries({stepTotals, runs}: DayRecords): DayEntries {
         run,
         count: sumCounts(steps),
         lastTapAt: Math.max(...steps.map(step => step.lastTapAt)),
-        steps: sortSteps(steps, run),
+        steps: sortSteps(steps, run, library),
       };
     }),
   };

@@ -1,3 +1,4 @@
+import {getWeekday} from '../../utils/dates';
 import type {CountingRecords} from '../counter/countingChanges';
 import {
   isGoalCompleted,
@@ -5,15 +6,15 @@ import {
   wasUnfinishedYesterday,
   type LongTermProgress,
 } from '../goal/longTermProgress';
+import type {Library} from '../library/library';
 import {deriveDailyPractice} from '../routine/dailyPractice';
 import type {Prayer, PrayerChoice} from '../routine/prayers';
 import {
   DAILY_ROUTINE_IDS,
   getBuiltInRoutine,
-  isRoutineId,
   type AfterPrayerRoutineId,
   type EnabledSteps,
-  type RoutineId,
+  type Routine,
 } from '../routine/routines';
 import {
   findResumableRun,
@@ -22,7 +23,12 @@ import {
   type RunContext,
 } from '../routine/runs';
 import {deriveSequence, type Sequence} from '../routine/sequence';
-import {findPeriod, getCurrentPrayer, isInPeriod} from '../schedule/periods';
+import {
+  findPeriod,
+  getCurrentPrayer,
+  getScheduleDate,
+  isInPeriod,
+} from '../schedule/periods';
 import {arrangeItems, type TodayLayout} from './todayLayout';
 
 interface ItemState {
@@ -35,7 +41,7 @@ interface ItemState {
 
 export interface RoutineItem extends ItemState {
   kind: 'routine';
-  routineId: RoutineId;
+  routineId: string;
   /** Has a `run` when this device can resume one. */
   sequence: Sequence;
 }
@@ -63,16 +69,17 @@ interface DayPlanContext extends RunContext {
   afterPrayerRoutineId: AfterPrayerRoutineId;
   enabledSteps: EnabledSteps;
   layout: TodayLayout;
+  library: Library;
   goalProgresses: readonly LongTermProgress[];
 }
 
 function createRoutineItem(
   records: CountingRecords,
   context: DayPlanContext,
-  routineId: RoutineId,
+  routine: Routine,
   prayer: PrayerChoice,
 ): RoutineItem {
-  const routine = getBuiltInRoutine(routineId, context.enabledSteps);
+  const routineId = routine.id;
   const run = findResumableRun(records, context, routineId, prayer);
   return {
     kind: 'routine',
@@ -100,23 +107,49 @@ function findUnfinishedItem(
   records: CountingRecords,
   context: DayPlanContext,
 ): TodayItem | undefined {
-  const run = listResumableRuns(records, context).find(candidate =>
-    isRunCurrent(candidate, context),
+  const {library, enabledSteps} = context;
+  for (const run of listResumableRuns(records, context)) {
+    const routine = library.findRoutine(run.routineId, enabledSteps);
+    if (routine?.steps.length && isRunCurrent(run, context)) {
+      return createRoutineItem(records, context, routine, run.prayer);
+    }
+  }
+  return undefined;
+}
+
+/** A custom routine is listed on its weekdays, and on any day that it has a run. */
+function isListedToday(
+  item: TodayItem,
+  {library, now, schedule}: DayPlanContext,
+): boolean {
+  const routine = library.customRoutines.find(({id}) => id === item.key);
+  return (
+    !routine ||
+    routine.weekdays.includes(getWeekday(getScheduleDate(schedule, now))) ||
+    item.isCompleted ||
+    (item.kind === 'routine' && item.sequence.run !== undefined)
   );
-  return run && isRoutineId(run.routineId)
-    ? createRoutineItem(records, context, run.routineId, run.prayer)
-    : undefined;
+}
+
+function isDueAllDay(item: TodayItem): boolean {
+  if (item.kind === 'goal') {
+    return isGoalDue(item.progress);
+  }
+  const {name, steps} = item.sequence.routine;
+  return name !== null && steps.length > 0 && !item.isCompleted;
 }
 
 /**
  * The due item is an unfinished run, else the current prayer's sequence, else
- * the first visible item whose time it is, else the first due goal.
+ * the first visible item whose time it is, else the first due custom routine
+ * or goal.
  */
 export function deriveDayPlan(
   records: CountingRecords,
   context: DayPlanContext,
 ): DayPlan {
-  const {now, schedule, afterPrayerRoutineId, layout} = context;
+  const {now, schedule, afterPrayerRoutineId, enabledSteps, layout, library} =
+    context;
   const {completedPrayers, completedRoutineIds} = deriveDailyPractice(
     records,
     context,
@@ -126,18 +159,39 @@ export function deriveDayPlan(
     ? undefined
     : currentPrayer;
   const routineItems = DAILY_ROUTINE_IDS.map(routineId => ({
-    ...createRoutineItem(records, context, routineId, 'none'),
+    ...createRoutineItem(
+      records,
+      context,
+      getBuiltInRoutine(routineId, enabledSteps),
+      'none',
+    ),
     isCompleted: completedRoutineIds.includes(routineId),
     isCurrent: isInPeriod(findPeriod(schedule, routineId, now), now),
   }));
-  const items = [...routineItems, ...listGoalItems(context.goalProgresses)];
-  const {visibleItems} = arrangeItems(items, layout);
+  const customItems = library.customRoutines.map(routine => ({
+    ...createRoutineItem(records, context, routine, 'none'),
+    isCompleted: completedRoutineIds.includes(routine.id),
+    isCurrent: false,
+  }));
+  const items = [
+    ...routineItems,
+    ...customItems,
+    ...listGoalItems(context.goalProgresses),
+  ];
+  const visibleItems = arrangeItems(items, layout).visibleItems.filter(item =>
+    isListedToday(item, context),
+  );
   const dueItem =
     findUnfinishedItem(records, context) ??
     (duePrayer &&
-      createRoutineItem(records, context, afterPrayerRoutineId, duePrayer)) ??
+      createRoutineItem(
+        records,
+        context,
+        getBuiltInRoutine(afterPrayerRoutineId, enabledSteps),
+        duePrayer,
+      )) ??
     visibleItems.find(item => item.isCurrent && !item.isCompleted) ??
-    visibleItems.find(item => item.kind === 'goal' && isGoalDue(item.progress));
+    visibleItems.find(isDueAllDay);
   return {
     completedPrayers,
     duePrayer,

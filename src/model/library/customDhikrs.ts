@@ -1,5 +1,13 @@
+import {z} from 'zod';
 import type {Dhikr, LocalizedText} from '../collection/dhikr';
 import type {CustomDhikr} from '../sync/customDhikr';
+
+const customIdSchema = z.uuid();
+
+/** The ids of the catalogue are words, never UUIDs. */
+export function isCustomId(id: string | null): boolean {
+  return customIdSchema.safeParse(id).success;
+}
 
 function repeatInEachLanguage(text: string): LocalizedText {
   return {en: text, tr: text, ar: text};

@@ -4,6 +4,7 @@ import {deriveDayEntries} from '../../model/history/dayEntries';
 import {getDailyAverage} from '../../model/history/history';
 import {planGoalChoice} from '../../model/goal/goalHistory';
 import {getStreak} from '../../model/goal/progress';
+import {BUILT_IN_LIBRARY} from '../../model/library/library';
 import {addDays, listDatesEndingOn} from '../../utils/dates';
 import {loadProgress} from './dailyTotalRepository';
 import {loadDayRecords} from './entryRepository';
@@ -160,7 +161,7 @@ describe('History, against a naive recount of random histories', () => {
     assertForRandomHistories(async ({database, days}) => {
       for (const day of days.slice(-10)) {
         const records = await loadDayRecords(database, day.date);
-        const {counterGroups} = deriveDayEntries(records);
+        const {counterGroups} = deriveDayEntries(records, BUILT_IN_LIBRARY);
 
         expect(records).toMatchObject(day);
         expect(counterGroups.reduce((sum, group) => sum + group.count, 0)).toBe(

@@ -11,6 +11,21 @@ import {
 } from './syncRun';
 
 export const MAX_BATCH_SIZE = 1000;
+/** The server's body limit of 1 MiB, less the rest of the request. */
+const MAX_BATCH_BYTES = 1023 * 1024;
+
+function countUtf8Bytes(text: string): number {
+  return encodeURIComponent(text).replace(/%../g, '%').length;
+}
+
+/** Returns the first of `records` whose JSON fits in `MAX_BATCH_BYTES`. */
+function limitBatchBytes(records: PendingRecord[]): PendingRecord[] {
+  let byteCount = 0;
+  return records.filter(record => {
+    byteCount += countUtf8Bytes(`${JSON.stringify(record)},`);
+    return byteCount <= MAX_BATCH_BYTES;
+  });
+}
 
 async function pushBatch(
   run: SyncRun,
@@ -46,7 +61,7 @@ async function pushBatch(
 export async function pushRecords(run: SyncRun): Promise<void> {
   const {databaseQueue, dependencies, pushLimit} = run;
   for (;;) {
-    const records = await runGuardedTask(run, database => {
+    const pendingRecords = await runGuardedTask(run, database => {
       databaseQueue.closeSegment();
       return loadPendingRecords(
         database,
@@ -54,6 +69,7 @@ export async function pushRecords(run: SyncRun): Promise<void> {
         dependencies.clock.now(),
       );
     });
+    const records = limitBatchBytes(pendingRecords);
     try {
       if (records.length > 0) {
         await pushBatch(run, records);
@@ -68,7 +84,10 @@ export async function pushRecords(run: SyncRun): Promise<void> {
       }
       throw error;
     }
-    if (records.length < pushLimit.batchSize) {
+    if (
+      records.length === pendingRecords.length &&
+      records.length < pushLimit.batchSize
+    ) {
       pushLimit.batchSize = MAX_BATCH_SIZE;
       return;
     }

@@ -1,10 +1,11 @@
 import type {TFunction} from 'i18next';
 import {joinPhrases} from '../../i18n/joinPhrases';
 import {formatNumber} from '../../i18n/formatNumber';
-import {getCounterTitle, getSequenceTitle} from '../../i18n/titles';
+import {createTitles} from '../../i18n/titles';
 import {BEAD_COUNT} from '../../model/counter/beads';
 import {getRound, type Counter} from '../../model/counter/counter';
 import {buildCounterUrl, buildSequenceUrl} from '../../model/deepLink';
+import type {Library} from '../../model/library/library';
 import {isRightToLeft} from '../../model/settings/language';
 import type {Locale} from '../../model/settings/locale';
 import type {LiveActivityContent} from '../../model/widget/liveActivityContent';
@@ -40,15 +41,17 @@ export function buildActivityContent(
   {total, goal}: DailyTotal,
   t: TFunction,
   locale: Locale,
+  library: Library,
 ): LiveActivityContent {
   const {language} = locale;
+  const titles = createTitles(library, t, language);
   const {count, target} = source;
   const roundLength = target ?? BEAD_COUNT;
   const todayText = t('common.todayProgress', {value: total, total: goal});
   return {
     title: isSequence(source)
-      ? getSequenceTitle(source, t)
-      : getCounterTitle(source, t, language),
+      ? titles.getSequenceTitle(source)
+      : titles.getCounterTitle(source),
     subtitle: joinPhrases([t('common.appName'), todayText], language),
     countText: formatNumber(count, locale),
     targetText: getTargetText(source, t),

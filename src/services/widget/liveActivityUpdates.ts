@@ -76,7 +76,13 @@ export function startLiveActivityUpdates(services: CoreServices): Unsubscribe {
     const t = i18n.getFixedT(language);
     return (
       subject &&
-      buildActivityContent(subject, progress, t, getLocale(language, region))
+      buildActivityContent(
+        subject,
+        progress,
+        t,
+        getLocale(language, region),
+        services.readLibrary(),
+      )
     );
   }
 

@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {
-  filterLiveRecords,
   getRecordKey,
   syncedRecordSchema,
   type SyncedRecord,
@@ -14,6 +13,45 @@ interface StoredRecord {
   record: SyncedRecord;
   revision: number;
   receivedAt: number;
+}
+
+const PARENT_TYPES = [
+  'counterSession',
+  'sequenceRun',
+  'customRoutine',
+  'customDhikr',
+];
+
+function listReferencedIds(record: SyncedRecord): (string | null)[] {
+  if (record.deleted) {
+    return [];
+  }
+  switch (record.type) {
+    case 'tally':
+      return [record.data.parentId, record.data.dhikrId];
+    case 'longTermGoal':
+      return [record.data.dhikrId];
+    case 'sequenceRun':
+      return [record.data.routineId];
+    case 'customRoutine':
+      return record.data.steps.map(step => step.dhikrId);
+    default:
+      return [];
+  }
+}
+
+/** Includes the parents of parents. */
+function listParents(
+  children: SyncedRecord[],
+  records: SyncedRecord[],
+): SyncedRecord[] {
+  const ids = new Set(children.flatMap(listReferencedIds));
+  const parents = records.filter(
+    ({type, id}) => PARENT_TYPES.includes(type) && ids.has(id),
+  );
+  return parents.length === 0
+    ? []
+    : [...parents, ...listParents(parents, records)];
 }
 
 /** One user's records in the in-memory server, under the real server's rules. */
@@ -111,11 +149,9 @@ export function createMemoryAccount(subject: string) {
       const laterRecords = [...rows.values()]
         .filter(row => row.receivedAt > cutoff)
         .map(row => row.record);
-      const parentIds = filterLiveRecords(laterRecords, 'tally').map(
-        ({data}) => data.parentId,
-      );
+      const parents = listParents(laterRecords, account.listRecords());
       rows.forEach(({record, receivedAt}, key) => {
-        if (receivedAt <= cutoff && !parentIds.includes(record.id)) {
+        if (receivedAt <= cutoff && !parents.includes(record)) {
           rows.delete(key);
         }
       });

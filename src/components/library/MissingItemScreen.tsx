@@ -1,0 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import EmptyState from '../common/EmptyState';
+import ScrollScreen from '../common/ScrollScreen';
+
+interface MissingItemScreenProps {
+  kind: 'dhikr' | 'routine';
+}
+
+/** Replaces the screen of a dhikr or routine that another device deleted. */
+const MissingItemScreen: React.FC<MissingItemScreenProps> = ({kind}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ScrollScreen title="">
+      <EmptyState
+        icon="trash-can-outline"
+        title={t(`library.${kind}.deleted`)}
+        message={t('library.deletedMessage')}
+        action={{title: t('common.close'), onPress: () => navigation.goBack()}}
+      />
+    </ScrollScreen>
+  );
+};
+
+export default MissingItemScreen;

@@ -1,0 +1,26 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import Banner from '../components/common/Banner';
+import TextField from '../components/common/TextField';
+import WeekdayPicker from '../components/common/WeekdayPicker';
+import LibraryFormScreen from '../components/library/LibraryFormScreen';
+import StepListEditor from '../components/library/StepListEditor';
+import {useRoutineForm} from '../hooks/library/useRoutineForm';
+import type {RootScreenProps} from '../navigation/routes';
+
+const RoutineFormScreen: React.FC<RootScreenProps<'RoutineForm'>> = props => {
+  const {t} = useTranslation();
+  const form = useRoutineForm(props);
+  return (
+    <LibraryFormScreen kind="routine" form={form}>
+      <TextField label={t('library.name')} {...form.nameField.fieldProps} />
+      <StepListEditor steps={form.steps} onChange={form.setSteps} />
+      {form.isStepMissing && (
+        <Banner tone="error" message={t('library.steps.required')} />
+      )}
+      <WeekdayPicker weekdays={form.weekdays} onChange={form.setWeekdays} />
+    </LibraryFormScreen>
+  );
+};
+
+export default RoutineFormScreen;
