@@ -36,6 +36,19 @@ const RECORDS = [
   buildReminderTime('13:00'),
   buildCounterTarget('subhanallah', null),
   buildSetting('dailyGoal', 33),
+  {
+    ...buildSession(),
+    type: 'longTermGoal',
+    data: {
+      dhikrId: 'subhanallah',
+      total: 10_000_000,
+      startDate: '2026-03-01',
+      endDate: null,
+      initialCount: 0,
+      excludedCount: 0,
+      createdAt: 1,
+    },
+  },
 ];
 
 test.each([

@@ -4,7 +4,11 @@ import path from 'node:path';
 import {chooseFile, openBackup, VERSION_1_BACKUP} from '../backupFlows';
 import {createDevice, TODAY} from '../createDevice';
 import {launchHistory} from '../historyFlows';
-import {createRunRecords, createSessionRecords} from '../historyRecords';
+import {
+  createLongTermGoalRecord,
+  createRunRecords,
+  createSessionRecords,
+} from '../historyRecords';
 import {launchApp, type LaunchedApp} from '../launchApp';
 import {createSyncFixture} from '../sync/support/syncClient';
 import {launchSignedIn} from '../sync/support/syncFlows';
@@ -177,6 +181,20 @@ const VISITS: [string, () => Promise<LaunchedApp>, Step[]][] = [
       'Dismiss',
       'Choose my own number',
     ],
+  ],
+  [
+    'LongTermGoalFormScreen',
+    launchWithRecords,
+    ['New long-term goal', 'Choose a day', 'Close', 'Choose a dhikr'],
+  ],
+  [
+    'LongTermGoalScreen',
+    () =>
+      launchHistory([
+        createLongTermGoalRecord(TODAY),
+        ...createSessionRecords(TODAY, 1),
+      ]),
+    [/^Astaghfirullah/, 'Add from beads', 'Close', 'Count'],
   ],
   ['RecoveryScreen', launchWithUnreadableDatabase, []],
   [

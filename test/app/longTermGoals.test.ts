@@ -272,6 +272,22 @@ describe("a long-term goal's counter", () => {
     expect(app.getByText('May Allah accept it from you')).toBeOnTheScreen();
   });
 
+  it('stays open after a completion on another screen', async () => {
+    const app = await launchGoal({total: 200});
+    await app.press('Back');
+    await app.pressTestId('tab-home');
+    await app.press(/100 of 200/);
+    await app.tap();
+    await app.pressTestId('goal-line');
+    await app.press('Add from beads');
+    await saveCount(app, '99');
+
+    await app.press('Back');
+    await app.advanceTime(0);
+
+    expect(app.getByTestId('goal-line')).toHaveTextContent(/Goal complete/);
+  });
+
   it('is due on Home once nothing else is', async () => {
     const app = await launchHistory(
       [

@@ -40,6 +40,24 @@ describe('a version 1 database', () => {
     expect(listRecordRows(device)).toEqual(expectedRows);
   });
 
+  it.each([
+    ['dhikr_daily_totals', 'date'],
+    ['dhikr_monthly_totals', 'SUBSTR(date, 1, 7)'],
+  ])('fills %s from its tallies', async (tableName, periodSql) => {
+    const device = createDeviceWithVersion1();
+    const {selectRows} = device.database;
+    const expectedRows = selectRows(
+      `SELECT COALESCE(dhikr_id, ''), ${periodSql}, SUM(count) FROM tallies
+        WHERE deleted = 0 GROUP BY 1, 2`,
+    ).map(Object.values);
+
+    await launchApp(device);
+
+    expect(selectRows(`SELECT * FROM ${tableName}`).map(Object.values)).toEqual(
+      expectedRows,
+    );
+  });
+
   it('shows its total, goal and streak', async () => {
     const app = await launchApp(createDeviceWithVersion1());
 

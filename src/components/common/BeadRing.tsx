@@ -10,6 +10,7 @@ import Svg, {Circle, Path} from 'react-native-svg';
 import {useDisplay} from '../../contexts/DisplayContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {BEAD_COUNT, getBeadProgress} from '../../model/counter/beads';
+import type {ColorName} from '../../theme/colors';
 
 const LATEST_BEAD_SCALE = 1.3;
 const EMPTY_BEAD_SCALE = 1;
@@ -54,7 +55,11 @@ function buildBeadsPath(geometry: RingGeometry, count: number): string {
   }).join('');
 }
 
-const EmptyBeads = React.memo<RingGeometry>(geometry => {
+interface TrackProps extends RingGeometry {
+  trackColor: ColorName;
+}
+
+const EmptyBeads = React.memo<TrackProps>(({trackColor, ...geometry}) => {
   const {colors} = useTheme();
   const {size, beadCount} = geometry;
   return (
@@ -64,15 +69,15 @@ const EmptyBeads = React.memo<RingGeometry>(geometry => {
         cy={size / 2}
         r={getThreadRadius(geometry)}
         fill="none"
-        stroke={colors.track}
+        stroke={colors[trackColor]}
         strokeWidth={beadCount < SPARSE_BEAD_COUNT ? 4 : 1.5}
       />
-      <Path d={buildBeadsPath(geometry, beadCount)} fill={colors.track} />
+      <Path d={buildBeadsPath(geometry, beadCount)} fill={colors[trackColor]} />
     </>
   );
 });
 
-const Beads = React.memo<RingGeometry & {latestIndex: number}>(
+const Beads = React.memo<TrackProps & {latestIndex: number}>(
   ({latestIndex, ...geometry}) => {
     const {colors} = useTheme();
     return (
@@ -127,17 +132,29 @@ interface BeadRingProps extends React.PropsWithChildren {
   size: number;
   count: number;
   target: number;
+  /** The colour of the thread and the empty beads. */
+  trackColor?: ColorName;
 }
 
 /** Shows `count` out of `target`, clockwise in every language. */
-const BeadRing: React.FC<BeadRingProps> = ({size, count, target, children}) => {
+const BeadRing: React.FC<BeadRingProps> = ({
+  size,
+  count,
+  target,
+  trackColor = 'track',
+  children,
+}) => {
   const {DirectionView} = useDisplay();
   const {beadCount, filledBeadCount} = getBeadProgress(count, target);
   const geometry = {size, beadCount};
   return (
     <View style={[styles.ring, {width: size, height: size}]}>
       <DirectionView aria-hidden direction="ltr" style={styles.beads}>
-        <Beads {...geometry} latestIndex={Math.ceil(filledBeadCount) - 1} />
+        <Beads
+          {...geometry}
+          trackColor={trackColor}
+          latestIndex={Math.ceil(filledBeadCount) - 1}
+        />
         {count > 0 && (
           <LatestBead {...geometry} filledBeadCount={filledBeadCount} />
         )}

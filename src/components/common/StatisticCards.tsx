@@ -14,6 +14,8 @@ interface StatisticCardsProps {
 const StatisticCards: React.FC<StatisticCardsProps> = ({statistics}) => {
   const {locale} = useTheme();
   const isLargeText = useLargeText();
+  // The cards share a row equally, and wrap when a number needs more.
+  const minWidth = `${90 / statistics.length}%` as const;
   return (
     <View style={[styles.cards, !isLargeText && styles.row]}>
       {statistics.map(({label, value}) => {
@@ -23,7 +25,7 @@ const StatisticCards: React.FC<StatisticCardsProps> = ({statistics}) => {
             key={label}
             accessible
             aria-label={`${label}: ${text}`}
-            style={!isLargeText && styles.cell}>
+            style={!isLargeText && [styles.cell, {minWidth}]}>
             <AppText variant="title" fontSize={20}>
               {text}
             </AppText>
@@ -40,7 +42,7 @@ const StatisticCards: React.FC<StatisticCardsProps> = ({statistics}) => {
 const styles = StyleSheet.create({
   cards: {gap: spacing.sm},
   row: {flexDirection: 'row', flexWrap: 'wrap'},
-  cell: {flexGrow: 1, minWidth: '30%', padding: spacing.md},
+  cell: {flexGrow: 1, padding: spacing.md},
 });
 
 export default StatisticCards;

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import React, {useCallback, useEffect, useRef} from 'react';
+import React, {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useGoalCompletion} from '../../hooks/longTermGoal/useGoalCompletion';
 import {useGoalProgress} from '../../hooks/longTermGoal/useLongTermGoals';
 import {describeGoalProgress} from '../../i18n/goalTexts';
 import {spacing} from '../../theme/spacing';
@@ -16,7 +17,7 @@ interface GoalCounterLineProps {
   goalId: string;
 }
 
-/** A goal's progress above its counter. Opens the goal when it completes. */
+/** A goal's progress above its counter. Opens the goal when a count completes it. */
 const GoalCounterLine: React.FC<GoalCounterLineProps> = ({goalId}) => {
   const {t} = useTranslation();
   const {language} = useTheme();
@@ -27,16 +28,7 @@ const GoalCounterLine: React.FC<GoalCounterLineProps> = ({goalId}) => {
     [navigation, goalId],
   );
 
-  const status = progress?.status;
-  const previousStatus = useRef(status);
-  useEffect(() => {
-    const wasUnfinished =
-      previousStatus.current && previousStatus.current !== 'completed';
-    previousStatus.current = status;
-    if (wasUnfinished && status === 'completed') {
-      openGoal();
-    }
-  }, [status, openGoal]);
+  useGoalCompletion(progress, openGoal);
 
   return (
     progress && (

@@ -83,7 +83,11 @@ const GoalRingCard: React.FC<GoalRingCardProps> = ({progress}) => {
         accessible
         aria-label={describeGoalCount(progress, t)}
         style={styles.ring}>
-        <BeadRing size={ringSize} count={count} target={goal.total}>
+        <BeadRing
+          size={ringSize}
+          count={count}
+          target={goal.total}
+          trackColor="surface">
           <RingNumber testID="goal-count" value={count} ringSize={ringSize} />
           <AppText
             variant="caption"

@@ -11,7 +11,7 @@ export const longTermGoal = {
   dailyAmount: 'Daily amount',
   dailyAverage: 'Daily average',
   daysLeft: 'Days left',
-  daysTaken: 'Days',
+  daysTaken: 'Days taken',
   since: 'Since {{date}}',
   completed: 'Goal complete',
   completedOn: 'Completed on {{date}}',

@@ -38,7 +38,7 @@ export interface DatedProgress extends LongTermProgress {
 }
 
 export interface GoalDetail extends DatedProgress {
-  /** The goal's latest days, up to today or its completion. */
+  /** The goal's latest days, up to today or its completion; at least a week. */
   recentDays: DateTotal[];
 }
 

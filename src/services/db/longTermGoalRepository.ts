@@ -13,12 +13,13 @@ import type {LongTermGoal} from '../../model/sync/longTermGoal';
 import {getRecordKey} from '../../model/sync/records';
 import type {Database} from '../../platform/database';
 import {splitIntoChunks} from '../../utils/arrays';
-import type {LocalDate} from '../../utils/dates';
+import {addDays, type LocalDate} from '../../utils/dates';
 import {loadDhikrDays} from './dhikrTotalRepository';
 import {loadLiveRecords} from './recordRepository';
 
 /** Keeps a query below SQLite's limit of 999 parameters. */
 const GOALS_PER_QUERY = 200;
+const MIN_CHART_DAY_COUNT = 7;
 
 function buildDaySumSql(conditionSql: string): string {
   return `(SELECT TOTAL(total) FROM dhikr_daily_totals
@@ -126,20 +127,19 @@ export async function loadGoalDetail(
     return null;
   }
   const {goal, completionDate} = progress;
-  // Another time zone can put `startDate` after today.
-  const lastDate =
-    completionDate ?? (goal.startDate > today ? goal.startDate : today);
+  const lastDate = completionDate ?? today;
+  const firstWeekEnd = addDays(goal.startDate, MIN_CHART_DAY_COUNT - 1);
   const days = await loadDhikrDays(
     database,
     goal.dhikrId,
-    lastDate,
+    lastDate > firstWeekEnd ? lastDate : firstWeekEnd,
     RECENT_DAY_COUNT,
   );
   const recentDays = days
     .filter(({date}) => date >= goal.startDate)
     .map(({date, total}) => ({
       date,
-      total: getGoalDayCount(goal, date, total),
+      total: date > lastDate ? 0 : getGoalDayCount(goal, date, total),
     }));
   return {...progress, recentDays};
 }
