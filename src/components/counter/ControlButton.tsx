@@ -1,9 +1,14 @@
 import React from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {spacing} from '../../theme/spacing';
+import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import AppText from '../common/AppText';
 import Icon, {type IconName} from '../common/Icon';
 import Touchable, {type TouchableProps} from '../common/Touchable';
+
+/** In a narrower window, five titles fit only at about their normal size. */
+const MIN_WIDE_WINDOW_WIDTH = 375;
+const NARROW_FONT_SCALE = 1.05;
 
 interface ControlButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
@@ -15,14 +20,23 @@ const ControlButton: React.FC<ControlButtonProps> = ({
   icon,
   title,
   ...touchableProps
-}) => (
-  <Touchable style={styles.button} {...touchableProps}>
-    <Icon name={icon} />
-    <AppText variant="small" color="textSecondary" align="center" isCompact>
-      {title}
-    </AppText>
-  </Touchable>
-);
+}) => {
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH;
+  return (
+    <Touchable style={styles.button} {...touchableProps}>
+      <Icon name={icon} />
+      <AppText
+        variant="small"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={
+          isNarrow ? NARROW_FONT_SCALE : MAX_COMPACT_FONT_SCALE
+        }>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   button: {

@@ -9,6 +9,7 @@ import Button from '../common/Button';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
+import EyesClosedRow from './EyesClosedRow';
 import BeadsForm from './BeadsForm';
 import CounterNameForm from './CounterNameForm';
 
@@ -56,11 +57,7 @@ const CounterMenuSheet: React.FC<CounterMenuSheetProps> = ({
             title={t('beads.title')}
             onPress={() => setPage('beads')}
           />
-          <ListRow
-            icon="eye-off-outline"
-            accessory={null}
-            title={t('counter.eyesClosed.title')}
-            caption={t('counter.eyesClosed.caption')}
+          <EyesClosedRow
             onPress={() => {
               onClose();
               onEnableEyesClosedMode();

@@ -2,9 +2,9 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDeviceSetting} from '../../hooks/settings/useSettings';
 import ListGroup from '../common/ListGroup';
-import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
 import SwitchRow from '../common/SwitchRow';
+import EyesClosedRow from '../counter/EyesClosedRow';
 import TodayProgress from '../counter/TodayProgress';
 import EditRoutineRow from '../library/EditRoutineRow';
 
@@ -22,11 +22,7 @@ const SequenceMenu: React.FC<SequenceMenuProps> = ({
   return (
     <Sheet title={t('counter.menu')} onClose={onClose}>
       <ListGroup>
-        <ListRow
-          icon="eye-off-outline"
-          accessory={null}
-          title={t('counter.eyesClosed.title')}
-          caption={t('counter.eyesClosed.caption')}
+        <EyesClosedRow
           onPress={() => {
             onClose();
             onEnableEyesClosedMode();

@@ -2,6 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {useTitles} from '../../hooks/library/useTitles';
 import {formatNumber} from '../../i18n/formatNumber';
 import {getStepStatus, type StepProgress} from '../../model/routine/sequence';
@@ -62,6 +63,7 @@ const StepRow: React.FC<StepRowProps> = ({
   ...badgeProps
 }) => {
   const {t} = useTranslation();
+  const isLargeText = useLargeText();
   const {getRoutineStepTitle} = useTitles();
   const {colors} = useTheme();
   const {step, position, isCurrent} = badgeProps;
@@ -76,6 +78,11 @@ const StepRow: React.FC<StepRowProps> = ({
   };
   const note =
     getStepStatus(step) === 'partial' ? t('sequence.partial') : caption;
+  const countText = (
+    <AppText variant="caption" color="textSecondary">
+      {getCountText()}
+    </AppText>
+  );
   const content = (
     <>
       <StepBadge {...badgeProps} />
@@ -90,10 +97,9 @@ const StepRow: React.FC<StepRowProps> = ({
             {note}
           </AppText>
         )}
+        {isLargeText && countText}
       </View>
-      <AppText variant="caption" color="textSecondary" isCompact>
-        {getCountText()}
-      </AppText>
+      {!isLargeText && countText}
     </>
   );
   return (

@@ -1,11 +1,13 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useSelectForm} from '../../hooks/routine/useSelectForm';
 import {useSequence} from '../../hooks/routine/useSequence';
 import {useDeviceSetting} from '../../hooks/settings/useSettings';
+import {spacing} from '../../theme/spacing';
 import Button from '../common/Button';
-import Column from '../common/Column';
+import ScrollColumn from '../common/ScrollColumn';
 import OfferCard from '../home/OfferCard';
 
 /** In Turkish, offers the mosque's order before a run starts, until answered. */
@@ -21,7 +23,7 @@ const TesbihatOffer: React.FC = () => {
     return null;
   }
   return (
-    <Column>
+    <ScrollColumn style={styles.offer} contentContainerStyle={styles.content}>
       <OfferCard
         title={t('sequence.forms.post-prayer-tesbihat')}
         message={t('sequence.tesbihatOffer.message')}
@@ -35,8 +37,14 @@ const TesbihatOffer: React.FC = () => {
           }}
         />
       </OfferCard>
-    </Column>
+    </ScrollColumn>
   );
 };
+
+const styles = StyleSheet.create({
+  // With large text the offer scrolls, and leaves room for the count.
+  offer: {flexGrow: 0, maxHeight: '45%'},
+  content: {paddingBottom: spacing.sm},
+});
 
 export default TesbihatOffer;
