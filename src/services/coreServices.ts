@@ -27,9 +27,14 @@ import {createSettingsStore, type SettingsState} from '../stores/settingsStore';
 import type {Reloadable, StoreContext} from '../stores/storeContext';
 import {createTimeStore, type TimeState} from '../stores/timeStore';
 import type {AppEventMap, AppEvents} from './appEvents';
+import {applyTimeout} from './applyTimeout';
 import {createDatabaseQueue} from './db/databaseQueue';
 import {migrateDatabase} from './db/migrateDatabase';
-import {loadDeviceIdentity, type DeviceIdentity} from './deviceIdentity';
+import {
+  loadDeviceIdentity,
+  STARTUP_READ_TIMEOUT_MS,
+  type DeviceIdentity,
+} from './deviceIdentity';
 import {loadPosition} from './schedule/positionStorage';
 import {loadDeviceSettings} from './settings/deviceSettingsStorage';
 import {convertStoredSettings} from './sync/historyJoin';
@@ -73,13 +78,17 @@ export async function createCoreServices(
     loadDeviceIdentity(database, dependencies),
     loadDeviceSettings(keyValueStorage),
   ]);
-  const savedPosition = await loadPosition(
-    dependencies.secureStorage,
-    identity.installationId,
+  const timeStore = createTimeStore(clock);
+  // A position that arrives after the timeout still applies.
+  await applyTimeout(
+    loadPosition(dependencies.secureStorage, identity.installationId).then(
+      savedPosition => timeStore.getState().updateTime({savedPosition}),
+    ),
+    clock,
+    {timeoutMs: STARTUP_READ_TIMEOUT_MS, description: 'Reading the position'},
   ).catch(reportError);
 
   const events = mitt<AppEventMap>();
-  const timeStore = createTimeStore(clock, savedPosition ?? null);
   const saveStatusStore = createSaveStatusStore();
   const databaseQueue = createDatabaseQueue(database, clock, {
     onWriteSuccess: changes => {

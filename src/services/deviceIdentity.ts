@@ -5,8 +5,8 @@ import {buildMetadataWrite, loadMetadata} from './db/metadataRepository';
 
 const INSTALLATION_ID_KEY = 'installationId';
 
-/** Start-up waits no longer than this for the keychain. */
-export const IDENTITY_READ_TIMEOUT_MS = 500;
+/** Start-up waits no longer than this for each keychain item. */
+export const STARTUP_READ_TIMEOUT_MS = 500;
 
 export interface DeviceIdentity {
   /** Changes after a reinstall or a restore from a system backup. */
@@ -27,7 +27,7 @@ function isIdReplaced(
   storedId: string,
 ): Promise<boolean> {
   return applyTimeout(secureStorage.getItem(INSTALLATION_ID_KEY), clock, {
-    timeoutMs: IDENTITY_READ_TIMEOUT_MS,
+    timeoutMs: STARTUP_READ_TIMEOUT_MS,
     description: `Reading keychain item ${INSTALLATION_ID_KEY}`,
   }).then(
     keychainId => keychainId !== storedId,

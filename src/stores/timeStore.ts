@@ -40,10 +40,7 @@ export interface TimeState extends LocalTime {
   updateTime(preferences?: Partial<TimePreferences>): void;
 }
 
-export function createTimeStore(
-  clock: Clock,
-  savedPosition: SavedPosition | null,
-): StoreApi<TimeState> {
+export function createTimeStore(clock: Clock): StoreApi<TimeState> {
   function readClock(): Omit<TimeInputs, keyof TimePreferences> {
     const now = clock.now();
     return {
@@ -76,7 +73,7 @@ export function createTimeStore(
   }
 
   return createStore<TimeState>(set => ({
-    ...deriveTime({...readClock(), savedPosition, dayStartHour: 0}),
+    ...deriveTime({...readClock(), savedPosition: null, dayStartHour: 0}),
     updateTime: preferences =>
       set(state => {
         const inputs = {...state, ...readClock(), ...preferences};

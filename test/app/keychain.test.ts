@@ -1,4 +1,4 @@
-import {IDENTITY_READ_TIMEOUT_MS} from '../../src/services/deviceIdentity';
+import {STARTUP_READ_TIMEOUT_MS} from '../../src/services/deviceIdentity';
 import {
   FIRST_RETRY_DELAY_MS,
   PULL_INTERVAL_MS,
@@ -54,15 +54,18 @@ describe('a hanging keychain', () => {
       .spyOn(firstLaunch.device.secureStorage, 'getItem')
       .mockImplementation(hangForever);
     const app = await firstLaunch.relaunch();
-    await app.advanceTime(IDENTITY_READ_TIMEOUT_MS);
+    // Start-up reads the installation id, then the position.
+    await app.advanceTime(STARTUP_READ_TIMEOUT_MS);
+    await app.advanceTime(STARTUP_READ_TIMEOUT_MS);
     return {app, getItem, getServerTotal};
   }
 
-  it('does not delay the first launch', async () => {
+  it('does not block the first launch', async () => {
     const device = createDevice();
     device.secureStorage.getItem = device.secureStorage.setItem = hangForever;
 
     const app = await launchApp(device);
+    await app.advanceTime(STARTUP_READ_TIMEOUT_MS);
 
     expect(app.getByTestId('home-total')).toHaveTextContent('0');
   });
@@ -90,7 +93,7 @@ describe('a hanging keychain', () => {
   });
 });
 
-it('reads the keychain twice for a launch and 100 taps between pulls', async () => {
+it('reads each keychain item once for a launch and 100 taps between pulls', async () => {
   const {client, getServerTotal} = await startWithSyncedTaps();
   const getItem = jest.spyOn(client.device.secureStorage, 'getItem');
 
@@ -99,5 +102,9 @@ it('reads the keychain twice for a launch and 100 taps between pulls', async () 
   await relaunched.sync();
 
   expect(getServerTotal()).toBe(107);
-  expect(getItem).toHaveBeenCalledTimes(2);
+  expect(getItem.mock.calls.flat()).toEqual([
+    'installationId',
+    'position',
+    'syncTokens',
+  ]);
 });

@@ -31,7 +31,8 @@ export async function deleteAllData(services: AppServices): Promise<void> {
   const {syncOn} = services.settingsStore.getState().device;
   const defaults = deviceSettingsSchema.parse({syncOn});
   await updateDeviceSettings(services, defaults).catch(reportError);
-  await clearPosition(services).catch(reportError);
+  // Not awaited, since the keychain can hang.
+  clearPosition(services).catch(reportError);
   await notifier.cancelAll().catch(reportError);
   await clearDisplayedData(services);
   await applyAccountChange(services);
