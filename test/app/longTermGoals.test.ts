@@ -288,6 +288,31 @@ describe("a long-term goal's counter", () => {
     expect(app.getByTestId('goal-line')).toHaveTextContent(/Goal complete/);
   });
 
+  it("counts one of the user's own dhikrs", async () => {
+    const id = '00000000-0000-4000-8000-000000000001';
+    const data = {
+      name: 'My teacher’s dua',
+      arabic: null,
+      transliteration: null,
+      meaning: null,
+      target: 11,
+      createdAt: 1,
+      isArchived: false,
+    };
+    const app = await launchForm([
+      {type: 'customDhikr', id, updatedAt: 1, deleted: false, data},
+    ]);
+    await app.press('Choose a dhikr');
+    await app.typeText('Search the collection', 'teacher');
+    await app.press(/^My teacher’s dua/, 'radio');
+    await saveTotal(app, '1000');
+
+    await app.press('Count');
+    await app.tap(2);
+
+    expect(app.getByTestId('goal-line')).toHaveTextContent(/^2 of 1,000/);
+  });
+
   it('is due on Home once nothing else is', async () => {
     const app = await launchHistory(
       [

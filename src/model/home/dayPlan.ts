@@ -174,9 +174,9 @@ export function deriveDayPlan(
     isCurrent: false,
   }));
   const items = [
+    ...listGoalItems(context.goalProgresses),
     ...routineItems,
     ...customItems,
-    ...listGoalItems(context.goalProgresses),
   ];
   const visibleItems = arrangeItems(items, layout).visibleItems.filter(item =>
     isListedToday(item, context),
