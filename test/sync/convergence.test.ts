@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {getBuiltInRoutine} from '../../src/model/routine/routines';
 import {STEP_ADVANCE_DELAY_MS} from '../../src/model/routine/sequence';
-import {addBeads} from '../../src/services/counter/beadActions';
+import {addBeads, removeBeads} from '../../src/services/counter/beadActions';
+import {loadCorrectableTallies} from '../../src/services/db/correctionRepository';
 import {loadDatedProgress} from '../../src/services/db/longTermGoalRepository';
 import {
   deleteLongTermGoal,
@@ -11,6 +12,7 @@ import {
   addManualEntry,
   deleteEntry,
 } from '../../src/services/history/entryActions';
+import {sumBy} from '../../src/utils/arrays';
 import {HOUR_MS, toLocalDate} from '../../src/utils/dates';
 import {TODAY} from '../createDevice';
 import {flushPromises} from '../flushPromises';
@@ -155,6 +157,20 @@ describe('three devices with their own clocks', () => {
       addBeads: async (client: SyncClient, amount: number) => {
         await addBeads(client, getCounterKey(amount), amount);
         return amount;
+      },
+      removeBeads: async (client: SyncClient, amount: number) => {
+        const key = getCounterKey(amount);
+        const tallies = await loadCorrectableTallies(
+          client.device.database,
+          key,
+          client.deviceId,
+          client.readToday(),
+        );
+        await removeBeads(client, key, amount);
+        return -Math.min(
+          amount,
+          sumBy(tallies, tally => tally.count),
+        );
       },
       jumpClock: async ({device: {clock}}: SyncClient, amount: number) =>
         clock.setTime(clock.now() + (amount - 6) * 7 * HOUR_MS),
