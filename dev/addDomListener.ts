@@ -3,9 +3,9 @@ import type {Unsubscribe} from '../src/platform/subscription';
 export function addDomListener(
   target: EventTarget,
   eventType: string,
-  listener: () => void,
+  listener: (event: Event) => void,
 ): Unsubscribe {
-  const callListener = (): void => listener();
+  const callListener = (event: Event): void => listener(event);
   target.addEventListener(eventType, callListener);
   return () => target.removeEventListener(eventType, callListener);
 }

@@ -21,8 +21,12 @@ interface DeviceState {
 type DeviceEvent = 'noticePress' | 'systemSettingsReturn';
 
 export interface DeviceStore extends StoreApi<DeviceState> {
-  emitEvent(event: DeviceEvent): void;
-  addEventListener(event: DeviceEvent, listener: () => void): Unsubscribe;
+  /** `url` is that of the pressed notice. */
+  emitEvent(event: DeviceEvent, url?: string): void;
+  addEventListener(
+    event: DeviceEvent,
+    listener: (url?: string) => void,
+  ): Unsubscribe;
 }
 
 export function createDeviceStore(storage: WebStorage): DeviceStore {
@@ -43,8 +47,11 @@ export function createDeviceStore(storage: WebStorage): DeviceStore {
   store.setState({});
   return {
     ...store,
-    emitEvent: event => events.dispatchEvent(new Event(event)),
+    emitEvent: (event, url) =>
+      events.dispatchEvent(new CustomEvent(event, {detail: url})),
     addEventListener: (event, listener) =>
-      addDomListener(events, event, listener),
+      addDomListener(events, event, domEvent =>
+        listener((domEvent as CustomEvent<string | null>).detail ?? undefined),
+      ),
   };
 }

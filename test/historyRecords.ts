@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type {LongTermGoal} from '../src/model/sync/longTermGoal';
+import type {PracticeReminder} from '../src/model/sync/practiceReminder';
 import {
   type CounterSession,
+  type LiveRecord,
   type SequenceRun,
   type SyncedRecord,
   type Tally,
@@ -114,6 +116,26 @@ export function createLongTermGoalRecord(
     ...fields,
   };
   return {...ENVELOPE, type: 'longTermGoal', id, data};
+}
+
+/** Of the adhkar before sleep, at 22:30 on every day. */
+export function createReminderRecord({
+  id = randomUUID(),
+  ...fields
+}: Partial<PracticeReminder> = {}): LiveRecord<'practiceReminder'> {
+  return {
+    ...ENVELOPE,
+    deleted: false,
+    type: 'practiceReminder',
+    id,
+    data: {
+      subject: {kind: 'routine', id: 'sleep'},
+      timing: {kind: 'clock', time: '22:30'},
+      weekdays: [0, 1, 2, 3, 4, 5, 6],
+      createdAt: 1,
+      ...fields,
+    },
+  };
 }
 
 export async function createSyncedDevice(

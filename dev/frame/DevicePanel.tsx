@@ -104,7 +104,10 @@ const NoticeSection: React.FC<Props> = ({deviceStore}) => {
           .sort((first, second) => first.fireAt - second.fireAt)
           .map(notice => (
             <li key={notice.id}>
-              <button onClick={() => deviceStore.emitEvent('noticePress')}>
+              <button
+                onClick={() =>
+                  deviceStore.emitEvent('noticePress', notice.url)
+                }>
                 <small>
                   {DATE_TIME_FORMAT.format(notice.fireAt)} · {notice.kind}
                 </small>

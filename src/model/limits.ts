@@ -13,6 +13,9 @@ export const MAX_TALLY_COUNT = 2 ** 31 - 1;
 export const MAX_TIMESTAMP = Date.UTC(9000, 0, 1);
 /** A user can add this many; two devices' additions can total more. */
 export const MAX_REMINDER_TIME_COUNT = 5;
+/** Reminders of routines, dhikrs and goals; two devices' additions can total more. */
+export const MAX_PRACTICE_REMINDER_COUNT = 20;
+export const MAX_REMINDER_OFFSET_MINUTES = 240;
 export const MAX_FILE_MEGABYTES = 100;
 /** Upper bound of a long-term goal's total. */
 export const MAX_GOAL_TOTAL = 10_000_000;

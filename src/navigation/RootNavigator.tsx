@@ -20,6 +20,7 @@ import DhikrGroupScreen from '../screens/DhikrGroupScreen';
 import NamesOfAllahScreen from '../screens/NamesOfAllahScreen';
 import LongTermGoalFormScreen from '../screens/LongTermGoalFormScreen';
 import LongTermGoalScreen from '../screens/LongTermGoalScreen';
+import RemindersScreen from '../screens/RemindersScreen';
 import RoutineFormScreen from '../screens/RoutineFormScreen';
 import SequenceScreen from '../screens/SequenceScreen';
 import SyncScreen from '../screens/SyncScreen';
@@ -92,6 +93,7 @@ const RootNavigator: React.FC<RootNavigatorProps> = ({
         <Stack.Screen name="CustomLibrary" component={CustomLibraryScreen} />
         <Stack.Screen name="DhikrForm" component={DhikrFormScreen} />
         <Stack.Screen name="RoutineForm" component={RoutineFormScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -34,6 +34,7 @@ export type RootStackParamList = {
   RoutineForm:
     | {routineId?: string; template?: {name: string; steps: StepContent[]}}
     | undefined;
+  Reminders: undefined;
   Sync: undefined;
   Backup: undefined;
   About: undefined;

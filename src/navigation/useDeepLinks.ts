@@ -1,7 +1,8 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useServices} from '../contexts/ServicesContext';
-import {parseDeepLink, type DeepLink} from '../model/deepLink';
+import {FREE_DHIKR_KEY} from '../model/counter/counter';
+import {buildCounterUrl, parseDeepLink, type DeepLink} from '../model/deepLink';
 import type {RootStackParamList} from './routes';
 
 type Navigation = NavigationContainerRef<RootStackParamList>;
@@ -11,7 +12,10 @@ interface LinkedRoute {
   params?: Record<string, string>;
 }
 
-function findRouteAboveTabs(link: DeepLink): LinkedRoute | undefined {
+function findRouteAboveTabs(
+  link: DeepLink,
+  afterPrayerRoutineId: string,
+): LinkedRoute | undefined {
   switch (link.screen) {
     case 'home':
       return undefined;
@@ -19,6 +23,13 @@ function findRouteAboveTabs(link: DeepLink): LinkedRoute | undefined {
       return {name: 'GeneralCounter'};
     case 'counter':
       return {name: 'Counter', params: {dhikrId: link.dhikrId}};
+    case 'afterPrayer':
+      return {
+        name: 'Sequence',
+        params: {routineId: afterPrayerRoutineId, prayer: link.prayer},
+      };
+    case 'goal':
+      return {name: 'LongTermGoal', params: {goalId: link.goalId}};
     case 'sequence':
       return {name: 'Sequence', params: {routineId: link.routineId}};
   }
@@ -36,8 +47,10 @@ function isCurrentRoute(navigation: Navigation, route: LinkedRoute): boolean {
 }
 
 /** An open screen stays as it is, with its sheet or its eyes-closed mode. */
-function openLink(navigation: Navigation, link: DeepLink): void {
-  const route = findRouteAboveTabs(link);
+function openRoute(
+  navigation: Navigation,
+  route: LinkedRoute | undefined,
+): void {
   if (!route) {
     navigation.resetRoot({routes: [{name: 'Tabs'}]});
   } else if (!isCurrentRoute(navigation, route)) {
@@ -51,7 +64,7 @@ export function useDeepLinks(
   isReady: boolean,
   shouldOpenInitialUrl: boolean,
 ): void {
-  const {dependencies, readLibrary} = useServices();
+  const {dependencies, readLibrary, settingsStore} = useServices();
   const {links, notifier, reportError} = dependencies;
 
   useEffect(() => {
@@ -60,7 +73,9 @@ export function useDeepLinks(
     }
     const openUrl = (url: string | null): void => {
       if (url !== null) {
-        openLink(navigation, parseDeepLink(url, readLibrary()));
+        const link = parseDeepLink(url, readLibrary());
+        const {afterPrayerRoutineId} = settingsStore.getState().device;
+        openRoute(navigation, findRouteAboveTabs(link, afterPrayerRoutineId));
       }
     };
 
@@ -68,8 +83,8 @@ export function useDeepLinks(
       links.getInitialUrl().then(openUrl).catch(reportError);
     }
     const removeUrlListener = links.addUrlListener(openUrl);
-    const removePressListener = notifier.addPressListener(() =>
-      openLink(navigation, {screen: 'generalCounter'}),
+    const removePressListener = notifier.addPressListener(url =>
+      openUrl(url ?? buildCounterUrl(FREE_DHIKR_KEY)),
     );
     return () => {
       removeUrlListener();
@@ -83,5 +98,6 @@ export function useDeepLinks(
     notifier,
     readLibrary,
     reportError,
+    settingsStore,
   ]);
 }

@@ -3,6 +3,9 @@ import type {Unsubscribe} from './subscription';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
+/** Receives the `url` of the pressed notice. */
+export type PressListener = (url?: string) => void;
+
 export interface Notifier {
   /** How many notices the platform keeps pending: 64 on iOS, 50 on Android. */
   pendingLimit: number;
@@ -14,5 +17,5 @@ export interface Notifier {
   requestPermission(): Promise<NotificationPermission>;
   listPendingNotices(): Promise<ScheduledNotice[]>;
   /** Also reports a press that launched the app, once, to the first listener. */
-  addPressListener(listener: () => void): Unsubscribe;
+  addPressListener(listener: PressListener): Unsubscribe;
 }

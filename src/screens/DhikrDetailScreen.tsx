@@ -13,6 +13,7 @@ import QueryResult from '../components/common/QueryResult';
 import CustomDhikrCard from '../components/library/CustomDhikrCard';
 import MissingItemScreen from '../components/library/MissingItemScreen';
 import GoalList from '../components/longTermGoal/GoalList';
+import SubjectReminders from '../components/reminder/SubjectReminders';
 import {useTheme} from '../contexts/ThemeContext';
 import {
   useDhikrDetail,
@@ -72,6 +73,7 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
           )}
         </QueryResult>
         <GoalList dhikrId={dhikrId} />
+        <SubjectReminders subject={{kind: 'dhikr', id: dhikrId}} />
         <FurtherOccasions
           occasions={listOccasions(dhikr).filter(({id}) => id !== occasion.id)}
         />

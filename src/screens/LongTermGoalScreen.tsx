@@ -7,6 +7,7 @@ import ScrollColumn from '../components/common/ScrollColumn';
 import StackScreen from '../components/common/StackScreen';
 import GoalActions from '../components/longTermGoal/GoalActions';
 import GoalOverview from '../components/longTermGoal/GoalOverview';
+import SubjectReminders from '../components/reminder/SubjectReminders';
 import {useGoalDetail} from '../hooks/longTermGoal/useLongTermGoals';
 import type {RootScreenProps} from '../navigation/routes';
 
@@ -48,6 +49,9 @@ const LongTermGoalScreen: React.FC<RootScreenProps<'LongTermGoal'>> = ({
             )
           }
         </QueryResult>
+        {progress?.status === 'active' && (
+          <SubjectReminders subject={{kind: 'goal', id: progress.goal.id}} />
+        )}
       </ScrollColumn>
     </StackScreen>
   );

@@ -5,12 +5,14 @@ import TextField from '../components/common/TextField';
 import WeekdayPicker from '../components/common/WeekdayPicker';
 import LibraryFormScreen from '../components/library/LibraryFormScreen';
 import StepListEditor from '../components/library/StepListEditor';
+import SubjectReminders from '../components/reminder/SubjectReminders';
 import {useRoutineForm} from '../hooks/library/useRoutineForm';
 import type {RootScreenProps} from '../navigation/routes';
 
 const RoutineFormScreen: React.FC<RootScreenProps<'RoutineForm'>> = props => {
   const {t} = useTranslation();
   const form = useRoutineForm(props);
+  const routineId = props.route.params?.routineId;
   return (
     <LibraryFormScreen kind="routine" form={form}>
       <TextField label={t('library.name')} {...form.nameField.fieldProps} />
@@ -19,6 +21,9 @@ const RoutineFormScreen: React.FC<RootScreenProps<'RoutineForm'>> = props => {
         <Banner tone="error" message={t('library.steps.required')} />
       )}
       <WeekdayPicker weekdays={form.weekdays} onChange={form.setWeekdays} />
+      {routineId && (
+        <SubjectReminders subject={{kind: 'routine', id: routineId}} />
+      )}
     </LibraryFormScreen>
   );
 };

@@ -28,6 +28,7 @@ export function createProgressStore({
       goal: DEFAULT_DAILY_GOAL,
       previousStreak: 0,
       lastActiveAt: null,
+      laterDays: [],
     },
 
     recordTypes: ['tally', 'dayGoal'],

@@ -1,8 +1,8 @@
-interface TimerSource {
+export interface TimerSource {
   startTimer(callback: () => void, delayMs: number): () => void;
 }
 
-interface Throttle {
+export interface RateLimiter {
   /** Calls back at once, or at the end of the current interval. */
   request(): void;
   /** Calls back at once if a request is pending. */
@@ -16,7 +16,7 @@ export function createThrottle(
   callback: () => void,
   intervalMs: number,
   clock: TimerSource,
-): Throttle {
+): RateLimiter {
   let cancelInterval: (() => void) | undefined;
   let isPending = false;
 

@@ -1,10 +1,13 @@
 import type {ScheduledNotice} from '../../src/model/reminder/notice';
-import type {NotificationPermission} from '../../src/platform/notifier';
+import type {
+  NotificationPermission,
+  PressListener,
+} from '../../src/platform/notifier';
 import {createListeners} from './listeners';
 
 export function createFakeNotifier() {
-  const listeners = createListeners<[]>();
-  let hasUnreportedPress = false;
+  const listeners = createListeners<[url?: string]>();
+  let unreportedPress: {url?: string} | undefined;
   const notifier = {
     pendingLimit: 64,
     notices: [] as ScheduledNotice[],
@@ -42,18 +45,18 @@ export function createFakeNotifier() {
       return notifier.currentPermission;
     },
     listPendingNotices: async () => notifier.notices,
-    addPressListener: (listener: () => void) => {
-      if (hasUnreportedPress) {
-        hasUnreportedPress = false;
-        listener();
+    addPressListener: (listener: PressListener) => {
+      if (unreportedPress) {
+        listener(unreportedPress.url);
+        unreportedPress = undefined;
       }
       return listeners.add(listener);
     },
 
     pressNotice: listeners.emit,
     /** A press while the app is not running; the next launch receives it. */
-    pressNoticeBeforeLaunch: () => {
-      hasUnreportedPress = true;
+    pressNoticeBeforeLaunch: (url?: string) => {
+      unreportedPress = {url};
     },
     /** `dateTime` is the local YYYY-MM-DD-HH:mm. */
     findDailyNotice: (dateTime: string) =>

@@ -12,6 +12,10 @@ import {
   addManualEntry,
   deleteEntry,
 } from '../../src/services/history/entryActions';
+import {
+  addPracticeReminder,
+  deletePracticeReminder,
+} from '../../src/services/reminder/practiceReminderActions';
 import {sumBy} from '../../src/utils/arrays';
 import {HOUR_MS, toLocalDate} from '../../src/utils/dates';
 import {TODAY} from '../createDevice';
@@ -25,6 +29,9 @@ import {
 const PARAMETERS = {seed: 20270110, numRuns: 60};
 const GOAL_IDS = [0, 1, 2].map(
   index => `00000000-0000-4000-8000-00000000000${index}`,
+);
+const REMINDER_IDS = [0, 1].map(
+  index => `00000000-0000-4000-8000-00000000010${index}`,
 );
 const DHIKR_IDS = ['subhanallah', 'astaghfirullah'];
 
@@ -154,6 +161,16 @@ describe('three devices with their own clocks', () => {
         }),
       deleteLongTermGoal: (client: SyncClient, amount: number) =>
         deleteLongTermGoal(client, GOAL_IDS[amount % 3]),
+      addPracticeReminder: (client: SyncClient, amount: number) =>
+        addPracticeReminder(client, {
+          id: REMINDER_IDS[amount % 2],
+          subject: {kind: 'goal', id: GOAL_IDS[amount % 3]},
+          timing: {kind: 'prayer', prayer: 'isha', offsetMinutes: amount},
+          weekdays: [amount % 7],
+          createdAt: amount,
+        }),
+      deletePracticeReminder: (client: SyncClient, amount: number) =>
+        deletePracticeReminder(client, REMINDER_IDS[amount % 2]),
       addBeads: async (client: SyncClient, amount: number) => {
         await addBeads(client, getCounterKey(amount), amount);
         return amount;

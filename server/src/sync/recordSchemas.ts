@@ -10,6 +10,8 @@ import {
 } from './fieldSchemas.js';
 import {formatTallyId, tallyIdSchema, tallyKeySchema} from './tallyId.js';
 
+const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
+
 const versionFields = {
   updatedAt: timestampSchema,
   deleted: z.boolean(),
@@ -52,7 +54,7 @@ const sequenceRunRecordSchema = z
     ...versionFields,
     data: z.strictObject({
       routineId: slugSchema,
-      prayer: z.enum(['fajr', 'dhuhr', 'asr', 'maghrib', 'isha', 'none']),
+      prayer: z.enum([...PRAYERS, 'none']),
       status: z.enum(['inProgress', 'completed', 'abandoned']),
       startedAt: timestampSchema,
       completedAt: timestampSchema.nullable(),
@@ -172,6 +174,35 @@ const reminderTimeRecordSchema = z
   })
   .meta({id: 'ReminderTimeRecord'});
 
+const prayerSchema = z.enum(PRAYERS);
+
+const practiceReminderRecordSchema = z
+  .object({
+    type: z.literal('practiceReminder'),
+    id: z.uuid(),
+    ...versionFields,
+    data: z.strictObject({
+      subject: z.union([
+        z.strictObject({
+          kind: z.enum(['routine', 'dhikr', 'goal']),
+          id: slugSchema,
+        }),
+        z.strictObject({kind: z.literal('afterPrayer'), id: prayerSchema}),
+      ]),
+      timing: z.union([
+        z.strictObject({kind: z.literal('clock'), time: timeOfDaySchema}),
+        z.strictObject({
+          kind: z.literal('prayer'),
+          prayer: prayerSchema,
+          offsetMinutes: z.int().min(1).max(240),
+        }),
+      ]),
+      weekdays: z.array(z.int().min(0).max(6)).min(1).max(7),
+      createdAt: timestampSchema,
+    }),
+  })
+  .meta({id: 'PracticeReminderRecord'});
+
 const settingFields = {type: z.literal('setting'), ...versionFields};
 
 // It has no OpenAPI id, because a discriminator cannot map to another union.
@@ -220,6 +251,7 @@ const PLAIN_RECORD_SCHEMAS = [
   customRoutineRecordSchema,
   favouriteRecordSchema,
   reminderTimeRecordSchema,
+  practiceReminderRecordSchema,
 ] as const;
 
 /** A record with its data, which a tombstone of protocol version 1 also has. */

@@ -8,11 +8,18 @@ import Touchable from './Touchable';
 interface ChipProps {
   title: string;
   isSelected: boolean;
+  /** Shares the row's free width with the other stretched chips. */
+  isStretched?: boolean;
   onPress: () => void;
 }
 
 /** One choice among several; it expects the `background` colour behind it. */
-const Chip: React.FC<ChipProps> = ({title, isSelected, onPress}) => {
+const Chip: React.FC<ChipProps> = ({
+  title,
+  isSelected,
+  isStretched = false,
+  onPress,
+}) => {
   const {colors} = useTheme();
   const backgroundColor = isSelected ? colors.primary : colors.surface;
   return (
@@ -20,7 +27,7 @@ const Chip: React.FC<ChipProps> = ({title, isSelected, onPress}) => {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, {backgroundColor}]}>
+      style={[styles.chip, isStretched && styles.stretched, {backgroundColor}]}>
       <AppText
         variant="label"
         color={isSelected ? 'onPrimary' : 'text'}
@@ -37,6 +44,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.full,
   },
+  stretched: {flexGrow: 1, paddingHorizontal: spacing.sm},
 });
 
 export default Chip;

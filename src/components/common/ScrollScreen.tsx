@@ -6,13 +6,18 @@ import StackScreen from './StackScreen';
 
 interface ScrollScreenProps extends React.PropsWithChildren {
   title: string;
+  headerAction?: React.ReactNode;
 }
 
 /** A pushed screen without a footer; it scrolls behind the home indicator. */
-const ScrollScreen: React.FC<ScrollScreenProps> = ({title, children}) => {
+const ScrollScreen: React.FC<ScrollScreenProps> = ({
+  title,
+  headerAction,
+  children,
+}) => {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   return (
-    <StackScreen title={title}>
+    <StackScreen title={title} headerAction={headerAction}>
       <ScrollColumn contentContainerStyle={{paddingBottom}}>
         {children}
       </ScrollColumn>

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useReminders} from '../../hooks/reminder/useReminders';
@@ -11,6 +12,7 @@ const MAX_INLINE_TIME_COUNT = 2;
 
 const ReminderRows: React.FC = () => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const reminders = useReminders();
   const {isPermissionDenied, enabledTimes, formatTime} = reminders;
   const setSwitches = useControlMutation(reminders.setSwitches);
@@ -44,6 +46,11 @@ const ReminderRows: React.FC = () => {
         isOn={reminders.inactivityOn}
         disabled={isPermissionDenied}
         onChange={inactivityOn => setSwitches({inactivityOn})}
+      />
+      <ListRow
+        icon="bell-ring-outline"
+        title={t('reminders.practice.row')}
+        onPress={() => navigation.navigate('Reminders')}
       />
       {isSheetOpen && <TimesSheet onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -1,7 +1,5 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../contexts/ServicesContext';
-import {useTheme} from '../../contexts/ThemeContext';
 import {useReminders} from '../../hooks/reminder/useReminders';
 import {useFormMutation} from '../../hooks/common/mutations';
 import {MAX_REMINDER_TIME_COUNT} from '../../model/limits';
@@ -12,6 +10,7 @@ import {
 } from '../../model/reminder/reminderTimes';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
+import TimeField from './TimeField';
 
 interface TimeEditorProps {
   edit: ReminderTimeEdit;
@@ -21,8 +20,6 @@ interface TimeEditorProps {
 
 const TimeEditor: React.FC<TimeEditorProps> = ({edit, onChange, onSaved}) => {
   const {t} = useTranslation();
-  const {language, locale, colorScheme} = useTheme();
-  const {TimePicker} = useServices().dependencies;
   const {times, saveTime, removeTime} = useReminders();
   const saving = useFormMutation(saveTime, onSaved);
   const removal = useFormMutation(removeTime, onSaved);
@@ -43,14 +40,7 @@ const TimeEditor: React.FC<TimeEditorProps> = ({edit, onChange, onSaved}) => {
 
   return (
     <>
-      <TimePicker
-        value={edit.time}
-        onChange={changeTime}
-        language={language}
-        numberingSystem={locale.numberingSystem}
-        colorScheme={colorScheme}
-        accessibilityLabel={t('reminders.times.picker')}
-      />
+      <TimeField time={edit.time} onChange={changeTime} />
       {error && (
         <Banner
           tone="error"

@@ -13,8 +13,8 @@ import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ListGroup from '../common/ListGroup';
+import EditableSwitchRow from './EditableSwitchRow';
 import PermissionBanner from './PermissionBanner';
-import TimeRow from './TimeRow';
 
 interface TimeListProps {
   onEdit: (edit: ReminderTimeEdit) => void;
@@ -48,16 +48,27 @@ const TimeList: React.FC<TimeListProps> = ({onEdit}) => {
       )}
       {times.length > 0 && (
         <ListGroup>
-          {times.map(time => (
-            <TimeRow
-              key={time}
-              timeText={reminders.formatTime(time)}
-              isOn={reminders.enabledTimes.includes(time)}
-              isSwitchDisabled={isPermissionDenied}
-              onEdit={() => onEdit({originalTime: time, time})}
-              onSwitch={isOn => mutate(() => setTimeEnabled(time, isOn))}
-            />
-          ))}
+          {times.map(time => {
+            const timeText = reminders.formatTime(time);
+            const isOn = reminders.enabledTimes.includes(time);
+            return (
+              <EditableSwitchRow
+                key={time}
+                icon="pencil-outline"
+                editLabel={t('reminders.times.editTime', {time: timeText})}
+                switchLabel={t('reminders.times.switch', {time: timeText})}
+                isOn={isOn}
+                isSwitchDisabled={isPermissionDenied}
+                onEdit={() => onEdit({originalTime: time, time})}
+                onSwitch={() => mutate(() => setTimeEnabled(time, !isOn))}>
+                <AppText
+                  variant="heading"
+                  color={isOn ? 'text' : 'textSecondary'}>
+                  {timeText}
+                </AppText>
+              </EditableSwitchRow>
+            );
+          })}
         </ListGroup>
       )}
       {isError && (

@@ -1,12 +1,15 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSequence} from '../../hooks/routine/useSequence';
 import {useDeviceSetting} from '../../hooks/settings/useSettings';
+import {getRunSubject} from '../../model/reminder/practiceReminders';
 import ListGroup from '../common/ListGroup';
 import Sheet from '../common/Sheet';
 import SwitchRow from '../common/SwitchRow';
 import EyesClosedRow from '../counter/EyesClosedRow';
 import TodayProgress from '../counter/TodayProgress';
 import EditRoutineRow from '../library/EditRoutineRow';
+import SubjectReminders from '../reminder/SubjectReminders';
 
 interface SequenceMenuProps {
   onEnableEyesClosedMode: () => void;
@@ -19,6 +22,8 @@ const SequenceMenu: React.FC<SequenceMenuProps> = ({
 }) => {
   const {t} = useTranslation();
   const [hapticsOn, setHapticsOn] = useDeviceSetting('hapticsOn');
+  const {routine, prayer} = useSequence(state => state.sequence);
+  const subject = getRunSubject(routine.id, prayer);
   return (
     <Sheet title={t('counter.menu')} onClose={onClose}>
       <ListGroup>
@@ -36,6 +41,7 @@ const SequenceMenu: React.FC<SequenceMenuProps> = ({
         />
         <EditRoutineRow onNavigate={onClose} />
       </ListGroup>
+      {subject && <SubjectReminders subject={subject} />}
       <TodayProgress />
     </Sheet>
   );

@@ -7,6 +7,7 @@ import {
   useSequenceDispatch,
 } from '../../hooks/routine/useSequence';
 import {BEAD_COUNT} from '../../model/counter/beads';
+import {getRunSubject} from '../../model/reminder/practiceReminders';
 import {
   getRecitedFraction,
   isMostlySkipped,
@@ -23,6 +24,7 @@ import ListGroup from '../common/ListGroup';
 import RingNumber from '../common/RingNumber';
 import ScrollColumn from '../common/ScrollColumn';
 import TodayProgress from '../counter/TodayProgress';
+import RoutineReminderOffer from '../reminder/RoutineReminderOffer';
 import SequenceFrame from './SequenceFrame';
 import StepRow from './StepRow';
 
@@ -36,6 +38,7 @@ const SequenceSummary: React.FC = () => {
   const dispatchAction = useSequenceDispatch();
   const isCompleted = !isMostlySkipped(sequence);
   const outcome = isCompleted ? 'completed' : 'skipped';
+  const subject = getRunSubject(sequence.routine.id, sequence.prayer);
   const navigateHome = (): void =>
     navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
 
@@ -78,6 +81,7 @@ const SequenceSummary: React.FC = () => {
             </AppText>
           </View>
         </EnterAnimation>
+        {isCompleted && subject && <RoutineReminderOffer subject={subject} />}
         <ListGroup>
           {sequence.steps.map((step, index) => (
             <StepRow key={step.number} step={step} position={index + 1} />

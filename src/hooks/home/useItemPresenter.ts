@@ -26,6 +26,10 @@ const ROUTINE_ICONS: Partial<Record<string, IconName>> = {
   sleep: 'weather-night',
 };
 
+export function getRoutineIcon(routineId: string): IconName {
+  return ROUTINE_ICONS[routineId] ?? 'format-list-checks';
+}
+
 /** Returns the index of the step at which a run resumes; null without a run. */
 function findResumeIndex({sequence}: RoutineItem): number | null {
   const {run, steps, currentStep} = sequence;
@@ -74,7 +78,7 @@ export function useItemPresenter(): (item: TodayItem) => ItemPresentation {
         return {
           title: getRunTitle({routineId, prayer}),
           caption: getRoutineCaption(item, t),
-          icon: ROUTINE_ICONS[routineId] ?? 'format-list-checks',
+          icon: getRoutineIcon(routineId),
           progress: sequence.currentStep ? getRecitedFraction(sequence) : 0,
           open: () => navigation.navigate('Sequence', {routineId, prayer}),
         };

@@ -76,6 +76,7 @@ export const backup: Translation<'backup', 'ar'> = {
     dayGoal: 'الأهداف اليومية',
     customDhikr: 'أذكارك الخاصة',
     customRoutine: 'أورادك الخاصة',
+    practiceReminder: 'تذكيرات الأوراد والأذكار',
     longTermGoal: 'الأهداف طويلة المدى',
     counterSession: 'العدّادات',
     sequenceRun: 'الأوراد',

@@ -76,6 +76,7 @@ export const backup = {
     dayGoal: 'daily goals',
     customDhikr: 'own dhikrs',
     customRoutine: 'own routines',
+    practiceReminder: 'reminders of routines and dhikrs',
     longTermGoal: 'long-term goals',
     counterSession: 'counters',
     sequenceRun: 'routines',

@@ -14,7 +14,7 @@ export const sync = {
     unknown: 'Please try again.',
   },
   privacy:
-    'Sync stores your counts, counter names, daily and long-term goals, favourites, reminder times and language on Dhakir’s server. It never asks for your name or email address.',
+    'Sync stores your counts, counter names, daily and long-term goals, favourites, reminders and language on Dhakir’s server. It never asks for your name or email address.',
   introduction: {
     title: 'One history on all your devices',
     message:
@@ -80,7 +80,7 @@ export const sync = {
     erase: 'Erase it from this device',
     eraseTitle: 'Erase this device’s history?',
     eraseMessage:
-      'The counts, counters, goals, favourites, reminder times and language on this device are replaced by this account’s. Unless it has been deleted, your previous account keeps what was synced to it; anything else is lost for good.',
+      'The counts, counters, goals, favourites, reminders and language on this device are replaced by this account’s. Unless it has been deleted, your previous account keeps what was synced to it; anything else is lost for good.',
     eraseConfirm: 'Erase and sign in',
   },
   deletedAccount: {

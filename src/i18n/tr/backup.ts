@@ -78,6 +78,7 @@ export const backup: Translation<'backup', 'tr'> = {
     dayGoal: 'günlük hedefler',
     customDhikr: 'kendi zikirleriniz',
     customRoutine: 'kendi virdleriniz',
+    practiceReminder: 'vird ve zikir hatırlatmaları',
     longTermGoal: 'uzun vadeli hedefler',
     counterSession: 'sayaçlar',
     sequenceRun: 'virdler',

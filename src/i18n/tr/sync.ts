@@ -17,7 +17,7 @@ export const sync: Translation<'sync', 'tr'> = {
     unknown: 'Lütfen tekrar deneyin.',
   },
   privacy:
-    'Eşitleme; sayımlarınızı, sayaç adlarınızı, günlük ve uzun vadeli hedeflerinizi, favorilerinizi, hatırlatma saatlerinizi ve dilinizi Zâkir’in sunucusunda saklar. Adınız veya e-posta adresiniz istenmez.',
+    'Eşitleme; sayımlarınızı, sayaç adlarınızı, günlük ve uzun vadeli hedeflerinizi, favorilerinizi, hatırlatmalarınızı ve dilinizi Zâkir’in sunucusunda saklar. Adınız veya e-posta adresiniz istenmez.',
   introduction: {
     title: 'Tüm cihazlarınızda tek geçmiş',
     message:
@@ -83,7 +83,7 @@ export const sync: Translation<'sync', 'tr'> = {
     erase: 'Bu cihazdan sil',
     eraseTitle: 'Bu cihazdaki geçmiş silinsin mi?',
     eraseMessage:
-      'Bu cihazdaki sayımların, sayaçların, hedeflerin, favorilerin, hatırlatma saatlerinin ve dilin yerini bu hesaptakiler alır. Önceki hesabınız silinmediyse ona eşitlenenler orada kalır; gerisi kalıcı olarak silinir.',
+      'Bu cihazdaki sayımların, sayaçların, hedeflerin, favorilerin, hatırlatmaların ve dilin yerini bu hesaptakiler alır. Önceki hesabınız silinmediyse ona eşitlenenler orada kalır; gerisi kalıcı olarak silinir.',
     eraseConfirm: 'Sil ve giriş yap',
   },
   deletedAccount: {

@@ -16,6 +16,19 @@ export interface Progress extends DailyTotal {
   previousStreak: number;
   /** Time of the latest tap on any device; null before the first one. */
   lastActiveAt: number | null;
+  /**
+   * The coming dates that already have counts or a goal change, ascending, as
+   * after crossing the date line eastward.
+   */
+  laterDays: readonly DailyTotal[];
+}
+
+/** Returns the total and the goal of `date`, which is today or later. */
+export function getDailyTotal(progress: Progress, date: LocalDate): DailyTotal {
+  const latestDay =
+    progress.laterDays.filter(day => day.date <= date).pop() ?? progress;
+  const total = latestDay.date === date ? latestDay.total : 0;
+  return {date, total, goal: latestDay.goal};
 }
 
 export function isGoalMet({total, goal}: Omit<DailyTotal, 'date'>): boolean {

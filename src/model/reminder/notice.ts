@@ -1,5 +1,6 @@
 export type NoticeKind =
   | 'daily'
+  | 'practice'
   | 'inactivity3'
   | 'inactivity7'
   | 'inactivity14'
@@ -12,6 +13,8 @@ export interface ScheduledNotice {
   fireAt: number;
   title: string;
   body: string;
+  /** The deep link that a press opens; by default the general counter. */
+  url?: string;
   /** Localized name of the Android notification channel. */
   channelName: string;
 }

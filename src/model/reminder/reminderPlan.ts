@@ -9,12 +9,28 @@ import {
   type TimeZone,
 } from '../../utils/dates';
 import type {NoticeKind, ScheduledNotice} from './notice';
-import {getRemainingCount, type Progress} from '../goal/progress';
+import {findFireTime, type ReminderRule} from './practiceReminders';
+import {
+  getSubjectKey,
+  isSubjectAvailable,
+  type SubjectContext,
+} from './reminderSubjects';
+import type {ReminderSubject} from '../sync/practiceReminder';
+import {
+  getDailyTotal,
+  getRemainingCount,
+  type Progress,
+} from '../goal/progress';
 import {getCountingDate} from '../schedule/countingDate';
 
 const INACTIVITY_DAY_COUNTS = [3, 7, 14, 30] as const;
 /** No notice fires later than this many days after the last activity. */
 const MAX_IDLE_DAY_COUNT = 30;
+
+export interface PracticeInput extends SubjectContext {
+  /** The practice reminders that are on. */
+  rules: readonly ReminderRule[];
+}
 
 export interface ReminderPlanInput {
   now: number;
@@ -24,6 +40,7 @@ export interface ReminderPlanInput {
   /** The enabled HH:mm times; empty while daily reminders are off. */
   dailyTimes: readonly string[];
   inactivityOn: boolean;
+  practice?: PracticeInput;
   pendingLimit: number;
 }
 
@@ -31,7 +48,8 @@ export interface ReminderPlanInput {
 export type PlannedNotice = Pick<ScheduledNotice, 'id' | 'fireAt'> &
   (
     | {kind: 'daily'; remainingCount: number}
-    | {kind: Exclude<NoticeKind, 'daily'>}
+    | {kind: 'practice'; subject: ReminderSubject}
+    | {kind: Exclude<NoticeKind, 'daily' | 'practice'>}
   );
 
 /** Keeps the wall-clock time of `timestamp` across daylight-saving changes. */
@@ -65,27 +83,42 @@ function planInactivityNotices(input: ReminderPlanInput): PlannedNotice[] {
   }).filter(({fireAt}) => fireAt > now);
 }
 
-function planNoticesForDate(
+function planDailyNotices(
   date: LocalDate,
   {timeZone, dayStartHour, progress, dailyTimes}: ReminderPlanInput,
 ): PlannedNotice[] {
   return dailyTimes.flatMap(time => {
     const fireAt = toTimestamp(date, parseTimeOfDay(time), timeZone);
-    const remainingCount =
-      getCountingDate(fireAt, timeZone, dayStartHour) === progress.date
-        ? getRemainingCount(progress)
-        : progress.goal;
+    const remainingCount = getRemainingCount(
+      getDailyTotal(progress, getCountingDate(fireAt, timeZone, dayStartHour)),
+    );
     return remainingCount === 0
       ? []
       : {id: `daily-${date}-${time}`, kind: 'daily', fireAt, remainingCount};
   });
 }
 
-function planDailyNotices(
+/** Two reminders of one subject at the same instant give the same id. */
+function planPracticeNotices(
+  date: LocalDate,
+  practice: PracticeInput,
+): PlannedNotice[] {
+  return practice.rules.flatMap(rule => {
+    const {subject} = rule;
+    const fireAt = isSubjectAvailable(subject, practice)
+      ? findFireTime(rule, date, practice)
+      : undefined;
+    const id = `${getSubjectKey(subject)}-${fireAt}`;
+    return fireAt === undefined ? [] : {id, kind: 'practice', fireAt, subject};
+  });
+}
+
+/** Returns the nearest `maxNoticeCount` daily and practice notices. */
+function planRecurringNotices(
   input: ReminderPlanInput,
   maxNoticeCount: number,
 ): PlannedNotice[] {
-  const {now, timeZone} = input;
+  const {now, timeZone, practice} = input;
   const cutoff = addCalendarDays(
     getIdleStart(input),
     MAX_IDLE_DAY_COUNT,
@@ -93,22 +126,31 @@ function planDailyNotices(
   );
   const lastDate = toLocalDate(cutoff, timeZone);
 
-  const notices: PlannedNotice[] = [];
-  let date = toLocalDate(now, timeZone);
-  while (date <= lastDate && notices.length < maxNoticeCount) {
-    notices.push(
-      ...planNoticesForDate(date, input).filter(
-        ({fireAt}) => fireAt > now && fireAt <= cutoff,
-      ),
-    );
+  const noticesById = new Map<string, PlannedNotice>();
+  const countNoticesBefore = (date: LocalDate): number => {
+    const midnight = toTimestamp(date, 0, timeZone);
+    return [...noticesById.values()].filter(({fireAt}) => fireAt < midnight)
+      .length;
+  };
+  // A time after yesterday's Isha can still be ahead.
+  let date = addDays(toLocalDate(now, timeZone), -1);
+  while (date <= lastDate && countNoticesBefore(date) < maxNoticeCount) {
+    [
+      ...planDailyNotices(date, input),
+      ...(practice ? planPracticeNotices(date, practice) : []),
+    ]
+      .filter(({fireAt}) => fireAt > now && fireAt <= cutoff)
+      .forEach(notice => noticesById.set(notice.id, notice));
     date = addDays(date, 1);
   }
-  return notices.slice(0, maxNoticeCount);
+  return [...noticesById.values()]
+    .sort((a, b) => a.fireAt - b.fireAt)
+    .slice(0, maxNoticeCount);
 }
 
 /** Returns every notice that should be pending at `input.now`. */
 export function planNotices(input: ReminderPlanInput): PlannedNotice[] {
   const inactivityNotices = planInactivityNotices(input);
-  const maxDailyCount = input.pendingLimit - inactivityNotices.length;
-  return [...planDailyNotices(input, maxDailyCount), ...inactivityNotices];
+  const maxNoticeCount = input.pendingLimit - inactivityNotices.length;
+  return [...planRecurringNotices(input, maxNoticeCount), ...inactivityNotices];
 }

@@ -7,6 +7,7 @@ import {
 import {
   addDays,
   countDaysBetween,
+  MINUTE_MS,
   splitDate,
   toLocalDate,
   type LocalDate,
@@ -29,6 +30,13 @@ export interface Schedule {
 const MAX_LATITUDE = 64;
 /** Above this latitude, twilight can last all night in summer. */
 const PERSISTENT_TWILIGHT_LATITUDE = 48;
+
+const ESTIMATE_ROUNDING_MS = 5 * MINUTE_MS;
+
+/** Rounds an estimated time for display. */
+export function roundEstimate(timestamp: number): number {
+  return Math.round(timestamp / ESTIMATE_ROUNDING_MS) * ESTIMATE_ROUNDING_MS;
+}
 
 function computePrayerTimes(
   {latitude, longitude}: Position,

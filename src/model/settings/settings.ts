@@ -36,6 +36,10 @@ export const deviceSettingsSchema = z.object({
   inactivityOn: z.boolean().catch(false),
   /** The entries of `reminderTimes` whose own switch is off. */
   disabledReminderTimes: z.array(z.string()).catch([]),
+  /** The practice reminders whose switch is on. */
+  enabledReminderIds: z.array(z.string()).catch([]),
+  /** The routines whose summary has offered a reminder. */
+  reminderOfferKeys: z.array(z.string()).catch([]),
   syncOn: z.boolean().catch(false),
   todayLayout: z
     .object({order: z.array(z.string()), hiddenKeys: z.array(z.string())})

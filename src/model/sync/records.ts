@@ -16,6 +16,7 @@ import {
   timestampSchema,
 } from './fieldSchemas';
 import {longTermGoalSchema} from './longTermGoal';
+import {practiceReminderSchema} from './practiceReminder';
 import {getTallyId, tallyIdSchema, tallySchema} from './tally';
 
 export type {Tally, TallyKey} from './tally';
@@ -93,6 +94,11 @@ const OTHER_SCHEMAS = [
     type: z.literal('longTermGoal'),
     id: z.uuid(),
     data: longTermGoalSchema,
+  }),
+  envelopeSchema.extend({
+    type: z.literal('practiceReminder'),
+    id: z.uuid(),
+    data: practiceReminderSchema,
   }),
   envelopeSchema.extend({
     type: z.literal('dayGoal'),

@@ -18,6 +18,7 @@ const NOTICE: ScheduledNotice = {
   title: 'ذاكر',
   body: '60 kaldı',
   channelName: 'Reminders',
+  url: 'dhakir://sequence/morning',
 };
 const NOTICE_DETAIL = {notification: {data: {notice: JSON.stringify(NOTICE)}}};
 
@@ -159,6 +160,17 @@ describe('permission', () => {
   });
 });
 
+it.each([
+  ['android', '&#60;b&#62;Wird &#38; dua'],
+  ['ios', '<b>Wird & dua'],
+])('keeps a title as text on %s', async (platform, expectedTitle) => {
+  await loadNotifier(platform).schedule({...NOTICE, title: '<b>Wird & dua'});
+
+  expect(nativeModule.createTriggerNotification.mock.calls[0][0].title).toBe(
+    expectedTitle,
+  );
+});
+
 describe('presses', () => {
   it('reports an earlier press to the first listener only', () => {
     const notifier = loadNotifier();
@@ -168,7 +180,7 @@ describe('presses', () => {
     notifier.addPressListener(firstListener);
     notifier.addPressListener(secondListener);
 
-    expect(firstListener).toHaveBeenCalledTimes(1);
+    expect(firstListener.mock.calls).toEqual([[NOTICE.url]]);
     expect(secondListener).not.toHaveBeenCalled();
   });
 

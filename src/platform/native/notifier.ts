@@ -8,7 +8,11 @@ import type {Event, Notification} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import type {ScheduledNotice} from '../../model/reminder/notice';
 import type {AppDependencies} from '../dependencies';
-import type {NotificationPermission, Notifier} from '../notifier';
+import type {
+  NotificationPermission,
+  Notifier,
+  PressListener,
+} from '../notifier';
 
 const CHANNEL_ID = 'reminders';
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
@@ -26,6 +30,13 @@ function getNoticeJson(notification?: Notification): string | null {
   return typeof json === 'string' ? json : null;
 }
 
+/** On Android, Notifee renders HTML, and a title can be the user's own text. */
+function escapeTitle(title: string): string {
+  return Platform.OS === 'android'
+    ? title.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`)
+    : title;
+}
+
 async function createTriggerNotification(
   notice: ScheduledNotice,
 ): Promise<void> {
@@ -38,7 +49,7 @@ async function createTriggerNotification(
   await notifee.createTriggerNotification(
     {
       id: notice.id,
-      title: notice.title,
+      title: escapeTitle(notice.title),
       body: notice.body,
       data: {notice: JSON.stringify(notice)},
       ios: {
@@ -79,9 +90,9 @@ async function listStoredNotices(): Promise<ScheduledNotice[]> {
 function observePresses(
   reportError: NotifierDependencies['reportError'],
 ): Notifier['addPressListener'] {
-  const listeners = new Set<() => void>();
+  const listeners = new Set<PressListener>();
   let lastPressedJson: string | null = null;
-  let hasUnreportedPress = false;
+  let unreportedNotice: ScheduledNotice | null = null;
 
   function handlePress(notification?: Notification): void {
     const json = getNoticeJson(notification);
@@ -90,8 +101,9 @@ function observePresses(
       return;
     }
     lastPressedJson = json;
-    hasUnreportedPress = listeners.size === 0;
-    listeners.forEach(listener => listener());
+    const notice = JSON.parse(json) as ScheduledNotice;
+    unreportedNotice = listeners.size === 0 ? notice : null;
+    listeners.forEach(listener => listener(notice.url));
   }
 
   async function handleEvent({type, detail}: Event): Promise<void> {
@@ -105,9 +117,10 @@ function observePresses(
 
   return listener => {
     listeners.add(listener);
-    if (hasUnreportedPress) {
-      hasUnreportedPress = false;
-      listener();
+    if (unreportedNotice) {
+      const {url} = unreportedNotice;
+      unreportedNotice = null;
+      listener(url);
     }
     // Android reads it from the activity, which a headless start lacks. On iOS
     // it is always null under scenes, and the press arrives as an event.

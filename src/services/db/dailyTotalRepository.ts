@@ -4,6 +4,9 @@ import {addDays, countDaysBetween, type LocalDate} from '../../utils/dates';
 import {buildDayGoalSql} from './goalRepository';
 import {loadLatestTap} from './latestTapRepository';
 
+/** The dates after today that a pending notice can belong to. */
+const LATER_DAY_COUNT = 31;
+
 /** Subquery of the days that have counts, as `date`, `total` and `goal`. */
 export const COUNTED_DAYS_SQL = `(
   SELECT date, total,
@@ -61,6 +64,25 @@ async function loadPreviousStreak(
   return countDaysBetween(firstMissedDate, yesterday);
 }
 
+/** Returns the days after `today` that have counts or a goal change. */
+function loadLaterDays(
+  database: Database,
+  today: LocalDate,
+): Promise<DailyTotal[]> {
+  return database.query<DailyTotal>(
+    `SELECT day AS date, COALESCE(total, 0) AS total,
+        ${buildDayGoalSql('day')} AS goal
+      FROM (
+        SELECT date AS day FROM daily_totals
+          WHERE date BETWEEN ?1 AND ?2 AND total > 0
+        UNION
+        SELECT id FROM day_goals WHERE id BETWEEN ?1 AND ?2 AND deleted = 0)
+      LEFT JOIN daily_totals ON daily_totals.date = day
+      ORDER BY day`,
+    [addDays(today, 1), addDays(today, LATER_DAY_COUNT)],
+  );
+}
+
 export async function loadProgress(
   database: Database,
   today: LocalDate,
@@ -75,5 +97,6 @@ export async function loadProgress(
     ...day,
     previousStreak: await loadPreviousStreak(database, today),
     lastActiveAt: latestTap?.tappedAt ?? null,
+    laterDays: await loadLaterDays(database, today),
   };
 }

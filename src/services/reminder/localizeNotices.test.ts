@@ -18,6 +18,7 @@ describe('localizeNotices', () => {
       const [notice] = localizeNotices(
         [{id: 'daily', kind: 'daily', fireAt: 0, remainingCount}],
         createI18n(language).t,
+        ({id}) => id,
       );
 
       expect(notice.body).toBe(expectedBody);

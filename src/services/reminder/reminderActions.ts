@@ -11,16 +11,22 @@ export type ReminderSwitches = Partial<
   Pick<DeviceSettings, 'remindersOn' | 'inactivityOn'>
 >;
 
+export async function requestUndeterminedPermission({
+  dependencies: {notifier},
+  reminderStore,
+}: CoreServices): Promise<void> {
+  if (reminderStore.getState().permission === 'undetermined') {
+    reminderStore.setState({permission: await notifier.requestPermission()});
+  }
+}
+
 /** Also asks for permission when a switch turns on, and ends Home's offer. */
 export async function setReminderSwitches(
   services: CoreServices,
   switches: ReminderSwitches,
 ): Promise<void> {
-  const {dependencies, reminderStore} = services;
-  const isTurningOn = switches.remindersOn || switches.inactivityOn;
-  if (isTurningOn && reminderStore.getState().permission === 'undetermined') {
-    const permission = await dependencies.notifier.requestPermission();
-    reminderStore.setState({permission});
+  if (switches.remindersOn || switches.inactivityOn) {
+    await requestUndeterminedPermission(services);
   }
   // Stored after a denial too, so that it applies once the system allows it.
   await updateDeviceSettings(services, {

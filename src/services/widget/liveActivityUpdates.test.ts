@@ -2,8 +2,10 @@ import {flushPromises} from '../../../test/flushPromises';
 import {startServices} from '../../../test/startServices';
 import {getBuiltInRoutine} from '../../model/routine/routines';
 import {STEP_ADVANCE_DELAY_MS} from '../../model/routine/sequence';
+import {findDhikr} from '../../model/collection/catalogue';
 import {MINUTE_MS} from '../../utils/dates';
 
+const DHIKR_KEY = {dhikrId: 'subhanallah', label: null};
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 async function startActivity() {
@@ -25,7 +27,7 @@ describe('the Live Activity', () => {
   it('starts on the first tap with the counter’s content', async () => {
     const {liveActivity, counterStore, tapCounter, clock} =
       await startActivity();
-    await counterStore.getState().openNamedCounter('Salawat');
+    await counterStore.getState().openCounter(DHIKR_KEY);
     counterStore.getState().setTarget(50);
 
     await tapCounter(1);
@@ -33,13 +35,13 @@ describe('the Live Activity', () => {
     expect(liveActivity.getLastCall()).toEqual({
       method: 'start',
       content: {
-        title: 'Salawat',
+        title: findDhikr(DHIKR_KEY.dhikrId)?.titles.en,
         subtitle: 'Dhakir · Today 1 of 100',
         countText: '1',
         targetText: '/ 50',
         progress: 0.02,
         isRightToLeft: false,
-        url: 'dhakir://general-counter',
+        url: 'dhakir://counter/subhanallah',
         expiresAt: clock.now() + IDLE_TIMEOUT_MS,
       },
     });
@@ -47,6 +49,7 @@ describe('the Live Activity', () => {
 
   it('shows the round after the target', async () => {
     const {liveActivity, counterStore, tapCounter} = await startActivity();
+    await counterStore.getState().openCounter(DHIKR_KEY);
     counterStore.getState().setTarget(4);
 
     await tapCounter(5, 1000);

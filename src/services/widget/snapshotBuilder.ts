@@ -3,6 +3,7 @@ import {formatNumber} from '../../i18n/formatNumber';
 import {isRightToLeft} from '../../model/settings/language';
 import type {Locale} from '../../model/settings/locale';
 import {
+  getDailyTotal,
   getRemainingCount,
   getStreak,
   isGoalMet,
@@ -21,10 +22,12 @@ type TotalToSnapshot = (total: number) => SnapshotContent;
 
 /** Translates the texts of one day, and returns its entry for any total. */
 function prepareEntry(
-  {date, goal, streak}: Pick<WidgetEntry, 'date' | 'goal' | 'streak'>,
+  day: Progress,
   t: TFunction,
   locale: Locale,
 ): (total: number) => WidgetEntry {
+  const {date, goal} = day;
+  const streak = getStreak(day);
   const goalText = t('common.ofTotal', {total: goal});
   const streakText =
     streak > 0 ? t('common.streak', {count: streak}) : t('common.noStreak');
@@ -54,20 +57,36 @@ function prepareEntry(
   };
 }
 
-/** The entries are for today, tomorrow and every later day. */
+/**
+ * Returns the entries after today's. A streak lasts through the day after its
+ * last goal day, so the second empty day stands for every later one.
+ */
+function buildLaterEntries(
+  progress: Progress,
+  t: TFunction,
+  locale: Locale,
+): WidgetEntry[] {
+  const lastKnownDate = (progress.laterDays.slice(-1)[0] ?? progress).date;
+  const entries: WidgetEntry[] = [];
+  let day = progress;
+  while (day.date < addDays(lastKnownDate, 2)) {
+    day = {
+      ...progress,
+      ...getDailyTotal(progress, addDays(day.date, 1)),
+      previousStreak: isGoalMet(day) ? getStreak(day) : 0,
+    };
+    entries.push(prepareEntry(day, t, locale)(day.total));
+  }
+  return entries;
+}
+
 function prepareSnapshot(
   progress: Progress,
   t: TFunction,
   locale: Locale,
 ): TotalToSnapshot {
-  const {date, goal} = progress;
-  const todayStreak = getStreak(progress);
-  // A streak lasts through the day after its last goal day.
-  const streaks = [todayStreak, isGoalMet(progress) ? todayStreak : 0, 0];
-  const [buildTodayEntry, ...laterBuilders] = streaks.map((streak, dayOffset) =>
-    prepareEntry({date: addDays(date, dayOffset), goal, streak}, t, locale),
-  );
-  const laterEntries = laterBuilders.map(buildEntry => buildEntry(0));
+  const buildTodayEntry = prepareEntry(progress, t, locale);
+  const laterEntries = buildLaterEntries(progress, t, locale);
   const counterButtonTitle = t('home.generalCounter');
 
   return total => ({
@@ -87,9 +106,16 @@ export function createSnapshotBuilder(
   let cache: {key: string; buildSnapshot: TotalToSnapshot} | undefined;
 
   return (progress, locale) => {
-    const {date, goal, previousStreak, total} = progress;
+    const {date, goal, previousStreak, laterDays, total} = progress;
     const isMet = isGoalMet(progress);
-    const key = [locale.language, date, goal, previousStreak, isMet].join();
+    const key = JSON.stringify([
+      locale.language,
+      date,
+      goal,
+      previousStreak,
+      isMet,
+      laterDays,
+    ]);
     if (cache?.key !== key) {
       const t = i18nInstance.getFixedT(locale.language);
       cache = {key, buildSnapshot: prepareSnapshot(progress, t, locale)};

@@ -1,52 +1,54 @@
 import React from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {spacing} from '../../theme/spacing';
-import AppText from '../common/AppText';
+import type {IconName} from '../common/Icon';
 import IconBadge from '../common/IconBadge';
 import SwitchIndicator from '../common/SwitchIndicator';
 import Touchable from '../common/Touchable';
 
-interface TimeRowProps {
-  timeText: string;
+interface EditableSwitchRowProps extends React.PropsWithChildren {
+  icon: IconName;
+  editLabel: string;
+  switchLabel: string;
   isOn: boolean;
   isSwitchDisabled: boolean;
   onEdit: () => void;
   onSwitch: (isOn: boolean) => void;
 }
 
-/** A `ListGroup` row with two controls: the time itself, and its switch. */
-const TimeRow: React.FC<TimeRowProps> = ({
-  timeText,
+/** A `ListGroup` row with two controls: the texts in `children`, and a switch. */
+const EditableSwitchRow: React.FC<EditableSwitchRowProps> = ({
+  icon,
+  editLabel,
+  switchLabel,
   isOn,
   isSwitchDisabled,
   onEdit,
   onSwitch,
+  children,
 }) => {
-  const {t} = useTranslation();
   const {colors} = useTheme();
+  const isLargeText = useLargeText();
   return (
     <View style={[styles.row, {borderTopColor: colors.divider}]}>
       <Touchable
-        aria-label={t('reminders.times.editTime', {time: timeText})}
+        aria-label={editLabel}
         onPress={onEdit}
         style={styles.editButton}>
-        <IconBadge
-          name="pencil-outline"
-          color="primary"
-          backgroundColor="surfaceTinted"
-        />
-        <AppText
-          variant="heading"
-          color={isOn ? 'text' : 'textSecondary'}
-          style={styles.time}>
-          {timeText}
-        </AppText>
+        {!isLargeText && (
+          <IconBadge
+            name={icon}
+            color="primary"
+            backgroundColor="surfaceTinted"
+          />
+        )}
+        <View style={styles.texts}>{children}</View>
       </Touchable>
       <Touchable
         role="switch"
-        aria-label={t('reminders.times.switch', {time: timeText})}
+        aria-label={switchLabel}
         aria-checked={isOn}
         disabled={isSwitchDisabled}
         onPress={() => onSwitch(!isOn)}
@@ -66,8 +68,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  time: {flexShrink: 1},
+  texts: {flex: 1},
   switch: {justifyContent: 'center'},
 });
 
-export default TimeRow;
+export default EditableSwitchRow;
