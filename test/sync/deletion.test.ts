@@ -89,6 +89,52 @@ describe('the deleting device', () => {
     expect(await first.listRecords()).toEqual([]);
   });
 
+  it.each([
+    ['arrives', false],
+    ['is lost', true],
+  ])(
+    'covers its push that was in flight, whose response %s',
+    async (_name, isDropped) => {
+      const {first, server, clock, getServerTotal} = await createPair();
+      server.httpClient.interceptors.request.use(async config => {
+        if (config.url === '/sync/push') {
+          await clock.createDelay(2000);
+        }
+        return config;
+      });
+      server.isResponseDropped = route =>
+        isDropped && route === 'POST /sync/push';
+      await first.tap(5);
+      first.sync();
+      await flushPromises();
+
+      await first.deleteAllData();
+      await clock.advance(2000);
+      await first.sync();
+
+      expect([first.getTotal(), getServerTotal()]).toEqual([0, 0]);
+    },
+  );
+
+  it('spares later taps although it was suspended during a push', async () => {
+    const {first, second, server, clock, skipTime} = await createPair();
+    await first.tap(5);
+    server.delayMs = 100;
+    first.sync();
+    await flushPromises();
+    await first.deleteAllData();
+    server.delayMs = 0;
+    skipTime(HOUR_MS);
+    await second.tap(3);
+    await second.sync();
+    skipTime();
+
+    await clock.advance(100);
+    await first.sync();
+
+    expect(first.getTotal()).toBe(3);
+  });
+
   it('covers every record that it held when its clock is behind', async () => {
     const {addSignedInClient, getServerTotal} = await createPair();
     const slowClient = await addSignedInClient(createShiftedClock(-HOUR_MS));

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {copyFileSync} from 'node:fs';
 import path from 'node:path';
 import {
@@ -5,6 +6,7 @@ import {
   syncedRecordSchema,
 } from '../../src/model/sync/records';
 import {loadConsecutiveDays} from '../../src/services/db/dailyTotalRepository';
+import {EDIT_PUSH_DELAY_MS} from '../../src/services/sync/syncScheduler';
 import {createDevice} from '../createDevice';
 import context from '../fixtures/database-v2-context.json';
 import {setUpTemporaryDirectory} from '../temporaryDirectory';
@@ -36,7 +38,7 @@ function createReleasedFixture() {
 
   /** `editSql` changes the version 2 database before the upgrade. */
   const upgradeDevice = (editSql = '') => {
-    const databasePath = getTemporaryPath('dhakir.sqlite');
+    const databasePath = getTemporaryPath(`${randomUUID()}.sqlite`);
     copyFileSync(
       path.join(__dirname, '../fixtures/database-v2.sqlite'),
       databasePath,
@@ -53,6 +55,12 @@ function createReleasedFixture() {
     return startClient(fixture.server, device);
   };
   return {...fixture, account, upgradeDevice};
+}
+
+function buildPendingDeletionSql(requestedAt: number) {
+  return `DELETE FROM tallies;
+    UPDATE metadata SET value = json_set(value, '$.pendingDeletions."${context.userId}"', ${requestedAt})
+      WHERE key = 'sync'`;
 }
 
 async function listDays({device}: SyncClient) {
@@ -133,14 +141,37 @@ describe('a version 2 database', () => {
 
   it('sends its pending deletion', async () => {
     const {upgradeDevice, getServerTotal} = createReleasedFixture();
-    const client = await upgradeDevice(`
-      DELETE FROM tallies;
-      UPDATE metadata SET value = json_set(value, '$.pendingDeletions."${context.userId}"', 1799500000000)
-        WHERE key = 'sync'`);
+    const client = await upgradeDevice(buildPendingDeletionSql(1799500000000));
 
     await client.signIn();
 
     expect(getServerTotal()).toBe(0);
+  });
+
+  it("sends its pending deletion after another upgraded device's", async () => {
+    const {upgradeDevice, clock, skipTime, getServerTotal} =
+      createReleasedFixture();
+    const first = await upgradeDevice(buildPendingDeletionSql(1799500000000));
+    await first.signIn();
+    await first.tap(3);
+    await first.sync();
+    skipTime();
+    const second = await upgradeDevice(buildPendingDeletionSql(clock.now()));
+
+    await second.signIn();
+
+    expect(getServerTotal()).toBe(0);
+  });
+
+  it('does not bring back the goal and reminder times that another device deleted', async () => {
+    const {upgradeDevice, addSignedInClient, skipTime, account} =
+      createReleasedFixture();
+    await (await addSignedInClient()).deleteAllData();
+    skipTime();
+
+    await (await upgradeDevice()).signIn();
+
+    expect(account.listRecords()).toEqual([]);
   });
 
   it('brings values past the limits within the schema, and keeps their total', async () => {
@@ -162,6 +193,15 @@ describe('a version 2 database', () => {
 });
 
 describe("the first release's records on the server", () => {
+  it('leave no change waiting on a device that has converted them', async () => {
+    const {addSignedInClient, clock} = createReleasedFixture();
+    const client = await addSignedInClient();
+
+    await clock.advance(EDIT_PUSH_DELAY_MS);
+
+    expect(client.getStatus()).toBe('upToDate');
+  });
+
   it.each([0, 1])(
     'open whole on a new device with %i taps of its own',
     async tapCount => {

@@ -43,9 +43,12 @@ const pendingDeletionSchema = z.object({
   notBefore: z.int(),
 });
 
-/** Database version 2 stored only the time, and one deletion for each user. */
+/** Database version 2 stored only the time, so the id is derived from it. */
 const legacyPendingDeletionSchema = z.int().transform(requestedAt => ({
-  id: '00000000-0000-4000-8000-000000000000',
+  id: `00000000-0000-4000-8000-${requestedAt
+    .toString(16)
+    .padStart(12, '0')
+    .slice(-12)}`,
   requestedAt,
   notBefore: 0,
 }));
@@ -151,6 +154,20 @@ export function recordDeletion(
       [account.userId]: {id, requestedAt: now, notBefore},
     },
   };
+}
+
+/**
+ * Returns `deletion` redated to `now`, when a push that was in flight at its
+ * request has settled, since the server can have received that push until then.
+ * `maxDelayMs` bounds the change for an app that was suspended meanwhile.
+ */
+export function postponeDeletion(
+  deletion: PendingDeletion,
+  {now, maxDelayMs}: {now: number; maxDelayMs: number},
+): PendingDeletion {
+  const {requestedAt} = deletion;
+  const delayMs = Math.min(Math.max(0, now - requestedAt), maxDelayMs);
+  return {...deletion, requestedAt: requestedAt + delayMs};
 }
 
 /** Returns `metadata` after the server applied `deletionId` at `deletedBefore`. */

@@ -68,14 +68,17 @@ export function planHistoryJoin(
   };
 }
 
-/** Converts the settings of format 1 that a migration or a pull has stored. */
+/**
+ * Converts the settings of format 1 that a migration or a pull has stored.
+ * Returns false if there were none.
+ */
 export async function convertStoredSettings(
   database: Database,
   today: LocalDate,
   clock: Clock,
-): Promise<void> {
+): Promise<boolean> {
   if (!(await loadLiveRecords(database, 'setting')).some(isLegacySetting)) {
-    return;
+    return false;
   }
   const recordLists = await Promise.all(
     CONVERTED_RECORD_TYPES.map(type => loadRecords(database, type)),
@@ -88,5 +91,11 @@ export async function convertStoredSettings(
     today,
     timeZone: clock,
   });
-  await database.executeBatch(buildMerge(converted, 'device', clock.now()));
+  // Dated like their settings, so that a later deletion removes them too.
+  await database.executeBatch(
+    converted.flatMap(record =>
+      buildMerge([record], 'device', Math.min(record.updatedAt, clock.now())),
+    ),
+  );
+  return true;
 }

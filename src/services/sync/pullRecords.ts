@@ -55,11 +55,12 @@ export async function pullRecords(run: SyncRun): Promise<void> {
       await cursorStorage.saveCursor(account, page.cursor);
     },
   );
-  await runGuardedTask(run, database =>
+  const hasConverted = await runGuardedTask(run, database =>
     convertStoredSettings(database, run.readToday(), dependencies.clock),
   );
-  if (run.changedTypes.has('setting')) {
+  if (hasConverted) {
     CONVERTED_RECORD_TYPES.forEach(type => run.changedTypes.add(type));
+    run.events.emit('editStored');
   }
 }
 

@@ -1,7 +1,14 @@
 import {getRecordKey, type SyncedRecord} from '../../model/sync/records';
+import {postponeDeletion} from '../../model/sync/syncAccount';
 import {hasStatus, TimeoutError} from '../api/apiError';
+import {REQUEST_TIMEOUT_MS} from '../api/sendRequest';
 import {buildMerge} from '../db/recordStatements';
-import {loadPendingRecords, type PendingRecord} from '../db/syncRepository';
+import {
+  buildSyncMetadataWrite,
+  loadPendingRecords,
+  loadSyncMetadata,
+  type PendingRecord,
+} from '../db/syncRepository';
 import {buildAcknowledgement} from '../db/syncStatements';
 import {
   buildAccountUpdate,
@@ -24,6 +31,30 @@ function limitBatchBytes(records: PendingRecord[]): PendingRecord[] {
   return records.filter(record => {
     byteCount += countUtf8Bytes(`${JSON.stringify(record)},`);
     return byteCount <= MAX_BATCH_BYTES;
+  });
+}
+
+/** Makes a deletion that was requested during a push cover that push. */
+function extendPendingDeletion({
+  account: {userId},
+  databaseQueue,
+  dependencies: {clock},
+}: SyncRun): Promise<void> {
+  return databaseQueue.runTask(async database => {
+    const metadata = await loadSyncMetadata(database);
+    if (userId in metadata.pendingDeletions) {
+      const deletion = postponeDeletion(metadata.pendingDeletions[userId], {
+        now: clock.now(),
+        maxDelayMs: REQUEST_TIMEOUT_MS,
+      });
+      const pendingDeletions = {
+        ...metadata.pendingDeletions,
+        [userId]: deletion,
+      };
+      await database.executeBatch([
+        buildSyncMetadataWrite({...metadata, pendingDeletions}),
+      ]);
+    }
   });
 }
 
@@ -75,6 +106,8 @@ export async function pushRecords(run: SyncRun): Promise<void> {
         await pushBatch(run, records);
       }
     } catch (error) {
+      // A deletion cancels the run, so a push that it overlaps always ends here.
+      await extendPendingDeletion(run);
       const isTooLarge = hasStatus(error, 413) && records.length > 1;
       if (isTooLarge || error instanceof TimeoutError) {
         pushLimit.batchSize = Math.ceil(records.length / 2);
