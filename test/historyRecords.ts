@@ -10,6 +10,8 @@ import {
 } from '../src/model/sync/records';
 import {getTallyId} from '../src/model/sync/tally';
 import {migrateDatabase} from '../src/services/db/migrateDatabase';
+import type {Database} from '../src/platform/database';
+import {loadDayRecords} from '../src/services/db/entryRepository';
 import {buildMerge} from '../src/services/db/recordStatements';
 import {createDevice, type DeviceOptions} from './createDevice';
 
@@ -148,4 +150,15 @@ export async function createSyncedDevice(
     buildMerge(records, 'server', device.clock.now()),
   );
   return device;
+}
+
+/** Returns the tallies that History shows for `parentId` on `date`. */
+export async function loadEntryTallyIds(
+  database: Database,
+  {parentId, date}: {parentId: string; date: string},
+) {
+  const {stepTotals} = await loadDayRecords(database, date);
+  return stepTotals
+    .filter(step => step.parentId === parentId)
+    .flatMap(step => step.tallyIds);
 }

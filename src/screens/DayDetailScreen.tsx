@@ -27,7 +27,7 @@ const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
   const {locale} = useTheme();
   const today = useToday();
   const dayEntries = useDayEntries(date);
-  const deleteEntry = useDeleteEntry(date);
+  const deleteEntry = useDeleteEntry();
   const [isAdding, setIsAdding] = useState(false);
   const [entryToDelete, setEntryToDelete] = useState<TitledEntry>();
 
@@ -106,7 +106,7 @@ const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
           confirmTitle={t('history.deletion.confirm', {
             value: entryToDelete.count,
           })}
-          onConfirm={() => deleteEntry(entryToDelete.parentId)}
+          onConfirm={() => deleteEntry(entryToDelete)}
           onClose={() => setEntryToDelete(undefined)}
         />
       )}

@@ -1,3 +1,5 @@
+import {PULL_INTERVAL_MS} from '../../src/services/sync/syncScheduler';
+import {TODAY} from '../createDevice';
 import {launchApp} from '../launchApp';
 import {
   expectStatus,
@@ -11,6 +13,27 @@ import {
   setOnline,
   signIn,
 } from '../sync/support/syncFlows';
+
+it('deletes only the taps that the confirmation named', async () => {
+  const fixture = createSyncFixture();
+  const other = await fixture.addSignedInClient();
+  await other.tap(14);
+  await other.sync();
+  const app = await launchSignedIn(fixture);
+  await app.press('Back');
+  await app.pressTestId('tab-history');
+  await app.pressTestId(`day-row-${TODAY}`);
+  await app.press('Delete Free dhikr, 14');
+  await other.tap(33);
+  await other.sync();
+  await app.advanceTime(PULL_INTERVAL_MS);
+
+  await app.press('Delete 14');
+
+  expect(
+    app.getByRole('button', {name: 'Delete Free dhikr, 33'}),
+  ).toBeOnTheScreen();
+});
 
 describe('the sync row', () => {
   it('is hidden in a build without a server', async () => {

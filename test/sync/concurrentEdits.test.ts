@@ -1,5 +1,4 @@
 import {filterLiveRecords} from '../../src/model/sync/records';
-import {deleteEntry} from '../../src/services/history/entryActions';
 import {
   removeReminderTime,
   saveReminderTime,
@@ -49,7 +48,7 @@ async function createPair() {
 
 async function deleteFirstEntry(client: SyncClient) {
   const [tally] = filterLiveRecords(await client.listRecords(), 'tally');
-  await deleteEntry(client, tally.data);
+  await client.deleteEntry(tally.data);
 }
 
 describe('a deletion on one device', () => {

@@ -8,10 +8,7 @@ import {
   deleteLongTermGoal,
   saveLongTermGoal,
 } from '../../src/services/goal/longTermGoalActions';
-import {
-  addManualEntry,
-  deleteEntry,
-} from '../../src/services/history/entryActions';
+import {addManualEntry} from '../../src/services/history/entryActions';
 import {
   addPracticeReminder,
   deletePracticeReminder,
@@ -145,7 +142,7 @@ describe('three devices with their own clocks', () => {
           return 0;
         }
         const [{sessionId, date, count}] = entries.splice(index, 1);
-        await deleteEntry(client, {parentId: sessionId, date});
+        await client.deleteEntry({parentId: sessionId, date});
         return -count;
       },
       setGoal: (client: SyncClient, amount: number) => client.setGoal(amount),

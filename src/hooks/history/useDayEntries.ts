@@ -6,6 +6,7 @@ import type {DailyTotal} from '../../model/goal/progress';
 import {
   deriveDayEntries,
   type DayEntries,
+  type DayEntry,
 } from '../../model/history/dayEntries';
 import {RECORD_TYPES} from '../../model/sync/records';
 import {loadDayRecords} from '../../services/db/entryRepository';
@@ -36,9 +37,7 @@ export function useAddEntry(onSuccess: () => void): FormMutation<EntryInput> {
   );
 }
 
-export function useDeleteEntry(
-  date: LocalDate,
-): (parentId: string) => Promise<void> {
+export function useDeleteEntry(): (entry: DayEntry) => Promise<void> {
   const services = useServices();
-  return parentId => deleteEntry(services, {parentId, date});
+  return entry => deleteEntry(services, entry);
 }

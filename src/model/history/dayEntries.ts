@@ -10,6 +10,7 @@ type SessionState = 'open' | 'closed' | 'manual';
 export interface StepTotal extends CounterKey {
   parentId: string;
   stepIndex: number;
+  tallyIds: string[];
   count: number;
   lastTapAt: number;
   /** Null in a run, and when the session has not synced yet. */
@@ -30,6 +31,8 @@ export interface DayRecords extends DailyTotal {
 /** What one session or run holds on one date; the unit of a deletion. */
 export interface DayEntry {
   parentId: string;
+  /** The tallies that `count` sums. */
+  tallyIds: string[];
   count: number;
   lastTapAt: number;
 }
@@ -102,6 +105,7 @@ export function deriveDayEntries(
       return {
         parentId,
         run,
+        tallyIds: steps.flatMap(step => step.tallyIds),
         count: sumCounts(steps),
         lastTapAt: Math.max(...steps.map(step => step.lastTapAt)),
         steps: sortSteps(steps, run, library),

@@ -8,16 +8,18 @@ import type {LocalDate} from '../../utils/dates';
 import {loadConsecutiveDays} from './dailyTotalRepository';
 import {listDataColumns} from './recordTables';
 
+type StepRow = Omit<StepTotal, 'tallyIds'> & {tallyIds: string};
+
 /** Includes the tallies whose session or run is absent or deleted. */
 export async function loadDayRecords(
   database: Database,
   date: LocalDate,
 ): Promise<DayRecords> {
   const [day] = await loadConsecutiveDays(database, date, date);
-  const stepTotals = await database.query<StepTotal>(
+  const stepRows = await database.query<StepRow>(
     `SELECT parent_id AS parentId, step_index AS stepIndex,
         tally.dhikr_id AS dhikrId, label, SUM(count) AS count,
-        MAX(last_tap_at) AS lastTapAt,
+        GROUP_CONCAT(tally.id) AS tallyIds, MAX(last_tap_at) AS lastTapAt,
         CASE WHEN is_manual THEN 'manual' ELSE status END AS sessionState
       FROM tallies tally
       LEFT JOIN counter_sessions session ON session.id = parent_id
@@ -34,6 +36,10 @@ export async function loadDayRecords(
       WHERE deleted = 0 AND id IN (SELECT parent_id FROM tallies WHERE date = ?)`,
     [date],
   );
+  const stepTotals = stepRows.map(row => ({
+    ...row,
+    tallyIds: row.tallyIds.split(','),
+  }));
   return {...day, stepTotals, runs};
 }
 

@@ -3,6 +3,7 @@ import {
   createSessionRecords,
   createSyncedDevice,
   createTallyRecord,
+  loadEntryTallyIds,
 } from '../../../test/historyRecords';
 import {syncedRecordSchema, type SyncedRecord} from '../../model/sync/records';
 import {buildEntryDeletion, buildManualEntryWrite} from './entryStatements';
@@ -71,9 +72,11 @@ describe('buildManualEntryWrite', () => {
 describe('buildEntryDeletion', () => {
   async function deleteEntry(records: SyncedRecord[]) {
     const {database, clock} = await createSyncedDevice(records);
-    await database.executeBatch(
-      buildEntryDeletion(PARENT_ID, TODAY, clock.now()),
-    );
+    const tallyIds = await loadEntryTallyIds(database, {
+      parentId: PARENT_ID,
+      date: TODAY,
+    });
+    await database.executeBatch(buildEntryDeletion(tallyIds, clock.now()));
     return database;
   }
 

@@ -1,11 +1,11 @@
 import type {CounterKey} from '../../model/counter/counter';
+import {createTombstone} from '../../model/sync/records';
 import {getTallyId} from '../../model/sync/tally';
 import type {Clock} from '../../platform/clock';
 import type {SqlStatement} from '../../platform/database';
 import {toTimestamp, type LocalDate} from '../../utils/dates';
 import {NEXT_WRITE_INDEX_SQL} from './countingStatements';
-import {buildLocalWrite, buildLocalWriteAssignments} from './recordStatements';
-import {COLUMN_TABLES} from './recordTables';
+import {buildLocalWrite} from './recordStatements';
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
 
@@ -66,23 +66,14 @@ export function buildManualEntryWrite(
 }
 
 /**
- * Replaces each tally that the device holds for `parentId` on `date` with its
- * tombstone. The parent stays, since another device can have unsent taps in it.
+ * Replaces each of `tallyIds` with its tombstone. The parent stays, since
+ * another device can have unsent taps in it.
  */
 export function buildEntryDeletion(
-  parentId: string,
-  date: LocalDate,
+  tallyIds: readonly string[],
   now: number,
 ): SqlStatement[] {
-  const erasures = [...COLUMN_TABLES.tally.columnNames, 'write_index'].map(
-    name => `${name} = NULL`,
+  return tallyIds.map(id =>
+    buildLocalWrite(createTombstone({type: 'tally', id}, now)),
   );
-  return [
-    {
-      sql: `UPDATE tallies SET deleted = 1, ${erasures.join(', ')},
-          ${buildLocalWriteAssignments('?')}
-        WHERE parent_id = ? AND date = ?`,
-      params: [now, parentId, date],
-    },
-  ];
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {createDevice} from '../../../test/createDevice';
+import {loadEntryTallyIds} from '../../../test/historyRecords';
 import {deriveDayEntries} from '../../model/history/dayEntries';
 import {getDailyAverage} from '../../model/history/history';
 import {planGoalChoice} from '../../model/goal/goalHistory';
@@ -113,9 +114,11 @@ async function replayActions(actions: Action[]) {
         action.index % entries.length,
         1,
       );
-      await database.executeBatch(
-        buildEntryDeletion(sessionId, date, clock.now()),
-      );
+      const tallyIds = await loadEntryTallyIds(database, {
+        parentId: sessionId,
+        date,
+      });
+      await database.executeBatch(buildEntryDeletion(tallyIds, clock.now()));
     }
   }
 

@@ -1,5 +1,5 @@
+import type {DayEntry} from '../../model/history/dayEntries';
 import {COUNTING_RECORD_TYPES} from '../../model/sync/records';
-import type {LocalDate} from '../../utils/dates';
 import type {CoreServices} from '../coreServices';
 import {
   buildEntryDeletion,
@@ -16,13 +16,13 @@ export function addManualEntry(
   );
 }
 
-/** Deletes what the session or run `parentId` holds on `date`. */
+/** Deletes the tallies that were shown, and none that a pull has added since. */
 export function deleteEntry(
   {databaseQueue, dependencies: {clock}, saveEdit}: CoreServices,
-  {parentId, date}: {parentId: string; date: LocalDate},
+  {tallyIds}: Pick<DayEntry, 'tallyIds'>,
 ): Promise<void> {
   return saveEdit(COUNTING_RECORD_TYPES, () => {
     databaseQueue.closeSegment();
-    return buildEntryDeletion(parentId, date, clock.now());
+    return buildEntryDeletion(tallyIds, clock.now());
   });
 }

@@ -6,7 +6,6 @@ import {
 } from '../../../src/model/sync/records';
 import {loadDailyTotals} from '../../../src/services/db/dailyTotalRepository';
 import {loadGoalHistory} from '../../../src/services/db/goalRepository';
-import {deleteEntry} from '../../../src/services/history/entryActions';
 import {HOUR_MS, MINUTE_MS} from '../../../src/utils/dates';
 import {flushPromises} from '../../flushPromises';
 import {exportText, importText} from './backupSteps';
@@ -110,7 +109,7 @@ export async function createSimulation() {
           tap.isDeleted ||= tally.data.restoreIndex >= tap.restoreIndex;
         }
       }
-      await deleteEntry(client, {parentId, date});
+      await client.deleteEntry({parentId, date});
     },
     deleteAll: async client => {
       const ownTaps = (await listShownTaps(client)).filter(

@@ -3,6 +3,7 @@ import {getSyncStatus} from '../../../src/model/sync/syncStatus';
 import {loadAllRecords} from '../../../src/services/db/recordRepository';
 import type {HistoryChoice} from '../../../src/model/sync/syncAccount';
 import {setFavourite} from '../../../src/services/collection/favouriteActions';
+import {deleteEntry} from '../../../src/services/history/entryActions';
 import {updateDeviceSettings} from '../../../src/services/settings/settingsActions';
 import {
   deleteAccount,
@@ -16,6 +17,7 @@ import {sumBy} from '../../../src/utils/arrays';
 import {createDevice, type Device} from '../../createDevice';
 import {createFakeClock, type FakeClock} from '../../fakes/clock';
 import {flushPromises} from '../../flushPromises';
+import {loadEntryTallyIds} from '../../historyRecords';
 import {startServices} from '../../startServices';
 import {createMemoryServer} from './memoryServer';
 import type {TestServer} from './testServer';
@@ -67,6 +69,10 @@ export async function startClient(server: TestServer, device: Device) {
     },
     sync: () => runAction(() => syncNow(services)),
     deleteAllData: () => runAction(() => deleteAllData(services)),
+    deleteEntry: async (entry: {parentId: string; date: string}) =>
+      deleteEntry(services, {
+        tallyIds: await loadEntryTallyIds(device.database, entry),
+      }),
     setOnline: (isOnline: boolean) =>
       runAction(() => device.connectivity.setOnline(isOnline)),
     setSyncOn: (syncOn: boolean) =>
