@@ -12,6 +12,8 @@ export interface TouchSample {
 /** Mutable, since a touch must not re-render the controls that share it. */
 export interface TouchHistory {
   latestRelease?: TouchSample;
+  /** A control mounted or unmounted, or the route changed, since `latestRelease`. */
+  hasTransition?: boolean;
   /** The native event of the latest touch that started on a control. */
   controlTouchEvent?: object;
 }

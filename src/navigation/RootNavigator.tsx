@@ -7,8 +7,10 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import React, {useMemo, useState} from 'react';
+import React, {useContext, useMemo, useState} from 'react';
 import {useTheme} from '../contexts/ThemeContext';
+import {TouchHistoryContext} from '../contexts/TouchHistoryContext';
+import {recordTransition} from '../hooks/common/useTouchGuard';
 import AboutScreen from '../screens/AboutScreen';
 import BackupScreen from '../screens/BackupScreen';
 import CounterScreen from '../screens/CounterScreen';
@@ -49,6 +51,7 @@ const RootNavigator: React.FC<RootNavigatorProps> = ({
 }) => {
   const {colors, colorScheme, direction} = useTheme();
   const navigation = useNavigationContainerRef<RootStackParamList>();
+  const touchHistory = useContext(TouchHistoryContext);
   const [isReady, setIsReady] = useState(false);
   useDeepLinks(navigation, isReady, shouldOpenInitialUrl);
 
@@ -68,6 +71,7 @@ const RootNavigator: React.FC<RootNavigatorProps> = ({
       }
       theme={theme}
       direction={direction}
+      onStateChange={() => recordTransition(touchHistory)}
       onReady={() => setIsReady(true)}>
       <Stack.Navigator
         screenOptions={({route}) => ({

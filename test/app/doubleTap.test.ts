@@ -147,3 +147,46 @@ it('accepts both presses of a double tap on Undo', async () => {
 
   expect(getStoredTotal(app)).toBe(3);
 });
+
+describe('without a transition', () => {
+  async function launchWithFiveTaps() {
+    const app = await launchGeneralCounter();
+    await app.tap(5);
+    return app;
+  }
+
+  it('counts a tap beside Undo just after a press on it', async () => {
+    const app = await launchWithFiveTaps();
+    await touchButton(app, 'Undo');
+
+    await touchTapArea(app, {...SECOND_TAP, pageY: 380});
+
+    expect(getStoredTotal(app)).toBe(5);
+  });
+
+  it('accepts a press on Undo just after a tap beside it', async () => {
+    const app = await launchWithFiveTaps();
+    await touchTapArea(app, {pageY: 380});
+
+    await touchButton(app, 'Undo', SECOND_TAP);
+
+    expect(getStoredTotal(app)).toBe(5);
+  });
+});
+
+it("accepts a screen reader's press on a control whose earlier touch was cancelled", async () => {
+  const app = await launchGeneralCounter();
+  await app.tap(5);
+  fireEvent(app.getByRole('button', {name: 'Undo'}), 'pressIn', createEvent());
+  await touchButton(app, 'Reset', {timeStamp: 5000});
+  await app.press('Cancel');
+
+  await actAndFlush(() =>
+    fireEvent.press(
+      app.getByRole('button', {name: 'Undo'}),
+      createEvent({timeStamp: 9000}),
+    ),
+  );
+
+  expect(getStoredTotal(app)).toBe(4);
+});

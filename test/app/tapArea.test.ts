@@ -35,6 +35,28 @@ it('counts a tap while another finger stays down', async () => {
   expect(count).toBe(1);
 });
 
+it('ignores a finger that lands on another view in the same frame', async () => {
+  const app = await launchGeneralCounter();
+  const areaTouch = {identifier: 0, pageX: 200, pageY: 400};
+  const controlTouch = {identifier: 1, pageX: 40, pageY: 780};
+  const event = {
+    nativeEvent: {
+      changedTouches: [areaTouch, controlTouch],
+      targetTouches: [areaTouch],
+    },
+  };
+  const {onTouchStart, onTouchEnd} = app.getByTestId('tap-area').props;
+
+  await actAndFlush(() => {
+    onTouchStart(event);
+    onTouchEnd(event);
+  });
+
+  expect(
+    app.device.database.selectValue('SELECT TOTAL(count) FROM tallies'),
+  ).toBe(1);
+});
+
 it('counts a touch once when its end is reported twice', async () => {
   const count = await countTouches([
     ['onTouchStart', 0, 100],

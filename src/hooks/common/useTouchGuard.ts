@@ -1,4 +1,4 @@
-import {useContext, useId, useRef} from 'react';
+import {useContext, useId, useLayoutEffect, useRef} from 'react';
 import type {GestureResponderEvent, PressableProps} from 'react-native';
 import {
   TouchHistoryContext,
@@ -13,16 +13,32 @@ import {MIN_TOUCH_SIZE} from '../../theme/spacing';
  * for example by opening or closing a dialog, a sheet or a screen.
  */
 export function isMisdirectedTap(
-  {latestRelease}: TouchHistory,
+  {latestRelease, hasTransition}: TouchHistory,
   {targetId, pageX, pageY, timeStamp}: TouchSample,
 ): boolean {
+  if (!latestRelease || !hasTransition) {
+    return false;
+  }
+  const delayMs = timeStamp - latestRelease.timeStamp;
   return (
-    latestRelease !== undefined &&
     latestRelease.targetId !== targetId &&
-    timeStamp - latestRelease.timeStamp < DOUBLE_TAP_TIMEOUT_MS &&
+    delayMs >= 0 &&
+    delayMs < DOUBLE_TAP_TIMEOUT_MS &&
     Math.hypot(pageX - latestRelease.pageX, pageY - latestRelease.pageY) <
       MIN_TOUCH_SIZE
   );
+}
+
+export function recordRelease(
+  history: TouchHistory,
+  sample: TouchSample,
+): void {
+  history.latestRelease = sample;
+  history.hasTransition = false;
+}
+
+export function recordTransition(history: TouchHistory): void {
+  history.hasTransition = true;
 }
 
 /**
@@ -46,6 +62,11 @@ export function useTouchGuard(
     timeStamp,
   });
 
+  useLayoutEffect(() => {
+    recordTransition(history);
+    return () => recordTransition(history);
+  }, [history]);
+
   return {
     onTouchStart: event => {
       history.controlTouchEvent = event.nativeEvent;
@@ -60,7 +81,7 @@ export function useTouchGuard(
         if (isMisdirectedTap(history, start)) {
           return;
         }
-        history.latestRelease = createSample(event);
+        recordRelease(history, createSample(event));
       }
       onPress?.(event);
     },

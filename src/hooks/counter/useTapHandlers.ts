@@ -8,7 +8,7 @@ import {
   TouchHistoryContext,
   type TouchSample,
 } from '../../contexts/TouchHistoryContext';
-import {isMisdirectedTap} from '../common/useTouchGuard';
+import {isMisdirectedTap, recordRelease} from '../common/useTouchGuard';
 
 /** A finger that moves farther, in points, is scrolling or swiping. */
 const MAX_TAP_DISTANCE = 24;
@@ -23,6 +23,18 @@ function createSample(
   {timeStamp}: GestureResponderEvent,
 ): TouchSample {
   return {targetId: 'tapArea', pageX, pageY, timeStamp};
+}
+
+/** iOS also lists the fingers that land on other views in the same frame. */
+function isOnEventTarget(
+  {identifier}: NativeTouchEvent,
+  {nativeEvent}: GestureResponderEvent,
+): boolean {
+  // Absent from React Native's types, and from Android's events.
+  const {targetTouches} = nativeEvent as {targetTouches?: NativeTouchEvent[]};
+  return Array.from(targetTouches ?? nativeEvent.changedTouches).some(
+    touch => touch.identifier === identifier,
+  );
 }
 
 /**
@@ -56,6 +68,9 @@ export function useTapHandlers(onTap: () => void): TouchHandlers {
 
   return {
     onTouchStart: handleEachTouch((touch, event) => {
+      if (!isOnEventTarget(touch, event)) {
+        return;
+      }
       const origin = createSample(touch, event);
       if (
         event.nativeEvent === history.controlTouchEvent ||
@@ -75,7 +90,7 @@ export function useTapHandlers(onTap: () => void): TouchHandlers {
       const isTap = isNearOrigin(touch);
       origins.delete(touch.identifier);
       if (isTap) {
-        history.latestRelease = createSample(touch, event);
+        recordRelease(history, createSample(touch, event));
         onTap();
       }
     }),
