@@ -1,6 +1,5 @@
 import path from 'node:path';
 import {defineConfig} from '@playwright/test';
-import {DOUBLE_TAP_TIMEOUT_MS} from '../src/model/limits';
 import {findChromium} from './support/findChromium';
 
 export default defineConfig({
@@ -17,8 +16,6 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: {
       executablePath: findChromium(),
-      // The app takes two faster clicks on one position for a double tap.
-      slowMo: DOUBLE_TAP_TIMEOUT_MS,
       args: [
         '--disable-background-networking',
         '--disable-component-update',

@@ -1,4 +1,5 @@
 import type {Locator} from '@playwright/test';
+import {DOUBLE_TAP_TIMEOUT_MS} from '../src/model/limits';
 import {expect, test} from './support/fixtures';
 import {pressButton} from './support/pressButton';
 
@@ -13,18 +14,20 @@ async function getCenter(locator: Locator) {
 test('a double click on "Delete all my data" leaves the dialog open', async ({
   openApp,
 }) => {
-  const page = await openApp({viewport, sample: true});
+  const page = await openApp({viewport, sample: true, hasRealPressTimes: true});
   await page.getByTestId('tab-settings').click();
 
   await page.getByTestId('delete-data-row').dblclick();
 
+  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
   await pressButton(page, 'Cancel');
+  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
   await page.getByTestId('tab-history').click();
   await expect(page.getByTestId('history-list')).toBeVisible();
 });
 
 test('a double click on a shortcut counts nothing', async ({openApp}) => {
-  const page = await openApp({viewport});
+  const page = await openApp({viewport, hasRealPressTimes: true});
 
   await page.getByTestId('shortcut-general-counter').dblclick();
 

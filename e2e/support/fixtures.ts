@@ -4,6 +4,7 @@ import {
   type Page,
   test as baseTest,
 } from '@playwright/test';
+import {separatePresses} from './separatePresses';
 
 export const LOCALES = {en: 'en-US', tr: 'tr-TR', ar: 'ar-SA'};
 
@@ -26,6 +27,8 @@ export interface AppOptions {
   /** ISO 8601 time at which the clock starts; it then runs normally. */
   time?: string;
   timeZone?: string;
+  /** Keeps the real interval between presses, which a double click needs. */
+  hasRealPressTimes?: boolean;
   /** Further parameters of the preview: `account`, `link` or `frame`. */
   query?: Record<string, string>;
 }
@@ -68,6 +71,9 @@ export const test = baseTest.extend<{openApp: OpenApp}>({
         });
         if (options.time) {
           await context.clock.setSystemTime(options.time);
+        }
+        if (!options.hasRealPressTimes) {
+          await separatePresses(context);
         }
         const page = await context.newPage();
         await page.goto(createAppUrl({...options, viewport}));
