@@ -55,6 +55,7 @@ export function createDevice({
     database,
     openDatabase: database.open,
     setDatabaseAside: database.setAside,
+    deleteCorruptDatabases: database.deleteCorruptFiles,
     keyValueStorage: createFakeStorage(),
     secureStorage: createFakeStorage(),
     clock,

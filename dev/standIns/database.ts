@@ -11,6 +11,7 @@ type DatabaseLocation = 'localStorage' | 'memory';
 
 /** The prefix of the localStorage keys in which SQLite stores its pages. */
 const PAGE_KEY_PREFIX = 'kvvfs-local-';
+const CORRUPT_KEY_PREFIX = 'corrupt-';
 const SLOW_READ_DELAY_MS = 30_000;
 
 /** The address's fragment switches these on and off without a reload. */
@@ -59,7 +60,7 @@ async function openDatabase(location: DatabaseLocation): Promise<Database> {
 }
 
 function renamePageKeys(): void {
-  const prefix = `corrupt-${Date.now()}-`;
+  const prefix = `${CORRUPT_KEY_PREFIX}${Date.now()}-`;
   Object.entries<string>(localStorage)
     .filter(([key]) => key.startsWith(PAGE_KEY_PREFIX))
     .forEach(([key, page]) => {
@@ -71,7 +72,10 @@ function renamePageKeys(): void {
 /** Every open returns one connection, so an in-memory database keeps its rows. */
 export function createDatabaseAccess(
   location: DatabaseLocation,
-): Pick<AppDependencies, 'openDatabase' | 'setDatabaseAside'> {
+): Pick<
+  AppDependencies,
+  'openDatabase' | 'setDatabaseAside' | 'deleteCorruptDatabases'
+> {
   let database: Promise<Database> | undefined;
   return {
     openDatabase: () => (database ??= openDatabase(location)),
@@ -81,6 +85,13 @@ export function createDatabaseAccess(
       parent.location.hash = '';
       if (location === 'localStorage') {
         renamePageKeys();
+      }
+    },
+    deleteCorruptDatabases: async () => {
+      if (location === 'localStorage') {
+        Object.keys(localStorage)
+          .filter(key => key.startsWith(CORRUPT_KEY_PREFIX))
+          .forEach(key => localStorage.removeItem(key));
       }
     },
   };

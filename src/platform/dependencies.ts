@@ -29,6 +29,8 @@ export interface AppDependencies {
    * creates an empty one. Stop every user of the old connection first.
    */
   setDatabaseAside: () => Promise<void>;
+  /** Deletes every file that `setDatabaseAside` renamed. */
+  deleteCorruptDatabases: () => Promise<void>;
   keyValueStorage: KeyValueStorage;
   /** Keychain items that never migrate to another device. */
   secureStorage: KeyValueStorage;

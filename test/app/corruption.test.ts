@@ -1,5 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
-import {readFileSync, writeFileSync} from 'node:fs';
+import {existsSync, readFileSync, writeFileSync} from 'node:fs';
 import {MINUTE_MS} from '../../src/utils/dates';
 import {importFile, VERSION_1_BACKUP} from '../backupFlows';
 import {createDevice} from '../createDevice';
@@ -34,6 +34,18 @@ it('keeps a file that is not a database, and counts in a new one', async () => {
     '3',
   );
   expect(readFileSync(`${databasePath}.corrupt-1`, 'utf8')).toBe(content);
+});
+
+it('deletes the corrupt file on "Delete all my data"', async () => {
+  const databasePath = getTemporaryPath('deleted.sqlite');
+  writeFileSync(databasePath, 'not a database '.repeat(100));
+  const app = await launchApp(createDevice({databasePath}));
+  await app.press(SET_ASIDE);
+  await app.press('Continue without restoring');
+
+  await deleteAllData(app);
+
+  expect(existsSync(`${databasePath}.corrupt-1`)).toBe(false);
 });
 
 it.each<[string, (app: LaunchedApp) => Promise<unknown>]>([

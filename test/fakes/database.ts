@@ -1,3 +1,4 @@
+import {rmSync} from 'node:fs';
 import {
   DatabaseCorruptError,
   type Database,
@@ -45,6 +46,15 @@ export function createFakeDatabase(clock: FakeClock, filePath?: string) {
           filePath,
           `${filePath}.corrupt-${database.setAsideCount}`,
         );
+      }
+    },
+    deleteCorruptFiles: async () => {
+      for (
+        let index = 1;
+        filePath && index <= database.setAsideCount;
+        index++
+      ) {
+        rmSync(`${filePath}.corrupt-${index}`, {force: true});
       }
     },
 

@@ -113,7 +113,7 @@ export const sync = {
   corruption: {
     title: 'Your records are damaged',
     message:
-      'Nothing has been deleted, but Dhakir cannot use the file that holds them. Set it aside to start afresh, then restore your history from a backup or from sync. The damaged file stays on this device until you remove Dhakir.',
+      'Nothing has been deleted, but Dhakir cannot use the file that holds them. Set it aside to start afresh, then restore your history from a backup or from sync. The damaged file stays on this device until you delete all your data or remove Dhakir.',
     setAside: 'Set aside and start afresh',
     failure:
       'The file could not be set aside. Restart your device, then try again.',

@@ -116,7 +116,7 @@ export const sync: Translation<'sync', 'tr'> = {
   corruption: {
     title: 'Kayıtlarınız hasar görmüş',
     message:
-      'Hiçbir şey silinmedi, ancak Zâkir kayıt dosyasını kullanamıyor. Dosyayı ayırıp baştan başlayın, ardından geçmişinizi yedekten veya hesabınızdan geri yükleyin. Hasarlı dosya, Zâkir kaldırılana kadar bu cihazda kalır.',
+      'Hiçbir şey silinmedi, ancak Zâkir kayıt dosyasını kullanamıyor. Dosyayı ayırıp baştan başlayın, ardından geçmişinizi yedekten veya hesabınızdan geri yükleyin. Hasarlı dosya, tüm verilerinizi silene veya Zâkir’i kaldırana kadar bu cihazda kalır.',
     setAside: 'Dosyayı ayır ve baştan başla',
     failure: 'Dosya ayrılamadı. Cihazınızı yeniden başlatıp tekrar deneyin.',
   },

@@ -8,7 +8,10 @@ import {DatabaseCorruptError} from '../database';
 import {createDatabaseAccess} from './database';
 import NativeAppSupport from './specs/NativeAppSupport';
 
-jest.mock('./specs/NativeAppSupport', () => ({renameDatabase: jest.fn()}));
+jest.mock('./specs/NativeAppSupport', () => ({
+  renameDatabase: jest.fn(),
+  deleteDatabases: jest.fn(),
+}));
 
 const PAGE_SIZE = 4096;
 const SET_ASIDE_NAME = 'corrupt-1000-dhakir.db';
@@ -249,5 +252,25 @@ describe('setDatabaseAside', () => {
     await access.setDatabaseAside();
 
     expect(fs.readdirSync(getPath(''))).toEqual([SET_ASIDE_NAME]);
+  });
+});
+
+describe('deleteCorruptDatabases', () => {
+  it('deletes the renamed file and keeps the current one', async () => {
+    jest
+      .mocked(NativeAppSupport.deleteDatabases)
+      .mockImplementation(async namePrefix =>
+        fs
+          .readdirSync(getPath(''))
+          .filter(name => name.startsWith(namePrefix))
+          .forEach(name => fs.rmSync(getPath(name))),
+      );
+    await openWithTable();
+    await access.setDatabaseAside();
+    fs.writeFileSync(getPath('dhakir.db'), '');
+
+    await access.deleteCorruptDatabases();
+
+    expect(fs.readdirSync(getPath(''))).toEqual(['dhakir.db']);
   });
 });

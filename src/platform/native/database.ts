@@ -6,6 +6,7 @@ import type {AppDependencies} from '../dependencies';
 import NativeAppSupport from './specs/NativeAppSupport';
 
 const DATABASE_NAME = 'dhakir.db';
+const CORRUPT_NAME_PREFIX = 'corrupt-';
 const OPEN_TIMEOUT_MS = 10_000;
 
 /**
@@ -92,7 +93,10 @@ function createDatabase(connection: Connection): Database {
 
 export function createDatabaseAccess(
   clock: Clock,
-): Pick<AppDependencies, 'openDatabase' | 'setDatabaseAside'> {
+): Pick<
+  AppDependencies,
+  'openDatabase' | 'setDatabaseAside' | 'deleteCorruptDatabases'
+> {
   let connection: Connection | null = null;
 
   return {
@@ -107,8 +111,10 @@ export function createDatabaseAccess(
       }
       await NativeAppSupport.renameDatabase(
         DATABASE_NAME,
-        `corrupt-${clock.now()}-${DATABASE_NAME}`,
+        `${CORRUPT_NAME_PREFIX}${clock.now()}-${DATABASE_NAME}`,
       );
     },
+    deleteCorruptDatabases: () =>
+      NativeAppSupport.deleteDatabases(CORRUPT_NAME_PREFIX),
   };
 }

@@ -23,10 +23,11 @@ export async function clearDisplayedData({
 
 /**
  * Resolves once the device is wiped; the server's copy follows. Rejects only if
- * the records could not be wiped, and nothing has changed then.
+ * a corrupt database or the records could not be deleted; the records remain then.
  */
 export async function deleteAllData(services: AppServices): Promise<void> {
-  const {notifier, reportError} = services.dependencies;
+  const {deleteCorruptDatabases, notifier, reportError} = services.dependencies;
+  await deleteCorruptDatabases();
   await storeDeletion(services);
   const {syncOn} = services.settingsStore.getState().device;
   const defaults = deviceSettingsSchema.parse({syncOn});

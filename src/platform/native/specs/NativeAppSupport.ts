@@ -17,6 +17,8 @@ export interface Spec extends TurboModule {
   deleteTemporaryFile(fileName: string): Promise<void>;
   /** Renames a closed database and its journal files; overwrites nothing. */
   renameDatabase(name: string, targetName: string): Promise<void>;
+  /** Deletes the databases and journal files whose names start with `namePrefix`. */
+  deleteDatabases(namePrefix: string): Promise<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NativeAppSupport');
