@@ -26,10 +26,13 @@ import type {Reloadable, StoreContext} from './storeContext';
 export interface CounterState extends Reloadable {
   /** The counter that was opened last. */
   counter: Counter;
+  /** The stored and queued records from which `counter` derives. */
+  records: CountingRecords;
+  /** Replaces the stored target in `counter`, and is never stored. */
+  occasionTarget: number | undefined;
   /**
    * Creates no record. Without `key`, opens the latest general counter.
-   * `occasionTarget` hides the stored target until the next `openCounter` or
-   * `setTarget`, and is never stored.
+   * `occasionTarget` lasts until the next `openCounter` or `setTarget`.
    */
   openCounter(key?: CounterKey, occasionTarget?: number): Promise<void>;
   /** Opens the general counter named `label`, and stores it if it is new. */
@@ -48,14 +51,12 @@ export function createCounterStore(
   context: StoreContext,
 ): StoreApi<CounterState> {
   const {dependencies, databaseQueue, deviceId, recordChanges} = context;
-  let records = EMPTY_RECORDS;
-  let temporaryTarget: number | undefined;
 
   return createStore<CounterState>((set, get) => {
-    function showRecords(key: CounterKey, newRecords: CountingRecords): void {
-      records = newRecords;
+    function showRecords(key: CounterKey, records: CountingRecords): void {
       const counter = deriveCounter(key, records, deviceId);
-      set({counter: {...counter, target: temporaryTarget ?? counter.target}});
+      const target = get().occasionTarget ?? counter.target;
+      set({records, counter: {...counter, target}});
     }
 
     async function loadCounter(
@@ -70,7 +71,7 @@ export function createCounterStore(
     }
 
     function commitChanges(changes: CountingChange[]): void {
-      showRecords(get().counter, applyChanges(records, changes));
+      showRecords(get().counter, applyChanges(get().records, changes));
       recordChanges(changes);
     }
 
@@ -79,8 +80,10 @@ export function createCounterStore(
     }
 
     function createSession(): CounterSession {
+      const {counter, records} = get();
+      // `counter.target` can be the occasion's target.
       const {dhikrId, label, target} = deriveCounter(
-        get().counter,
+        counter,
         records,
         deviceId,
       );
@@ -106,7 +109,9 @@ export function createCounterStore(
     }
 
     return {
-      counter: deriveCounter(FREE_DHIKR_KEY, records, deviceId),
+      counter: deriveCounter(FREE_DHIKR_KEY, EMPTY_RECORDS, deviceId),
+      records: EMPTY_RECORDS,
+      occasionTarget: undefined,
 
       recordTypes: ['counterSession', 'counterTarget', 'tally'],
       load: async database => {
@@ -120,7 +125,7 @@ export function createCounterStore(
         databaseQueue.runTask(async database => {
           const [latest] = key ? [] : await loadGeneralCounters(database);
           const label = latest?.label ?? null;
-          temporaryTarget = occasionTarget;
+          set({occasionTarget});
           await loadCounter(database, key ?? {dhikrId: null, label});
         }),
 
@@ -153,7 +158,7 @@ export function createCounterStore(
       },
 
       setTarget: target => {
-        temporaryTarget = undefined;
+        set({occasionTarget: undefined});
         const {dhikrId} = get().counter;
         if (dhikrId !== null) {
           commitChanges([{kind: 'saveTarget', dhikrId, target}]);
