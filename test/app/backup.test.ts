@@ -2,7 +2,6 @@ import {fireEvent} from '@testing-library/react-native';
 import {Buffer} from 'node:buffer';
 import {MAX_TIMESTAMP} from '../../src/model/limits';
 import {
-  loadAllRecords,
   loadLiveRecords,
   RECORDS_PER_PAGE,
 } from '../../src/services/db/recordRepository';
@@ -28,6 +27,7 @@ import {
   countOnGeneralCounter,
   setDailyGoal,
 } from '../userFlows';
+import {loadAllRecords} from '../loadAllRecords';
 
 /** Exports from `app`, and returns a new device's app that imported the file. */
 async function moveToNewDevice(app: LaunchedApp) {

@@ -1,11 +1,11 @@
 import {spawnSync} from 'node:child_process';
 import path from 'node:path';
-import {loadAllRecords} from '../../src/services/db/recordRepository';
 import {importFile, openBackup, VERSION_1_BACKUP} from '../backupFlows';
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';
 import {setUpTemporaryDirectory} from '../temporaryDirectory';
 import {countOnGeneralCounter} from '../userFlows';
+import {loadAllRecords} from '../loadAllRecords';
 
 const getTemporaryPath = setUpTemporaryDirectory();
 

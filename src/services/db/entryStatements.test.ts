@@ -5,9 +5,9 @@ import {
   createTallyRecord,
   loadEntryTallyIds,
 } from '../../../test/historyRecords';
+import {loadAllRecords} from '../../../test/loadAllRecords';
 import {syncedRecordSchema, type SyncedRecord} from '../../model/sync/records';
 import {buildEntryDeletion, buildManualEntryWrite} from './entryStatements';
-import {loadAllRecords} from './recordRepository';
 import {loadPendingRecords} from './syncRepository';
 
 const TODAY = '2027-01-10';

@@ -71,20 +71,6 @@ export async function loadLiveRecords<Type extends RecordType>(
   );
 }
 
-/** Includes tombstones. The records are in id order, which imports fastest. */
-export async function loadAllRecords(
-  database: Database,
-): Promise<SyncedRecord[]> {
-  const recordLists = await Promise.all(
-    RECORD_TABLES.map(async table =>
-      (
-        await selectRows(database, table, 'ORDER BY id')
-      ).map(row => parseRow(table, row)),
-    ),
-  );
-  return recordLists.flat();
-}
-
 /** Passes every record, tombstones included, to `visitPage` in id order. */
 export async function visitRecordPages(
   database: Database,

@@ -1,6 +1,5 @@
 import {filterLiveRecords, getRecordKey} from '../../../src/model/sync/records';
 import {getSyncStatus} from '../../../src/model/sync/syncStatus';
-import {loadAllRecords} from '../../../src/services/db/recordRepository';
 import type {HistoryChoice} from '../../../src/model/sync/syncAccount';
 import {setFavourite} from '../../../src/services/collection/favouriteActions';
 import {deleteEntry} from '../../../src/services/history/entryActions';
@@ -21,6 +20,7 @@ import {loadEntryTallyIds} from '../../historyRecords';
 import {startServices} from '../../startServices';
 import {createMemoryServer} from './memoryServer';
 import type {TestServer} from './testServer';
+import {loadAllRecords} from '../../loadAllRecords';
 
 export const SUBJECT = 'first-user';
 
