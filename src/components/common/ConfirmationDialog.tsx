@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
@@ -18,8 +18,8 @@ interface ConfirmationDialogProps {
   message: string;
   confirmTitle: string;
   isDestructive?: boolean;
-  /** Shown when `onConfirm` rejects; by default, that the save failed. */
-  failureMessage?: string;
+  /** Returns the message for a rejection of `onConfirm`; by default, that the save failed. */
+  describeError?: (error: Error) => string;
   /** The dialog closes when this resolves. */
   onConfirm: () => Promise<unknown> | void;
   onClose: () => void;
@@ -32,14 +32,15 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
   message,
   confirmTitle,
   isDestructive = false,
-  failureMessage,
+  describeError,
   onConfirm,
   onClose,
 }) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const isLargeText = useLargeText();
-  const {mutate, isPending, isError} = useFormMutation(onConfirm, onClose);
+  const scrollRef = useRef<ScrollView>(null);
+  const {mutate, isPending, error} = useFormMutation(onConfirm, onClose);
   const cancelDialog = (): void => (isPending ? undefined : onClose());
   return (
     <Overlay
@@ -50,8 +51,15 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
         role="alertdialog"
         style={[styles.dialog, {backgroundColor: colors.surface}]}>
         <ScrollView
+          ref={scrollRef}
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.texts}>
+          persistentScrollbar
+          onLayout={() => scrollRef.current?.flashScrollIndicators()}
+          style={isLargeText && [styles.divided, {borderColor: colors.divider}]}
+          contentContainerStyle={[
+            styles.texts,
+            isLargeText && styles.dividedTexts,
+          ]}>
           {!isLargeText && (
             <IconBadge
               name={icon}
@@ -71,10 +79,10 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
           </AppText>
         </ScrollView>
         <View style={styles.actions}>
-          {isError && (
+          {error && (
             <Banner
               tone="error"
-              message={failureMessage ?? t('common.errors.saveFailed')}
+              message={describeError?.(error) ?? t('common.errors.saveFailed')}
             />
           )}
           <Button
@@ -103,6 +111,9 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xxl,
     borderRadius: spacing.xl,
   },
+  // Shows that a text which is cut between two lines continues.
+  divided: {borderBottomWidth: 1},
+  dividedTexts: {paddingBottom: spacing.md},
   texts: {
     alignItems: 'center',
     gap: spacing.md,

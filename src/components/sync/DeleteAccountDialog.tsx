@@ -1,4 +1,4 @@
-import React, {useState} from 'react';
+import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDescribeFailure} from '../../hooks/sync/useDescribeFailure';
 import {useSync} from '../../hooks/sync/useSync';
@@ -12,7 +12,6 @@ const DeleteAccountDialog: React.FC<{onClose: () => void}> = ({onClose}) => {
   const {deleteAccount} = useSyncActions();
   const {account, isSignedIn} = useSync(state => state);
   const describeFailure = useDescribeFailure();
-  const [lastError, setLastError] = useState<unknown>();
 
   if (account?.deletionSource === 'remote') {
     return (
@@ -25,18 +24,13 @@ const DeleteAccountDialog: React.FC<{onClose: () => void}> = ({onClose}) => {
       title={t('sync.deleteAccount.title')}
       message={t('sync.deleteAccount.message')}
       confirmTitle={t('sync.deleteAccount.confirm')}
-      failureMessage={
+      describeError={error =>
         isSignedIn
-          ? describeFailure(t('sync.deleteAccount.failure'), lastError)
+          ? describeFailure(t('sync.deleteAccount.failure'), error)
           : t('sync.deleteAccount.signInFailure')
       }
       isDestructive
-      onConfirm={() =>
-        deleteAccount().catch(error => {
-          setLastError(error);
-          throw error;
-        })
-      }
+      onConfirm={deleteAccount}
       onClose={onClose}
     />
   );

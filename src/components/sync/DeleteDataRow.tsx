@@ -39,7 +39,7 @@ const DeleteDataRow: React.FC = () => {
           title={t('sync.deleteData.title')}
           message={t(`sync.deleteData.messages.${scope}`)}
           confirmTitle={t('sync.deleteData.confirm')}
-          failureMessage={t('sync.deleteData.failure')}
+          describeError={() => t('sync.deleteData.failure')}
           isDestructive
           onConfirm={deleteAllData}
           onClose={() => setIsConfirming(false)}
