@@ -7,7 +7,7 @@ import type {CoreServices} from './coreServices';
 
 const RELOAD_KEYS = ['today', 'utcOffset', 'schedule', 'scheduleDate'] as const;
 
-/** Keeps the stores current across midnight, Fajr, travel and returns to the app. */
+/** Keeps the stores current across midnight, Fajr, time zone changes and returns to the app. */
 export function startTimeUpdates({
   dependencies: {appLifecycle, clock, reportError},
   reloadRecords,

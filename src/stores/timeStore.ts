@@ -82,7 +82,7 @@ export function createTimeStore(clock: Clock): StoreApi<TimeState> {
   }));
 }
 
-/** Returns null without a saved position, and after travel to another zone. */
+/** Returns null without a saved position, and outside the time zone where it was read. */
 export function selectActivePosition({
   savedPosition,
   timeZoneId,

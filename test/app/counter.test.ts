@@ -54,7 +54,7 @@ describe('opening', () => {
     await app.tap(40);
     await app.press('Back');
 
-    await app.press('40 of 100');
+    await app.press(/Last used · 40 of 100/);
 
     expect(app.getByTestId('count-value')).toHaveTextContent('40');
   });

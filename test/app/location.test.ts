@@ -58,7 +58,7 @@ describe('Use my location', () => {
     expect(await exportFile(app)).not.toMatch(/latitude|43\.4/);
   });
 
-  it('gives way to the time zone after travel', async () => {
+  it('is ignored after a change of time zone', async () => {
     const app = await launchInVan();
 
     app.device.clock.setTimeZone('America/New_York');

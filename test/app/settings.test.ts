@@ -1,12 +1,12 @@
 import {StyleSheet} from 'react-native';
 import {DARK_COLORS} from '../../src/theme/colors';
-import {createDevice} from '../createDevice';
+import {createDevice, TODAY} from '../createDevice';
 import {launchApp} from '../launchApp';
 import {chooseLanguage, setDailyGoal} from '../userFlows';
 
 function getStoredGoal(app) {
   return app.device.database.selectValue(
-    "SELECT value FROM settings WHERE id = 'dailyGoal'",
+    `SELECT goal FROM day_goals WHERE id = '${TODAY}'`,
   );
 }
 
@@ -18,7 +18,7 @@ describe('the daily goal', () => {
 
       await setDailyGoal(app, text);
 
-      expect(getStoredGoal(app)).toBe('100');
+      expect(getStoredGoal(app)).toBe(100);
     },
   );
 

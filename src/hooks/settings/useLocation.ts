@@ -9,7 +9,13 @@ import {useControlMutation, useFormMutation} from '../common/mutations';
 
 interface LocationSetting {
   isOn: boolean;
-  status: 'off' | 'on' | 'travelled' | 'locating' | 'denied' | 'unavailable';
+  status:
+    | 'off'
+    | 'on'
+    | 'timeZoneChanged'
+    | 'locating'
+    | 'denied'
+    | 'unavailable';
   update(): void;
   turnOff(): void;
   openSystemSettings(): void;
@@ -36,7 +42,7 @@ export function useLocation(): LocationSetting {
     if (!isOn) {
       return 'off';
     }
-    return isActive ? 'on' : 'travelled';
+    return isActive ? 'on' : 'timeZoneChanged';
   };
   return {
     isOn,

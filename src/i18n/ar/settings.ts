@@ -32,7 +32,7 @@ export const settings: Translation<'settings', 'ar'> = {
     statuses: {
       off: 'تُقدَّر أوقات الصلاة من منطقتك الزمنية، وموقعك التقريبي يزيدها دقة.',
       on: 'يبقى موقعك التقريبي على هذا الجهاز وحده.',
-      travelled:
+      timeZoneChanged:
         'تغيّرت منطقتك الزمنية، فتُقدَّر الأوقات منها إلى أن تحدّث موقعك.',
       locating: 'جارٍ تحديد موقعك…',
       denied:

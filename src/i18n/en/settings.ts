@@ -30,7 +30,7 @@ export const settings = {
     statuses: {
       off: 'Prayer periods are estimated from your time zone. An approximate location improves them.',
       on: 'Your approximate location stays on this device.',
-      travelled:
+      timeZoneChanged:
         'Your time zone has changed, so Dhakir estimates from it until you update your location.',
       locating: 'Finding your location…',
       denied:

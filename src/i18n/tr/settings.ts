@@ -32,7 +32,7 @@ export const settings: Translation<'settings', 'tr'> = {
     statuses: {
       off: 'Namaz vakitleri saat diliminize göre tahmin edilir. Yaklaşık konum, tahmini iyileştirir.',
       on: 'Yaklaşık konumunuz yalnızca bu cihazda kalır.',
-      travelled:
+      timeZoneChanged:
         'Saat diliminiz değişti. Konumunuzu güncelleyene kadar tahmin saat dilimine göre yapılır.',
       locating: 'Konumunuz bulunuyor…',
       denied:

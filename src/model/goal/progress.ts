@@ -10,7 +10,7 @@ export interface DailyTotal extends DateTotal {
   goal: number;
 }
 
-/** Today's standing, which Home, reminders and widgets share. */
+/** Today's total, goal and streak, which Home, reminders and widgets share. */
 export interface Progress extends DailyTotal {
   /** Consecutive goal days ending yesterday. */
   previousStreak: number;
