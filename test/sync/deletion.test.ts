@@ -321,3 +321,27 @@ describe('another device', () => {
     expect([second.getTotal(), getServerTotal()]).toEqual([4, 4]);
   });
 });
+
+it("deletes another device's corrupt database", async () => {
+  const {first, second} = await createPair();
+  const deleteFiles = jest.spyOn(second.device, 'deleteCorruptDatabases');
+
+  await first.deleteAllData();
+  await first.sync();
+  await second.sync();
+
+  expect(deleteFiles).toHaveBeenCalledTimes(1);
+});
+
+it('keeps a corrupt database on signing in after an earlier deletion', async () => {
+  const {first, addClient} = await createPair();
+  await first.deleteAllData();
+  await first.sync();
+  const client = await addClient();
+  const deleteFiles = jest.spyOn(client.device, 'deleteCorruptDatabases');
+
+  await client.signIn();
+  await client.sync();
+
+  expect(deleteFiles).not.toHaveBeenCalled();
+});

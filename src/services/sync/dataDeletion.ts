@@ -23,7 +23,7 @@ export async function clearDisplayedData({
 
 /**
  * Resolves once the device is wiped; the server's copy follows. Rejects only if
- * a corrupt database or the records could not be deleted; the records remain then.
+ * a corrupt database or the records could not be deleted; the records then remain.
  */
 export async function deleteAllData(services: AppServices): Promise<void> {
   const {deleteCorruptDatabases, notifier, reportError} = services.dependencies;

@@ -46,6 +46,7 @@ async function adoptEpoch(
   const {dataEpoch, deletedBefore, sentAt} = mismatch;
   const isNewDeletion = deletedBefore > account.deletedBefore;
   if (isNewDeletion) {
+    await dependencies.deleteCorruptDatabases().catch(dependencies.reportError);
     await disableUnlistedDefaultTime(run);
     RECORD_TYPES.forEach(type => run.changedTypes.add(type));
   }
