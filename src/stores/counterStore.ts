@@ -153,7 +153,7 @@ export function createCounterStore(
       undoTap: () => {
         const tallyKey = get().counter.undoableTally;
         if (tallyKey) {
-          commitChanges([{kind: 'removeTap', tallyKey}]);
+          commitChanges([{kind: 'removeTaps', tallyKey, count: 1}]);
         }
       },
 

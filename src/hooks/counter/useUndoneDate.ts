@@ -10,7 +10,7 @@ export function useUndoneDate(): LocalDate | undefined {
   useEffect(
     () =>
       subscribeToEvent(events, 'countingChanged', changes => {
-        const date = changes.find(change => change.kind === 'removeTap')
+        const date = changes.find(change => change.kind === 'removeTaps')
           ?.tallyKey.date;
         setUndoneDate(date && date !== readToday() ? date : undefined);
       }),

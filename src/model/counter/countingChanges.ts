@@ -42,7 +42,8 @@ export type ParentChange =
 export type CountingChange =
   /** Adds `tally.count` taps, and stores `parent` unless it is stored. */
   | {kind: 'addTaps'; tally: Tally; parent: ParentChange}
-  | {kind: 'removeTap'; tallyKey: TallyKey}
+  /** Lowers the latest tally of `tallyKey` by `count`, at most to 0. */
+  | {kind: 'removeTaps'; tallyKey: TallyKey; count: number}
   | ParentChange
   | {kind: 'saveTarget'; dhikrId: string; target: number | null}
   | {kind: 'markStep'; mark: StepMark}
@@ -73,13 +74,19 @@ function addTaps(tallies: Tally[], added: Tally): Tally[] {
     : [...tallies, added];
 }
 
-function removeTap(tallies: Tally[], tallyKey: TallyKey): Tally[] {
+function removeTaps(
+  tallies: Tally[],
+  tallyKey: TallyKey,
+  count: number,
+): Tally[] {
   const lowered = findUndoableTally(
     tallies.filter(tally => hasSameTallyKey(tally, tallyKey)),
     tallyKey.deviceId,
   );
   return tallies.map(tally =>
-    tally === lowered ? {...tally, count: tally.count - 1} : tally,
+    tally === lowered
+      ? {...tally, count: Math.max(0, tally.count - count)}
+      : tally,
   );
 }
 
@@ -106,8 +113,11 @@ function applyChange(
   switch (change.kind) {
     case 'addTaps':
       return {...records, tallies: addTaps(records.tallies, change.tally)};
-    case 'removeTap':
-      return {...records, tallies: removeTap(records.tallies, change.tallyKey)};
+    case 'removeTaps':
+      return {
+        ...records,
+        tallies: removeTaps(records.tallies, change.tallyKey, change.count),
+      };
     case 'saveSession':
       return {
         ...records,

@@ -49,20 +49,25 @@ export function getChangedDate(change: CountingChange): LocalDate | undefined {
   if (change.kind === 'addTaps') {
     return change.tally.date;
   }
-  return change.kind === 'removeTap' ? change.tallyKey.date : undefined;
+  return change.kind === 'removeTaps' ? change.tallyKey.date : undefined;
 }
 
 function applyChange(progress: Progress, change: CountingChange): Progress {
   if (getChangedDate(change) !== progress.date) {
     return progress;
   }
-  return change.kind === 'addTaps'
-    ? {
+  switch (change.kind) {
+    case 'addTaps':
+      return {
         ...progress,
         total: progress.total + change.tally.count,
         lastActiveAt: change.tally.lastTapAt,
-      }
-    : {...progress, total: Math.max(0, progress.total - 1)};
+      };
+    case 'removeTaps':
+      return {...progress, total: Math.max(0, progress.total - change.count)};
+    default:
+      return progress;
+  }
 }
 
 /** Ignores changes to dates other than `progress.date`. */

@@ -99,3 +99,37 @@ it.each([
 
   expect(state.sequence.count).toBe(expectedCount);
 });
+
+describe('undoing a credit', () => {
+  const createRoutine = (target: number): Routine => ({
+    ...OWN_ROUTINE,
+    steps: [{...OWN_ROUTINE.steps[0], target}, OWN_ROUTINE.steps[1]],
+  });
+
+  it('removes 99,999 taps in one change', () => {
+    const state = applyActions([
+      {type: 'replaceRoutine', routine: createRoutine(100_000)},
+      {type: 'addTap'},
+      {type: 'creditStep'},
+    ]);
+
+    const {changes} = applySequenceAction(state, {type: 'undo'}, CONTEXT);
+
+    expect(changes).toMatchObject([
+      {kind: 'unmarkStep'},
+      {kind: 'removeTaps', count: 99_999},
+    ]);
+  });
+
+  it('removes only the tap that followed it, once the target has grown', () => {
+    const {sequence} = applyActions([
+      {type: 'creditStep'},
+      {type: 'replaceRoutine', routine: createRoutine(10)},
+      {type: 'selectStep', stepNumber: 7},
+      {type: 'addTap'},
+      {type: 'undo'},
+    ]);
+
+    expect(sequence.count).toBe(2);
+  });
+});

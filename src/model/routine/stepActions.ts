@@ -83,6 +83,10 @@ function completeStep(
   return {state: {...state, completedStepIndex}, changes, cue};
 }
 
+function isStepMarked(step: StepProgress): boolean {
+  return step.isSkipped || step.creditedCount > 0;
+}
+
 function markStep(
   run: SequenceRun,
   step: StepProgress,
@@ -112,7 +116,7 @@ export function addTap(
     return leaveStep({state, changes: []}, context.now);
   }
   const result = changeStep(state, step, context, run => [
-    ...(step.isSkipped ? [unmarkStep(run, step)] : []),
+    ...(isStepMarked(step) ? [unmarkStep(run, step)] : []),
     context.createTaps(run, step, 1),
   ]);
   const milestone =
@@ -192,18 +196,18 @@ export function undoStepChange(state: SequenceState): SequenceResult {
       run: {...run, status: 'inProgress', completedAt: null},
     });
   }
-  const tallyKey = findUndoableTally(
+  const tally = findUndoableTally(
     listRunTallies(state.records, run).filter(
-      tally => tally.stepIndex === step.number,
+      ({stepIndex}) => stepIndex === step.number,
     ),
     run.deviceId,
   );
-  if (step.isSkipped || step.creditedCount > 0) {
+  if (isStepMarked(step)) {
     changes.push(unmarkStep(run, step));
   }
-  const tapCount = step.isSkipped ? 0 : Math.max(1, step.creditedCount);
-  for (let index = 0; tallyKey && index < tapCount; index++) {
-    changes.push({kind: 'removeTap', tallyKey});
+  if (tally && !step.isSkipped) {
+    const count = Math.min(tally.count, Math.max(1, step.creditedCount));
+    changes.push({kind: 'removeTaps', tallyKey: tally, count});
   }
   return updateSequence(
     {...state, completedStepIndex: null, changedStepNumber: step.number},

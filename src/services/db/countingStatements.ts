@@ -36,8 +36,9 @@ const ADD_TAPS_SQL = `
     ${buildLocalWriteAssignments('?10')}`;
 
 // An undo leaves `changed_at`, so it does not shield a tally from a deletion.
-const REMOVE_TAP_SQL = `
-  UPDATE tallies SET count = count - 1, ${buildLocalWriteAssignments('?')}
+const REMOVE_TAPS_SQL = `
+  UPDATE tallies SET count = MAX(0, count - ?),
+    ${buildLocalWriteAssignments('?')}
   WHERE id = (SELECT id FROM tallies
     WHERE parent_id = ? AND step_index = ? AND device_id = ? AND date = ?
       AND count > 0
@@ -89,9 +90,12 @@ function buildChangeStatements(
         ? [increment]
         : [buildLocalCreation(toParentRecord(change.parent, now)), increment];
     }
-    case 'removeTap':
+    case 'removeTaps':
       return [
-        {sql: REMOVE_TAP_SQL, params: [now, ...listKeyValues(change.tallyKey)]},
+        {
+          sql: REMOVE_TAPS_SQL,
+          params: [change.count, now, ...listKeyValues(change.tallyKey)],
+        },
       ];
     case 'saveSession':
     case 'saveRun':

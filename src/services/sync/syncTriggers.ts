@@ -6,7 +6,7 @@ import {subscribeToEvent} from '../appEvents';
 import type {AppServices} from '../appServices';
 import type {SyncEngine} from './syncEngine';
 
-const TAP_CHANGE_KINDS = ['addTaps', 'removeTap', 'markStep', 'unmarkStep'];
+const TAP_CHANGE_KINDS = ['addTaps', 'removeTaps', 'markStep', 'unmarkStep'];
 
 /** Starts a sync now, and after each event that calls for one. */
 export function startSyncTriggers(
