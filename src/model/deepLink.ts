@@ -1,7 +1,8 @@
 import type {CounterKey} from './counter/counter';
 import {isCustomId} from './library/customDhikrs';
 import type {Library} from './library/library';
-import {PRAYERS, type Prayer} from './routine/prayers';
+import {PRAYERS, type Prayer, type PrayerChoice} from './routine/prayers';
+import {isAfterPrayerRoutine} from './routine/routines';
 import type {ReminderSubject} from './sync/practiceReminder';
 
 const URL_PREFIX = 'dhakir://';
@@ -12,7 +13,7 @@ export type DeepLink =
   | {screen: 'afterPrayer'; prayer: Prayer}
   | {screen: 'goal'; goalId: string}
   | {screen: 'counter'; dhikrId: string}
-  | {screen: 'sequence'; routineId: string};
+  | {screen: 'sequence'; routineId: string; prayer?: PrayerChoice};
 
 export function buildCounterUrl({dhikrId}: CounterKey): string {
   return dhikrId === null
@@ -20,8 +21,13 @@ export function buildCounterUrl({dhikrId}: CounterKey): string {
     : `${URL_PREFIX}counter/${dhikrId}`;
 }
 
-export function buildSequenceUrl(routineId: string): string {
-  return `${URL_PREFIX}sequence/${routineId}`;
+/** With `prayer`, the link resumes that prayer's run also after its period. */
+export function buildSequenceUrl(
+  routineId: string,
+  prayer?: PrayerChoice,
+): string {
+  const url = `${URL_PREFIX}sequence/${routineId}`;
+  return prayer && isAfterPrayerRoutine(routineId) ? `${url}/${prayer}` : url;
 }
 
 export function buildSubjectUrl({kind, id}: ReminderSubject): string {
@@ -39,7 +45,7 @@ export function buildSubjectUrl({kind, id}: ReminderSubject): string {
 
 /** An unknown `url` leads to Home. */
 export function parseDeepLink(url: string, library: Library): DeepLink {
-  const [host, id = ''] = url
+  const [host, id = '', prayerName] = url
     .toLowerCase()
     .replace(URL_PREFIX, '')
     .split(/[/?#]/);
@@ -50,7 +56,10 @@ export function parseDeepLink(url: string, library: Library): DeepLink {
     return {screen: 'counter', dhikrId: id};
   }
   if (host === 'sequence' && library.findRoutine(id)) {
-    return {screen: 'sequence', routineId: id};
+    const prayer = isAfterPrayerRoutine(id)
+      ? ([...PRAYERS, 'none'] as const).find(choice => choice === prayerName)
+      : undefined;
+    return {screen: 'sequence', routineId: id, prayer};
   }
   const prayer = PRAYERS.find(name => name === id);
   if (host === 'after-prayer' && prayer) {

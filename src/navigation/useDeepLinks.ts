@@ -3,13 +3,14 @@ import {useEffect} from 'react';
 import {useServices} from '../contexts/ServicesContext';
 import {FREE_DHIKR_KEY} from '../model/counter/counter';
 import {buildCounterUrl, parseDeepLink, type DeepLink} from '../model/deepLink';
+import type {PrayerChoice} from '../model/routine/prayers';
 import type {RootStackParamList} from './routes';
 
 type Navigation = NavigationContainerRef<RootStackParamList>;
 
 interface LinkedRoute {
   name: keyof RootStackParamList;
-  params?: Record<string, string>;
+  params?: Record<string, string | undefined>;
 }
 
 function findRouteAboveTabs(
@@ -31,17 +32,28 @@ function findRouteAboveTabs(
     case 'goal':
       return {name: 'LongTermGoal', params: {goalId: link.goalId}};
     case 'sequence':
-      return {name: 'Sequence', params: {routineId: link.routineId}};
+      return {
+        name: 'Sequence',
+        params: {routineId: link.routineId, prayer: link.prayer},
+      };
   }
 }
 
-function isCurrentRoute(navigation: Navigation, route: LinkedRoute): boolean {
+/** `openPrayer` replaces the route's prayer, which the user can have changed. */
+function isCurrentRoute(
+  navigation: Navigation,
+  route: LinkedRoute,
+  openPrayer: PrayerChoice,
+): boolean {
   const currentRoute = navigation.getCurrentRoute();
-  const currentParams: Record<string, unknown> = {...currentRoute?.params};
+  const currentParams: Record<string, unknown> = {
+    ...currentRoute?.params,
+    prayer: openPrayer,
+  };
   return (
     currentRoute?.name === route.name &&
     Object.entries(route.params ?? {}).every(
-      ([name, value]) => currentParams[name] === value,
+      ([name, value]) => value === undefined || currentParams[name] === value,
     )
   );
 }
@@ -50,10 +62,11 @@ function isCurrentRoute(navigation: Navigation, route: LinkedRoute): boolean {
 function openRoute(
   navigation: Navigation,
   route: LinkedRoute | undefined,
+  openPrayer: PrayerChoice,
 ): void {
   if (!route) {
     navigation.resetRoot({routes: [{name: 'Tabs'}]});
-  } else if (!isCurrentRoute(navigation, route)) {
+  } else if (!isCurrentRoute(navigation, route, openPrayer)) {
     navigation.resetRoot({routes: [{name: 'Tabs'}, route]});
   }
 }
@@ -64,7 +77,8 @@ export function useDeepLinks(
   isReady: boolean,
   shouldOpenInitialUrl: boolean,
 ): void {
-  const {dependencies, readLibrary, settingsStore} = useServices();
+  const {dependencies, readLibrary, sequenceStore, settingsStore} =
+    useServices();
   const {links, notifier, reportError} = dependencies;
 
   useEffect(() => {
@@ -75,7 +89,11 @@ export function useDeepLinks(
       if (url !== null) {
         const link = parseDeepLink(url, readLibrary());
         const {afterPrayerRoutineId} = settingsStore.getState().device;
-        openRoute(navigation, findRouteAboveTabs(link, afterPrayerRoutineId));
+        openRoute(
+          navigation,
+          findRouteAboveTabs(link, afterPrayerRoutineId),
+          sequenceStore.getState().sequence.prayer,
+        );
       }
     };
 
@@ -97,6 +115,7 @@ export function useDeepLinks(
     links,
     notifier,
     readLibrary,
+    sequenceStore,
     reportError,
     settingsStore,
   ]);

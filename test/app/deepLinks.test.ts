@@ -1,5 +1,6 @@
 import {createDevice} from '../createDevice';
 import {launchApp, actAndFlush} from '../launchApp';
+import {launchRoutine} from '../routineFlows';
 import {countOnGeneralCounter, launchGeneralCounter} from '../userFlows';
 
 function launchWithUrl(url: string) {
@@ -47,21 +48,21 @@ describe('a deep link', () => {
     expect(app.getByTestId('home-total')).toBeOnTheScreen();
   });
 
-  it.each(['dhakir://counter/subhanallah', 'dhakir://sequence/post-prayer'])(
-    'returns from the Live Activity to the count started at %s',
-    async url => {
-      const app = await launchApp();
-      await app.openLink(url);
-      await app.tap(4);
-      await app.press('Back');
-      const {content} = app.device.liveActivity.getLastCall();
+  it.each([
+    'dhakir://counter/subhanallah',
+    'dhakir://sequence/post-prayer/dhuhr',
+  ])('returns from the Live Activity to the count started at %s', async url => {
+    const app = await launchApp();
+    await app.openLink(url);
+    await app.tap(4);
+    await app.press('Back');
+    const {content} = app.device.liveActivity.getLastCall();
 
-      await app.openLink(content?.url ?? '');
+    await app.openLink(content?.url ?? '');
 
-      expect(content?.url).toBe(url);
-      expect(app.getByTestId('count-value')).toHaveTextContent('4');
-    },
-  );
+    expect(content?.url).toBe(url);
+    expect(app.getByTestId('count-value')).toHaveTextContent('4');
+  });
 
   it.each([
     'dhakir://general-counter',
@@ -72,6 +73,27 @@ describe('a deep link', () => {
     const tapArea = await app.findByTestId('tap-area');
 
     await app.openLink(url);
+
+    expect(app.getByTestId('tap-area') === tapArea).toBe(true);
+  });
+
+  it('returns from the Live Activity to a run of the previous prayer', async () => {
+    const app = await launchRoutine('post-prayer', '2027-01-10T14:30');
+    await app.tap(4);
+    await app.press('Back');
+    const {content} = app.device.liveActivity.getLastCall();
+    await app.returnAt('2027-01-10T16:15+03:00');
+
+    await app.openLink(content?.url ?? '');
+
+    expect(app.getByTestId('count-value')).toHaveTextContent('4');
+  });
+
+  it('keeps the open sequence of the linked prayer', async () => {
+    const app = await launchWithUrl('dhakir://sequence/post-prayer');
+    const tapArea = await app.findByTestId('tap-area');
+
+    await app.openLink('dhakir://sequence/post-prayer/dhuhr');
 
     expect(app.getByTestId('tap-area') === tapArea).toBe(true);
   });

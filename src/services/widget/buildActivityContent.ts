@@ -58,7 +58,7 @@ export function buildActivityContent(
     progress: getRound(count, roundLength).countInRound / roundLength,
     isRightToLeft: isRightToLeft(language),
     url: isSequence(source)
-      ? buildSequenceUrl(source.routine.id)
+      ? buildSequenceUrl(source.routine.id, source.prayer)
       : buildCounterUrl(source),
     expiresAt,
   };

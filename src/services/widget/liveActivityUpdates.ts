@@ -1,4 +1,5 @@
 import type {CountingChange} from '../../model/counter/countingChanges';
+import {isRunFinished} from '../../model/routine/sequence';
 import type {LiveActivityContent} from '../../model/widget/liveActivityContent';
 import type {CancelTimer} from '../../platform/clock';
 import {getLocale} from '../../model/settings/locale';
@@ -55,8 +56,8 @@ function applyChangesToSubject(
     // The session is closed, and only `subject` still has its final count.
     return subject && {...subject, expiresAt: now};
   }
-  const isCompleted = isSequence(source) && source.run?.status === 'completed';
-  const expiresAt = isCompleted ? now : selection.expiresAt;
+  const isFinished = isSequence(source) && isRunFinished(source.run);
+  const expiresAt = isFinished ? now : selection.expiresAt;
   return {parentId: selection.parentId, source, expiresAt};
 }
 
