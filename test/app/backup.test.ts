@@ -5,6 +5,7 @@ import {
   loadLiveRecords,
   RECORDS_PER_PAGE,
 } from '../../src/services/db/recordRepository';
+import {loadDeviceSettings} from '../../src/services/settings/deviceSettingsStorage';
 import {
   chooseFile,
   exportFile,
@@ -18,7 +19,7 @@ import {
   VERSION_1_BACKUP,
   VERSION_2_BACKUP,
 } from '../backupFlows';
-import {TODAY} from '../createDevice';
+import {createDevice, TODAY} from '../createDevice';
 import {createSessionRecords, createSyncedDevice} from '../historyRecords';
 import {createPickedFile} from '../fakes/fileAccess';
 import {actAndFlush, launchApp, type LaunchedApp} from '../launchApp';
@@ -74,6 +75,29 @@ describe('moving to a new phone', () => {
     const app = await launchAfterImport();
 
     expect(app.getByRole('switch', {name: 'Haptics'})).not.toBeChecked();
+  });
+
+  it('restores the text options and the optional steps', async () => {
+    const settings = {
+      hiddenTextParts: ['meaning'],
+      enabledSteps: {sleep: [17]},
+      todayLayout: {order: [], hiddenKeys: []},
+    };
+    const device = createDevice();
+    device.keyValueStorage.items.set(
+      'deviceSettings',
+      JSON.stringify(settings),
+    );
+    const source = await launchApp(device);
+    await openBackup(source);
+    const text = await exportFile(source);
+    const app = await launchBackup();
+
+    await importFile(app, text);
+
+    expect(await loadDeviceSettings(app.device.keyValueStorage)).toMatchObject(
+      settings,
+    );
   });
 
   it('shows the imported counts without a restart', async () => {

@@ -40,6 +40,8 @@ export const backup: Translation<'backup', 'ar'> = {
     settings: 'الإعدادات',
     otherRecords: 'عناصر أخرى',
     disabledReminderTimes: 'أوقات التذكير المتوقفة',
+    optionalSteps: 'الخطوات الاختيارية',
+    todayList: 'قائمة اليوم',
     afterPrayerForm: 'صيغة أذكار ما بعد الصلاة',
     goalCaption: 'من اليوم، بدلًا من {{goal}}',
     goalDays: 'أيام يتغيّر هدفها',

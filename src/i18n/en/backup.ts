@@ -40,6 +40,8 @@ export const backup = {
     settings: 'Settings',
     otherRecords: 'Other records',
     disabledReminderTimes: 'Reminder times that are off',
+    optionalSteps: 'Optional steps',
+    todayList: 'Today list',
     afterPrayerForm: 'After-prayer form',
     goalCaption: 'From today, in place of {{goal}}',
     goalDays: 'Days whose goal changes',

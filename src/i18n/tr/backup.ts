@@ -42,6 +42,8 @@ export const backup: Translation<'backup', 'tr'> = {
     settings: 'Ayarlar',
     otherRecords: 'Diğer kayıtlar',
     disabledReminderTimes: 'Kapalı hatırlatma saatleri',
+    optionalSteps: 'İsteğe bağlı adımlar',
+    todayList: 'Bugün listesi',
     afterPrayerForm: 'Tesbihat türü',
     goalCaption: 'Bugünden itibaren, {{goal}} yerine',
     goalDays: 'Hedefi değişecek günler',

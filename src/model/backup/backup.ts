@@ -10,6 +10,9 @@ const {shape} = deviceSettingsSchema;
 export const preferencesSchema = z.object({
   appearance: shape.appearance.unwrap(),
   arabicTextSize: shape.arabicTextSize.unwrap(),
+  hiddenTextParts: shape.hiddenTextParts.unwrap(),
+  enabledSteps: shape.enabledSteps.unwrap(),
+  todayLayout: shape.todayLayout.unwrap(),
   afterPrayerRoutineId: shape.afterPrayerRoutineId.unwrap(),
   hapticsOn: shape.hapticsOn.unwrap(),
   soundOn: shape.soundOn.unwrap(),
@@ -53,13 +56,18 @@ export function selectPreferenceChanges(
   deviceSettings: DeviceSettings,
 ): Partial<Preferences> {
   const defaults = deviceSettingsSchema.parse({});
+  const isDefault = (
+    settings: Partial<Preferences>,
+    name: keyof Preferences,
+  ): boolean =>
+    JSON.stringify(settings[name]) === JSON.stringify(defaults[name]);
   return Object.fromEntries(
     PREFERENCE_NAMES.filter(
       name =>
         name !== 'disabledReminderTimes' &&
         name in preferences &&
-        deviceSettings[name] === defaults[name] &&
-        preferences[name] !== defaults[name],
+        isDefault(deviceSettings, name) &&
+        !isDefault(preferences, name),
     ).map(name => [name, preferences[name]]),
   );
 }
