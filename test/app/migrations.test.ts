@@ -2,24 +2,26 @@ import {copyFileSync} from 'node:fs';
 import path from 'node:path';
 import {createDevice} from '../createDevice';
 import {launchApp} from '../launchApp';
+import {creditSteps, expectStep, getTotal} from '../routineFlows';
 import {setUpTemporaryDirectory} from '../temporaryDirectory';
 
 const getTemporaryPath = setUpTemporaryDirectory();
 
-/** Holds a goal day, a named counter at 40 and a sequence at 7 of step 2. */
-function createDeviceWithVersion1() {
+function createDeviceWithFixture(fileName: string, installationId: string) {
   const databasePath = getTemporaryPath('dhakir.sqlite');
-  copyFileSync(
-    path.join(__dirname, '../fixtures/database-v1.sqlite'),
-    databasePath,
-  );
+  copyFileSync(path.join(__dirname, '../fixtures', fileName), databasePath);
   const device = createDevice({databasePath});
   device.getHardwareId = async () => 'phone';
-  device.secureStorage.items.set(
-    'installationId',
+  device.secureStorage.items.set('installationId', installationId);
+  return device;
+}
+
+/** Holds a goal day, a named counter at 40 and a sequence at 7 of step 2. */
+function createDeviceWithVersion1() {
+  return createDeviceWithFixture(
+    'database-v1.sqlite',
     '11111111-1111-4111-8111-111111111111',
   );
-  return device;
 }
 
 function listRecordRows({database}) {
@@ -118,4 +120,43 @@ it('leaves a database of a later release untouched', async () => {
 
   expect(app.getByText('Your records could not be opened')).toBeOnTheScreen();
   expect(listRecordRows(device)).toEqual(expectedRows);
+});
+
+// The first release wrote the fixture at 08:00. Its morning run has al-Falaq
+// skipped, an-Nas skipped at 2 of 3, and 1 of 3 on its seventh step.
+describe('a version 2 database with a run in progress', () => {
+  async function resumeRun() {
+    const device = createDeviceWithFixture(
+      'database-v2-run.sqlite',
+      'bd190e87-4fb9-4ec6-8876-b5f131bc6715',
+    );
+    device.clock.setTime('2027-01-10T08:30:00+03:00');
+    const app = await launchApp(device);
+    await app.openLink('dhakir://sequence/morning');
+    return app;
+  }
+
+  it('continues at the same dhikr and count', async () => {
+    const app = await resumeRun();
+
+    expectStep(app, '8 of 21', 1);
+    expect(getTotal(app)).toBe(9);
+  });
+
+  it('offers the inserted first step last, and not the skipped ones', async () => {
+    const app = await resumeRun();
+
+    await creditSteps(app, 14);
+
+    expectStep(app, '1 of 21');
+  });
+
+  it('keeps the skipped and the partial step for the summary', async () => {
+    const app = await resumeRun();
+
+    await creditSteps(app, 15);
+
+    expect(app.getByText('Skipped')).toBeOnTheScreen();
+    expect(app.getByText('2 of 3')).toBeOnTheScreen();
+  });
 });
