@@ -38,6 +38,16 @@ it('shows each verse with its number and its pronunciation', async () => {
   expect(app.getByText('Allahus-samad.')).toBeOnTheScreen();
 });
 
+it('shows the meaning of a surah in one piece', async () => {
+  const app = await launchRoutine('morning');
+
+  await skipSteps(app, 1);
+
+  expect(
+    app.getByText(findDhikr('al-ikhlas').translations.en),
+  ).toBeOnTheScreen();
+});
+
 describe('the virtue and source', () => {
   const {occasion} = findOccasion('al-ikhlas-morning-evening');
 

@@ -26,7 +26,10 @@ interface RecitationTextProps {
   selectable?: boolean;
 }
 
-/** A dhikr's text. Qur'an passages go verse by verse, with their numbers. */
+/**
+ * A dhikr's text. Qur'an passages go verse by verse, with their numbers. The
+ * meaning follows the last verse, so a short surah needs no scrolling.
+ */
 const RecitationText: React.FC<RecitationTextProps> = ({
   dhikr,
   parts,
@@ -44,10 +47,6 @@ const RecitationText: React.FC<RecitationTextProps> = ({
       : undefined;
   const isBold = !isQuran && dhikr.transliteration.length <= MAX_BOLD_LENGTH;
   const meaning = parts.includes('meaning') && dhikr.translations[language];
-  const meanings =
-    meaning && !dhikr.isSummary
-      ? alignWithPassages(meaning, passages)
-      : undefined;
   const textProps = {
     align: 'center',
     fontSize: READING_FONT_SIZES[textSize],
@@ -78,11 +77,6 @@ const RecitationText: React.FC<RecitationTextProps> = ({
               {pronunciations[index]}
             </AppText>
           )}
-          {meanings && (
-            <AppText color="textSecondary" {...textProps}>
-              {meanings[index]}
-            </AppText>
-          )}
         </View>
       ))}
       {meaning && dhikr.isSummary && (
@@ -90,9 +84,9 @@ const RecitationText: React.FC<RecitationTextProps> = ({
           {t('sources.summary')}
         </AppText>
       )}
-      {meaning && !meanings && (
+      {meaning && (
         <AppText color="textSecondary" {...textProps}>
-          {meaning}
+          {meaning.replace(/\n/g, ' ')}
         </AppText>
       )}
     </View>

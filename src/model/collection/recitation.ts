@@ -26,7 +26,7 @@ export function listPassages(dhikr: Dhikr): Passage[] {
 }
 
 /**
- * Splits a pronunciation or a meaning into one string for each of `passages`.
+ * Splits a pronunciation into one string for each of `passages`.
  * Returns undefined for a `text` that does not go verse by verse.
  */
 export function alignWithPassages(
