@@ -225,6 +225,24 @@ describe('the 99 Names', () => {
     expect(app.getByText('Bukhari 2736')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Al-Mudhill', 'al-Mu‘izz'],
+    ['Al-Muntaqim', 'al-‘Afuww'],
+    ['Al-Mani', 'al-Mu‘ti'],
+    ['Ad-Darr', 'an-Nafi‘'],
+  ])('says that %s is said only with %s', async (name, opposite) => {
+    const app = await openCollection();
+    await searchRowIds(app, name);
+
+    await app.pressTestId(`dhikr-row-name-${name.toLowerCase()}`);
+
+    expect(
+      app.getByText(
+        new RegExp(`only with its opposite, ${opposite}.*graded weak`),
+      ),
+    ).toBeOnTheScreen();
+  });
+
   it('counts a Name', async () => {
     const app = await openNames();
     await app.press('Ar-Rahman, The All-Merciful');
