@@ -74,7 +74,7 @@ const ArabicText: React.FC<ArabicTextProps> = ({
       {...textProps}>
       {attachPauseMarks(children)}
       {verseNumber !== null && (
-        <Text style={{color: colors.primary}}>
+        <Text style={{color: colors.calligraphy}}>
           {VERSE_END_PREFIX + toArabicIndicDigits(String(verseNumber))}
         </Text>
       )}
