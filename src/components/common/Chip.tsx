@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.full,
   },
-  stretched: {flexGrow: 1, paddingHorizontal: spacing.sm},
+  stretched: {flexGrow: 1, paddingHorizontal: spacing.xs},
 });
 
 export default Chip;
