@@ -10,8 +10,8 @@ import {
 } from '../../src/services/goal/longTermGoalActions';
 import {addManualEntry} from '../../src/services/history/entryActions';
 import {
-  addPracticeReminder,
   deletePracticeReminder,
+  savePracticeReminder,
 } from '../../src/services/reminder/practiceReminderActions';
 import {sumBy} from '../../src/utils/arrays';
 import {HOUR_MS, toLocalDate} from '../../src/utils/dates';
@@ -158,8 +158,8 @@ describe('three devices with their own clocks', () => {
         }),
       deleteLongTermGoal: (client: SyncClient, amount: number) =>
         deleteLongTermGoal(client, GOAL_IDS[amount % 3]),
-      addPracticeReminder: (client: SyncClient, amount: number) =>
-        addPracticeReminder(client, {
+      savePracticeReminder: (client: SyncClient, amount: number) =>
+        savePracticeReminder(client, {
           id: REMINDER_IDS[amount % 2],
           subject: {kind: 'goal', id: GOAL_IDS[amount % 3]},
           timing: {kind: 'prayer', prayer: 'isha', offsetMinutes: amount},

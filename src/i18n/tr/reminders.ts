@@ -48,7 +48,7 @@ export const reminders: Translation<'reminders', 'tr'> = {
         'Bir virdi, zikri veya uzun vadeli hedefi seçtiğiniz saatte ya da namazdan sonra hatırlatalım.',
     },
     offer: {
-      title: 'Bir dahaki sefere hatırlatalım mı?',
+      title: 'Bunu hatırlatalım mı?',
       message: 'Önceden tamamladıysanız hatırlatma gelmez.',
     },
     chooseDhikr: 'Zikir seç',

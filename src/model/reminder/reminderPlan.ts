@@ -127,14 +127,20 @@ function planRecurringNotices(
   const lastDate = toLocalDate(cutoff, timeZone);
 
   const noticesById = new Map<string, PlannedNotice>();
-  const countNoticesBefore = (date: LocalDate): number => {
+  // A notice after midnight can be later than one of the next date.
+  const isFullBefore = (date: LocalDate): boolean => {
+    if (noticesById.size < maxNoticeCount) {
+      return false;
+    }
     const midnight = toTimestamp(date, 0, timeZone);
-    return [...noticesById.values()].filter(({fireAt}) => fireAt < midnight)
-      .length;
+    const notices = [...noticesById.values()];
+    return (
+      notices.filter(({fireAt}) => fireAt < midnight).length >= maxNoticeCount
+    );
   };
   // A time after yesterday's Isha can still be ahead.
   let date = addDays(toLocalDate(now, timeZone), -1);
-  while (date <= lastDate && countNoticesBefore(date) < maxNoticeCount) {
+  while (date <= lastDate && !isFullBefore(date)) {
     [
       ...planDailyNotices(date, input),
       ...(practice ? planPracticeNotices(date, practice) : []),

@@ -7,16 +7,14 @@ import {
 } from '../goal/longTermProgress';
 import type {DateTotal} from '../goal/progress';
 import type {Library} from '../library/library';
-import {
-  listCompletedPrayers,
-  listRunsCompletedOn,
-} from '../routine/dailyPractice';
-import {isDailyRoutine} from '../routine/routines';
-import {getRunDate} from '../routine/runs';
+import {listRunsCompletedOn} from '../routine/dailyPractice';
+import type {Prayer} from '../routine/prayers';
+import {isAfterPrayerRoutine, isDailyRoutine} from '../routine/routines';
+import {getRunDate, type RunStart} from '../routine/runs';
 import {getCountingDate} from '../schedule/countingDate';
-import {findPeriod} from '../schedule/periods';
 import type {Schedule} from '../schedule/schedule';
 import type {ReminderSubject} from '../sync/practiceReminder';
+import type {SequenceRun} from '../sync/records';
 
 /** The stored records of every device that tell whether a subject is due. */
 export interface SubjectRecords {
@@ -109,17 +107,48 @@ function isGoalDueOn(
   return isGoalDue(deriveLongTermProgress(goal, totals, date));
 }
 
+/** Tells whether one of `runs` is completed in the period of a run begun at `start`. */
+function hasCompletedRun(
+  runs: SequenceRun[],
+  start: RunStart,
+  {runRecords, schedule}: SubjectContext,
+): boolean {
+  return (
+    runs.length > 0 &&
+    listRunsCompletedOn(
+      {...runRecords, runs},
+      getRunDate(start, schedule),
+      schedule,
+    ).length > 0
+  );
+}
+
 function isRoutineDueAt(
   routineId: string,
   startedAt: number,
-  {library, runRecords, schedule}: SubjectContext,
+  context: SubjectContext,
 ): boolean {
-  const date = getRunDate({routineId, prayer: 'none', startedAt}, schedule);
+  const runs = context.runRecords.runs.filter(
+    run => run.routineId === routineId,
+  );
   return (
-    Boolean(library.findRoutine(routineId)?.steps.length) &&
-    !listRunsCompletedOn(runRecords, date, schedule).some(
-      run => run.routineId === routineId,
-    )
+    Boolean(context.library.findRoutine(routineId)?.steps.length) &&
+    !hasCompletedRun(runs, {routineId, prayer: 'none', startedAt}, context)
+  );
+}
+
+function isAfterPrayerDueAt(
+  prayer: Prayer,
+  startedAt: number,
+  context: SubjectContext,
+): boolean {
+  const runs = context.runRecords.runs.filter(
+    run => isAfterPrayerRoutine(run.routineId) && run.prayer === prayer,
+  );
+  return !hasCompletedRun(
+    runs,
+    {routineId: 'post-prayer', prayer, startedAt},
+    context,
   );
 }
 
@@ -132,15 +161,12 @@ export function isSubjectDue(
   timestamp: number,
   context: SubjectContext,
 ): boolean {
-  const {runRecords, schedule, dayStartHour} = context;
+  const {schedule, dayStartHour} = context;
   const getDate = (): LocalDate =>
     getCountingDate(timestamp, schedule.timeZone, dayStartHour);
   switch (subject.kind) {
-    case 'afterPrayer': {
-      const {date} = findPeriod(schedule, subject.id, timestamp);
-      const runs = listRunsCompletedOn(runRecords, date, schedule);
-      return !listCompletedPrayers(runs).includes(subject.id);
-    }
+    case 'afterPrayer':
+      return isAfterPrayerDueAt(subject.id, timestamp, context);
     case 'routine':
       return isRoutineDueAt(subject.id, timestamp, context);
     case 'dhikr':

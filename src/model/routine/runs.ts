@@ -31,7 +31,7 @@ export interface RunContext extends RunTime {
   deviceId: string;
 }
 
-type RunStart = Pick<SequenceRun, 'routineId' | 'prayer' | 'startedAt'>;
+export type RunStart = Pick<SequenceRun, 'routineId' | 'prayer' | 'startedAt'>;
 
 export function listRunTallies(
   records: CountingRecords,

@@ -152,8 +152,8 @@ describe('a done subject', () => {
   });
 
   it.each([
-    ['asr', /^01-11/],
-    ['fajr', /^01-10/],
+    ['asr', '01-11 22:30'],
+    ['fajr', '01-10 22:30'],
   ] as const)(
     'of the %s sequence gives Asr’s notice on %s',
     async (prayer, expectedTime) => {
@@ -164,7 +164,7 @@ describe('a done subject', () => {
         ),
       );
 
-      expect(listPracticeTimes(device)[0]).toMatch(expectedTime);
+      expect(listPracticeTimes(device)[0]).toBe(expectedTime);
     },
   );
 
