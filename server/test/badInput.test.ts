@@ -7,6 +7,8 @@ import {MAX_TIMESTAMP} from '../src/sync/fieldSchemas.js';
 import {createClient, getErrorSummary} from './support/client.js';
 import {
   buildCounterTarget,
+  buildCustomDhikr,
+  buildCustomRoutine,
   buildDayGoal,
   buildFavourite,
   buildReminderTime,
@@ -40,6 +42,8 @@ const INVALID_RECORDS = {
     ['a count of 2^31', buildTally({count: 2 ** 31})],
     ['a fractional count', buildTally({count: 1.5})],
     ['a count in a string', buildTally({count: '1'})],
+    ['a text of 5,001 characters', buildCustomDhikr('ن'.repeat(5001))],
+    ['101 steps', buildCustomRoutine(Array(101).fill('subhanallah'))],
     ['a stepIndex of 2^53', buildTally({stepIndex: 2 ** 53})],
     ['a negative segmentIndex', buildTally({segmentIndex: -1})],
     ['a restoreIndex of 10^6', buildTally({restoreIndex: 1e6})],

@@ -2,6 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {epochMismatchErrorSchema} from '../src/sync/schemas.js';
 import {
+  buildCustomDhikr,
+  buildCustomRoutine,
   buildFavourite,
   buildRun,
   buildSession,
@@ -97,6 +99,29 @@ describe('records', () => {
     await account.deleteUpToCutoff();
 
     expect(await account.pullAll()).toEqual([TALLY, SETTING]);
+  });
+
+  test('the custom routine and dhikrs of a surviving tally stay', async () => {
+    const account = createAccount();
+    const [countedDhikr, stepDhikr, unusedDhikr] = [1, 2, 3].map(() =>
+      buildCustomDhikr(),
+    );
+    const routine = buildCustomRoutine([stepDhikr.id]);
+    const run = buildRun({routineId: routine.id});
+    const tally = buildTally({parentId: run.id, dhikrId: countedDhikr.id});
+    const parents = [countedDhikr, stepDhikr, routine, run];
+    await account.pushAt(CUTOFF, [
+      ...parents,
+      unusedDhikr,
+      buildCustomRoutine([unusedDhikr.id]),
+    ]);
+    await account.pushAt(CUTOFF + 1, [tally]);
+
+    await account.deleteUpToCutoff();
+
+    expect(new Set(await account.pullAll())).toEqual(
+      new Set([...parents, tally]),
+    );
   });
 
   test('a history of several batches is removed', async () => {

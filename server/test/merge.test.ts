@@ -1,6 +1,8 @@
 import {describe, expect, test} from 'vitest';
 import {
   buildCounterTarget,
+  buildCustomDhikr,
+  buildCustomRoutine,
   buildDayGoal,
   buildFavourite,
   buildReminderTime,
@@ -26,6 +28,8 @@ const CLOSED_SESSION = {
 const RECORDS = [
   buildSession(),
   buildRun(),
+  buildCustomDhikr('📿'.repeat(5000)),
+  buildCustomRoutine(['subhanallah']),
   buildTally({
     stepIndex: Number.MAX_SAFE_INTEGER,
     segmentIndex: 2 ** 53 - 1,

@@ -6,11 +6,7 @@ import {
 } from '../model/counter/countingChanges';
 import type {PrayerChoice} from '../model/routine/prayers';
 import {getBuiltInRoutine, type Routine} from '../model/routine/routines';
-import {
-  deriveSequence,
-  isRunFinished,
-  STEP_ADVANCE_DELAY_MS,
-} from '../model/routine/sequence';
+import {deriveSequence, STEP_ADVANCE_DELAY_MS} from '../model/routine/sequence';
 import {
   applySequenceAction,
   type SequenceAction,
@@ -82,16 +78,17 @@ export function createSequenceStore(
       return result.cue ?? null;
     }
 
-    /** A finished run keeps the steps that it had, as does a deleted routine. */
+    /** An edit that leaves no step open ends the run only at its next opening. */
     function applyRoutineEdit(): void {
-      const {routine: openRoutine, run} = get().sequence;
+      const {records, sequence} = get();
       const routine = context
         .readLibrary()
-        .customRoutines.find(({id}) => id === openRoutine.id);
+        .customRoutines.find(({id}) => id === sequence.routine.id);
       if (
-        routine?.steps.length &&
-        routine !== openRoutine &&
-        !isRunFinished(run)
+        routine &&
+        routine !== sequence.routine &&
+        deriveSequence(routine, sequence.prayer, sequence.run, records)
+          .currentStep
       ) {
         applyAction({type: 'replaceRoutine', routine});
       }

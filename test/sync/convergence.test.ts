@@ -18,12 +18,19 @@ import {HOUR_MS, toLocalDate} from '../../src/utils/dates';
 import {TODAY} from '../createDevice';
 import {flushPromises} from '../flushPromises';
 import {
+  deleteCustomRecord,
+  editCustomDhikr,
+  editCustomRoutine,
+  tapCustomRoutine,
+} from './support/libraryActions';
+import {
   createSyncFixture,
   createTestClock,
   type SyncClient,
 } from './support/syncClient';
 
 const PARAMETERS = {seed: 20270110, numRuns: 60};
+const TIMEOUT_MS = PARAMETERS.numRuns * 5000;
 const GOAL_IDS = [0, 1, 2].map(
   index => `00000000-0000-4000-8000-00000000000${index}`,
 );
@@ -168,6 +175,17 @@ describe('three devices with their own clocks', () => {
         }),
       deletePracticeReminder: (client: SyncClient, amount: number) =>
         deletePracticeReminder(client, REMINDER_IDS[amount % 2]),
+      tapCustomDhikr: async (client: SyncClient, amount: number) => {
+        const dhikrId = await editCustomDhikr(client, amount);
+        await client.counterStore
+          .getState()
+          .openCounter({dhikrId, label: null});
+        await client.tap(amount);
+        return amount;
+      },
+      editCustomRoutine,
+      tapCustomRoutine,
+      deleteCustomRecord,
       addBeads: async (client: SyncClient, amount: number) => {
         await addBeads(client, getCounterKey(amount), amount);
         return amount;
@@ -201,25 +219,29 @@ describe('three devices with their own clocks', () => {
     createActions(createSyncFixture()),
   ) as Action[];
 
-  it('converge and lose no tap', () =>
-    fc.assert(
-      fc.asyncProperty(createStepsArbitrary(actionNames), async steps => {
-        const fixture = createSyncFixture();
-        const actions = createActions(fixture);
-        const clients = await Promise.all(
-          [0, 1, 2].map(() => fixture.addSignedInClient(createTestClock())),
-        );
-        let expectedTotal = 0;
-        for (const {action, clientIndex, amount} of steps) {
-          expectedTotal +=
-            (await actions[action](clients[clientIndex], amount)) ?? 0;
-          await flushPromises();
-        }
+  it(
+    'converge and lose no tap',
+    () =>
+      fc.assert(
+        fc.asyncProperty(createStepsArbitrary(actionNames), async steps => {
+          const fixture = createSyncFixture();
+          const actions = createActions(fixture);
+          const clients = await Promise.all(
+            [0, 1, 2].map(() => fixture.addSignedInClient(createTestClock())),
+          );
+          let expectedTotal = 0;
+          for (const {action, clientIndex, amount} of steps) {
+            expectedTotal +=
+              (await actions[action](clients[clientIndex], amount)) ?? 0;
+            await flushPromises();
+          }
 
-        await expectConvergence(clients);
+          await expectConvergence(clients);
 
-        expect(clients[0].getTotal()).toBe(expectedTotal);
-      }),
-      PARAMETERS,
-    ));
+          expect(clients[0].getTotal()).toBe(expectedTotal);
+        }),
+        PARAMETERS,
+      ),
+    TIMEOUT_MS,
+  );
 });

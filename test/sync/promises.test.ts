@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+import {filterLiveRecords} from '../../src/model/sync/records';
 import {
   ACTION_NAMES,
   createSimulation,
+  LIBRARY_ACTION_NAMES,
   loadDays,
   type ActionName,
   type Simulation,
@@ -62,6 +64,24 @@ async function assertTaps({clients, taps, listShownTaps}: Simulation) {
   }
 }
 
+async function assertNames({clients}: Simulation) {
+  for (const client of clients) {
+    const records = await client.listRecords();
+    const runs = filterLiveRecords(records, 'sequenceRun');
+    const {findDhikr, findRoutine} = client.readLibrary();
+    const unnamedTallies = filterLiveRecords(records, 'tally').filter(
+      ({data: {dhikrId, parentId}}) => {
+        const run = runs.find(({id}) => id === parentId);
+        return (
+          (dhikrId && !findDhikr(dhikrId)) ||
+          (run && !findRoutine(run.data.routineId))
+        );
+      },
+    );
+    expect(unnamedTallies).toEqual([]);
+  }
+}
+
 async function assertMetDays({clients, listProtectedDates}: Simulation) {
   const days = await loadDays(clients[0]);
   const metDates = days
@@ -74,6 +94,19 @@ describe('three devices whose clocks disagree', () => {
   it(
     'lose no tap, double none and bring no deleted one back',
     () => checkSimulations(ACTION_NAMES, assertTaps),
+    TIMEOUT_MS,
+  );
+
+  it(
+    'keep the taps of custom dhikrs and routines, each with its name',
+    () =>
+      checkSimulations(
+        [...ACTION_NAMES, ...LIBRARY_ACTION_NAMES],
+        async simulation => {
+          await assertTaps(simulation);
+          await assertNames(simulation);
+        },
+      ),
     TIMEOUT_MS,
   );
 

@@ -96,6 +96,36 @@ export function buildCounterTarget(id, target) {
   };
 }
 
+function buildCustomRecord(type, data) {
+  return {
+    type,
+    id: randomUUID(),
+    updatedAt: 1,
+    deleted: false,
+    data: {name: 'Name', createdAt: 1, isArchived: false, ...data},
+  };
+}
+
+export function buildCustomDhikr(arabic = 'يَا لَطِيفُ') {
+  return buildCustomRecord('customDhikr', {
+    arabic,
+    transliteration: null,
+    meaning: null,
+    target: null,
+  });
+}
+
+export function buildCustomRoutine(dhikrIds) {
+  return buildCustomRecord('customRoutine', {
+    steps: dhikrIds.map((dhikrId, index) => ({
+      number: 2 ** 48 - index,
+      dhikrId,
+      target: 3,
+    })),
+    weekdays: [5],
+  });
+}
+
 export function buildTombstone({type, id}, updatedAt = 2) {
   return {type, id, updatedAt, deleted: true};
 }

@@ -30,50 +30,57 @@ const EditableStepRow: React.FC<EditableStepRowProps> = ({
   const {t} = useTranslation();
   const {colors, locale} = useTheme();
   const isLargeText = useLargeText();
-  const title = useTitles().getRoutineStepTitle(step);
+  const {getCounterTitle, getRoutineStepTitle} = useTitles();
+  const title = getRoutineStepTitle(step);
   const dhikr = useLibrary().findDhikr(step.dhikrId);
-  return (
-    <ListRow
-      testID="editable-step"
-      title={title}
-      caption={dhikr?.isCustom && t('library.mine')}
-      artwork={
-        <AppText variant="label" color="textSecondary" style={styles.position}>
-          {formatNumber(position, locale)}
+  const caption = dhikr?.isCustom
+    ? t('library.mine')
+    : getCounterTitle({dhikrId: step.dhikrId, label: null});
+  const controls = (
+    <View style={[styles.controls, isLargeText && styles.ownLine]}>
+      <Touchable
+        aria-label={t('library.steps.editTarget', {title, value: step.target})}
+        onPress={onEditTarget}
+        style={[styles.target, {backgroundColor: colors.surfaceTinted}]}>
+        <AppText variant="label" color="primary" align="center" isCompact>
+          {t('common.times', {value: step.target})}
         </AppText>
-      }
-      accessory={
-        <View style={[styles.controls, !isLargeText && styles.row]}>
-          <Touchable
-            aria-label={t('library.steps.editTarget', {
-              title,
-              value: step.target,
-            })}
-            onPress={onEditTarget}
-            style={[styles.target, {backgroundColor: colors.surfaceTinted}]}>
-            <AppText variant="label" color="primary" align="center" isCompact>
-              {t('common.times', {value: step.target})}
-            </AppText>
-          </Touchable>
-          <IconButton
-            icon="dots-vertical"
+      </Touchable>
+      <IconButton
+        icon="dots-vertical"
+        color="textSecondary"
+        label={t('library.steps.menu', {title})}
+        onPress={onOpenMenu}
+      />
+    </View>
+  );
+  return (
+    <View testID="editable-step">
+      <ListRow
+        title={title}
+        caption={caption === title ? undefined : caption}
+        artwork={
+          <AppText
+            variant="label"
             color="textSecondary"
-            label={t('library.steps.menu', {title})}
-            onPress={onOpenMenu}
-          />
-        </View>
-      }
-    />
+            style={styles.position}>
+            {formatNumber(position, locale)}
+          </AppText>
+        }
+        accessory={!isLargeText && controls}
+      />
+      {isLargeText && controls}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  position: {minWidth: spacing.lg},
-  controls: {alignItems: 'center'},
-  row: {flexDirection: 'row'},
+  position: {minWidth: spacing.md},
+  controls: {flexDirection: 'row', justifyContent: 'space-between'},
+  ownLine: {paddingBottom: spacing.md},
   target: {
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.md,
   },
 });

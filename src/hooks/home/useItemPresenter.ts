@@ -33,7 +33,10 @@ export function getRoutineIcon(routineId: string): IconName {
 /** Returns the index of the step at which a run resumes; null without a run. */
 function findResumeIndex({sequence}: RoutineItem): number | null {
   const {run, steps, currentStep} = sequence;
-  return run && currentStep ? steps.indexOf(currentStep) : null;
+  // The query's structural sharing does not keep the steps' identities.
+  return run && currentStep
+    ? steps.findIndex(step => step.number === currentStep.number)
+    : null;
 }
 
 function getRoutineCaption(item: RoutineItem, t: TFunction): string {

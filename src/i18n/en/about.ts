@@ -19,7 +19,7 @@ export const about = {
     },
     sync: {
       title: 'If you turn on sync',
-      text: 'Our server stores the account identifier and sign-in token that Apple issues for Dhakir, a device identifier, your counts with their dates and times, counter names, daily and long-term goals, favourites, language, day and calendar settings, and reminders. It stores no name or email address.',
+      text: 'Our server stores the account identifier and sign-in token that Apple issues for Dhakir, a device identifier, your counts with their dates and times, counter names, your own dhikrs and routines with their texts, daily and long-term goals, favourites, language, day and calendar settings, and reminders. It stores no name or email address.',
     },
     deletion: {
       title: 'Deleting your data',

@@ -14,7 +14,7 @@ export const sync = {
     unknown: 'Please try again.',
   },
   privacy:
-    'Sync stores your counts, counter names, daily and long-term goals, favourites, reminders and language on Dhakir’s server. It never asks for your name or email address.',
+    'Sync stores your counts, counter names, your own dhikrs and routines with their texts, daily and long-term goals, favourites, reminders and language on Dhakir’s server. It never asks for your name or email address.',
   introduction: {
     title: 'One history on all your devices',
     message:

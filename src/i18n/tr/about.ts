@@ -20,7 +20,7 @@ export const about: Translation<'about', 'tr'> = {
     },
     sync: {
       title: 'Eşitlemeyi açarsanız',
-      text: 'Sunucumuz Apple’ın Zâkir için verdiği hesap kimliğini ve giriş anahtarını, bir cihaz kimliğini, tarih ve saatleriyle sayımlarınızı, sayaç adlarını, günlük ve uzun vadeli hedeflerinizi, favorilerinizi, dilinizi, gün ve takvim ayarlarınızı ve hatırlatmalarınızı saklar. Adınızı ve e-posta adresinizi saklamaz.',
+      text: 'Sunucumuz Apple’ın Zâkir için verdiği hesap kimliğini ve giriş anahtarını, bir cihaz kimliğini, tarih ve saatleriyle sayımlarınızı, sayaç adlarını, metinleriyle birlikte kendi zikir ve virdlerinizi, günlük ve uzun vadeli hedeflerinizi, favorilerinizi, dilinizi, gün ve takvim ayarlarınızı ve hatırlatmalarınızı saklar. Adınızı ve e-posta adresinizi saklamaz.',
     },
     deletion: {
       title: 'Verilerinizi silme',

@@ -17,7 +17,7 @@ export const sync: Translation<'sync', 'tr'> = {
     unknown: 'Lütfen tekrar deneyin.',
   },
   privacy:
-    'Eşitleme; sayımlarınızı, sayaç adlarınızı, günlük ve uzun vadeli hedeflerinizi, favorilerinizi, hatırlatmalarınızı ve dilinizi Zâkir’in sunucusunda saklar. Adınız veya e-posta adresiniz istenmez.',
+    'Eşitleme; sayımlarınızı, sayaç adlarınızı, metinleriyle birlikte kendi zikir ve virdlerinizi, günlük ve uzun vadeli hedeflerinizi, favorilerinizi, hatırlatmalarınızı ve dilinizi Zâkir’in sunucusunda saklar. Adınız veya e-posta adresiniz istenmez.',
   introduction: {
     title: 'Tüm cihazlarınızda tek geçmiş',
     message:

@@ -1,3 +1,4 @@
+import {FREE_DHIKR_KEY} from '../../../src/model/counter/counter';
 import type {GoalHistory} from '../../../src/model/goal/goalHistory';
 import {findGoalConflict} from '../../../src/model/goal/goalJoin';
 import {
@@ -9,6 +10,12 @@ import {loadGoalHistory} from '../../../src/services/db/goalRepository';
 import {HOUR_MS, MINUTE_MS} from '../../../src/utils/dates';
 import {flushPromises} from '../../flushPromises';
 import {exportText, importText} from './backupSteps';
+import {
+  deleteCustomRecord,
+  editCustomDhikr,
+  editCustomRoutine,
+  tapCustomRoutine,
+} from './libraryActions';
 import {
   createShiftedClock,
   createSyncFixture,
@@ -33,7 +40,17 @@ export const ACTION_NAMES = [
   'relaunch',
 ] as const;
 
-export type ActionName = (typeof ACTION_NAMES)[number];
+export const LIBRARY_ACTION_NAMES = [
+  'openCustomDhikr',
+  'editCustomRoutine',
+  'tapCustomRoutine',
+  'deleteCustomRecord',
+] as const;
+
+export type ActionName = (
+  | typeof ACTION_NAMES
+  | typeof LIBRARY_ACTION_NAMES
+)[number];
 
 export interface Step {
   actionName: ActionName;
@@ -81,7 +98,22 @@ export async function createSimulation() {
     ActionName,
     (client: SyncClient, amount: number) => unknown
   > = {
-    tap: (client, amount) => runCounting(client, () => client.tap(amount)),
+    tap: async (client, amount) => {
+      const {counter, openCounter} = client.counterStore.getState();
+      // The counter screen closes when its dhikr no longer exists.
+      if (counter.dhikrId && !client.readLibrary().findDhikr(counter.dhikrId)) {
+        await openCounter(FREE_DHIKR_KEY);
+      }
+      await runCounting(client, () => client.tap(amount));
+    },
+    openCustomDhikr: async (client, amount) => {
+      const dhikrId = await editCustomDhikr(client, amount);
+      await client.counterStore.getState().openCounter({dhikrId, label: null});
+    },
+    editCustomRoutine,
+    tapCustomRoutine: client =>
+      runCounting(client, () => tapCustomRoutine(client)),
+    deleteCustomRecord,
     undo: async client => {
       for (const tap of await runCounting(
         client,
