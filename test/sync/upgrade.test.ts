@@ -6,7 +6,10 @@ import {
   syncedRecordSchema,
 } from '../../src/model/sync/records';
 import {loadConsecutiveDays} from '../../src/services/db/dailyTotalRepository';
-import {EDIT_PUSH_DELAY_MS} from '../../src/services/sync/syncScheduler';
+import {
+  EDIT_PUSH_DELAY_MS,
+  PULL_INTERVAL_MS,
+} from '../../src/services/sync/syncScheduler';
 import {createDevice} from '../createDevice';
 import context from '../fixtures/database-v2-context.json';
 import {setUpTemporaryDirectory} from '../temporaryDirectory';
@@ -172,6 +175,34 @@ describe('a version 2 database', () => {
     await (await upgradeDevice()).signIn();
 
     expect(account.listRecords()).toEqual([]);
+  });
+
+  it('does not bring back reminder times that were replaced before the upgrade', async () => {
+    const {upgradeDevice, addSignedInClient, account, clock} =
+      createReleasedFixture();
+    const data = {value: ['07:00', '09:00']};
+    account.storeRecord(
+      {
+        type: 'setting',
+        id: 'reminderTimes',
+        updatedAt: clock.now(),
+        deleted: false,
+        data,
+      },
+      clock.now(),
+    );
+    const other = await addSignedInClient();
+    await other.sync();
+    const upgraded = await upgradeDevice();
+
+    await upgraded.signIn();
+    await clock.advance(PULL_INTERVAL_MS);
+
+    expect(
+      [other, upgraded].map(
+        client => client.settingsStore.getState().reminderTimes,
+      ),
+    ).toEqual([data.value, data.value]);
   });
 
   it('brings values past the limits within the schema, and keeps their total', async () => {

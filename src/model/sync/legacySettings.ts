@@ -126,3 +126,28 @@ export function convertLegacySettings(history: LegacyHistory): SyncedRecord[] {
     }
   });
 }
+
+function findReminderTimesVersion(
+  records: readonly SyncedRecord[],
+): number | undefined {
+  return records.find(({id, deleted}) => id === 'reminderTimes' && deleted)
+    ?.updatedAt;
+}
+
+/**
+ * Returns tombstones for the times in `pushedRecords` that were converted from
+ * a stale `reminderTimes`, if `conflictRecords` show that another device has
+ * converted a later one.
+ */
+export function listStaleTimeTombstones(
+  pushedRecords: readonly SyncedRecord[],
+  conflictRecords: readonly SyncedRecord[],
+): SyncedRecord[] {
+  const pushedVersion = findReminderTimesVersion(pushedRecords) ?? Infinity;
+  const storedVersion = findReminderTimesVersion(conflictRecords) ?? 0;
+  return storedVersion > pushedVersion
+    ? filterLiveRecords(pushedRecords, 'reminderTime')
+        .filter(time => getNextVersion(time.updatedAt) === pushedVersion)
+        .map(time => createTombstone(time, pushedVersion))
+    : [];
+}

@@ -1,3 +1,4 @@
+import {listStaleTimeTombstones} from '../../model/sync/legacySettings';
 import {getRecordKey, type SyncedRecord} from '../../model/sync/records';
 import {postponeDeletion} from '../../model/sync/syncAccount';
 import {hasStatus, TimeoutError} from '../api/apiError';
@@ -72,15 +73,21 @@ async function pushBatch(
   const isRejected = (record: SyncedRecord): boolean =>
     rejectedKeys.has(getRecordKey(record));
   const acceptedRecords = records.filter(record => !isRejected(record));
+  const staleTombstones = listStaleTimeTombstones(records, conflictRecords);
 
   await runGuardedTask(run, (database, metadata) =>
     database.executeBatch([
       ...buildAcknowledgement(acceptedRecords, records.filter(isRejected)),
       ...buildMerge(conflictRecords, 'server', lastContact.deviceTime),
+      ...buildMerge(staleTombstones, 'device', lastContact.deviceTime),
       buildAccountUpdate(metadata, {lastContact}),
     ]),
   );
   conflictRecords.forEach(({type}) => run.changedTypes.add(type));
+  if (staleTombstones.length > 0) {
+    run.changedTypes.add('reminderTime');
+    run.events.emit('editStored');
+  }
   // No other device has written since the last pull, so the next one would
   // return only this batch.
   if ((await cursorStorage.loadCursor(account)) === previousCursor) {
