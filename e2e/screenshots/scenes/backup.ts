@@ -5,11 +5,17 @@ import {chooseBackupFile} from '../../support/chooseBackupFile';
 import type {Translate} from '../../support/translate';
 import type {Scene} from '../scene';
 
-const BACKUP = readFileSync(
+const BACKUP: Buffer = readFileSync(
   path.join(__dirname, '../../../test/fixtures/backup-v1.json'),
 );
 
-function editFixture(applyEdit: (file) => unknown): Buffer {
+interface BackupFile {
+  exportedAt: string;
+  preferences: object;
+  records: Record<string, {columns: string[]; rows: unknown[][]}>;
+}
+
+function editFixture(applyEdit: (file: BackupFile) => void): Buffer {
   const file = JSON.parse(BACKUP.toString());
   applyEdit(file);
   return Buffer.from(JSON.stringify(file));
@@ -19,7 +25,8 @@ function editFixture(applyEdit: (file) => unknown): Buffer {
 const BACKUP_WITH_DELETIONS = editFixture(({records: {tally}}) => {
   for (const row of tally.rows.slice(1, 4)) {
     row[tally.columns.indexOf('count')] = 0;
-    row[tally.columns.indexOf('updatedAt')] += 1;
+    const timeIndex = tally.columns.indexOf('updatedAt');
+    row[timeIndex] = Number(row[timeIndex]) + 1;
   }
 });
 
