@@ -119,6 +119,7 @@ export const scenes: Scene[] = [
     },
   },
   createDetailScene('detail-name', 'Al-Wadud'),
+  createDetailScene('detail-name-note', 'Al-Mudhill', 200),
   createGroupScene('group', 'hardship'),
   createNamesScene('names'),
   createNamesScene('names-source', (page, t) =>

@@ -56,7 +56,7 @@ const RecitationText: React.FC<RecitationTextProps> = ({
   return (
     <View style={styles.passages}>
       {passages.map(({arabic, verseNumber, isBasmala}, index) => (
-        <View key={index} style={isQuran ? styles.verse : styles.passages}>
+        <View key={index} style={!isQuran && styles.passages}>
           {parts.includes('arabic') && (
             <ArabicText
               selectable={selectable}
@@ -95,7 +95,6 @@ const RecitationText: React.FC<RecitationTextProps> = ({
 
 const styles = StyleSheet.create({
   passages: {gap: spacing.sm},
-  verse: {gap: spacing.xs},
 });
 
 export default RecitationText;
