@@ -19,7 +19,10 @@ import {LIBRARY_RECORD_TYPES} from '../model/sync/records';
 import type {CancelTimer} from '../platform/clock';
 import type {Database} from '../platform/database';
 import type {HapticCue} from '../platform/haptics';
-import {loadCurrentRunRecords} from '../services/db/runRepository';
+import {
+  loadCurrentRunRecords,
+  loadUnfinishedRunRecords,
+} from '../services/db/runRepository';
 import {createTap} from './createTap';
 import type {Reloadable, StoreContext} from './storeContext';
 
@@ -35,6 +38,7 @@ export function createSequenceStore(
   const {dependencies, databaseQueue, deviceId, recordChanges} = context;
   const {clock, generateId} = dependencies;
   let cancelAdvance: CancelTimer | undefined;
+  let hasOpenedSequence = false;
 
   function readContext(): SequenceContext {
     return {
@@ -53,8 +57,10 @@ export function createSequenceStore(
   }
 
   async function loadRecords(database: Database): Promise<CountingRecords> {
-    const today = context.readToday();
-    const stored = await loadCurrentRunRecords(database, deviceId, today);
+    // Until a sequence is opened, the store only expires unfinished runs.
+    const stored = hasOpenedSequence
+      ? await loadCurrentRunRecords(database, deviceId, context.readToday())
+      : await loadUnfinishedRunRecords(database, deviceId);
     return applyChanges(stored, databaseQueue.listUnsavedChanges());
   }
 
@@ -115,6 +121,7 @@ export function createSequenceStore(
 
       openSequence: (routine, prayer) =>
         databaseQueue.runTask(async database => {
+          hasOpenedSequence = true;
           const records = await loadRecords(database);
           applyAction({type: 'open', records, routine, prayer});
           applyAction({type: 'expireRuns'});

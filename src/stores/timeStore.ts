@@ -1,5 +1,4 @@
 import {createStore, type StoreApi} from 'zustand';
-import {shallow} from 'zustand/shallow';
 import type {Prayer} from '../model/routine/prayers';
 import {getCountingDate} from '../model/schedule/countingDate';
 import {getCurrentPrayer, getScheduleDate} from '../model/schedule/periods';
@@ -76,8 +75,11 @@ export function createTimeStore(clock: Clock): StoreApi<TimeState> {
     ...deriveTime({...readClock(), savedPosition: null, dayStartHour: 0}),
     updateTime: preferences =>
       set(state => {
-        const inputs = {...state, ...readClock(), ...preferences};
-        return shallow(state, inputs) ? state : deriveTime(inputs, state);
+        const inputs = {...readClock(), ...preferences};
+        const isUnchanged = Object.entries(inputs).every(
+          ([key, value]) => state[key as keyof TimeInputs] === value,
+        );
+        return isUnchanged ? state : deriveTime({...state, ...inputs}, state);
       }),
   }));
 }

@@ -15,7 +15,7 @@ interface HomeContent extends Omit<HomeData, 'runRecords'> {
 
 /** Derives the plan again each minute, without rereading the database. */
 export function useHome(): UseQueryResult<HomeContent> {
-  const {deviceId, timeStore, dependencies} = useServices();
+  const {deviceId, timeStore, dependencies, readSchedule} = useServices();
   const {currentMinute, schedule} = useFocusedStore(timeStore, time => time);
   const {afterPrayerRoutineId, enabledSteps, todayLayout} = useSettings(
     state => state.device,
@@ -29,7 +29,10 @@ export function useHome(): UseQueryResult<HomeContent> {
     ['home'],
     RECORD_TYPES,
     (database, today) =>
-      loadHomeData(database, deviceId, today, dependencies.clock.now()),
+      loadHomeData(database, deviceId, today, {
+        now: dependencies.clock.now(),
+        schedule: readSchedule(),
+      }),
     ({runRecords, ...data}) => ({
       ...data,
       lastUsedCounter: isDeleted(data.lastUsedCounter)

@@ -84,6 +84,14 @@ export function getScheduleDate(
   return findDate(schedule, fajr, timestamp);
 }
 
+/** No run that started earlier belongs to the schedule date of `timestamp`. */
+export function getEarliestRunTime(
+  schedule: Schedule,
+  timestamp: number,
+): number {
+  return lateNight(schedule, getScheduleDate(schedule, timestamp));
+}
+
 export function getPeriodOn(
   schedule: Schedule,
   name: PeriodName,

@@ -12,7 +12,7 @@ import type {Database, SqlStatement} from '../../platform/database';
 import {LATEST_TALLY_ORDER_SQL} from './countingStatements';
 import {loadLiveRecords} from './recordRepository';
 import {buildLocalWriteAssignments} from './recordStatements';
-import {listDataColumns} from './recordTables';
+import {TALLY_COLUMNS_SQL} from './recordTables';
 
 export const OPEN_SESSIONS_SQL = `status = 'open' AND dhikr_id IS ? AND label IS ?`;
 
@@ -38,26 +38,35 @@ export async function loadCounterRecords(
     OPEN_SESSIONS_SQL,
     params,
   );
+  const targetRecords = await loadLiveRecords(
+    database,
+    'counterTarget',
+    'id = ?',
+    [getRecordKey({type: 'counterTarget', id: key.dhikrId ?? ''})],
+  );
+  const targets = Object.fromEntries(
+    targetRecords.map(({id, data}) => [id, data.target]),
+  );
+  if (sessions.length === 0) {
+    return {...EMPTY_RECORDS, targets};
+  }
   const totals = await database.query<{id: string; count: number}>(
     `SELECT id, ${SESSION_COUNT_SQL} AS count FROM counter_sessions
       WHERE ${OPEN_SESSIONS_SQL}`,
     params,
   );
   const tallies = await database.query<Tally>(
-    `SELECT ${listDataColumns('tally')} FROM tallies
+    `SELECT ${TALLY_COLUMNS_SQL} FROM tallies
       WHERE parent_id IN (SELECT id FROM counter_sessions WHERE ${OPEN_SESSIONS_SQL})
         AND device_id = ? AND count > 0
       ${LATEST_TALLY_ORDER_SQL} LIMIT ${UNDOABLE_TALLY_LIMIT}`,
     [...params, deviceId],
   );
-  const targets = await loadLiveRecords(database, 'counterTarget', 'id = ?', [
-    getRecordKey({type: 'counterTarget', id: key.dhikrId ?? ''}),
-  ]);
   return {
     ...EMPTY_RECORDS,
     sessions: sessions.map(({id, data}) => ({id, ...data})),
     tallies: tallies.reverse(),
-    targets: Object.fromEntries(targets.map(({id, data}) => [id, data.target])),
+    targets,
     unlistedCounts: Object.fromEntries(
       totals.map(({id, count}) => [
         id,

@@ -6,7 +6,7 @@ import type {
 import type {Database} from '../../platform/database';
 import type {LocalDate} from '../../utils/dates';
 import {loadConsecutiveDays} from './dailyTotalRepository';
-import {listDataColumns} from './recordTables';
+import {RUN_COLUMNS_SQL} from './recordTables';
 
 type StepRow = Omit<StepTotal, 'tallyIds'> & {tallyIds: string};
 
@@ -29,7 +29,7 @@ export async function loadDayRecords(
     [date],
   );
   const runs = await database.query<DayRun>(
-    `SELECT id, ${listDataColumns('sequenceRun')},
+    `SELECT id, ${RUN_COLUMNS_SQL},
         (SELECT MAX(last_tap_at) FROM tallies
           WHERE parent_id = sequence_runs.id) AS lastTapAt
       FROM sequence_runs

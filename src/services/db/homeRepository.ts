@@ -2,6 +2,8 @@ import {deriveCounter, type Counter} from '../../model/counter/counter';
 import type {CountingRecords} from '../../model/counter/countingChanges';
 import type {LongTermProgress} from '../../model/goal/longTermProgress';
 import type {DailyTotal} from '../../model/goal/progress';
+import type {RunTime} from '../../model/routine/runs';
+import {getEarliestRunTime} from '../../model/schedule/periods';
 import type {Database} from '../../platform/database';
 import {addDays, type LocalDate} from '../../utils/dates';
 import {loadCounterRecords} from './counterRepository';
@@ -22,7 +24,7 @@ export async function loadHomeData(
   database: Database,
   deviceId: string,
   today: LocalDate,
-  now: number,
+  {now, schedule}: RunTime,
 ): Promise<HomeData> {
   const key = await loadLatestTap(database, {now, includesUndoneTaps: false});
   const counter =
@@ -40,7 +42,12 @@ export async function loadHomeData(
       addDays(today, -6),
       addDays(today, -1),
     ),
-    runRecords: await loadCurrentRunRecords(database, deviceId, today),
+    runRecords: await loadCurrentRunRecords(
+      database,
+      deviceId,
+      today,
+      getEarliestRunTime(schedule, now),
+    ),
     lastUsedCounter: isFinishedLabel ? undefined : counter,
   };
 }

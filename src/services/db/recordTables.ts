@@ -92,8 +92,11 @@ export function getRecordTable(type: RecordType): RecordTable {
 }
 
 /** Returns a SELECT list that names the columns of `type` as its data fields. */
-export function listDataColumns(type: 'sequenceRun' | 'tally'): string {
+function listDataColumns(type: 'sequenceRun' | 'tally'): string {
   return listDataFields(type)
     .map(fieldName => `${getColumnName(fieldName)} AS ${fieldName}`)
     .join(', ');
 }
+
+export const RUN_COLUMNS_SQL = listDataColumns('sequenceRun');
+export const TALLY_COLUMNS_SQL = listDataColumns('tally');

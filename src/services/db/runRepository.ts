@@ -4,43 +4,65 @@ import {
   type StepMark,
 } from '../../model/counter/countingChanges';
 import type {SequenceRun, Tally} from '../../model/sync/records';
-import type {Database} from '../../platform/database';
+import type {Database, SqlValue} from '../../platform/database';
 import {addDays, type LocalDate} from '../../utils/dates';
 import {LATEST_TALLY_ORDER_SQL} from './countingStatements';
-import {listDataColumns} from './recordTables';
+import {RUN_COLUMNS_SQL, TALLY_COLUMNS_SQL} from './recordTables';
 
-const CURRENT_RUN_IDS_SQL = `(
-  SELECT id FROM sequence_runs WHERE status = 'inProgress' AND device_id = ?1
-  UNION
-  SELECT run.id FROM tallies JOIN sequence_runs run ON run.id = parent_id
-    WHERE date BETWEEN ?2 AND ?3)`;
+const UNFINISHED_RUN_IDS_SQL = `SELECT id FROM sequence_runs
+  WHERE status = 'inProgress' AND device_id = ?1`;
 
-/**
- * Loads the unfinished runs of `deviceId`, and the runs counted on the dates
- * that the Fajr-to-Fajr day can overlap, whatever hour the day starts at.
- */
-export async function loadCurrentRunRecords(
+async function loadRunRecords(
   database: Database,
-  deviceId: string,
-  today: LocalDate,
+  runIdsSql: string,
+  params: SqlValue[],
 ): Promise<CountingRecords> {
-  const params = [deviceId, addDays(today, -2), addDays(today, 1)];
   const runs = await database.query<SequenceRun>(
-    `SELECT id, ${listDataColumns('sequenceRun')} FROM sequence_runs
-      WHERE deleted = 0 AND id IN ${CURRENT_RUN_IDS_SQL}`,
+    `SELECT id, ${RUN_COLUMNS_SQL} FROM sequence_runs
+      WHERE deleted = 0 AND id IN (${runIdsSql})`,
     params,
   );
+  if (runs.length === 0) {
+    return EMPTY_RECORDS;
+  }
   const tallies = await database.query<Tally>(
-    `SELECT ${listDataColumns('tally')} FROM tallies
-      WHERE parent_id IN ${CURRENT_RUN_IDS_SQL}
+    `SELECT ${TALLY_COLUMNS_SQL} FROM tallies WHERE parent_id IN (${runIdsSql})
       ${LATEST_TALLY_ORDER_SQL}`,
     params,
   );
   const stepMarks = await database.query<StepMark>(
     `SELECT run_id AS runId, step_index AS stepIndex,
         credited_count AS creditedCount, marked_at AS markedAt
-      FROM step_marks WHERE run_id IN ${CURRENT_RUN_IDS_SQL}`,
+      FROM step_marks WHERE run_id IN (${runIdsSql})`,
     params,
   );
   return {...EMPTY_RECORDS, runs, tallies: tallies.reverse(), stepMarks};
+}
+
+export function loadUnfinishedRunRecords(
+  database: Database,
+  deviceId: string,
+): Promise<CountingRecords> {
+  return loadRunRecords(database, UNFINISHED_RUN_IDS_SQL, [deviceId]);
+}
+
+/**
+ * Loads the unfinished runs of `deviceId`, and the runs counted on the dates
+ * that the Fajr-to-Fajr day can overlap, whatever hour the day starts at. Of
+ * those, it leaves out the runs that started before `earliestStartTime`.
+ */
+export function loadCurrentRunRecords(
+  database: Database,
+  deviceId: string,
+  today: LocalDate,
+  earliestStartTime = 0,
+): Promise<CountingRecords> {
+  return loadRunRecords(
+    database,
+    `${UNFINISHED_RUN_IDS_SQL}
+      UNION
+      SELECT run.id FROM tallies JOIN sequence_runs run ON run.id = parent_id
+        WHERE date BETWEEN ?2 AND ?3 AND started_at >= ?4`,
+    [deviceId, addDays(today, -2), addDays(today, 1), earliestStartTime],
+  );
 }
