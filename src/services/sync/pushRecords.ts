@@ -23,7 +23,9 @@ export const MAX_BATCH_SIZE = 1000;
 const MAX_BATCH_BYTES = 1023 * 1024;
 
 function countUtf8Bytes(text: string): number {
-  return encodeURIComponent(text).replace(/%../g, '%').length;
+  return text.replace(/[^ -~]+/g, nonAscii =>
+    encodeURIComponent(nonAscii).replace(/%../g, '%'),
+  ).length;
 }
 
 /** Returns the first of `records` whose JSON fits in `MAX_BATCH_BYTES`. */
