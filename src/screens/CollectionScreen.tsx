@@ -9,6 +9,7 @@ import Button from '../components/common/Button';
 import CardSegment from '../components/common/CardSegment';
 import Column, {columnStyle} from '../components/common/Column';
 import EmptyState from '../components/common/EmptyState';
+import {LIST_WINDOW_SIZE} from '../components/common/listWindow';
 import QueryResult from '../components/common/QueryResult';
 import TabScreen from '../components/common/TabScreen';
 import {useDhikrSearch} from '../hooks/collection/useDhikrSearch';
@@ -85,6 +86,7 @@ const CollectionScreen: React.FC = () => {
       <FlatList
         ref={listRef}
         data={entries}
+        windowSize={LIST_WINDOW_SIZE}
         keyExtractor={({occasion}) => occasion.id}
         renderItem={({item, index}) => (
           <CardSegment index={index} rowCount={entries.length}>

@@ -1,17 +1,10 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
-import Card from '../components/common/Card';
 import ConfirmationDialog from '../components/common/ConfirmationDialog';
 import AddEntrySheet from '../components/history/AddEntrySheet';
-import CounterGroupCard from '../components/history/CounterGroupCard';
-import DayPracticeCard from '../components/history/DayPracticeCard';
-import DaySummaryCard from '../components/history/DaySummaryCard';
+import DayEntryList from '../components/history/DayEntryList';
 import type {TitledEntry} from '../components/history/EntryRow';
-import RunCard from '../components/history/RunCard';
-import ScrollColumn from '../components/common/ScrollColumn';
-import SectionTitle from '../components/common/SectionTitle';
 import StackScreen from '../components/common/StackScreen';
 import QueryResult from '../components/common/QueryResult';
 import {useTheme} from '../contexts/ThemeContext';
@@ -41,46 +34,11 @@ const DayDetailScreen: React.FC<RootScreenProps<'DayDetail'>> = ({route}) => {
           onPress={() => setIsAdding(true)}
         />
       }>
-      <ScrollColumn>
-        <QueryResult query={dayEntries}>
-          {({day, counterGroups, runEntries}) => (
-            <>
-              <DaySummaryCard day={day} />
-              <DayPracticeCard date={date} />
-              {day.total === 0 && (
-                <Card isTinted>
-                  <AppText role="heading" variant="bodyStrong">
-                    {t('history.day.emptyTitle')}
-                  </AppText>
-                  <AppText color="textSecondary">
-                    {t('history.day.emptyMessage')}
-                  </AppText>
-                </Card>
-              )}
-              {counterGroups.length > 0 && (
-                <SectionTitle title={t('history.day.counters')} />
-              )}
-              {counterGroups.map(group => (
-                <CounterGroupCard
-                  key={group.entries[0].parentId}
-                  group={group}
-                  onRequestDeletion={setEntryToDelete}
-                />
-              ))}
-              {runEntries.length > 0 && (
-                <SectionTitle title={t('history.day.runs')} />
-              )}
-              {runEntries.map(entry => (
-                <RunCard
-                  key={entry.parentId}
-                  entry={entry}
-                  onRequestDeletion={setEntryToDelete}
-                />
-              ))}
-            </>
-          )}
-        </QueryResult>
-      </ScrollColumn>
+      <QueryResult query={dayEntries}>
+        {entries => (
+          <DayEntryList {...entries} onRequestDeletion={setEntryToDelete} />
+        )}
+      </QueryResult>
       {isAdding && (
         <AddEntrySheet
           initialDate={date}

@@ -24,6 +24,8 @@ export interface ListRowProps
   caption?: string;
   value?: string;
   isDestructive?: boolean;
+  /** False inside a `CardSegment`, which draws the divider. */
+  hasDivider?: boolean;
   /** Replaces the chevron of a pressable row. */
   accessory?: React.ReactNode;
   onPress?: () => void;
@@ -37,6 +39,7 @@ const ListRow: React.FC<ListRowProps> = ({
   caption,
   value,
   isDestructive = false,
+  hasDivider = true,
   onPress,
   accessory = onPress && <DisclosureIcon />,
   ...controlProps
@@ -87,7 +90,8 @@ const ListRow: React.FC<ListRowProps> = ({
   );
 
   return (
-    <View style={[styles.divider, {borderTopColor: colors.divider}]}>
+    <View
+      style={hasDivider && [styles.divider, {borderTopColor: colors.divider}]}>
       {onPress ? (
         <Touchable onPress={onPress} style={styles.row} {...controlProps}>
           {content}

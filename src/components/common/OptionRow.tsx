@@ -5,7 +5,7 @@ import SelectionIcon from './SelectionIcon';
 interface OptionRowProps
   extends Pick<
     ListRowProps,
-    'title' | 'icon' | 'caption' | 'value' | 'onPress'
+    'title' | 'icon' | 'caption' | 'value' | 'hasDivider' | 'onPress'
   > {
   isSelected: boolean;
 }

@@ -1,20 +1,19 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTheme} from '../../contexts/ThemeContext';
+import {StyleSheet} from 'react-native';
 import {useLabelField} from '../../hooks/counter/useLabelField';
 import {
   useChooseCounter,
   useGeneralCounters,
 } from '../../hooks/counter/useNamedCounters';
-import {useTitles} from '../../hooks/library/useTitles';
-import {formatNumber} from '../../i18n/formatNumber';
+import {spacing} from '../../theme/spacing';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
-import ListGroup from '../common/ListGroup';
-import OptionRow from '../common/OptionRow';
+import Column from '../common/Column';
 import Sheet from '../common/Sheet';
 import QueryResult from '../common/QueryResult';
 import CounterNameForm from './CounterNameForm';
+import NamedCounterList from './NamedCounterList';
 
 interface NamedCountersSheetProps {
   currentLabel: string | null;
@@ -27,8 +26,6 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
   onClose,
 }) => {
   const {t} = useTranslation();
-  const {getCounterTitle} = useTitles();
-  const {locale} = useTheme();
   const query = useGeneralCounters();
   const field = useLabelField();
   const choice = useChooseCounter(onClose);
@@ -38,6 +35,17 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
     <Sheet
       title={t(isAdding ? 'counter.named.add' : 'counter.named.title')}
       isDirty={field.isDirty}
+      hasList={!isAdding}
+      footer={
+        !isAdding && (
+          <Button
+            title={t('counter.named.add')}
+            icon="plus"
+            variant="secondary"
+            onPress={() => setIsAdding(true)}
+          />
+        )
+      }
       onClose={onClose}>
       {isAdding ? (
         <CounterNameForm
@@ -49,39 +57,27 @@ const NamedCountersSheet: React.FC<NamedCountersSheetProps> = ({
       ) : (
         <>
           {choice.isError && (
-            <Banner tone="error" message={t('common.errors.loadMessage')} />
+            <Column style={styles.banner}>
+              <Banner tone="error" message={t('common.errors.loadMessage')} />
+            </Column>
           )}
           <QueryResult query={query}>
             {counters => (
-              <ListGroup>
-                {[
-                  counters.find(({label}) => label === null) ?? {
-                    label: null,
-                    count: 0,
-                  },
-                  ...counters.filter(({label}) => label !== null),
-                ].map(({label, count}) => (
-                  <OptionRow
-                    key={label ?? ''}
-                    title={getCounterTitle({dhikrId: null, label})}
-                    value={formatNumber(count, locale)}
-                    isSelected={label === currentLabel}
-                    onPress={() => choice.mutate(label)}
-                  />
-                ))}
-              </ListGroup>
+              <NamedCounterList
+                counters={counters}
+                currentLabel={currentLabel}
+                onSelect={choice.mutate}
+              />
             )}
           </QueryResult>
-          <Button
-            title={t('counter.named.add')}
-            icon="plus"
-            variant="secondary"
-            onPress={() => setIsAdding(true)}
-          />
         </>
       )}
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  banner: {paddingBottom: spacing.md},
+});
 
 export default NamedCountersSheet;

@@ -8,17 +8,19 @@ import AppText from '../common/AppText';
 import EnterAnimation from '../common/EnterAnimation';
 import Icon from '../common/Icon';
 
+const GoalMetIcon = React.memo(() => (
+  <EnterAnimation distance={6}>
+    <Icon name="check-circle" size={16} color="primary" />
+  </EnterAnimation>
+));
+
 const TodayProgress: React.FC = () => {
   const {t} = useTranslation();
   const progress = useProgress();
   const isMet = isGoalMet(progress);
   return (
     <View style={styles.row}>
-      {isMet && (
-        <EnterAnimation distance={6}>
-          <Icon name="check-circle" size={16} color="primary" />
-        </EnterAnimation>
-      )}
+      {isMet && <GoalMetIcon />}
       <AppText
         variant="caption"
         color={isMet ? 'primary' : 'textSecondary'}

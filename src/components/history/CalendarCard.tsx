@@ -39,7 +39,7 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
           date={date}
           today={today}
           day={totals.data?.find(day => day.date === date)}
-          onPress={() => onSelectDate(date)}
+          onSelectDate={onSelectDate}
         />
       )}
       fallback={totals.isError ? <QueryResult query={totals} /> : undefined}

@@ -17,7 +17,7 @@ interface CalendarDayProps {
   date: LocalDate;
   today: LocalDate;
   day: DailyTotal | undefined;
-  onPress: () => void;
+  onSelectDate: (date: LocalDate) => void;
 }
 
 /** One bead of the calendar. A day after today without counts is only its number. */
@@ -25,7 +25,7 @@ const CalendarDay: React.FC<CalendarDayProps> = ({
   date,
   today,
   day,
-  onPress,
+  onSelectDate,
 }) => {
   const {t} = useTranslation();
   const {colors, locale} = useTheme();
@@ -56,7 +56,7 @@ const CalendarDay: React.FC<CalendarDayProps> = ({
         date: formatLongDate(date, locale),
         status: describeDayTotal(day, t),
       })}
-      onPress={onPress}
+      onPress={() => onSelectDate(date)}
       style={styles.cell}>
       <View
         style={[
@@ -105,4 +105,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default CalendarDay;
+export default React.memo(CalendarDay);

@@ -14,6 +14,7 @@ import SearchField from '../collection/SearchField';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import CardSegment from '../common/CardSegment';
+import {LIST_WINDOW_SIZE} from '../common/listWindow';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import OptionRow from '../common/OptionRow';
@@ -90,6 +91,7 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
         // Each query starts at the top.
         key={query}
         data={entries}
+        windowSize={LIST_WINDOW_SIZE}
         keyExtractor={({dhikr}) => dhikr.id}
         renderItem={({item: {dhikr}, index}) => {
           const key = {dhikrId: dhikr.id, label: null};

@@ -4,19 +4,18 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useDaySummaries} from '../../hooks/history/useHistory';
 import {useToday} from '../../hooks/goal/useProgress';
-import {isGoalMet} from '../../model/goal/progress';
 import type {DaySummary, HistoryOverview} from '../../model/history/history';
 import {spacing} from '../../theme/spacing';
-import {sumBy} from '../../utils/arrays';
 import type {LocalDate} from '../../utils/dates';
 import Banner from '../common/Banner';
 import {columnStyle} from '../common/Column';
+import {LIST_WINDOW_SIZE} from '../common/listWindow';
 import SectionTitle from '../common/SectionTitle';
-import GoalList from '../longTermGoal/GoalList';
-import CalendarCard from './CalendarCard';
-import DailyChart from './DailyChart';
 import DayRow from './DayRow';
-import InsightsCard from './InsightsCard';
+import HistorySummary from './HistorySummary';
+
+/** The header fills a phone's screen, so the rows start out of view. */
+const INITIAL_ROW_COUNT = 4;
 
 interface HistoryListProps {
   overview: HistoryOverview;
@@ -27,7 +26,6 @@ const HistoryList: React.FC<HistoryListProps> = ({overview}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const {recentDays} = overview;
   const {
     data: days = [],
     isError,
@@ -58,26 +56,13 @@ const HistoryList: React.FC<HistoryListProps> = ({overview}) => {
           onSelectDate={openDay}
         />
       )}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={LIST_WINDOW_SIZE}
       onEndReached={loadNextPage}
       contentContainerStyle={[columnStyle, styles.content]}
       ListHeaderComponent={
         <View style={styles.header}>
-          <CalendarCard
-            earliestDate={overview.firstDate}
-            onSelectDate={openDay}
-          />
-          <InsightsCard overview={overview} />
-          <DailyChart
-            title={t('history.chart.title')}
-            days={recentDays}
-            goalLabel={t('history.chart.goal')}
-            description={t('history.chart.description', {
-              total: sumBy(recentDays, day => day.total),
-              highest: Math.max(...recentDays.map(day => day.total)),
-              goalDays: recentDays.filter(isGoalMet).length,
-            })}
-          />
-          <GoalList />
+          <HistorySummary overview={overview} onSelectDate={openDay} />
           {days.length > 0 && <SectionTitle title={t('history.days.title')} />}
         </View>
       }

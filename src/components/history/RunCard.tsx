@@ -69,4 +69,4 @@ const RunCard: React.FC<RunCardProps> = ({entry, onRequestDeletion}) => {
   );
 };
 
-export default RunCard;
+export default React.memo(RunCard);
