@@ -6,6 +6,9 @@ const ROOT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build');
 const FORBIDDEN_SOURCE_PATTERN =
   /^(benchmarks|dev|e2e|scripts|server|test)[\\/]|^src.*\.test\.tsx?$/;
+/** Large, and unused by the app, though its dependencies can import them. */
+const UNUSED_PACKAGE_PATTERN =
+  /node_modules[\\/](moment[\\/]|zod[\\/].*locales[\\/](?!en\.))/;
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -30,10 +33,14 @@ function assertOnlyAppSources(sourceMapPath: string): void {
   );
   const forbiddenSources = sources
     .map(source => path.relative(ROOT_DIRECTORY, source))
-    .filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
+    .filter(
+      source =>
+        FORBIDDEN_SOURCE_PATTERN.test(source) ||
+        UNUSED_PACKAGE_PATTERN.test(source),
+    );
   if (forbiddenSources.length > 0) {
     throw new Error(
-      `${sourceMapPath} lists development files: ${forbiddenSources.join(
+      `${sourceMapPath} lists development files or unused packages: ${forbiddenSources.join(
         ', ',
       )}`,
     );
