@@ -10,6 +10,12 @@ import {
   createSessionRecords,
 } from '../historyRecords';
 import {launchApp, type LaunchedApp} from '../launchApp';
+import {launchCustomLibrary} from '../libraryFlows';
+import {
+  createCustomDhikrRecord,
+  createCustomRoutineRecord,
+} from '../libraryRecords';
+import {openPracticeReminders} from '../reminderFlows';
 import {createSyncFixture} from '../sync/support/syncClient';
 import {launchSignedIn} from '../sync/support/syncFlows';
 import {countSteps} from '../userFlows';
@@ -18,8 +24,8 @@ type HostElement = LaunchedApp['root'];
 /** The name of a button to press, or a flow to run. */
 type Step = string | RegExp | ((app: LaunchedApp) => Promise<unknown>);
 
-const CONTROL_ROLES = ['button', 'link', 'radio', 'switch', 'tab'];
-const CHECKABLE_ROLES = ['radio', 'switch'];
+const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
+const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
 
 function isPressable({props}: HostElement) {
   return Boolean(props.onClick ?? props.onPress ?? props.onAccessibilityTap);
@@ -96,6 +102,20 @@ function launchWithUnreadableDatabase() {
   return launchApp(device);
 }
 
+function launchWithCorruptDatabase() {
+  const device = createDevice();
+  device.database.isCorrupt = true;
+  return launchApp(device);
+}
+
+function launchWithCustomRecords() {
+  const dhikr = createCustomDhikrRecord();
+  return launchCustomLibrary([
+    dhikr,
+    createCustomRoutineRecord([{dhikrId: dhikr.id, target: 3}]),
+  ]);
+}
+
 const pressTestId = (testId: string) => (app: LaunchedApp) =>
   app.pressTestId(testId);
 const openLink = (route: string) => (app: LaunchedApp) =>
@@ -145,6 +165,7 @@ const VISITS: [string, () => Promise<LaunchedApp>, Step[]][] = [
       /^Eyes closed/,
     ],
   ],
+  ['CustomLibraryScreen', launchWithCustomRecords, [/^Copy and edit/]],
   [
     'DayDetailScreen',
     launchWithRecords,
@@ -154,6 +175,11 @@ const VISITS: [string, () => Promise<LaunchedApp>, Step[]][] = [
     'DhikrDetailScreen',
     launchApp,
     [pressTestId('tab-collection'), pressTestId('dhikr-row-subhanallah')],
+  ],
+  [
+    'DhikrFormScreen',
+    launchWithCustomRecords,
+    [/^Teacher’s dua/, 'Edit dhikr', 'Delete dhikr'],
   ],
   [
     'DhikrGroupScreen',
@@ -201,6 +227,24 @@ const VISITS: [string, () => Promise<LaunchedApp>, Step[]][] = [
     'NamesOfAllahScreen',
     launchApp,
     [pressTestId('tab-collection'), 'The 99 Names', 'Virtue and source'],
+  ],
+  [
+    'RemindersScreen',
+    launchApp,
+    [openPracticeReminders, 'Add a reminder', 'Morning adhkar', 'Save'],
+  ],
+  ['RestoreScreen', launchWithCorruptDatabase, ['Set aside and start afresh']],
+  [
+    'RoutineFormScreen',
+    launchWithCustomRecords,
+    [
+      'Edit My wird',
+      /^Count of/,
+      'Close',
+      /^Move or remove/,
+      'Remove',
+      'Add a dhikr',
+    ],
   ],
   [
     'SequenceScreen',
