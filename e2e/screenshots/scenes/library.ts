@@ -1,7 +1,17 @@
 import type {Page} from '@playwright/test';
+import {
+  createTombstone,
+  type LiveRecord,
+} from '../../../src/model/sync/records';
+import {PULL_INTERVAL_MS} from '../../../src/services/sync/syncScheduler';
+import {
+  createCustomDhikrRecord,
+  createCustomRoutineRecord,
+} from '../../../test/libraryRecords';
 import {pressButton} from '../../support/pressButton';
 import type {Translate} from '../../support/translate';
 import type {Scene} from '../scene';
+import {createSyncScene, stubApi, waitForStatus} from '../syncSteps';
 
 const DHIKR_NAME = 'My teacher’s dua';
 
@@ -69,7 +79,32 @@ async function createRoutine(
   await page.getByText(t('library.routine.copyCaption')).waitFor();
 }
 
+/** Opens `record` from the library, and then pulls its deletion. */
+function createRemoteDeletionScene(
+  kind: 'dhikr' | 'routine',
+  record: LiveRecord<'customDhikr' | 'customRoutine'>,
+): Scene {
+  return createSyncScene(`deleted-${kind}`, async (page, t) => {
+    await stubApi(page, {pulledRecords: [record]});
+    await pressButton(page, t('sync.signIn'));
+    await waitForStatus(page, t('sync.titles.upToDate'));
+    await pressButton(page, t('common.back'));
+    await openLibrary(page, t);
+    await page.getByRole('button', {name: record.data.name}).first().click();
+    await stubApi(page, {
+      pulledRecords: [createTombstone(record, record.updatedAt + 1)],
+    });
+    await page.clock.runFor(PULL_INTERVAL_MS);
+    await page.getByText(t(`library.${kind}.deleted`)).waitFor();
+  });
+}
+
 export const scenes: Scene[] = [
+  createRemoteDeletionScene('dhikr', createCustomDhikrRecord()),
+  createRemoteDeletionScene(
+    'routine',
+    createCustomRoutineRecord([{dhikrId: 'subhanallah', target: 33}]),
+  ),
   {name: 'library-empty', run: openLibrary},
   {name: 'library', run: createRoutine},
   {name: 'library-dhikr-form', run: fillDhikrForm},

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useTitles} from '../../hooks/library/useTitles';
 import {formatLongDate} from '../../i18n/formatDate';
+import {isolateText} from '../../i18n/textDirection';
 import type {DeletedEntry} from '../../model/backup/entryRestoration';
 import ListGroup from '../common/ListGroup';
 import AmountRow from './AmountRow';
@@ -18,11 +19,15 @@ const DeletedEntryList: React.FC<DeletedEntryListProps> = ({
 }) => {
   const {t} = useTranslation();
   const {getCounterTitle, getRunTitle} = useTitles();
-  const {locale} = useTheme();
-  const getTitle = ({parent, dhikrId}: DeletedEntry): string =>
-    parent?.type === 'sequenceRun'
+  const {language, locale} = useTheme();
+  const getTitle = ({parent, dhikrId, customName}: DeletedEntry): string => {
+    if (customName !== undefined) {
+      return isolateText(customName, language);
+    }
+    return parent?.type === 'sequenceRun'
       ? getRunTitle(parent.data)
       : getCounterTitle(parent?.data ?? {dhikrId, label: null});
+  };
 
   return (
     <ListGroup title={t('backup.deletedEntries.title')}>

@@ -24,6 +24,8 @@ export interface DeletedEntry {
   /** Undefined when the backup lacks the session or run. */
   parent: LiveRecord<'counterSession' | 'sequenceRun'> | undefined;
   dhikrId: string | null;
+  /** The backup's name of its custom routine or dhikr, which the device can lack. */
+  customName: string | undefined;
   date: LocalDate;
   count: number;
 }
@@ -101,12 +103,21 @@ export function listDeletedEntries(
     ...filterLiveRecords(parentRecords, 'counterSession'),
     ...filterLiveRecords(parentRecords, 'sequenceRun'),
   ];
+  const customNames = new Map<string | null, string>(
+    [
+      ...filterLiveRecords(backupRecords, 'customDhikr'),
+      ...filterLiveRecords(backupRecords, 'customRoutine'),
+    ].map(({id, data}) => [id, data.name]),
+  );
   return groupBy(tallies, ({parentId, date}) => `${parentId}:${date}`)
     .map(group => {
       const [{parentId, dhikrId, date}] = group;
       const parent = parents.find(({id}) => id === parentId);
       const count = sumBy(group, tally => tally.count);
-      return {parentId, parent, dhikrId, date, count};
+      const customName = customNames.get(
+        parent?.type === 'sequenceRun' ? parent.data.routineId : dhikrId,
+      );
+      return {parentId, parent, dhikrId, customName, date, count};
     })
     .sort((a, b) => b.date.localeCompare(a.date));
 }
