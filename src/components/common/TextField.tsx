@@ -30,7 +30,11 @@ const TextField: React.FC<TextFieldProps> = ({
 
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="label" style={styles.caption}>
+      <AppText
+        aria-hidden
+        variant="label"
+        color="primary"
+        style={styles.caption}>
         {label}
       </AppText>
       <AppTextInput
