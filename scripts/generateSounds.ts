@@ -11,7 +11,7 @@ const DECAY_EXPONENT = 7;
 /** `start` and `duration` are in seconds, and `frequency` is in hertz. */
 type Tone = [start: number, duration: number, frequency: number, gain: number];
 
-// The rhythms match the haptic patterns: one, two, one long and three.
+// The rhythms match the haptic patterns: one, two, one long, three and one very long.
 const TONES: Record<HapticCue, Tone[]> = {
   tap: [[0, 0.04, 1100, 0.25]],
   undo: [
@@ -23,6 +23,11 @@ const TONES: Record<HapticCue, Tone[]> = {
     [0, 0.5, 659, 0.3],
     [0.18, 0.5, 784, 0.3],
     [0.36, 0.9, 1047, 0.3],
+  ],
+  goal: [
+    [0, 2, 523, 0.2],
+    [0, 2, 659, 0.2],
+    [0, 2, 784, 0.2],
   ],
 };
 

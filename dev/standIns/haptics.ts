@@ -6,6 +6,7 @@ const VIBRATION_PATTERNS: Record<HapticCue, number[]> = {
   undo: [30],
   step: [40, 60, 40],
   completion: [60, 60, 60, 60, 160],
+  goal: [900],
 };
 
 export const haptics: Haptics = {

@@ -1,3 +1,4 @@
+import {fireEvent} from '@testing-library/react-native';
 import type {LongTermGoal} from '../../src/model/sync/longTermGoal';
 import type {SyncedRecord} from '../../src/model/sync/records';
 import {exportFile, importFile, openBackup} from '../backupFlows';
@@ -9,6 +10,7 @@ import {
   createSessionRecords,
 } from '../historyRecords';
 import {launchApp, type LaunchedApp} from '../launchApp';
+import {createCustomDhikrRecord} from '../libraryRecords';
 
 const dhikrId = 'astaghfirullah';
 
@@ -49,6 +51,16 @@ async function saveTotal(app: LaunchedApp, totalText: string) {
   await app.press('Save');
 }
 
+async function completeGoalWithEyesClosed() {
+  const app = await launchGoal({total: 101});
+  await app.press('Count');
+  await app.press('More options');
+  await app.press(/^Eyes closed/);
+  await app.tap();
+  await app.advanceTime(0);
+  return app;
+}
+
 function expectGoalCount(app: LaunchedApp, expectedText: string) {
   expect(app.getByTestId('goal-count')).toHaveTextContent(expectedText);
 }
@@ -86,6 +98,31 @@ describe("a long-term goal's form", () => {
     await saveTotal(app, '500');
 
     expectGoalCount(app, '30');
+  });
+
+  it('takes a dhikr that is written from its picker', async () => {
+    const app = await launchForm();
+    await app.press('Choose a dhikr');
+    await app.typeText('Search the collection', 'Qzx');
+
+    await app.press('Add your own dhikr');
+    await app.press('Save');
+
+    expect(app.getByTestId('goal-dhikr')).toHaveTextContent(/Qzx/);
+  });
+
+  it('does not start from a deleted dhikr', async () => {
+    const dhikr = createCustomDhikrRecord({isArchived: true});
+    const app = await launchHistory([
+      dhikr,
+      createLongTermGoalRecord(TODAY, {dhikrId: dhikr.id, total: 5}),
+      ...createSessionRecords(TODAY, 5, {dhikrId: dhikr.id}),
+    ]);
+    await app.press(/^Teacher’s dua/);
+
+    await app.press('New goal');
+
+    expect(app.getByTestId('goal-dhikr')).toHaveTextContent(/Choose a dhikr/);
   });
 
   it('names the greatest total, and keeps the text', async () => {
@@ -270,6 +307,49 @@ describe("a long-term goal's counter", () => {
     await app.advanceTime(0);
 
     expect(app.getByText('May Allah accept it from you')).toBeOnTheScreen();
+  });
+
+  it('plays the goal cue once, after the last tap', async () => {
+    const app = await launchGoal({total: 102});
+    await app.press('Count');
+
+    await app.tap(2);
+    await app.advanceTime(0);
+
+    expect(app.device.haptics.cues).toEqual(['tap', 'tap', 'goal']);
+  });
+
+  it('plays the goal cue with eyes closed, and keeps counting', async () => {
+    const app = await completeGoalWithEyesClosed();
+
+    await app.tap();
+    await app.advanceTime(0);
+
+    expect(app.device.haptics.cues).toEqual(['tap', 'goal', 'tap']);
+  });
+
+  it('shows the completion when eyes-closed mode ends', async () => {
+    const app = await completeGoalWithEyesClosed();
+
+    fireEvent(app.getByText('Hold here to leave'), 'pressIn');
+    await app.advanceTime(2000);
+    await app.advanceTime(0);
+
+    expect(app.getByText('May Allah accept it from you')).toBeOnTheScreen();
+  });
+
+  it("starts the next day's amount at midnight", async () => {
+    const app = await launchGoal({total: 1100, endDate: '2027-01-11'});
+    await app.press('Count');
+    await app.returnAt('2027-01-10T23:59:00+03:00');
+    await app.tap(2);
+
+    await app.advanceTime(120_000);
+    await app.tap();
+
+    expect(app.getByTestId('goal-line')).toHaveTextContent(
+      /^103 of 1,100 · 997 more today/,
+    );
   });
 
   it('stays open after a completion on another screen', async () => {

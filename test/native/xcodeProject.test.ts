@@ -131,7 +131,7 @@ describe('Xcode project', () => {
       listFiles('src/assets/sounds', /\.wav$/).map(
         filePath => path.parse(filePath).name,
       ),
-    ).toEqual(['completion', 'step', 'tap', 'undo']);
+    ).toEqual(['completion', 'goal', 'step', 'tap', 'undo']);
   });
 
   it('defines each app setting of Info.plist in both configurations', () => {

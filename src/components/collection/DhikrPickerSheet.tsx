@@ -6,7 +6,7 @@ import CounterChoice from '../history/CounterChoice';
 interface DhikrPickerSheetProps {
   selectedId?: string;
   onSelect: (dhikrId: string) => void;
-  onRequestNewDhikr?: (query: string) => void;
+  onRequestNewDhikr: (query: string) => void;
   onClose: () => void;
 }
 

@@ -10,6 +10,7 @@ import {formatNumber} from '../../i18n/formatNumber';
 import IconButton from '../common/IconButton';
 import StackScreen from '../common/StackScreen';
 import GoalCounterLine from '../longTermGoal/GoalCounterLine';
+import GoalProgressObserver from '../longTermGoal/GoalProgressObserver';
 import TextOptionsButton from '../reader/TextOptionsButton';
 import ControlBar from './ControlBar';
 import ControlButton from './ControlButton';
@@ -53,12 +54,9 @@ const CounterView: React.FC<CounterViewProps> = ({goalId}) => {
     playCue('undo');
   };
 
-  if (isEyesClosed) {
-    return (
-      <EyesClosedView onTap={countTap} onExit={() => setIsEyesClosed(false)} />
-    );
-  }
-  return (
+  const content = isEyesClosed ? (
+    <EyesClosedView onTap={countTap} onExit={() => setIsEyesClosed(false)} />
+  ) : (
     <StackScreen
       title={getCounterTitle({dhikrId, label})}
       headerAction={
@@ -116,6 +114,20 @@ const CounterView: React.FC<CounterViewProps> = ({goalId}) => {
         />
       )}
     </StackScreen>
+  );
+  return (
+    <>
+      {goalId && (
+        <GoalProgressObserver
+          goalId={goalId}
+          isEyesClosed={isEyesClosed}
+          onCompletion={() =>
+            playCue('goal', () => t('longTermGoal.completed'))
+          }
+        />
+      )}
+      {content}
+    </>
   );
 };
 

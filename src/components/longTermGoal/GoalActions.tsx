@@ -3,6 +3,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLargeText} from '../../hooks/common/useLargeText';
+import {useLibrary} from '../../hooks/library/useLibrary';
 import {useOpenGoalCounter} from '../../hooks/longTermGoal/useOpenGoalCounter';
 import {
   isGoalCompleted,
@@ -24,11 +25,12 @@ const GoalActions: React.FC<GoalActionsProps> = ({progress}) => {
   const isLargeText = useLargeText();
   const [isBeadsSheetOpen, setIsBeadsSheetOpen] = useState(false);
   const {dhikrId} = progress.goal;
+  const newGoalParams = useLibrary().isDhikrAvailable(dhikrId) ? {dhikrId} : {};
   const [secondary, primary] = isGoalCompleted(progress)
     ? [
         {
           title: t('longTermGoal.form.newTitle'),
-          onPress: () => navigation.navigate('LongTermGoalForm', {dhikrId}),
+          onPress: () => navigation.navigate('LongTermGoalForm', newGoalParams),
         },
         {
           title: t('common.done'),

@@ -1,10 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
-import React, {useCallback} from 'react';
+import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useGoalCompletion} from '../../hooks/longTermGoal/useGoalCompletion';
 import {useGoalProgress} from '../../hooks/longTermGoal/useLongTermGoals';
+import {useOpenGoal} from '../../hooks/longTermGoal/useOpenGoal';
 import {describeGoalProgress} from '../../i18n/goalTexts';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
@@ -17,18 +16,12 @@ interface GoalCounterLineProps {
   goalId: string;
 }
 
-/** A goal's progress above its counter. Opens the goal when a count completes it. */
+/** A goal's progress above its counter. `GoalProgressObserver` keeps it current. */
 const GoalCounterLine: React.FC<GoalCounterLineProps> = ({goalId}) => {
   const {t} = useTranslation();
   const {language} = useTheme();
-  const navigation = useNavigation();
   const progress = useGoalProgress(goalId).data;
-  const openGoal = useCallback(
-    () => navigation.navigate('LongTermGoal', {goalId}, {pop: true}),
-    [navigation, goalId],
-  );
-
-  useGoalCompletion(progress, openGoal);
+  const openGoal = useOpenGoal(goalId);
 
   return (
     progress && (

@@ -1,5 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDhikrPicker} from '../../hooks/library/useDhikrPicker';
 import {useTitles} from '../../hooks/library/useTitles';
 import {useGoalForm} from '../../hooks/longTermGoal/useGoalForm';
 import {useIncludedCount} from '../../hooks/longTermGoal/useLongTermGoals';
@@ -28,8 +29,8 @@ const GoalForm: React.FC<GoalFormProps> = ({editedGoal, initialDhikrId}) => {
   const {getDhikrName} = useTitles();
   const form = useGoalForm(editedGoal, initialDhikrId);
   const includedCount = useIncludedCount(form.dhikrId);
-  const [overlay, setOverlay] = useState<'dhikr' | 'deletion'>();
-  const closeOverlay = (): void => setOverlay(undefined);
+  const picker = useDhikrPicker(dhikr => form.setDhikrId(dhikr.id));
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   return (
     <FormScreen
@@ -40,7 +41,7 @@ const GoalForm: React.FC<GoalFormProps> = ({editedGoal, initialDhikrId}) => {
           <IconButton
             icon="trash-can-outline"
             label={t('longTermGoal.deletion.label')}
-            onPress={() => setOverlay('deletion')}
+            onPress={() => setIsConfirmingDeletion(true)}
           />
         )
       }
@@ -65,7 +66,7 @@ const GoalForm: React.FC<GoalFormProps> = ({editedGoal, initialDhikrId}) => {
               ? t('history.entry.chooseCounter')
               : getDhikrName(form.dhikrId)
           }
-          onPress={editedGoal ? undefined : () => setOverlay('dhikr')}
+          onPress={editedGoal ? undefined : picker.openPicker}
         />
       </ListGroup>
       {form.isDhikrMissing && (
@@ -88,17 +89,10 @@ const GoalForm: React.FC<GoalFormProps> = ({editedGoal, initialDhikrId}) => {
         presets={[]}
         {...form.initialCountField.fieldProps}
       />
-      {overlay === 'dhikr' && (
-        <DhikrPickerSheet
-          selectedId={form.dhikrId}
-          onSelect={dhikrId => {
-            form.setDhikrId(dhikrId);
-            closeOverlay();
-          }}
-          onClose={closeOverlay}
-        />
+      {picker.isOpen && (
+        <DhikrPickerSheet selectedId={form.dhikrId} {...picker.sheetProps} />
       )}
-      {overlay === 'deletion' && (
+      {isConfirmingDeletion && (
         <ConfirmationDialog
           icon="trash-can-outline"
           isDestructive
@@ -106,7 +100,7 @@ const GoalForm: React.FC<GoalFormProps> = ({editedGoal, initialDhikrId}) => {
           message={t('longTermGoal.deletion.message')}
           confirmTitle={t('longTermGoal.deletion.confirm')}
           onConfirm={form.deleteGoal}
-          onClose={closeOverlay}
+          onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
     </FormScreen>

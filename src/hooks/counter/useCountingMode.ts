@@ -8,6 +8,8 @@ import {AccessibilityInfo} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
 import type {HapticCue} from '../../platform/haptics';
 
+const MILESTONE_CUES: readonly HapticCue[] = ['step', 'completion', 'goal'];
+
 interface CountingMode {
   isEyesClosed: boolean;
   setIsEyesClosed: (isEyesClosed: boolean) => void;
@@ -56,7 +58,7 @@ export function useCountingMode(): CountingMode {
     if (cue && (soundOn || (isEyesClosed && !haptics.isSupported))) {
       sounds.play(cue);
     }
-    if (getAnnouncement && (cue === 'step' || cue === 'completion')) {
+    if (getAnnouncement && cue && MILESTONE_CUES.includes(cue)) {
       AccessibilityInfo.announceForAccessibility(getAnnouncement());
     }
   };

@@ -14,6 +14,7 @@ export function useGoalCompletion(
 ): void {
   const {events} = useServices();
   const isCompleted = progress && isGoalCompleted(progress);
+  const wasCompleted = useRef(isCompleted);
   const hasCounted = useRef(false);
 
   useFocusEffect(
@@ -25,8 +26,9 @@ export function useGoalCompletion(
     }, [events]),
   );
   useEffect(() => {
-    if (isCompleted && hasCounted.current) {
+    if (isCompleted && wasCompleted.current === false && hasCounted.current) {
       onCompletion();
     }
+    wasCompleted.current = isCompleted;
   }, [isCompleted, onCompletion]);
 }

@@ -18,7 +18,7 @@ import {useRecordQuery} from '../common/queries';
 const GOAL_RECORD_TYPES = ['longTermGoal', 'tally'] as const;
 
 /** Refetches `query` after each write of taps, while its screen has focus. */
-function useRefetchOnCounting<Data>(
+export function useRefetchOnCounting<Data>(
   query: UseQueryResult<Data>,
 ): UseQueryResult<Data> {
   const {events} = useServices();
@@ -45,13 +45,11 @@ export function useLongTermGoals(): UseQueryResult<DatedProgress[]> {
 export function useGoalProgress(
   goalId: string,
 ): UseQueryResult<LongTermProgress | null> {
-  return useRefetchOnCounting(
-    useRecordQuery(
-      ['goalProgress', goalId],
-      GOAL_RECORD_TYPES,
-      async (database, today) =>
-        (await loadLongTermProgress(database, today, goalId))[0] ?? null,
-    ),
+  return useRecordQuery(
+    ['goalProgress', goalId],
+    GOAL_RECORD_TYPES,
+    async (database, today) =>
+      (await loadLongTermProgress(database, today, goalId))[0] ?? null,
   );
 }
 

@@ -23,6 +23,8 @@ const PATTERNS: Record<Exclude<HapticCue, 'tap'>, HapticEvent[]> = {
     createVibration(260, 150),
     createVibration(520, 400),
   ],
+  // Outlasts `completion`, which the same tap can have started.
+  goal: [createVibration(0, 1800)],
 };
 
 export const haptics: Haptics = {
