@@ -61,6 +61,7 @@ function createRunRecords(
         startedAt,
         completedAt,
         deviceId: DEVICE_ID,
+        scheduleDate: date,
       },
     },
     ...POST_PRAYER_STEPS.map(({number, dhikrId, target}) =>

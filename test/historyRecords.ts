@@ -85,6 +85,7 @@ export function createRunRecords(
     startedAt: getTimestamp(date),
     completedAt: getTimestamp(date),
     deviceId: DEVICE_ID,
+    scheduleDate: null,
     ...fields,
   };
   return [

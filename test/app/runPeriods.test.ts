@@ -92,6 +92,19 @@ describe('a run at 00:20', () => {
   });
 });
 
+it('dates a run by the prayer that the user changes it to', async () => {
+  const app = await launchRoutine('post-prayer', '2027-01-11T07:20');
+  await countSteps(app, [33]);
+  await app.press(/After Fajr/);
+  await app.press('Isha', 'radio');
+
+  await countSteps(app, [33, 34]);
+  await app.press('Done');
+  await returnAt(app, '2027-01-11T20:00');
+
+  expectButton(app, 'Isha, Due now');
+});
+
 describe('Maghrib, left at 53 taps, in Isha’s time', () => {
   async function leaveMaghrib() {
     const app = await launchRoutine('post-prayer', '2027-01-10T18:30');

@@ -1,5 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {createTombstone, type SyncedRecord} from '../../src/model/sync/records';
+import {
+  createTombstone,
+  RECORD_TYPES,
+  type SyncedRecord,
+} from '../../src/model/sync/records';
 import {createSystemClock} from '../../src/platform/systemClock';
 import type {PendingRecord} from '../../src/services/db/syncRepository';
 import {createApiClient} from '../../src/services/api/apiClient';
@@ -7,6 +11,7 @@ import {HOUR_MS} from '../../src/utils/dates';
 import {
   createFavourite,
   createFavourites,
+  createRecordsOfEveryType,
   createSession,
   createTally,
 } from './support/createRecords';
@@ -80,6 +85,19 @@ describe.each([
     await user.push(records);
 
     expect((await user.pull()).records).toEqual(records);
+  });
+
+  it('returns a record of every type unchanged', async () => {
+    const user = await signIn();
+    const records = createRecordsOfEveryType();
+
+    await user.push(records);
+
+    const {records: pulledRecords} = await user.pull();
+    expect(pulledRecords).toEqual(records);
+    expect(new Set(pulledRecords.map(({type}) => type))).toEqual(
+      new Set(RECORD_TYPES),
+    );
   });
 
   it("keeps the day's start and the Hijri adjustment", async () => {

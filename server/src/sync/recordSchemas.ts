@@ -59,6 +59,7 @@ const sequenceRunRecordSchema = z
       startedAt: timestampSchema,
       completedAt: timestampSchema.nullable(),
       deviceId: deviceIdSchema,
+      scheduleDate: z.iso.date().nullable().optional(),
     }),
   })
   .meta({id: 'SequenceRunRecord'});

@@ -10,7 +10,7 @@ import type {Library} from '../library/library';
 import {listRunsCompletedOn} from '../routine/dailyPractice';
 import type {Prayer} from '../routine/prayers';
 import {isAfterPrayerRoutine, isDailyRoutine} from '../routine/routines';
-import {getRunDate, type RunStart} from '../routine/runs';
+import {findScheduleDate, type RunStart} from '../routine/runs';
 import {getCountingDate} from '../schedule/countingDate';
 import type {Schedule} from '../schedule/schedule';
 import type {ReminderSubject} from '../sync/practiceReminder';
@@ -117,7 +117,7 @@ function hasCompletedRun(
     runs.length > 0 &&
     listRunsCompletedOn(
       {...runRecords, runs},
-      getRunDate(start, schedule),
+      findScheduleDate(start, schedule),
       schedule,
     ).length > 0
   );

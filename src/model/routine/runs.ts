@@ -60,9 +60,17 @@ function getRunPeriod(
     : findPeriod(schedule, prayer, startedAt);
 }
 
-/** Returns the schedule date of the period in which `run` started. */
-export function getRunDate(run: RunStart, schedule: Schedule): LocalDate {
-  return getRunPeriod(run, schedule).date;
+/** Returns the schedule date of the period that a run begun at `start` belongs to. */
+export function findScheduleDate(
+  start: RunStart,
+  schedule: Schedule,
+): LocalDate {
+  return getRunPeriod(start, schedule).date;
+}
+
+/** Prefers the stored date, since travel changes `schedule`. */
+export function getRunDate(run: SequenceRun, schedule: Schedule): LocalDate {
+  return run.scheduleDate ?? findScheduleDate(run, schedule);
 }
 
 function getExpiryTime(

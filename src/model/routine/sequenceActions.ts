@@ -7,6 +7,7 @@ import {
   abandonExpiredRuns,
   abandonRun,
   findResumableRun,
+  findScheduleDate,
   isInCurrentPrayerPeriod,
 } from './runs';
 import {isRunFinished, isStepUsed} from './sequence';
@@ -125,14 +126,17 @@ function expireRuns(
 function setPrayer(
   state: SequenceState,
   prayer: PrayerChoice,
-  now: number,
+  {now, schedule}: SequenceContext,
 ): SequenceResult {
   const {run} = state.sequence;
+  const changes: CountingChange[] = [];
+  if (run && state.records.runs.some(({id}) => id === run.id)) {
+    const scheduleDate = findScheduleDate({...run, prayer}, schedule);
+    changes.push({kind: 'saveRun', run: {...run, prayer, scheduleDate}});
+  }
   return updateSequence(
     {...state, selectedAt: now, completedStepIndex: null},
-    run && state.records.runs.some(({id}) => id === run.id)
-      ? [{kind: 'saveRun', run: {...run, prayer}}]
-      : [],
+    changes,
     {prayer},
   );
 }
@@ -177,7 +181,7 @@ export function applySequenceAction(
         ? {state, changes: []}
         : updateSequence(advancedState, [], {stepNumber: action.stepNumber});
     case 'setPrayer':
-      return setPrayer(state, action.prayer, context.now);
+      return setPrayer(state, action.prayer, context);
     case 'advanceStep':
       return {state: advancedState, changes: []};
     case 'expireRuns':

@@ -5,12 +5,13 @@ import {
 } from '../counter/countingChanges';
 import type {SequenceRun} from '../sync/records';
 import {hasFixedSteps} from './routines';
-import {listRunTallies} from './runs';
+import {findScheduleDate, listRunTallies} from './runs';
 import {
   findOpenStep,
   isRunFinished,
   isStepOpen,
   isStepUsed,
+  type Sequence,
   type StepProgress,
 } from './sequence';
 import {
@@ -31,23 +32,29 @@ function getActiveStep(state: SequenceState): StepProgress | undefined {
     : undefined;
 }
 
+function createRun(
+  {routine, prayer}: Sequence,
+  {now, schedule, deviceId, generateId}: SequenceContext,
+): SequenceRun {
+  const start = {routineId: routine.id, prayer, startedAt: now};
+  return {
+    ...start,
+    id: generateId(),
+    status: 'inProgress',
+    completedAt: null,
+    deviceId,
+    scheduleDate: findScheduleDate(start, schedule),
+  };
+}
+
 /** Applies the changes of `buildChanges` to `step`, starting a run if needed. */
 function changeStep(
   state: SequenceState,
   step: StepProgress,
-  {now, deviceId, generateId}: SequenceContext,
+  context: SequenceContext,
   buildChanges: (run: SequenceRun) => CountingChange[],
 ): SequenceResult {
-  const {routine, prayer} = state.sequence;
-  const run = state.sequence.run ?? {
-    id: generateId(),
-    routineId: routine.id,
-    prayer,
-    status: 'inProgress',
-    startedAt: now,
-    completedAt: null,
-    deviceId,
-  };
+  const run = state.sequence.run ?? createRun(state.sequence, context);
   const start: CountingChange[] = state.sequence.run
     ? []
     : [{kind: 'saveRun', run}];

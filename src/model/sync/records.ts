@@ -134,6 +134,8 @@ const OTHER_SCHEMAS = [
       startedAt: timestampSchema,
       completedAt: timestampSchema.nullable(),
       deviceId: deviceIdSchema,
+      /** Of the period in which it started; null in a run of protocol version 1. */
+      scheduleDate: dateSchema.nullable().default(null),
     }),
   }),
   envelopeSchema

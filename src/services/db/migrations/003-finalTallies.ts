@@ -134,6 +134,7 @@ export const FINAL_TALLIES: string[] = [
     started_at INTEGER,
     completed_at INTEGER,
     device_id TEXT,
+    schedule_date TEXT,
     ${RECORD_COLUMNS})`,
   buildCopy('sequence_runs', 'old_sequence_runs', 'id', {
     routine_id: 'routine_id',
