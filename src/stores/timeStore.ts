@@ -8,7 +8,7 @@ import {
 } from '../model/schedule/position';
 import {createSchedule, type Schedule} from '../model/schedule/schedule';
 import type {Clock} from '../platform/clock';
-import {getMinuteOfDay, MINUTE_MS, type LocalDate} from '../utils/dates';
+import {MINUTE_MS, type LocalDate} from '../utils/dates';
 
 interface TimePreferences {
   savedPosition: SavedPosition | null;
@@ -24,7 +24,6 @@ interface TimeInputs extends TimePreferences {
 interface LocalTime extends TimeInputs {
   /** The counting date. */
   today: LocalDate;
-  minuteOfDay: number;
   utcOffset: number;
   /** Keeps its identity until the position changes. */
   schedule: Schedule;
@@ -63,7 +62,6 @@ export function createTimeStore(clock: Clock): StoreApi<TimeState> {
     return {
       ...inputs,
       today: getCountingDate(currentMinute, clock, dayStartHour),
-      minuteOfDay: getMinuteOfDay(currentMinute, clock),
       utcOffset,
       schedule,
       scheduleDate: getScheduleDate(schedule, currentMinute),
