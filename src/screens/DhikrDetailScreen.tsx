@@ -73,7 +73,10 @@ const DhikrDetailScreen: React.FC<RootScreenProps<'DhikrDetail'>> = ({
           )}
         </QueryResult>
         <GoalList dhikrId={dhikrId} />
-        <SubjectReminders subject={{kind: 'dhikr', id: dhikrId}} />
+        <SubjectReminders
+          subject={{kind: 'dhikr', id: dhikrId}}
+          title={t('reminders.practice.title')}
+        />
         <FurtherOccasions
           occasions={listOccasions(dhikr).filter(({id}) => id !== occasion.id)}
         />

@@ -11,10 +11,15 @@ import ReminderSheet, {type ReminderEdit} from './ReminderSheet';
 
 interface SubjectRemindersProps {
   subject: ReminderSubject;
+  /** The section's heading, on a screen whose other sections have one. */
+  title?: string;
 }
 
 /** The reminders of `subject` on its own screen, or the row that adds one. */
-const SubjectReminders: React.FC<SubjectRemindersProps> = ({subject}) => {
+const SubjectReminders: React.FC<SubjectRemindersProps> = ({
+  subject,
+  title,
+}) => {
   const {t} = useTranslation();
   const {data} = usePracticeReminders();
   const [edit, setEdit] = useState<ReminderEdit>();
@@ -25,7 +30,7 @@ const SubjectReminders: React.FC<SubjectRemindersProps> = ({subject}) => {
   const reminders = listSubjectReminders(data.reminders, subject);
   return (
     <>
-      <ListGroup>
+      <ListGroup title={title}>
         {reminders.map(reminder => (
           <PracticeReminderRow
             key={reminder.id}

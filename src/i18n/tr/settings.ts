@@ -30,7 +30,7 @@ export const settings: Translation<'settings', 'tr'> = {
     title: 'Konumumu kullan',
     update: 'Konumumu güncelle',
     statuses: {
-      off: 'Namaz vakitleri saat diliminize göre tahmin edilir. Yaklaşık konum, tahmini iyileştirir.',
+      off: 'Namaz vakitleri saat diliminize göre tahmin edilir.',
       on: 'Yaklaşık konumunuz yalnızca bu cihazda kalır.',
       timeZoneChanged:
         'Saat diliminiz değişti. Konumunuzu güncelleyene kadar tahmin saat dilimine göre yapılır.',
