@@ -11,6 +11,7 @@ import {
   createCustomDhikrRecord,
   createCustomRoutineRecord,
 } from '../libraryRecords';
+import {listPracticeTimes} from '../reminderFlows';
 import {expectStep, getTotal, launchRoutine} from '../routineFlows';
 import {completeSequence, countSteps} from '../userFlows';
 
@@ -19,6 +20,7 @@ const STEPS = [
   {dhikrId: 'astaghfirullah', target: 3},
   {dhikrId: DHIKR.id, target: 5},
 ];
+const SUNDAY = 0;
 const MONDAY = 1;
 
 function launchHome(fields?: Partial<CustomRoutine>) {
@@ -56,6 +58,23 @@ async function loadRoutine(app: LaunchedApp) {
 }
 
 describe("a custom routine's form", () => {
+  it('adds a reminder on the routine’s weekdays', async () => {
+    const app = await launchHome({weekdays: [SUNDAY]});
+    await app.press(/^My wird/);
+    await openEditor(app);
+
+    await app.press('Add a reminder');
+    await app.typeText('Time', '18:00');
+    // The sheet's button precedes the form's.
+    const [sheetButton] = app.getAllByRole('button', {name: 'Save'});
+    await actAndFlush(() => fireEvent.press(sheetButton));
+
+    expect(listPracticeTimes(app.device).slice(0, 2)).toEqual([
+      '01-10 18:00',
+      '01-17 18:00',
+    ]);
+  });
+
   it('saves its name, its steps in order, their counts and its weekdays', async () => {
     const app = await launchForm([DHIKR]);
     await app.typeText('Name', 'My wird');

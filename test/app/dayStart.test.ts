@@ -63,6 +63,19 @@ describe('My day starts at', () => {
     expect(getDailyTotals(app)).toEqual({'2027-01-10': 3, '2027-01-11': 2});
   });
 
+  it('returns to the previous date when it moves past the current time', async () => {
+    const app = await launchApp(createDevice({time: '2027-01-11T10:00+03:00'}));
+    await countOnGeneralCounter(app, 3);
+
+    await setDayStart(app, '11:00');
+    await countOnGeneralCounter(app, 2);
+    expect(app.getByTestId('home-total')).toHaveTextContent('2');
+    await app.returnAt('2027-01-11T11:00+03:00');
+
+    expect(app.getByTestId('home-total')).toHaveTextContent('3');
+    expect(getDailyTotals(app)).toEqual({'2027-01-10': 2, '2027-01-11': 3});
+  });
+
   it('silences only the reminders before that hour once the goal is met', async () => {
     const app = await launchAfterMidnight();
     await pressReminderSwitch(app, 'Daily reminders');

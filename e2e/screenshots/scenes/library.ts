@@ -10,6 +10,7 @@ import {
 } from '../../../test/libraryRecords';
 import {pressButton} from '../../support/pressButton';
 import type {Translate} from '../../support/translate';
+import {addReminder} from '../addReminder';
 import type {Scene} from '../scene';
 import {createSyncScene, stubApi, waitForStatus} from '../syncSteps';
 
@@ -118,6 +119,17 @@ export const scenes: Scene[] = [
     },
   },
   {name: 'library-routine-form', run: fillRoutineForm},
+  {
+    name: 'library-routine-reminder',
+    run: async (page, t) => {
+      await createRoutine(page, t);
+      await page.getByRole('button', {name: 'My wird'}).first().click();
+      await pressButton(page, t('counter.menu'));
+      await pressButton(page, t('library.routine.edit'));
+      await page.getByTestId('editable-step').first().waitFor();
+      await addReminder(page, t);
+    },
+  },
   {
     name: 'library-routine-errors',
     run: async (page, t) => {

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {pressButton} from '../../support/pressButton';
 import type {Translate} from '../../support/translate';
+import {addReminder} from '../addReminder';
 import type {Scene} from '../scene';
 
 async function openForm(page: Page, t: Translate): Promise<void> {
@@ -76,6 +77,13 @@ export const scenes: Scene[] = [
     },
   },
   {name: 'long-term-goal', run: (page, t) => addBeads(page, t, '700')},
+  {
+    name: 'long-term-reminder',
+    run: async (page, t) => {
+      await createGoal(page, t);
+      await addReminder(page, t);
+    },
+  },
   {name: 'long-term-completed', run: (page, t) => addBeads(page, t, '58300')},
   {
     name: 'long-term-past-end-date',
