@@ -84,7 +84,7 @@ export function getScheduleDate(
   return findDate(schedule, fajr, timestamp);
 }
 
-/** No run that started earlier belongs to the schedule date of `timestamp`. */
+/** `schedule` assigns no earlier start to the schedule date of `timestamp`. */
 export function getEarliestRunTime(
   schedule: Schedule,
   timestamp: number,

@@ -3,7 +3,6 @@ import type {CountingRecords} from '../../model/counter/countingChanges';
 import type {LongTermProgress} from '../../model/goal/longTermProgress';
 import type {DailyTotal} from '../../model/goal/progress';
 import type {RunTime} from '../../model/routine/runs';
-import {getEarliestRunTime} from '../../model/schedule/periods';
 import type {Database} from '../../platform/database';
 import {addDays, type LocalDate} from '../../utils/dates';
 import {loadCounterRecords} from './counterRepository';
@@ -24,9 +23,12 @@ export async function loadHomeData(
   database: Database,
   deviceId: string,
   today: LocalDate,
-  {now, schedule}: RunTime,
+  time: RunTime,
 ): Promise<HomeData> {
-  const key = await loadLatestTap(database, {now, includesUndoneTaps: false});
+  const key = await loadLatestTap(database, {
+    now: time.now,
+    includesUndoneTaps: false,
+  });
   const counter =
     key &&
     deriveCounter(
@@ -42,12 +44,7 @@ export async function loadHomeData(
       addDays(today, -6),
       addDays(today, -1),
     ),
-    runRecords: await loadCurrentRunRecords(
-      database,
-      deviceId,
-      today,
-      getEarliestRunTime(schedule, now),
-    ),
+    runRecords: await loadCurrentRunRecords(database, deviceId, today, time),
     lastUsedCounter: isFinishedLabel ? undefined : counter,
   };
 }

@@ -3,6 +3,11 @@ import {
   type CountingRecords,
   type StepMark,
 } from '../../model/counter/countingChanges';
+import type {RunTime} from '../../model/routine/runs';
+import {
+  getEarliestRunTime,
+  getScheduleDate,
+} from '../../model/schedule/periods';
 import type {SequenceRun, Tally} from '../../model/sync/records';
 import type {Database, SqlValue} from '../../platform/database';
 import {addDays, type LocalDate} from '../../utils/dates';
@@ -48,21 +53,28 @@ export function loadUnfinishedRunRecords(
 
 /**
  * Loads the unfinished runs of `deviceId`, and the runs counted on the dates
- * that the Fajr-to-Fajr day can overlap, whatever hour the day starts at. Of
- * those, it leaves out the runs that started before `earliestStartTime`.
+ * that the Fajr-to-Fajr day can overlap, whatever hour the day starts at. With
+ * `time`, it leaves out the counted runs of earlier schedule dates.
  */
 export function loadCurrentRunRecords(
   database: Database,
   deviceId: string,
   today: LocalDate,
-  earliestStartTime = 0,
+  time?: RunTime,
 ): Promise<CountingRecords> {
   return loadRunRecords(
     database,
     `${UNFINISHED_RUN_IDS_SQL}
       UNION
       SELECT run.id FROM tallies JOIN sequence_runs run ON run.id = parent_id
-        WHERE date BETWEEN ?2 AND ?3 AND started_at >= ?4`,
-    [deviceId, addDays(today, -2), addDays(today, 1), earliestStartTime],
+        WHERE date BETWEEN ?2 AND ?3
+          AND COALESCE(schedule_date >= ?4, started_at >= ?5)`,
+    [
+      deviceId,
+      addDays(today, -2),
+      addDays(today, 1),
+      time ? getScheduleDate(time.schedule, time.now) : '',
+      time ? getEarliestRunTime(time.schedule, time.now) : 0,
+    ],
   );
 }
