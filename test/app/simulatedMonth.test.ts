@@ -188,7 +188,7 @@ it('shows the whole month in a language chosen mid-month', async () => {
 
   await expectHistory(client, [
     `${client.i18n.t('history.insights.currentStreak')}: ٣٠`,
-    `${client.i18n.t('history.insights.monthAverage')}: ٥٠٠`,
+    `${client.i18n.t('history.insights.average', {count: 30})}: ٥٠٠`,
   ]);
 });
 
