@@ -143,6 +143,24 @@ describe('a deletion on one device', () => {
     },
   );
 
+  it('of all data keeps later taps when its clock is set back before it reconnects', async () => {
+    const {first, second, shiftSecondClock, syncBoth, skipTime, expectTotals} =
+      await createPair();
+    shiftSecondClock(DAY_MS);
+    await first.tap(40);
+    await syncBoth();
+    await second.setOnline(false);
+    skipTime();
+    await second.deleteAllData();
+    skipTime();
+    await first.tap(500);
+    await first.sync();
+
+    shiftSecondClock(-DAY_MS);
+
+    await expectTotals(500);
+  });
+
   it("of all data, made offline, keeps a new device's later import", async () => {
     const {first, addClient, syncBoth, skipTime, expectTotals} =
       await createPair();

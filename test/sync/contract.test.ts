@@ -4,6 +4,7 @@ import {
   RECORD_TYPES,
   type SyncedRecord,
 } from '../../src/model/sync/records';
+import {MAX_TIMESTAMP} from '../../src/model/limits';
 import {createSystemClock} from '../../src/platform/systemClock';
 import type {PendingRecord} from '../../src/services/db/syncRepository';
 import {createApiClient} from '../../src/services/api/apiClient';
@@ -296,11 +297,11 @@ describe.each([
     ]);
   });
 
-  it('removes what the deleting device had seen, although its clock jumped forward', async () => {
+  it('removes what the deleting device had seen, whatever the age', async () => {
     const user = await signIn();
     const {serverTime} = await user.push([createFavourite('a')]);
 
-    await user.deleteData(HOUR_MS, randomUUID(), serverTime);
+    await user.deleteData(MAX_TIMESTAMP, randomUUID(), serverTime);
 
     expect((await (await signIn(user.subject)).pull()).records).toEqual([]);
   });

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_TIMESTAMP} from '../limits';
 
 /** One moment on both clocks. */
 const serverContactSchema = z.object({
@@ -168,6 +169,24 @@ export function postponeDeletion(
   const {requestedAt} = deletion;
   const delayMs = Math.min(Math.max(0, now - requestedAt), maxDelayMs);
   return {...deletion, requestedAt: requestedAt + delayMs};
+}
+
+/**
+ * Returns the times that the request of `deletion` sends. A negative age shows
+ * that the clock has been set back, so the clocks' offset at the last contact
+ * dates the deletion, and the greatest age makes the server use that time.
+ */
+export function getDeletionTimes(
+  {requestedAt, notBefore}: PendingDeletion,
+  {lastContact}: SyncAccount,
+  now: number,
+): {ageMs: number; notBefore: number} {
+  if (now >= requestedAt || !lastContact) {
+    return {ageMs: Math.max(0, now - requestedAt), notBefore};
+  }
+  const serverTime =
+    requestedAt + lastContact.serverTime - lastContact.deviceTime;
+  return {ageMs: MAX_TIMESTAMP, notBefore: Math.max(notBefore, serverTime)};
 }
 
 /** Returns `metadata` after the server applied `deletionId` at `deletedBefore`. */

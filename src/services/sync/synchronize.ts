@@ -1,8 +1,10 @@
 import {RECORD_TYPES} from '../../model/sync/records';
 import {
   confirmDeletion,
+  getDeletionTimes,
   getLocalCutoff,
   type PendingDeletion,
+  type SyncAccount,
 } from '../../model/sync/syncAccount';
 import {findEpochMismatch, type EpochMismatch} from '../api/apiClient';
 import {buildRemoteDeletion} from '../db/deletionStatements';
@@ -25,13 +27,17 @@ const MAX_EPOCH_CHANGE_COUNT = 2;
 
 async function sendDeletion(
   {api, databaseQueue, dependencies: {clock}, session}: SyncContext,
-  userId: string,
-  {id: deletionId, requestedAt, notBefore}: PendingDeletion,
+  account: SyncAccount,
+  deletion: PendingDeletion,
 ): Promise<void> {
-  const {deletedBefore} = await session.callAuthorized(userId, accessToken => {
-    const ageMs = Math.max(0, clock.now() - requestedAt);
-    return api.deleteData(accessToken, {deletionId, ageMs, notBefore});
-  });
+  const {userId} = account;
+  const deletionId = deletion.id;
+  const {deletedBefore} = await session.callAuthorized(userId, accessToken =>
+    api.deleteData(accessToken, {
+      deletionId,
+      ...getDeletionTimes(deletion, account, clock.now()),
+    }),
+  );
   await updateMetadata(databaseQueue, metadata =>
     confirmDeletion(metadata, userId, {deletionId, deletedBefore}),
   );
@@ -111,7 +117,7 @@ export async function synchronize(
     }
     const {userId} = account;
     if (userId in pendingDeletions) {
-      await sendDeletion(context, userId, pendingDeletions[userId]);
+      await sendDeletion(context, account, pendingDeletions[userId]);
       continue;
     }
     const run: SyncRun = {...context, account, changedTypes: new Set()};
