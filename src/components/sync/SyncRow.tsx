@@ -4,11 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../contexts/ServicesContext';
 import {useSettings} from '../../hooks/settings/useSettings';
-import {
-  useLastSyncTime,
-  useSync,
-  useSyncStatus,
-} from '../../hooks/sync/useSync';
+import {useLastSyncTime, useSyncStatus} from '../../hooks/sync/useSync';
 import {joinPhrases} from '../../i18n/joinPhrases';
 import ListRow from '../common/ListRow';
 import {STATUS_ICONS} from './statusIcons';
