@@ -14,19 +14,23 @@ function mapSqliteError<Result>(operation: () => Result): Result {
   }
 }
 
+/** better-sqlite3 binds numbered parameters, such as ?1, by name. */
+export function createBindings(sql: string, params: SqlValue[] = []) {
+  return sql.includes('?1')
+    ? Object.fromEntries(params.map((value, index) => [index + 1, value]))
+    : params;
+}
+
 /** Real SQLite behind the app's interface, journalled as on iOS. */
 export function openSqliteDatabase(filePath = ':memory:') {
   const connection = new Sqlite(filePath);
   mapSqliteError(() => connection.pragma('journal_mode = WAL'));
   const statements = new Map<string, Sqlite.Statement>();
 
-  function runStatement(sql: string, params: SqlValue[] = []) {
+  function runStatement(sql: string, params?: SqlValue[]) {
     const statement = statements.get(sql) ?? connection.prepare(sql);
     statements.set(sql, statement);
-    // better-sqlite3 binds numbered parameters, such as ?1, by name.
-    const bindings = sql.includes('?1')
-      ? Object.fromEntries(params.map((value, index) => [index + 1, value]))
-      : params;
+    const bindings = createBindings(sql, params);
     return statement.reader ? statement.all(bindings) : statement.run(bindings);
   }
 
