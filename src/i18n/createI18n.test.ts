@@ -28,5 +28,7 @@ it.each([
   [1003, 'أيام متتالية'],
   [1011, 'يومًا متتاليًا'],
 ])('selects the Arabic plural form of %i', (count, expectedText) => {
-  expect(createTranslator('ar')('common.streak', {count})).toContain(expectedText);
+  expect(createTranslator('ar')('common.streak', {count})).toContain(
+    expectedText,
+  );
 });
