@@ -9,7 +9,6 @@ import {spacing} from '../../theme/spacing';
 import type {LocalDate} from '../../utils/dates';
 import Banner from '../common/Banner';
 import {columnStyle} from '../common/Column';
-import {LIST_WINDOW_SIZE} from '../common/listWindow';
 import SectionTitle from '../common/SectionTitle';
 import DayRow from './DayRow';
 import HistorySummary from './HistorySummary';
@@ -57,7 +56,6 @@ const HistoryList: React.FC<HistoryListProps> = ({overview}) => {
         />
       )}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={LIST_WINDOW_SIZE}
       onEndReached={loadNextPage}
       contentContainerStyle={[columnStyle, styles.content]}
       ListHeaderComponent={
