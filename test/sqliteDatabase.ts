@@ -35,8 +35,11 @@ export function openSqliteDatabase(filePath = ':memory:') {
   }
 
   const runBatch = connection.transaction(
-    (batch: Parameters<Database['executeBatch']>[0]) =>
-      batch.forEach(({sql, params}) => runStatement(sql, params)),
+    (batch: Parameters<Database['executeBatch']>[0]) => {
+      for (const {sql, params} of batch) {
+        runStatement(sql, params);
+      }
+    },
   );
   const database: Database = {
     query: async <Row>(sql: string, params?: SqlValue[]) =>

@@ -26,8 +26,11 @@ export function createDatabaseError(sqliteMessage: string): Error {
  */
 export interface Database {
   query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
-  /** Runs `statements` in one transaction; rejects after a rollback. */
-  executeBatch(statements: SqlStatement[]): Promise<void>;
+  /**
+   * Runs `statements` in one transaction; rejects after a rollback. They are
+   * read as they run, so a generator need not hold them all in memory.
+   */
+  executeBatch(statements: Iterable<SqlStatement>): Promise<void>;
 }
 
 /** Rejects when the file cannot be opened; never deletes or recreates it. */

@@ -61,7 +61,7 @@ export interface CoreServices extends StoreContext, DeviceIdentity {
     types: readonly RecordType[],
     buildStatements: (
       database: Database,
-    ) => SqlStatement[] | Promise<SqlStatement[]>,
+    ) => Iterable<SqlStatement> | Promise<Iterable<SqlStatement>>,
   ): Promise<void>;
   /** Reloads the stores that show `types`. It retries in place of rejecting. */
   reloadRecords(types: readonly RecordType[]): Promise<void>;

@@ -26,6 +26,24 @@ export function splitIntoChunks<Item>(
   );
 }
 
+/** Like `splitIntoChunks`, but reads `items` one chunk at a time. */
+export function* iterateChunks<Item>(
+  items: Iterable<Item>,
+  chunkSize: number,
+): Generator<Item[]> {
+  let chunk: Item[] = [];
+  for (const item of items) {
+    chunk.push(item);
+    if (chunk.length === chunkSize) {
+      yield chunk;
+      chunk = [];
+    }
+  }
+  if (chunk.length > 0) {
+    yield chunk;
+  }
+}
+
 /** Returns the groups in the order of their first items. */
 export function groupBy<Item>(
   items: readonly Item[],

@@ -64,7 +64,7 @@ export function createFakeDatabase(clock: FakeClock, filePath?: string) {
       }
       return getSqlite().query<Row>(sql, params);
     },
-    executeBatch: async (statements: SqlStatement[]) => {
+    executeBatch: async (statements: Iterable<SqlStatement>) => {
       if (database.writeDelayMs > 0) {
         await clock.createDelay(database.writeDelayMs);
       }

@@ -1,17 +1,34 @@
 import SQLite from 'react-native-sqlite-storage';
 import type {ResultSet, SQLError} from 'react-native-sqlite-storage';
+import {iterateChunks} from '../../utils/arrays';
 import type {Clock} from '../clock';
-import {createDatabaseError, type Database, type SqlValue} from '../database';
+import {
+  createDatabaseError,
+  type Database,
+  type SqlStatement,
+  type SqlValue,
+} from '../database';
 import type {AppDependencies} from '../dependencies';
 import NativeAppSupport from './specs/NativeAppSupport';
 
 const DATABASE_NAME = 'dhakir.db';
 const CORRUPT_NAME_PREFIX = 'corrupt-';
 const OPEN_TIMEOUT_MS = 10_000;
+const STATEMENTS_PER_NATIVE_CALL = 50;
+/** Always fails, because `RAISE` is valid only in a trigger. */
+const FAILING_SQL = "SELECT RAISE(ABORT, 'Rollback requested')";
+
+interface Transaction {
+  executeSql(
+    sql: string,
+    params: SqlValue[],
+    onSuccess?: (transaction: Transaction) => void,
+  ): void;
+}
 
 /**
- * The library's callback API. Its published types lack `sqlBatch` and give the
- * callbacks of `executeSql` a transaction argument that they never receive.
+ * The library's callback API. Its published types give the callbacks of
+ * `executeSql` a transaction argument that they never receive.
  */
 interface Connection {
   executeSql(
@@ -20,10 +37,10 @@ interface Connection {
     onSuccess: (result: ResultSet) => void,
     onError: (error: SQLError) => void,
   ): void;
-  sqlBatch(
-    statements: [sql: string, params: SqlValue[]][],
-    onSuccess: () => void,
+  transaction(
+    onStart: (transaction: Transaction) => void,
     onError: (error: SQLError) => void,
+    onSuccess: () => void,
   ): void;
   close(onSuccess: () => void, onError: () => void): void;
 }
@@ -64,8 +81,42 @@ function closeConnection(connection: Connection): Promise<void> {
       connection.close(resolve, () =>
         reject(new Error(`Closing ${DATABASE_NAME} failed.`)),
       );
-    // `close` fails during a transaction, so it queues behind an empty batch.
-    connection.sqlBatch([], close, close);
+    // `close` fails during a transaction, so it queues behind an empty one.
+    connection.transaction(() => undefined, close, close);
+  });
+}
+
+/**
+ * The library commits when a statement's callback adds no further statement, so
+ * the last statement of each chunk adds the next chunk.
+ */
+function executeBatch(
+  connection: Connection,
+  statements: Iterable<SqlStatement>,
+): Promise<void> {
+  const chunks = iterateChunks(statements, STATEMENTS_PER_NATIVE_CALL);
+  let iteratorError: unknown;
+
+  function addNextChunk(transaction: Transaction): void {
+    try {
+      const chunk: SqlStatement[] = chunks.next().value ?? [];
+      chunk.forEach(({sql, params = []}, index) => {
+        const isLast = index === chunk.length - 1;
+        transaction.executeSql(sql, params, isLast ? addNextChunk : undefined);
+      });
+    } catch (error) {
+      // The library ignores a callback's exception, and would commit.
+      iteratorError = error;
+      transaction.executeSql(FAILING_SQL, []);
+    }
+  }
+
+  return new Promise((resolve, reject) => {
+    connection.transaction(
+      addNextChunk,
+      error => reject(iteratorError ?? toError(error)),
+      resolve,
+    );
   });
 }
 
@@ -80,14 +131,7 @@ function createDatabase(connection: Connection): Database {
           error => reject(toError(error)),
         );
       }),
-    executeBatch: statements =>
-      new Promise((resolve, reject) => {
-        connection.sqlBatch(
-          statements.map(({sql, params = []}) => [sql, params]),
-          resolve,
-          error => reject(toError(error)),
-        );
-      }),
+    executeBatch: statements => executeBatch(connection, statements),
   };
 }
 
