@@ -43,6 +43,7 @@ export async function launchApp(device: Device = createDevice()) {
   return {
     ...view,
     device,
+    pressElement,
     /** Presses the control with the accessible `name`. */
     press: (name: string | RegExp, role = 'button') =>
       pressElement(view.getByRole(role, {name})),

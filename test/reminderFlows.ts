@@ -1,3 +1,4 @@
+import type {ScheduledNotice} from '../src/model/reminder/notice';
 import {MINUTE_MS} from '../src/utils/dates';
 import type {Device} from './createDevice';
 import type {LaunchedApp} from './launchApp';
@@ -50,12 +51,16 @@ export function listPracticeNotices({notifier}: Device) {
     .sort((a, b) => a.fireAt - b.fireAt);
 }
 
-/** Returns each pending practice notice's local time, such as "01-10 22:30". */
+/** Returns the local time of `notice`, such as "01-10 22:30". */
+export function formatNoticeTime({clock}: Device, {fireAt}: ScheduledNotice) {
+  return new Date(fireAt + clock.getUtcOffset(fireAt) * MINUTE_MS)
+    .toISOString()
+    .slice(5, 16)
+    .replace('T', ' ');
+}
+
 export function listPracticeTimes(device: Device) {
-  return listPracticeNotices(device).map(({fireAt}) =>
-    new Date(fireAt + device.clock.getUtcOffset(fireAt) * MINUTE_MS)
-      .toISOString()
-      .slice(5, 16)
-      .replace('T', ' '),
+  return listPracticeNotices(device).map(notice =>
+    formatNoticeTime(device, notice),
   );
 }
