@@ -34,8 +34,8 @@ export interface Backup {
   /** Epoch milliseconds; null when the file has no valid time. */
   exportedAt: number | null;
   preferences: Partial<Preferences>;
-  /** Unique by type and id; includes tombstones. */
-  records: SyncedRecord[];
+  /** Unique by type and id; includes tombstones. Each iteration decodes them. */
+  records: Iterable<SyncedRecord>;
   omissions: Omissions;
 }
 

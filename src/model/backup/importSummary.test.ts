@@ -2,7 +2,7 @@ import {createTallyRecord} from '../../../test/historyRecords';
 import {deviceSettingsSchema} from '../settings/settings';
 import type {SyncedRecord} from '../sync/records';
 import {listTimesToDisable, selectPreferenceChanges} from './backup';
-import {planRestoration} from './entryRestoration';
+import {createRestorationPlanner} from './entryRestoration';
 import {addRecordChange, createRecordSummary} from './importSummary';
 
 const DATE = '2027-01-01';
@@ -69,10 +69,9 @@ it('reports a favourite that a tombstone removes', () => {
 });
 
 it('does not restore an emptied tally that the merge replaces', () => {
-  const {restoredTallies} = planRestoration(
-    [createTally(5, 2)],
-    [createTally(0, 1)],
-  );
+  const planRestoration = createRestorationPlanner([createTally(0, 1)]);
+
+  const {restoredTallies} = planRestoration([createTally(5, 2)]);
 
   expect(restoredTallies).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {RECORD_TYPES} from '../../model/sync/records';
+import type {PageRange} from './jsonOutline';
 
 export const FORMAT_MARKER = 'dhakir-backup';
 /** Increase it whenever an older release could not import the whole file. */
@@ -31,11 +32,11 @@ export const headerSchema = z.object({
   version: z.int().min(1),
 });
 
-// Rows are validated later, in chunks, as records.
+// Describes the result of `parseOutline`. Rows are validated later, as records.
 const tableSchema = z.object({
   columns: z.array(z.string()),
-  rows: z.custom<unknown[][]>(
-    rows => Array.isArray(rows) && rows.every(Array.isArray),
+  rows: z.custom<PageRange[]>(
+    ranges => Array.isArray(ranges) && ranges.every(Array.isArray),
   ),
 });
 

@@ -1,17 +1,29 @@
-import type {ZodError} from 'zod';
+import {z, type ZodError} from 'zod';
+import {timestampSchema} from '../../model/sync/fieldSchemas';
 import {
+  createTombstone,
   listDataFields,
   listNullableFields,
   RECORD_TYPES,
   syncedRecordSchema,
   type SyncedRecord,
 } from '../../model/sync/records';
-import {getTallyId, tallySchema} from '../../model/sync/tally';
+import {getTallyId, tallySchema, type TallyData} from '../../model/sync/tally';
 import type {TableName} from './backupFormat';
 
 const NULLABLE_FIELDS = new Map<TableName, string[]>(
   RECORD_TYPES.map(type => [type, listNullableFields(type)]),
 );
+
+/** A tally's row has no id; its valid data gives a valid one. */
+const tallyRowSchema = z
+  .object({data: tallySchema, updatedAt: timestampSchema, deleted: z.boolean()})
+  .transform(({data, updatedAt, deleted}): SyncedRecord => {
+    const id = getTallyId(data);
+    return deleted
+      ? createTombstone({type: 'tally', id}, updatedAt)
+      : {type: 'tally', id, updatedAt, deleted, data};
+  });
 
 export interface RowLayout {
   tableName: TableName;
@@ -24,6 +36,15 @@ type DecodedRow = {record: SyncedRecord} | {invalidColumnName: string};
 
 function describeError({issues: [{path}]}: ZodError): DecodedRow {
   return {invalidColumnName: String(path[0] === 'data' ? path[1] : path[0])};
+}
+
+export function getTableName({type, deleted}: SyncedRecord): TableName {
+  return deleted ? 'tombstone' : type;
+}
+
+/** JSON has no `undefined`, so null also stands for an absent optional field. */
+function isAbsent(value: unknown, tableName: TableName, name: string): boolean {
+  return value === null && !NULLABLE_FIELDS.get(tableName)?.includes(name);
 }
 
 /** Returns the columns that an export writes. */
@@ -55,40 +76,60 @@ export function encodeRow(
   });
 }
 
+/** Reverses `encodeRow` for the columns of `listColumns`, without validation. */
+export function decodeValidRow(
+  row: unknown[],
+  {tableName, columns, deviceIds}: RowLayout,
+): SyncedRecord {
+  if (tableName === 'tombstone') {
+    const [type, id, updatedAt] = row;
+    return {type, id, updatedAt, deleted: true} as SyncedRecord;
+  }
+  const updatedAtIndex = columns.indexOf('updatedAt');
+  const data: Record<string, unknown> = {};
+  columns.forEach((name, index) => {
+    const value = row[index];
+    if (index > updatedAtIndex && !isAbsent(value, tableName, name)) {
+      data[name] = name === 'deviceId' ? deviceIds[value as number] : value;
+    }
+  });
+  return {
+    type: tableName,
+    id: tableName === 'tally' ? getTallyId(data as TallyData) : row[0],
+    updatedAt: row[updatedAtIndex],
+    deleted: false,
+    data,
+  } as SyncedRecord;
+}
+
 /** Returns the record of `row`, or the name of its first invalid column. */
 export function decodeRow(
   row: unknown[],
   {tableName, columns, deviceIds}: RowLayout,
 ): DecodedRow {
-  const nullableFields = NULLABLE_FIELDS.get(tableName);
   const fields: Record<string, unknown> = {};
-  for (const [index, name] of columns.entries()) {
-    // JSON has no `undefined`, so null also stands for an absent optional field.
-    const isAbsent = row[index] === null && !nullableFields?.includes(name);
-    fields[name] = isAbsent ? undefined : row[index];
-  }
+  columns.forEach((name, index) => {
+    fields[name] = isAbsent(row[index], tableName, name)
+      ? undefined
+      : row[index];
+  });
   fields.deviceId =
     typeof fields.deviceId === 'number' ? deviceIds[fields.deviceId] : null;
   if (typeof fields.label === 'string') {
     // Counters are matched by label, and `parseLabel` stores the NFC form.
     fields.label = fields.label.normalize('NFC');
   }
-  if (tableName === 'tally') {
-    const {data, error} = tallySchema.safeParse(fields);
-    if (error) {
-      return describeError(error);
-    }
-    fields.id = getTallyId(data);
-  }
   const isTombstone = tableName === 'tombstone';
-  // The schema removes the envelope's fields from `data`.
-  const result = syncedRecordSchema.safeParse({
+  const record = {
     type: isTombstone ? fields.type : tableName,
     id: fields.id,
     updatedAt: fields.updatedAt,
     // Format 1 has a `deleted` column in place of the table of tombstones.
     deleted: columns.includes('deleted') ? fields.deleted : isTombstone,
+    // The schema removes the envelope's fields from `data`.
     data: fields,
-  });
+  };
+  const schema = tableName === 'tally' ? tallyRowSchema : syncedRecordSchema;
+  const result = schema.safeParse(record);
   return result.success ? {record: result.data} : describeError(result.error);
 }

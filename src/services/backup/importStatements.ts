@@ -1,64 +1,66 @@
 import type {ImportChoices} from '../../model/backup/backup';
+import {listRelatedRecords} from '../../model/backup/entryRestoration';
 import type {SyncedRecord} from '../../model/sync/records';
 import type {Clock} from '../../platform/clock';
 import type {Database, SqlStatement} from '../../platform/database';
-import {splitIntoChunks} from '../../utils/arrays';
+import {iterateChunks} from '../../utils/arrays';
 import type {LocalDate} from '../../utils/dates';
-import {loadRecords, RECORDS_PER_PAGE} from '../db/recordRepository';
+import {loadRecords} from '../db/recordRepository';
 import {buildLocalWrite, buildMerge} from '../db/recordStatements';
 import {buildImportMark} from '../db/syncStatements';
 import {planHistoryJoin} from '../sync/historyJoin';
-import {loadImportPlan} from './importPlan';
+import {addPage, loadImportPlan} from './importPlan';
+import {ROWS_PER_PAGE} from './rowText';
 
 /** Format 1 deleted an entry's finished session or run along with it. */
-async function buildParentRestoration(
-  database: Database,
-  records: SyncedRecord[],
-  parentIds: Set<string>,
-  now: number,
-): Promise<SqlStatement[]> {
+async function loadDeletedParentIds(database: Database): Promise<Set<string>> {
   const tombstones = [
     ...(await loadRecords(database, 'counterSession', 'deleted = 1')),
     ...(await loadRecords(database, 'sequenceRun', 'deleted = 1')),
   ];
-  const deletedIds = new Set(tombstones.map(({id}) => id));
-  return records
-    .filter(({id}) => parentIds.has(id) && deletedIds.has(id))
-    .map(parent => buildLocalWrite({...parent, updatedAt: now}));
+  return new Set(tombstones.map(({id}) => id));
 }
 
-/** Returns the transaction that merges a backup's `records` into `database`. */
+function buildMarkedMerge(
+  records: SyncedRecord[],
+  now: number,
+): SqlStatement[] {
+  return [
+    ...buildMerge(records, 'backup', now),
+    ...buildImportMark(records, now),
+  ];
+}
+
+/**
+ * Returns the transaction that merges a backup's `records` into `database`. Its
+ * statements are built one page at a time, as they run.
+ */
 export async function buildImport(
   database: Database,
-  records: SyncedRecord[],
+  records: Iterable<SyncedRecord>,
   {
     shouldRestoreEntries,
     pickedSide,
     today,
     clock,
   }: ImportChoices & {today: LocalDate; clock: Clock},
-): Promise<SqlStatement[]> {
+): Promise<Iterable<SqlStatement>> {
   const now = clock.now();
-  const {mergedRecords, restoredTallies, historyJoin} = await loadImportPlan(
-    database,
-    records,
-    today,
-  );
-  const addedTallies = shouldRestoreEntries ? restoredTallies : [];
-  const importedRecords = [...mergedRecords, ...addedTallies];
-  const parentIds = new Set(addedTallies.map(({data}) => data.parentId));
-  const {statements, incomingRecords} = planHistoryJoin(
-    {...historyJoin, pickedSide},
-    clock,
-  );
-  return [
-    // By page, so that few intermediate rows are in memory at a time.
-    ...splitIntoChunks(importedRecords, RECORDS_PER_PAGE).flatMap(page => [
-      ...buildMerge(page, 'device', now),
-      ...buildImportMark(page, now),
-    ]),
-    ...(await buildParentRestoration(database, records, parentIds, now)),
-    ...statements,
-    ...buildImportMark(incomingRecords, now),
-  ];
+  const plan = await loadImportPlan(database, today);
+  const deletedParentIds = await loadDeletedParentIds(database);
+
+  function* generateStatements(): Generator<SqlStatement> {
+    for (const page of iterateChunks(records, ROWS_PER_PAGE)) {
+      yield* buildMarkedMerge(addPage(plan, page), now);
+    }
+    const addedTallies = shouldRestoreEntries ? plan.restoredTallies : [];
+    yield* buildMarkedMerge(addedTallies, now);
+    yield* listRelatedRecords(addedTallies, records)
+      .filter(({id}) => deletedParentIds.has(id))
+      .map(parent => buildLocalWrite({...parent, updatedAt: now}));
+    const join = planHistoryJoin({...plan.historyJoin, pickedSide}, clock);
+    yield* join.statements;
+    yield* buildImportMark(join.incomingRecords, now);
+  }
+  return generateStatements();
 }

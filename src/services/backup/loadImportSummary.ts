@@ -20,7 +20,7 @@ import {CONVERTED_RECORD_TYPES} from '../../model/sync/legacySettings';
 import {getRecordKey, type SyncedRecord} from '../../model/sync/records';
 import {mapLatestVersions} from '../../model/sync/recordVersions';
 import type {Database} from '../../platform/database';
-import {splitIntoChunks} from '../../utils/arrays';
+import {iterateChunks, splitIntoChunks} from '../../utils/arrays';
 import type {CoreServices} from '../coreServices';
 import {
   loadRecords,
@@ -28,14 +28,15 @@ import {
   RECORDS_PER_PAGE,
 } from '../db/recordRepository';
 import {planHistoryJoin} from '../sync/historyJoin';
-import {loadImportPlan} from './importPlan';
+import {addPage, loadImportPlan} from './importPlan';
+import {ROWS_PER_PAGE} from './rowText';
 
-/** Holds one page of stored records at a time. */
-async function loadRecordSummary(
+/** Adds to `summary` the effect of merging `records` into `database`. */
+async function addRecordChanges(
+  summary: RecordSummary,
   database: Database,
   records: SyncedRecord[],
-): Promise<RecordSummary> {
-  const summary = createRecordSummary();
+): Promise<void> {
   for (const page of splitIntoChunks(records, RECORDS_PER_PAGE)) {
     const storedByKey = mapLatestVersions(
       await loadStoredVersions(database, page),
@@ -44,7 +45,6 @@ async function loadRecordSummary(
       addRecordChange(summary, record, storedByKey.get(getRecordKey(record)));
     }
   }
-  return summary;
 }
 
 /** Compares `backup` with `database`, and writes nothing. */
@@ -55,11 +55,17 @@ export async function loadImportSummary(
 ): Promise<ImportSummary> {
   const today = readToday();
   const settings = settingsStore.getState();
-  const {mergedRecords, restoredTallies, historyJoin} = await loadImportPlan(
-    database,
-    records,
-    today,
-  );
+  const plan = await loadImportPlan(database, today);
+  const recordSummary = createRecordSummary();
+  for (const page of iterateChunks(records, ROWS_PER_PAGE)) {
+    // The converted types are compared below, after their conversion.
+    const mergedRecords = addPage(plan, page).filter(
+      ({type}) => !CONVERTED_RECORD_TYPES.includes(type),
+    );
+    await addRecordChanges(recordSummary, database, mergedRecords);
+  }
+
+  const {historyJoin, restoredTallies} = plan;
   const defaultJoin = planHistoryJoin(historyJoin, clock);
   const {incomingRecords, goalConflict} = defaultJoin;
   const summarizeSide = (pickedSide: JoinSide): GoalSummary =>
@@ -75,13 +81,9 @@ export async function loadImportSummary(
     incoming: summarizeSide('incoming'),
   };
 
+  await addRecordChanges(recordSummary, database, incomingRecords);
   const changes = {
-    ...(await loadRecordSummary(database, [
-      ...incomingRecords,
-      ...mergedRecords.filter(
-        ({type}) => !CONVERTED_RECORD_TYPES.includes(type),
-      ),
-    ])),
+    ...recordSummary,
     ...summarizeReminders(
       await loadRecords(database, 'reminderTime'),
       incomingRecords,

@@ -21,7 +21,10 @@ function createImmediateClock() {
   };
 }
 
-const parseText = (text: string) => parseBackup(text, createImmediateClock());
+async function parseText(text: string) {
+  const backup = await parseBackup(text, createImmediateClock());
+  return {...backup, records: [...backup.records]};
+}
 
 const editFixture = (applyEdit: (file) => unknown) =>
   editBackup(VERSION_1_BACKUP, applyEdit);

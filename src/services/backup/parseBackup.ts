@@ -2,10 +2,10 @@ import {
   PREFERENCE_NAMES,
   preferencesSchema,
   type Backup,
+  type Omissions,
 } from '../../model/backup/backup';
 import {BackupError} from '../../model/backup/backupError';
 import type {SyncedRecord} from '../../model/sync/records';
-import {mapLatestVersions} from '../../model/sync/recordVersions';
 import type {Clock} from '../../platform/clock';
 import {
   backupFileSchema,
@@ -17,19 +17,20 @@ import {
   type BackupFile,
   type TableName,
 } from './backupFormat';
-import {decodeRow} from './backupRows';
+import {decodeRow, type RowLayout} from './backupRows';
+import {CompactRecords} from './compactRecords';
+import {parseOutline, parsePage} from './jsonOutline';
+import {ROWS_PER_PAGE} from './rowText';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
-const ROWS_PER_CHUNK = 2000;
+const ROWS_PER_YIELD = 10 * ROWS_PER_PAGE;
 
-function parseJson(text: string): unknown {
-  // `trim` also removes a byte order mark.
-  const json = text.trim();
+function parseJson(json: string): unknown {
   if (json === '') {
     throw new BackupError({code: 'emptyFile'});
   }
   try {
-    return JSON.parse(json);
+    return parseOutline(json);
   } catch {
     const isBackup =
       json.includes(`"${FORMAT_MARKER}"`) ||
@@ -71,50 +72,70 @@ function parsePreferences(values: Record<string, unknown>): {
   };
 }
 
+/**
+ * Returns the records of `rows`, which follow `rowOffset` rows of their table,
+ * and adds the names of unknown settings and record types to `omissions`.
+ */
+function validateRows(
+  rows: unknown[][],
+  rowOffset: number,
+  layout: RowLayout,
+  omissions: Omissions,
+): SyncedRecord[] {
+  const {tableName, columns} = layout;
+  const records: SyncedRecord[] = [];
+  rows.forEach((row, rowIndex) => {
+    const result = decodeRow(row, layout);
+    if ('record' in result) {
+      records.push(result.record);
+      return;
+    }
+    const columnName = result.invalidColumnName;
+    const value = row[columns.indexOf(columnName)];
+    const cellPath = typeof value === 'string' && `${tableName}.${columnName}`;
+    if (cellPath === 'setting.id') {
+      omissions.settingNames.push(String(value));
+    } else if (cellPath === 'tombstone.type') {
+      omissions.tableNames.push(String(value));
+    } else {
+      throw new BackupError({
+        code: 'invalidRecord',
+        recordType: tableName,
+        rowNumber: rowOffset + rowIndex + 1,
+        columnName,
+      });
+    }
+  });
+  return records;
+}
+
+/** Holds the parsed rows of one page at a time. */
 async function parseTables(
+  json: string,
   {records: tables, deviceIds}: BackupFile,
   clock: Clock,
-): Promise<{
-  records: SyncedRecord[];
-  unknownSettingNames: string[];
-  unknownTableNames: string[];
-}> {
-  const records: SyncedRecord[] = [];
-  const unknownSettingNames: string[] = [];
-  const unknownTableNames = Object.keys(tables).filter(
-    name => !TABLE_NAMES.includes(name as TableName),
-  );
+): Promise<Pick<Backup, 'records' | 'omissions'>> {
+  const records = new CompactRecords();
+  const omissions: Omissions = {
+    settingNames: [],
+    tableNames: Object.keys(tables).filter(
+      name => !TABLE_NAMES.includes(name as TableName),
+    ),
+  };
   for (const tableName of TABLE_NAMES) {
-    const {columns = [], rows = []} = tables[tableName] ?? {};
+    const {columns = [], rows: pageRanges = []} = tables[tableName] ?? {};
     const layout = {tableName, columns, deviceIds};
-    for (const [rowIndex, row] of rows.entries()) {
-      const result = decodeRow(row, layout);
-      if ('record' in result) {
-        records.push(result.record);
-      } else {
-        const columnName = result.invalidColumnName;
-        const value = row[columns.indexOf(columnName)];
-        const cellPath =
-          typeof value === 'string' && `${tableName}.${columnName}`;
-        if (cellPath === 'setting.id') {
-          unknownSettingNames.push(String(value));
-        } else if (cellPath === 'tombstone.type') {
-          unknownTableNames.push(String(value));
-        } else {
-          throw new BackupError({
-            code: 'invalidRecord',
-            recordType: tableName,
-            rowNumber: rowIndex + 1,
-            columnName,
-          });
-        }
-      }
-      if ((rowIndex + 1) % ROWS_PER_CHUNK === 0) {
+    let rowOffset = 0;
+    for (const range of pageRanges) {
+      const rows = parsePage(json, range);
+      records.addRecords(validateRows(rows, rowOffset, layout, omissions));
+      rowOffset += rows.length;
+      if (rowOffset % ROWS_PER_YIELD === 0) {
         await yieldToEventLoop(clock);
       }
     }
   }
-  return {records, unknownSettingNames, unknownTableNames};
+  return {records, omissions};
 }
 
 /**
@@ -122,19 +143,18 @@ async function parseTables(
  * records it keeps the winning version.
  */
 export async function parseBackup(text: string, clock: Clock): Promise<Backup> {
-  const file = parseFile(parseJson(text));
+  // `trim` also removes a byte order mark.
+  const json = text.trim();
+  const file = parseFile(parseJson(json));
   const {preferences, omittedNames} = parsePreferences(file.preferences);
-  const {records, unknownSettingNames, unknownTableNames} = await parseTables(
-    file,
-    clock,
-  );
+  const {records, omissions} = await parseTables(json, file, clock);
   return {
     exportedAt: file.exportedAt === null ? null : Date.parse(file.exportedAt),
     preferences,
-    records: [...mapLatestVersions(records).values()],
+    records,
     omissions: {
-      settingNames: [...new Set([...omittedNames, ...unknownSettingNames])],
-      tableNames: [...new Set(unknownTableNames)],
+      settingNames: [...new Set([...omittedNames, ...omissions.settingNames])],
+      tableNames: [...new Set(omissions.tableNames)],
     },
   };
 }

@@ -2,13 +2,19 @@ import type {Preferences} from '../../model/backup/backup';
 import type {Database} from '../../platform/database';
 import {visitRecordPages} from '../db/recordRepository';
 import {FORMAT_MARKER, FORMAT_VERSION, TABLE_NAMES} from './backupFormat';
-import {decodeRow, encodeRow, listColumns} from './backupRows';
+import {decodeRow, encodeRow, getTableName, listColumns} from './backupRows';
+import {stringifyRows} from './rowText';
 
 export interface SerializedBackup {
   /** The JSON that docs/backup.md specifies. */
   text: string;
   /** Stored records that an import would refuse, and that `text` omits. */
   invalidRecordCount: number;
+}
+
+/** Flattens `partLists`, with a comma between each two. */
+function separateWithCommas(partLists: string[][]): string[] {
+  return partLists.flatMap(parts => [',', ...parts]).slice(1);
 }
 
 /** Holds one page of records at a time, and the earlier pages as JSON text. */
@@ -29,15 +35,12 @@ export async function serializeBackup(
     invalidRecordCount += records.length;
     for (const table of tables) {
       const rows = records
-        .filter(
-          ({type, deleted}) =>
-            table.tableName === (deleted ? 'tombstone' : type),
-        )
+        .filter(record => getTableName(record) === table.tableName)
         .map(record => encodeRow(record, table))
         .filter(row => 'record' in decodeRow(row, table));
       invalidRecordCount -= rows.length;
       if (rows.length > 0) {
-        table.pageTexts.push(JSON.stringify(rows).slice(1, -1));
+        table.pageTexts.push(stringifyRows(rows));
       }
     }
   });
@@ -49,13 +52,16 @@ export async function serializeBackup(
     preferences,
     deviceIds,
   }).slice(1, -1);
-  const tableTexts = tables.map(({tableName, columns, pageTexts}) => {
-    const columnsText = JSON.stringify(columns);
-    const rowsText = pageTexts.join(',');
-    return `"${tableName}":{"columns":${columnsText},"rows":[${rowsText}]}`;
-  });
-  return {
-    text: `{${headerText},"records":{${tableTexts.join(',')}}}`,
-    invalidRecordCount,
-  };
+  // One `join` of all the parts, because each further one would copy the file.
+  const tableParts = tables.map(({tableName, columns, pageTexts}) => [
+    `"${tableName}":{"columns":${JSON.stringify(columns)},"rows":[`,
+    ...separateWithCommas(pageTexts.map(text => [text])),
+    ']}',
+  ]);
+  const parts = [
+    `{${headerText},"records":{`,
+    ...separateWithCommas(tableParts),
+    '}}',
+  ];
+  return {text: parts.join(''), invalidRecordCount};
 }

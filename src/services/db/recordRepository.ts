@@ -97,6 +97,9 @@ export async function loadStoredVersions(
       const ids = records
         .filter(record => getRecordTable(record.type) === table)
         .map(table.getRowId);
+      if (ids.length === 0) {
+        return [];
+      }
       const clauseSql = `WHERE id IN (${ids.map(() => '?').join(', ')})`;
       const rows = await selectRows(database, table, clauseSql, ids);
       return rows.map(row => parseRow(table, row));

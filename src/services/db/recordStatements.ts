@@ -42,6 +42,7 @@ function buildInserts(
   syncStatus: 'pending' | 'synced',
   now: number,
   buildConflictSql: (table: RecordTable) => string,
+  importedAtSql = 'NULL',
 ): SqlStatement[] {
   return buildChunkStatements(
     records,
@@ -54,9 +55,11 @@ function buildInserts(
         ? table.columnNames.map(() => null)
         : table.listValues(record.data)),
     ],
-    (rowsSql, table) => `INSERT INTO ${table.name} (sync_status, id, updated_at,
-        changed_at, deleted, ${table.columnNames.join(', ')})
-      VALUES ${rowsSql.map(sql => `('${syncStatus}', ${sql})`).join(', ')}
+    (rowsSql, table) => `INSERT INTO ${table.name} (sync_status, imported_at,
+        id, updated_at, changed_at, deleted, ${table.columnNames.join(', ')})
+      VALUES ${rowsSql
+        .map(sql => `('${syncStatus}', ${importedAtSql}, ${sql})`)
+        .join(', ')}
       ON CONFLICT (id) ${buildConflictSql(table)}`,
   );
 }
@@ -98,11 +101,12 @@ export function buildLocalCreation(record: SyncedRecord): SqlStatement {
 
 /**
  * Merges `records` in the order of `isLaterVersion`. The server's copy needs no
- * upload, and also wins a tie with a row that needs none.
+ * upload, and also wins a tie with a row that needs none. A backup's new rows
+ * already have their import mark.
  */
 export function buildMerge(
   records: readonly SyncedRecord[],
-  origin: 'server' | 'device',
+  origin: 'server' | 'device' | 'backup',
   now: number,
 ): SqlStatement[] {
   const isFromServer = origin === 'server';
@@ -115,5 +119,6 @@ export function buildMerge(
       sync_status = excluded.sync_status
       WHERE (${table.buildFinalSql('excluded')}, excluded.updated_at, ${tieSql})
         > (${table.buildFinalSql(table.name)}, updated_at, 0)`,
+    origin === 'backup' ? String(now) : 'NULL',
   );
 }

@@ -67,9 +67,9 @@ export function buildImportMark(
     records,
     (record, table) => [table.getRowId(record)],
     (rowsSql, {name}) =>
-      `UPDATE ${name} ${buildImportAssignments(
-        now,
-      )} WHERE id IN (${rowsSql.join(', ')})`,
+      `UPDATE ${name} ${buildImportAssignments(now)}
+      WHERE id IN (${rowsSql.join(', ')})
+        AND (sync_status, changed_at, imported_at) IS NOT ('pending', ${now}, ${now})`,
   );
 }
 
