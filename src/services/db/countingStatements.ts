@@ -10,6 +10,7 @@ import {
   buildLocalCreation,
   buildLocalWrite,
   buildLocalWriteAssignments,
+  buildNextVersionSql,
 } from './recordStatements';
 
 /** The tallies that taps go to until one of them leaves the device. */
@@ -34,6 +35,11 @@ const ADD_TAPS_SQL = `
   ON CONFLICT (id) DO UPDATE SET count = count + ?8, last_tap_at = ?9,
     changed_at = ?9, write_index = excluded.write_index,
     ${buildLocalWriteAssignments('?10')}`;
+
+const CONTINUE_TALLY_SQL = `
+  UPDATE tallies SET count = count + ?, last_tap_at = ?, changed_at = ?,
+    updated_at = ${buildNextVersionSql('?')}
+  WHERE id = ?`;
 
 // An undo leaves `changed_at`, so it does not shield a tally from a deletion.
 const REMOVE_TAPS_SQL = `
@@ -64,6 +70,23 @@ function buildTallyIncrement(
       tally.lastTapAt,
       now,
     ],
+  };
+}
+
+/**
+ * Adds taps to a tally that is stored, pending and the latest written. It
+ * compiles no insert trigger and rewrites two indexes fewer than an upsert.
+ */
+export function buildTallyContinuation(
+  tally: Tally,
+  segmentIndex: number,
+  now: number,
+): SqlStatement {
+  const {count, lastTapAt} = tally;
+  const id = getTallyId({...tally, segmentIndex});
+  return {
+    sql: CONTINUE_TALLY_SQL,
+    params: [count, lastTapAt, lastTapAt, now, id],
   };
 }
 

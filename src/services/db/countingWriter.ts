@@ -1,7 +1,15 @@
-import type {CountingChange} from '../../model/counter/countingChanges';
+import {
+  hasSameTallyKey,
+  type CountingChange,
+} from '../../model/counter/countingChanges';
+import type {Tally} from '../../model/sync/tally';
 import type {Clock} from '../../platform/clock';
 import type {Database} from '../../platform/database';
-import {buildCountingStatements, type Segment} from './countingStatements';
+import {
+  buildCountingStatements,
+  buildTallyContinuation,
+  type Segment,
+} from './countingStatements';
 import {buildMetadataWrite, loadMetadata} from './metadataRepository';
 
 const SEGMENT_INDEX_KEY = 'segmentIndex';
@@ -11,6 +19,16 @@ export interface CountingWriter {
   writeChanges(changes: readonly CountingChange[]): Promise<void>;
   /** Makes the next tap start a new tally. */
   closeSegment(): void;
+  /** Call it before any other access that can write to the database. */
+  clearPreviousTally(): void;
+}
+
+/** Returns the tally of `changes` if they are one addition of taps. */
+function getSingleTally(changes: readonly CountingChange[]): Tally | undefined {
+  const [change] = changes;
+  return changes.length === 1 && change.kind === 'addTaps'
+    ? change.tally
+    : undefined;
 }
 
 /** Starts without a segment, so no tap continues an earlier launch's tally. */
@@ -19,6 +37,8 @@ export function createCountingWriter(
   clock: Clock,
 ): CountingWriter {
   let openSegment: Segment | undefined;
+  /** Set while the database's latest write is an addition to this tally. */
+  let previousTally: Tally | undefined;
 
   /**
    * The index is at least the time in seconds, so a database that a system
@@ -30,25 +50,47 @@ export function createCountingWriter(
     return {index, parentIds: new Set()};
   }
 
+  async function writeTransaction(
+    changes: readonly CountingChange[],
+  ): Promise<void> {
+    const segment = openSegment ?? (await createSegment());
+    await database.executeBatch([
+      ...(openSegment
+        ? []
+        : [buildMetadataWrite(SEGMENT_INDEX_KEY, String(segment.index))]),
+      ...buildCountingStatements(changes, segment, clock.now()),
+    ]);
+    const parentIds = changes.flatMap(change =>
+      change.kind === 'addTaps' ? change.tally.parentId : [],
+    );
+    openSegment = {
+      index: segment.index,
+      parentIds: new Set([...segment.parentIds, ...parentIds]),
+    };
+  }
+
   return {
     writeChanges: async changes => {
-      const segment = openSegment ?? (await createSegment());
-      await database.executeBatch([
-        ...(openSegment
-          ? []
-          : [buildMetadataWrite(SEGMENT_INDEX_KEY, String(segment.index))]),
-        ...buildCountingStatements(changes, segment, clock.now()),
-      ]);
-      const parentIds = changes.flatMap(change =>
-        change.kind === 'addTaps' ? change.tally.parentId : [],
-      );
-      openSegment = {
-        index: segment.index,
-        parentIds: new Set([...segment.parentIds, ...parentIds]),
-      };
+      const tally = getSingleTally(changes);
+      if (
+        openSegment &&
+        tally &&
+        previousTally &&
+        hasSameTallyKey(tally, previousTally)
+      ) {
+        await database.executeBatch([
+          buildTallyContinuation(tally, openSegment.index, clock.now()),
+        ]);
+      } else {
+        await writeTransaction(changes);
+        previousTally = tally;
+      }
     },
     closeSegment: () => {
       openSegment = undefined;
+    },
+    clearPreviousTally: () => {
+      previousTally = undefined;
     },
   };
 }

@@ -43,14 +43,17 @@ export function createDatabaseQueue(
   clock: Clock,
   {onWriteSuccess, onWriteFailure, onCorruption}: QueueListeners,
 ): DatabaseQueue {
-  const {writeChanges, closeSegment} = createCountingWriter(database, clock);
+  const {writeChanges, closeSegment, clearPreviousTally} = createCountingWriter(
+    database,
+    clock,
+  );
   let lastTask: Promise<unknown> = Promise.resolve();
   let unsavedChanges: CountingChange[] = [];
   let isWriteQueued = false;
   let cancelRetry: CancelTimer | undefined;
   let corruptionError: DatabaseCorruptError | undefined;
 
-  const runTask: DatabaseQueue['runTask'] = task => {
+  const enqueueTask: DatabaseQueue['runTask'] = task => {
     if (corruptionError) {
       return Promise.reject(corruptionError);
     }
@@ -79,7 +82,7 @@ export function createDatabaseQueue(
       return;
     }
     isWriteQueued = true;
-    runTask(writeUnsavedChanges).then(onWriteSuccess, error => {
+    enqueueTask(writeUnsavedChanges).then(onWriteSuccess, error => {
       cancelRetry?.();
       if (!corruptionError) {
         cancelRetry = clock.startTimer(queueWrite, WRITE_RETRY_DELAY_MS);
@@ -89,7 +92,11 @@ export function createDatabaseQueue(
   }
 
   return {
-    runTask,
+    runTask: task =>
+      enqueueTask(() => {
+        clearPreviousTally();
+        return task(database);
+      }),
     closeSegment,
     enqueueChanges: changes => {
       unsavedChanges.push(...changes);

@@ -7,12 +7,16 @@ import {getRecordTable, RECORD_TABLES, type RecordTable} from './recordTables';
 const MAX_PARAMETER_COUNT = 999;
 
 /**
- * The assignments of every local write. `nowSql` is the SQL expression of the
- * current time; `updated_at` also advances when the clock went backwards.
+ * The `updated_at` of a local write. `nowSql` is the SQL expression of the
+ * current time; the result also advances when the clock went backwards.
  */
+export function buildNextVersionSql(nowSql: string): string {
+  return `MIN(MAX(${nowSql}, updated_at + 1), ${MAX_TIMESTAMP})`;
+}
+
+/** The assignments of every local write. */
 export function buildLocalWriteAssignments(nowSql: string): string {
-  return `sync_status = 'pending',
-    updated_at = MIN(MAX(${nowSql}, updated_at + 1), ${MAX_TIMESTAMP})`;
+  return `sync_status = 'pending', updated_at = ${buildNextVersionSql(nowSql)}`;
 }
 
 /** Builds one statement for each chunk of `records` that share a table. */
