@@ -79,14 +79,13 @@ export function createCounterStore(
       commitChanges(sessions.map(session => ({kind: 'saveSession', session})));
     }
 
+    /** Unlike `counter`, it never has the occasion's target. */
+    function deriveStoredCounter(): Counter {
+      return deriveCounter(get().counter, get().records, deviceId);
+    }
+
     function createSession(): CounterSession {
-      const {counter, records} = get();
-      // `counter.target` can be the occasion's target.
-      const {dhikrId, label, target} = deriveCounter(
-        counter,
-        records,
-        deviceId,
-      );
+      const {dhikrId, label, target} = deriveStoredCounter();
       const startedAt = dependencies.clock.now();
       const id = dependencies.generateId();
       return {
@@ -169,11 +168,11 @@ export function createCounterStore(
         saveSessions([...listClosedSessions(), createSession()]),
 
       closeSession: () => {
-        const {target, dhikrId} = get().counter;
+        const {target, dhikrId} = deriveStoredCounter();
         saveSessions(listClosedSessions());
         // A session of format 1 held its counter's target.
-        if (dhikrId !== null && get().counter.target !== target) {
-          get().setTarget(target);
+        if (dhikrId !== null && deriveStoredCounter().target !== target) {
+          commitChanges([{kind: 'saveTarget', dhikrId, target}]);
         }
       },
     };

@@ -111,6 +111,17 @@ describe('a version 2 database', () => {
     expect(counterStore.getState().counter.target).toBe(70);
   });
 
+  it("keeps a counter's target after Finish from an occasion", async () => {
+    const {counterStore} = await createReleasedFixture().upgradeDevice();
+    const key = {dhikrId: 'astaghfirullah', label: null};
+    await counterStore.getState().openCounter(key, 3);
+
+    counterStore.getState().closeSession();
+    await counterStore.getState().openCounter(key);
+
+    expect(counterStore.getState().counter.target).toBe(70);
+  });
+
   it('can undo a tap of the first release', async () => {
     const client = await createReleasedFixture().upgradeDevice();
 
