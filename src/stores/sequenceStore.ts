@@ -65,9 +65,12 @@ export function createSequenceStore(
   }
 
   return createStore<SequenceStoreState>((set, get) => {
-    function applyAction(action: SequenceAction): HapticCue | null {
+    function applyAction(
+      action: SequenceAction,
+      sequenceContext = readContext(),
+    ): HapticCue | null {
       const previous = get();
-      const result = applySequenceAction(previous, action, readContext());
+      const result = applySequenceAction(previous, action, sequenceContext);
       set(result.state);
       if (result.state.completedStepIndex !== previous.completedStepIndex) {
         cancelAdvance?.();
@@ -128,8 +131,9 @@ export function createSequenceStore(
         }),
 
       dispatchAction: action => {
-        applyAction({type: 'expireRuns'});
-        return applyAction(action);
+        const sequenceContext = readContext();
+        applyAction({type: 'expireRuns'}, sequenceContext);
+        return applyAction(action, sequenceContext);
       },
     };
   });

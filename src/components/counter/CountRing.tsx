@@ -1,10 +1,12 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
+import {useCount} from '../../contexts/CountContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {formatNumber} from '../../i18n/formatNumber';
 import {BEAD_COUNT} from '../../model/counter/beads';
 import {getRound} from '../../model/counter/counter';
+import type {TextVariant} from '../../theme/typography';
 import AppText from '../common/AppText';
 import BeadRing from '../common/BeadRing';
 import RingNumber from '../common/RingNumber';
@@ -16,21 +18,27 @@ const MIN_RING_HEIGHT_RATIO = 0.23;
 /** A smaller ring has room for one short line below its number. */
 const SMALL_RING_SIZE = 190;
 
-interface CountRingProps {
-  count: number;
-  target: number | null;
-  /** Screen readers count by activating the ring. */
-  onTap: () => void;
-}
+const TargetCaption = React.memo<{target: number; variant: TextVariant}>(
+  ({target, variant}) => {
+    const {t} = useTranslation();
+    return (
+      <AppText variant={variant} color="textSecondary" isCompact>
+        {t('common.ofTotal', {total: target})}
+      </AppText>
+    );
+  },
+);
 
 /** Takes the height that the text above it leaves, within limits. */
-const CountRing: React.FC<CountRingProps> = ({count, target, onTap}) => {
+const CountRing: React.FC = () => {
+  const {count, target, onTap} = useCount();
   const {t} = useTranslation();
   const {locale} = useTheme();
   const {width, height} = useWindowDimensions();
   const maxSize = Math.min(MAX_RING_SIZE, width * 0.81);
   const [size, setSize] = useState(maxSize);
   const isSmall = size < SMALL_RING_SIZE;
+  const captionVariant = isSmall ? 'small' : 'body';
 
   const roundLength = target ?? BEAD_COUNT;
   const {roundNumber, countInRound} = getRound(count, roundLength);
@@ -57,15 +65,13 @@ const CountRing: React.FC<CountRingProps> = ({count, target, onTap}) => {
             {t('counter.round', {value: roundNumber})}
           </AppText>
         )}
-        {target !== null && (
-          <AppText
-            variant={isSmall ? 'small' : 'body'}
-            color="textSecondary"
-            isCompact>
-            {isLaterRound
-              ? t('common.countOfTotal', {value: countInRound, total: target})
-              : t('common.ofTotal', {total: target})}
+        {isLaterRound && (
+          <AppText variant={captionVariant} color="textSecondary" isCompact>
+            {t('common.countOfTotal', {value: countInRound, total: target})}
           </AppText>
+        )}
+        {target !== null && !isLaterRound && (
+          <TargetCaption target={target} variant={captionVariant} />
         )}
       </BeadRing>
     </AccessibleAction>

@@ -4,7 +4,7 @@ import {spacing} from '../../theme/spacing';
 import CountRing from './CountRing';
 import TodayProgress from './TodayProgress';
 
-interface CountingLayoutProps extends React.ComponentProps<typeof CountRing> {
+interface CountingLayoutProps {
   /** The text above the ring. */
   children: React.ReactNode;
   hasTodayProgress?: boolean;
@@ -13,11 +13,10 @@ interface CountingLayoutProps extends React.ComponentProps<typeof CountRing> {
 const CountingLayout: React.FC<CountingLayoutProps> = ({
   children,
   hasTodayProgress = true,
-  ...ringProps
 }) => (
   <View style={styles.layout}>
     {children}
-    <CountRing {...ringProps} />
+    <CountRing />
     {hasTodayProgress && <TodayProgress />}
   </View>
 );

@@ -1,6 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useCount} from '../../contexts/CountContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {formatNumber} from '../../i18n/formatNumber';
 import {getRound} from '../../model/counter/counter';
@@ -10,7 +11,6 @@ import AppText from '../common/AppText';
 import Column from '../common/Column';
 import ProgressBar from '../common/ProgressBar';
 import AccessibleAction from '../counter/AccessibleAction';
-import type CountRing from '../counter/CountRing';
 
 /** A larger target has a bar instead of one bead a tap. */
 const MAX_BEAD_COUNT = 7;
@@ -25,11 +25,8 @@ function getBeadColor(beadNumber: number, count: number): ColorName {
 }
 
 /** The reader's count. It continues behind the control bar below it. */
-const CountStrip: React.FC<React.ComponentProps<typeof CountRing>> = ({
-  count,
-  target,
-  onTap,
-}) => {
+const CountStrip: React.FC = () => {
+  const {count, target, onTap} = useCount();
   const {t} = useTranslation();
   const {colors, locale} = useTheme();
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;

@@ -9,7 +9,7 @@ import CountStrip from './CountStrip';
 import DhikrReading from './DhikrReading';
 import EvidenceSheet from './EvidenceSheet';
 
-interface DhikrLayoutProps extends React.ComponentProps<typeof CountStrip> {
+interface DhikrLayoutProps {
   dhikr: Dhikr;
   occasion: Occasion;
   /** Shown above the text in the reader. */
@@ -27,7 +27,6 @@ const DhikrLayout: React.FC<DhikrLayoutProps> = ({
   title,
   prefersRing,
   hasEvidenceAboveRing = false,
-  ...countProps
 }) => {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
@@ -56,9 +55,7 @@ const DhikrLayout: React.FC<DhikrLayoutProps> = ({
       style={styles.layout}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       {prefersRing && fitsAboveRing ? (
-        <CountingLayout
-          hasTodayProgress={!hasEvidenceAboveRing}
-          {...countProps}>
+        <CountingLayout hasTodayProgress={!hasEvidenceAboveRing}>
           <DhikrReading
             key={layoutKey}
             dhikr={dhikr}
@@ -76,7 +73,7 @@ const DhikrLayout: React.FC<DhikrLayoutProps> = ({
             evidenceTitle={evidenceTitle}
             onShowEvidence={showEvidence}
           />
-          <CountStrip {...countProps} />
+          <CountStrip />
         </>
       )}
       {isEvidenceOpen && (
