@@ -18,7 +18,8 @@ export function actAndFlush(action?: () => unknown) {
 }
 
 export function createTouchEvent(identifier = 0, pageX = 200, pageY = 400) {
-  return {nativeEvent: {changedTouches: [{identifier, pageX, pageY}]}};
+  const touches = [{identifier, pageX, pageY}];
+  return {nativeEvent: {touches, changedTouches: touches}};
 }
 
 /** Renders the whole app on `device`, with helpers that act as its user. */

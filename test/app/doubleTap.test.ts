@@ -7,7 +7,8 @@ const SECOND_TAP = {timeStamp: 120};
 
 function createEvent({timeStamp = 0, pageY = 400} = {}) {
   const touch = {identifier: 0, pageX: 200, pageY};
-  return {timeStamp, nativeEvent: {...touch, changedTouches: [touch]}};
+  const touches = [touch];
+  return {timeStamp, nativeEvent: {...touch, touches, changedTouches: touches}};
 }
 
 async function touchControl(element, options?) {

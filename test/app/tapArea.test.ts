@@ -57,6 +57,36 @@ it('ignores a finger that lands on another view in the same frame', async () => 
   ).toBe(1);
 });
 
+it.each([
+  ['on the area', 300, 500, 1],
+  ['on Undo, below the area', 40, 780, 0],
+  ['on the header, above the area', 360, 70, 0],
+])(
+  'on Android, counts a further finger %s by its position',
+  async (_position, pageX, pageY, expectedCount) => {
+    const app = await launchGeneralCounter();
+    const restingTouch = {identifier: 0, pageX: 100, pageY: 400};
+    const furtherTouch = {identifier: 1, pageX, pageY};
+    const event = {
+      currentTarget: {measure: callback => callback(0, 0, 390, 640, 0, 100)},
+      nativeEvent: {
+        touches: [restingTouch, furtherTouch],
+        changedTouches: [furtherTouch],
+      },
+    };
+    const {onTouchStart, onTouchEnd} = app.getByTestId('tap-area').props;
+
+    await actAndFlush(() => {
+      onTouchStart(event);
+      onTouchEnd(event);
+    });
+
+    expect(
+      app.device.database.selectValue('SELECT TOTAL(count) FROM tallies'),
+    ).toBe(expectedCount);
+  },
+);
+
 it('counts a touch once when its end is reported twice', async () => {
   const count = await countTouches([
     ['onTouchStart', 0, 100],

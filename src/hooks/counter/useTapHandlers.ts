@@ -1,6 +1,7 @@
 import {useContext, useState} from 'react';
 import type {
   GestureResponderEvent,
+  HostInstance,
   NativeTouchEvent,
   ViewProps,
 } from 'react-native';
@@ -25,16 +26,39 @@ function createSample(
   return {targetId: 'tapArea', pageX, pageY, timeStamp};
 }
 
-/** iOS also lists the fingers that land on other views in the same frame. */
+/** `measure` calls back synchronously in the New Architecture. */
+function isWithinView(
+  {pageX, pageY}: NativeTouchEvent,
+  view: HostInstance,
+): boolean {
+  let isWithin = false;
+  view.measure((_x, _y, width, height, left, top) => {
+    isWithin =
+      pageX >= left &&
+      pageX <= left + width &&
+      pageY >= top &&
+      pageY <= top + height;
+  });
+  return isWithin;
+}
+
+/**
+ * iOS also lists the fingers that land on other views in the same frame. Android
+ * sends every further finger to the first finger's view, wherever it lands.
+ */
 function isOnEventTarget(
-  {identifier}: NativeTouchEvent,
-  {nativeEvent}: GestureResponderEvent,
+  touch: NativeTouchEvent,
+  {nativeEvent, currentTarget}: GestureResponderEvent,
 ): boolean {
   // Absent from React Native's types, and from Android's events.
   const {targetTouches} = nativeEvent as {targetTouches?: NativeTouchEvent[]};
-  return Array.from(targetTouches ?? nativeEvent.changedTouches).some(
-    touch => touch.identifier === identifier,
-  );
+  if (targetTouches) {
+    return Array.from(targetTouches).some(
+      ({identifier}) => identifier === touch.identifier,
+    );
+  }
+  const isFurtherFinger = nativeEvent.touches.length > 1;
+  return !isFurtherFinger || isWithinView(touch, currentTarget);
 }
 
 /**
