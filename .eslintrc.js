@@ -54,6 +54,7 @@ const NATIVE_LIBRARIES = {
     '@notifee/react-native',
     '@react-native-async-storage/async-storage',
     '@react-native-community/datetimepicker',
+    '@react-native-community/geolocation',
     '@react-native-community/netinfo',
     '@react-native-documents/picker',
     '@sayem314/react-native-keep-awake',

@@ -146,6 +146,18 @@ describe('Xcode project', () => {
     ]);
   });
 
+  it('has the purpose strings that the geolocation library requires', () => {
+    expect(
+      listCaptures(
+        readFile('ios/Dhakir/Info.plist'),
+        /(NS\w+UsageDescription)/g,
+      ),
+    ).toEqual([
+      'NSLocationAlwaysAndWhenInUseUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+    ]);
+  });
+
   it.each(['en', 'tr', 'ar'])('has each purpose string in %s', language => {
     const pattern = /(NS\w+UsageDescription)/g;
 
