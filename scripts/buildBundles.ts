@@ -1,6 +1,8 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {SourceMap, type SourceMapPayload} from 'node:module';
 import path from 'node:path';
+import {findMissingApiUses} from './hermesApis';
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build');
@@ -27,10 +29,7 @@ function findHermesc(): string {
   return require.resolve(`hermes-compiler/hermesc/${relativePath}`);
 }
 
-function assertOnlyAppSources(sourceMapPath: string): void {
-  const {sources}: {sources: string[]} = JSON.parse(
-    readFileSync(sourceMapPath, 'utf8'),
-  );
+function assertOnlyAppSources(bundlePath: string, sources: string[]): void {
   const forbiddenSources = sources
     .map(source => path.relative(ROOT_DIRECTORY, source))
     .filter(
@@ -40,9 +39,24 @@ function assertOnlyAppSources(sourceMapPath: string): void {
     );
   if (forbiddenSources.length > 0) {
     throw new Error(
-      `${sourceMapPath} lists development files or unused packages: ${forbiddenSources.join(
+      `${bundlePath} contains development files or unused packages: ${forbiddenSources.join(
         ', ',
       )}`,
+    );
+  }
+}
+
+function assertOnlyHermesApis(bundlePath: string, sourceMap: SourceMap): void {
+  const uses = findMissingApiUses(
+    readFileSync(bundlePath, 'utf8'),
+    (line, column) => {
+      const entry = sourceMap.findEntry(line, column);
+      return 'originalSource' in entry ? entry.originalSource : undefined;
+    },
+  );
+  if (uses.length > 0) {
+    throw new Error(
+      `${bundlePath} uses APIs that Hermes lacks:\n${uses.join('\n')}`,
     );
   }
 }
@@ -64,7 +78,11 @@ function buildBundle(platform: 'ios' | 'android'): string {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  assertOnlyAppSources(sourceMapPath);
+  const sourceMap: SourceMapPayload = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  assertOnlyAppSources(bundlePath, sourceMap.sources);
+  assertOnlyHermesApis(bundlePath, new SourceMap(sourceMap));
   runCommand(findHermesc(), [
     '-emit-binary',
     '-O',
