@@ -49,6 +49,7 @@ describe('cutoff', () => {
     ['is the server time minus ageMs', {ageMs: 300}, NOW - 300],
     ['treats a negative ageMs as 0', {ageMs: -DAY_MS}, NOW],
     ['is at least notBefore', {ageMs: DAY_MS, notBefore: CUTOFF}, CUTOFF],
+    ['prefers notBefore to notAfter', {notBefore: CUTOFF, notAfter: 1}, CUTOFF],
     ['is at most the server time', {notBefore: NOW + DAY_MS}, NOW],
     ['is positive for any ageMs', {ageMs: 2 ** 53 - 1}, 1],
   ])('%s', async (_, query, expectedCutoff) => {
@@ -173,6 +174,18 @@ describe('records', () => {
     await account.deleteUpToCutoff();
 
     expect(await account.pullAll()).toEqual([]);
+  });
+
+  test('an earlier edit that wins does not move a receipt back', async () => {
+    const account = createAccount();
+    await account.pushAt(NOW, [SETTING]);
+    await account.pushAt(NOW, [
+      {...SETTING, updatedAt: 2, changeAgeMs: DAY_MS},
+    ]);
+
+    await account.deleteUpToCutoff();
+
+    expect(await account.pullAll()).toHaveLength(1);
   });
 
   test('an earlier import does not move a receipt back', async () => {

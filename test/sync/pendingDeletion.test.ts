@@ -18,6 +18,31 @@ describe('a pending deletion', () => {
     expect(relaunched.getStatus()).toBe('upToDate');
   });
 
+  it('survives the replacement of a corrupt database', async () => {
+    const {first, getServerTotal} = await createSyncedPair();
+    await first.setOnline(false);
+    await first.deleteAllData();
+    await first.device.setDatabaseAside();
+    const relaunched = await first.relaunch();
+    await relaunched.setOnline(true);
+
+    await relaunched.signIn();
+    await relaunched.resolveSignIn('merge');
+
+    expect([relaunched.getTotal(), getServerTotal()]).toEqual([0, 0]);
+  });
+
+  it('does not return with a new database once it was confirmed', async () => {
+    const {first} = await createSyncedPair();
+    await first.deleteAllData();
+    await first.device.setDatabaseAside();
+    const relaunched = await first.relaunch();
+
+    await relaunched.signIn();
+
+    expect(relaunched.getSyncState().pendingSignIn).toBeNull();
+  });
+
   it('is the only call while sync is off', async () => {
     const {first, server, getServerTotal} = await createSyncedPair();
     await first.setSyncOn(false);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {filterLiveRecords} from '../../src/model/sync/records';
+import type {PendingRecord} from '../../src/services/db/syncRepository';
 import {
   ACTION_NAMES,
   createSimulation,
@@ -135,8 +136,18 @@ describe('the simulation', () => {
       ({server}) =>
         server.httpClient.interceptors.request.use(config => ({
           ...config,
-          params: {...config.params, ageMs: 0},
+          params: {...config.params, ageMs: 0, notAfter: undefined},
         })),
+    ],
+    [
+      'a pushed tally has no age',
+      ({server}) =>
+        server.httpClient.interceptors.request.use(config => {
+          config.data?.records?.forEach(
+            (record: PendingRecord) => delete record.changeAgeMs,
+          );
+          return config;
+        }),
     ],
   ])(
     'fails when %s',

@@ -1,5 +1,6 @@
 import type {SqlStatement} from '../../src/platform/database';
 import {RECORD_TABLES} from '../../src/services/db/recordTables';
+import {PULL_INTERVAL_MS} from '../../src/services/sync/syncScheduler';
 import {createSyncFixture, type SyncClient} from './support/syncClient';
 
 /** A scan of a partial index names it, and reads only the rows that it holds. */
@@ -31,4 +32,20 @@ it('syncs a few changes without scanning a record table', async () => {
   ].flatMap(statement => listPlanSteps(client, statement));
   expect(planSteps).toContainEqual(expect.stringMatching(/^SEARCH tallies/));
   expect(planSteps.filter(step => FULL_SCAN_PATTERN.test(step))).toEqual([]);
+});
+
+it('stores an empty periodic pull with one write, and reads no record', async () => {
+  const {addSignedInClient, clock, server} = createSyncFixture();
+  const {database, keyValueStorage} = (await addSignedInClient()).device;
+  const querySpy = jest.spyOn(database, 'query');
+  const batchSpy = jest.spyOn(database, 'executeBatch');
+  const storageSpy = jest.spyOn(keyValueStorage, 'setItem');
+  server.takeRoutes();
+
+  await clock.advance(PULL_INTERVAL_MS);
+
+  expect(server.takeRoutes()).toEqual(['GET /sync/pull']);
+  expect(batchSpy).toHaveBeenCalledTimes(1);
+  expect(storageSpy).not.toHaveBeenCalled();
+  expect(querySpy.mock.calls.join()).not.toContain('setting/');
 });

@@ -13,6 +13,10 @@ export const deleteDataQuerySchema = z.object({
   notBefore: queryIntegerSchema.meta({
     description: "The serverTime of the device's last contact, or 0.",
   }),
+  notAfter: queryIntegerSchema.optional().meta({
+    description:
+      "The latest cutoff, by the clocks' offset at the device's last contact. notBefore takes precedence.",
+  }),
 });
 
 export const version1DeleteDataQuerySchema = z.object({

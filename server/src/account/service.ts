@@ -33,14 +33,15 @@ export function createAccountService({
     async deleteData(
       userId,
       protocolVersion,
-      {deletionId, ageMs, notBefore},
+      {deletionId, ageMs, notBefore, notAfter = Infinity},
     ): Promise<DeleteDataResponse> {
       const now = clock.now();
+      const requestedAt = Math.min(now - ageMs, notAfter);
       const deletedBefore = await store.deleteRecords({
         userId,
         protocolVersion,
         deletionId,
-        cutoff: Math.min(now, Math.max(now - ageMs, notBefore)),
+        cutoff: Math.min(now, Math.max(requestedAt, notBefore)),
       });
       return {deletedBefore};
     },

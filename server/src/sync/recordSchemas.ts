@@ -19,6 +19,10 @@ const versionFields = {
     description:
       'In a push only: the record came from a backup that was imported this long ago.',
   }),
+  changeAgeMs: nonNegativeIntegerSchema.optional().meta({
+    description:
+      'In a push only: the last tap or edit was this long ago. importAgeMs takes precedence.',
+  }),
 };
 
 const counterSessionRecordSchema = z

@@ -33,7 +33,14 @@ export const epochMismatchErrorSchema = z
   .meta({id: 'EpochMismatchError'});
 
 export const pushRequestSchema = z
-  .object({dataEpoch: dataEpochSchema, records: recordPageSchema})
+  .object({
+    dataEpoch: dataEpochSchema,
+    expectedServerTime: nonNegativeIntegerSchema.optional().meta({
+      description:
+        "The server's time by the device's earlier contacts. Ages count back from it if it is later than the server's time, as it is after the device's clock was set forward.",
+    }),
+    records: recordPageSchema,
+  })
   .meta({id: 'PushRequest'});
 
 /** A push whose records are not validated yet, so that one cannot fail the rest. */

@@ -52,7 +52,7 @@ export function createSyncService(store: SyncStore, clock: Clock): SyncService {
     async pushRecords(
       userId,
       protocolVersion,
-      {dataEpoch, records},
+      {dataEpoch, expectedServerTime = 0, records},
     ): Promise<PushResponse> {
       if (records.length > MAX_PAGE_SIZE) {
         throw new ApiError(
@@ -61,12 +61,14 @@ export function createSyncService(store: SyncStore, clock: Clock): SyncService {
         );
       }
       const {validRecords, rejectedRecords} = validateBatch(records);
+      const now = clock.now();
       const result = await store.upsertRecords({
         userId,
         protocolVersion,
         dataEpoch,
         records: validRecords,
-        now: clock.now(),
+        now,
+        ageOrigin: Math.max(now, expectedServerTime),
       });
       assertRequestAccepted(result, protocolVersion, dataEpoch);
       return {

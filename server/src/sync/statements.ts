@@ -37,17 +37,19 @@ export const UPSERT_RECORDS_SQL = `
     WHERE data_epoch = :dataEpoch AND protocol_version <= :protocolVersion
   ), pushed AS (
     SELECT accepted_user.id AS user_id, type, input.id, updated_at, deleted, data,
-      accepted_user.revision + ordinality AS revision, import_age_ms
+      accepted_user.revision + ordinality AS revision, import_age_ms,
+      least(:now, :ageOrigin - coalesce(import_age_ms, change_age_ms, 0)) AS received_at
     FROM accepted_user, ROWS FROM (
       json_to_recordset(:records) AS (type text, id text, "updatedAt" bigint,
-        deleted boolean, data json, "importAgeMs" bigint)
+        deleted boolean, data json, "importAgeMs" bigint, "changeAgeMs" bigint)
     ) WITH ORDINALITY
-      AS input (type, id, updated_at, deleted, data, import_age_ms, ordinality)
+      AS input (type, id, updated_at, deleted, data, import_age_ms, change_age_ms,
+        ordinality)
   ), stored AS (
     INSERT INTO records
       (user_id, type, id, updated_at, deleted, data, revision, received_at)
     SELECT DISTINCT ON (type, id) user_id, type, id, updated_at, deleted, data,
-      revision, :now - coalesce(import_age_ms, 0)
+      revision, received_at
     FROM pushed
     ORDER BY type, id, ${VERSION_ORDER_SQL}
     ON CONFLICT (user_id, type, id) DO UPDATE
@@ -57,7 +59,7 @@ export const UPSERT_RECORDS_SQL = `
           WHEN (type, id) IN (SELECT type, id FROM pushed WHERE import_age_ms >= 0)
             THEN greatest(records.received_at, excluded.received_at)
           WHEN type = 'tally' AND :protocolVersion > 1 THEN records.received_at
-          ELSE received_at
+          ELSE greatest(records.received_at, received_at)
         END
         FROM (SELECT records.* UNION ALL SELECT excluded.*) AS versions
         ORDER BY ${VERSION_ORDER_SQL}

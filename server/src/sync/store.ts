@@ -17,6 +17,8 @@ interface Batch {
   dataEpoch: string;
   records: SyncRecord[];
   now: number;
+  /** The time that the records' ages count back from. */
+  ageOrigin: number;
 }
 
 interface UpsertResult extends AccountState {

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {MAX_TIMESTAMP} from '../limits';
 
 /** One moment on both clocks. */
 const serverContactSchema = z.object({
@@ -27,6 +26,8 @@ const syncAccountSchema = z.object({
   deletionSource: z.enum(['local', 'remote']).nullable().default(null),
   lastSyncedAt: z.int().nullable(),
   lastContact: serverContactSchema.nullable().default(null),
+  /** The last contact after which no record was pending. */
+  lastCleanContact: serverContactSchema.nullable().default(null),
   /** True until the device's goals have been joined with the account's. */
   isJoining: z.boolean().default(false),
   /** Set from a join of two chosen goals until the user picks one. */
@@ -36,12 +37,14 @@ const syncAccountSchema = z.object({
     .default(null),
 });
 
-const pendingDeletionSchema = z.object({
+export const pendingDeletionSchema = z.object({
   id: z.uuid(),
   /** By this device's clock. */
   requestedAt: z.int(),
   /** A time of the server's clock that is known to precede the request. */
   notBefore: z.int(),
+  /** True from a request during a push until that push has ended. */
+  isPushInFlight: z.boolean().default(false),
 });
 
 /** Database version 2 stored only the time, so the id is derived from it. */
@@ -52,6 +55,7 @@ const legacyPendingDeletionSchema = z.int().transform(requestedAt => ({
     .slice(-12)}`,
   requestedAt,
   notBefore: 0,
+  isPushInFlight: false,
 }));
 
 export const syncMetadataSchema = z.object({
@@ -63,6 +67,7 @@ export const syncMetadataSchema = z.object({
     .default({}),
 });
 
+export type ServerContact = z.infer<typeof serverContactSchema>;
 export type SyncAccount = z.infer<typeof syncAccountSchema>;
 export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 export type SyncMetadata = z.infer<typeof syncMetadataSchema>;
@@ -132,61 +137,29 @@ export function recordAccountDeletion(
       });
 }
 
-/** Returns `metadata` after "Delete all my data", which `id` names. */
+export function setPendingDeletion(
+  metadata: SyncMetadata,
+  userId: string,
+  deletion: PendingDeletion,
+): SyncMetadata {
+  const pendingDeletions = {...metadata.pendingDeletions, [userId]: deletion};
+  return {...metadata, pendingDeletions};
+}
+
+/** Returns `metadata` after "Delete all my data". */
 export function recordDeletion(
   metadata: SyncMetadata,
-  id: string,
-  now: number,
+  request: Omit<PendingDeletion, 'notBefore'>,
 ): SyncMetadata {
   const {account, pendingDeletions} = metadata;
   if (!account || account.deletionSource) {
     return {account: null, pendingDeletions};
   }
   const notBefore = account.lastContact?.serverTime ?? 0;
-  return {
-    account: {
-      ...account,
-      generationId: id,
-      isJoining: false,
-      goalConflict: null,
-    },
-    pendingDeletions: {
-      ...pendingDeletions,
-      [account.userId]: {id, requestedAt: now, notBefore},
-    },
-  };
-}
-
-/**
- * Returns `deletion` redated to `now`, when a push that was in flight at its
- * request has settled, since the server can have received that push until then.
- * `maxDelayMs` bounds the change for an app that was suspended meanwhile.
- */
-export function postponeDeletion(
-  deletion: PendingDeletion,
-  {now, maxDelayMs}: {now: number; maxDelayMs: number},
-): PendingDeletion {
-  const {requestedAt} = deletion;
-  const delayMs = Math.min(Math.max(0, now - requestedAt), maxDelayMs);
-  return {...deletion, requestedAt: requestedAt + delayMs};
-}
-
-/**
- * Returns the times that the request of `deletion` sends. A negative age shows
- * that the clock has been set back, so the clocks' offset at the last contact
- * dates the deletion, and the greatest age makes the server use that time.
- */
-export function getDeletionTimes(
-  {requestedAt, notBefore}: PendingDeletion,
-  {lastContact}: SyncAccount,
-  now: number,
-): {ageMs: number; notBefore: number} {
-  if (now >= requestedAt || !lastContact) {
-    return {ageMs: Math.max(0, now - requestedAt), notBefore};
-  }
-  const serverTime =
-    requestedAt + lastContact.serverTime - lastContact.deviceTime;
-  return {ageMs: MAX_TIMESTAMP, notBefore: Math.max(notBefore, serverTime)};
+  return updateAccount(
+    setPendingDeletion(metadata, account.userId, {...request, notBefore}),
+    {generationId: request.id, isJoining: false, goalConflict: null},
+  );
 }
 
 /** Returns `metadata` after the server applied `deletionId` at `deletedBefore`. */
@@ -206,25 +179,6 @@ export function confirmDeletion(
     : confirmed;
 }
 
-/**
- * Returns this device's time of a deletion that the server reported, in answer
- * to a request sent at `sentAt`. If the clock has been set since the last
- * contact, the earlier of its two readings applies, which keeps the later taps.
- */
-export function getLocalCutoff(
-  {lastContact}: SyncAccount,
-  {
-    deletedBefore,
-    deletionAgeMs,
-  }: {deletedBefore: number; deletionAgeMs: number},
-  sentAt: number,
-): number {
-  const cutoffAtLastContact = lastContact
-    ? deletedBefore + lastContact.deviceTime - lastContact.serverTime
-    : Infinity;
-  return Math.min(sentAt - deletionAgeMs, cutoffAtLastContact);
-}
-
 /** Returns `metadata` after a first sign-in. */
 export function joinAccount(
   metadata: SyncMetadata,
@@ -241,6 +195,7 @@ export function joinAccount(
     deletionSource: null,
     lastSyncedAt: null,
     lastContact: null,
+    lastCleanContact: null,
     goalConflict: null,
   };
   return {...metadata, account};

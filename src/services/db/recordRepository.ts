@@ -19,6 +19,7 @@ export interface RecordRow extends Record<string, SqlValue> {
   id: string;
   updated_at: number;
   deleted: number;
+  changed_at: number;
   imported_at: number | null;
 }
 
@@ -30,8 +31,8 @@ export function selectRows(
   params: SqlValue[] = [],
 ): Promise<RecordRow[]> {
   return database.query<RecordRow>(
-    `SELECT id, updated_at, deleted, imported_at, ${columnNames.join(', ')}
-      FROM ${name} ${clauseSql}`,
+    `SELECT id, updated_at, deleted, changed_at, imported_at,
+      ${columnNames.join(', ')} FROM ${name} ${clauseSql}`,
     params,
   );
 }

@@ -1,6 +1,8 @@
+import {getChangeAge} from '../../model/sync/deletionTimes';
 import type {SyncedRecord} from '../../model/sync/records';
 import {
   syncMetadataSchema,
+  type SyncAccount,
   type SyncMetadata,
 } from '../../model/sync/syncAccount';
 import type {SyncStatusInput} from '../../model/sync/syncStatus';
@@ -12,7 +14,10 @@ import {buildStatusCondition} from './syncStatements';
 
 const METADATA_KEY = 'sync';
 
-export type PendingRecord = SyncedRecord & {importAgeMs?: number};
+export type PendingRecord = SyncedRecord & {
+  importAgeMs?: number;
+  changeAgeMs?: number;
+};
 
 export async function loadSyncMetadata(
   database: Database,
@@ -28,8 +33,8 @@ export function buildSyncMetadataWrite(metadata: SyncMetadata): SqlStatement {
 /** Returns at most `limit` records that wait for upload, parents first. */
 export async function loadPendingRecords(
   database: Database,
-  limit: number,
-  now: number,
+  account: SyncAccount,
+  {limit, now}: {limit: number; now: number},
 ): Promise<PendingRecord[]> {
   const records: PendingRecord[] = [];
   for (const table of RECORD_TABLES) {
@@ -39,6 +44,9 @@ export async function loadPendingRecords(
       const record: PendingRecord = parseRow(table, row);
       if (row.imported_at !== null) {
         record.importAgeMs = Math.max(0, now - row.imported_at);
+      } else if (!(record.type === 'tally' && record.deleted)) {
+        // A tally's tombstone has no age, since it outlasts a deletion.
+        record.changeAgeMs = getChangeAge(account, row.changed_at, now);
       }
       records.push(record);
     }

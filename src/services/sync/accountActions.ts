@@ -15,6 +15,7 @@ import {
   storeSignedOut,
 } from './accountChanges';
 import {clearDisplayedData} from './dataDeletion';
+import {restoreDeletionCopy} from './deletionCopy';
 import {applyAccountChange} from './syncActions';
 import type {SyncEngine} from './syncEngine';
 
@@ -93,6 +94,7 @@ export async function signIn(services: AppServices): Promise<void> {
   if (account?.subject === subject && account.userId !== result.userId) {
     await storeAccountDeletion(databaseQueue, account.userId, 'remote');
   }
+  await restoreDeletionCopy(services, result.userId);
   const pendingSignIn = await loadPendingSignIn(services, result);
   if (pendingSignIn) {
     syncStore.setState({pendingSignIn});

@@ -9,6 +9,7 @@ import {
   type SyncMetadata,
 } from '../../model/sync/syncAccount';
 import type {Database} from '../../platform/database';
+import type {AppServices} from '../appServices';
 import type {CoreServices} from '../coreServices';
 import type {DatabaseQueue} from '../db/databaseQueue';
 import {buildRecordWipe} from '../db/deletionStatements';
@@ -83,13 +84,15 @@ export function storeAccountJoin(
 export function storeDeletion({
   databaseQueue,
   dependencies: {clock, generateId},
-}: CoreServices): Promise<void> {
+  syncEngine,
+}: AppServices): Promise<SyncMetadata> {
   return databaseQueue.runTask(async database => {
-    const metadata = recordDeletion(
-      await loadSyncMetadata(database),
-      generateId(),
-      clock.now(),
-    );
+    const metadata = recordDeletion(await loadSyncMetadata(database), {
+      id: generateId(),
+      requestedAt: clock.now(),
+      isPushInFlight: syncEngine?.pushState.isInFlight ?? false,
+    });
     await wipeRecords(databaseQueue, database, metadata);
+    return metadata;
   });
 }

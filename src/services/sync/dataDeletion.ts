@@ -4,6 +4,7 @@ import type {AppServices} from '../appServices';
 import {clearPosition} from '../schedule/positionActions';
 import {updateDeviceSettings} from '../settings/settingsActions';
 import {storeDeletion} from './accountChanges';
+import {saveDeletionCopy} from './deletionCopy';
 import {applyAccountChange} from './syncActions';
 
 /** Removes what wiped records left on screens, in the widgets and on the Lock Screen. */
@@ -28,7 +29,8 @@ export async function clearDisplayedData({
 export async function deleteAllData(services: AppServices): Promise<void> {
   const {deleteCorruptDatabases, notifier, reportError} = services.dependencies;
   await deleteCorruptDatabases();
-  await storeDeletion(services);
+  const metadata = await storeDeletion(services);
+  await saveDeletionCopy(services, metadata).catch(reportError);
   const {syncOn} = services.settingsStore.getState().device;
   const defaults = deviceSettingsSchema.parse({syncOn});
   await updateDeviceSettings(services, defaults).catch(reportError);

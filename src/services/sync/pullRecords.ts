@@ -1,6 +1,7 @@
 import {addTotals, type ValuesByDate} from '../../model/goal/goalHistory';
 import {CONVERTED_RECORD_TYPES} from '../../model/sync/legacySettings';
 import type {SyncedRecord} from '../../model/sync/records';
+import type {ServerContact} from '../../model/sync/syncAccount';
 import type {PullResult} from '../api/apiClient';
 import {loadUnsentGoalHistory} from '../db/goalRepository';
 import {buildMerge} from '../db/recordStatements';
@@ -12,19 +13,24 @@ import {
   type SyncRun,
 } from './syncRun';
 
-function fetchPage(run: SyncRun, since: number): Promise<PullResult> {
+interface Page extends PullResult {
+  contact: ServerContact;
+}
+
+async function fetchPage(run: SyncRun, since: number): Promise<Page> {
   const {userId, dataEpoch} = run.account;
-  return run.session.callAuthorized(userId, accessToken =>
+  const response = await run.session.callAuthorized(userId, accessToken =>
     run.api.pull(accessToken, {since, dataEpoch}),
   );
+  return {...response, contact: readContact(run, response)};
 }
 
 /** Downloads each page while `handlePage` runs on the previous one. */
 async function forEachPage(
   run: SyncRun,
   since: number,
-  handlePage: (page: PullResult) => Promise<void>,
-): Promise<PullResult> {
+  handlePage: (page: Page) => Promise<void>,
+): Promise<Page> {
   let page = await fetchPage(run, since);
   while (page.hasMore) {
     [page] = await Promise.all([fetchPage(run, page.cursor), handlePage(page)]);
@@ -33,8 +39,8 @@ async function forEachPage(
   return page;
 }
 
-function storePage(run: SyncRun, page: PullResult): Promise<void> {
-  const lastContact = readContact(run, page);
+function storePage(run: SyncRun, page: Page): Promise<void> {
+  const lastContact = page.contact;
   // Set first, since a failed request can end the run during this write.
   page.records.forEach(({type}) => run.changedTypes.add(type));
   return runGuardedTask(run, (database, metadata) =>
@@ -45,18 +51,26 @@ function storePage(run: SyncRun, page: PullResult): Promise<void> {
   );
 }
 
-export async function pullRecords(run: SyncRun): Promise<void> {
-  const {account, cursorStorage, dependencies} = run;
-  await forEachPage(
+/** Writes nothing for an empty page. Returns the contact of the last page. */
+export async function pullRecords(run: SyncRun): Promise<ServerContact> {
+  const {account, cursorStorage} = run;
+  const {contact} = await forEachPage(
     run,
     await cursorStorage.loadCursor(account),
     async page => {
-      await storePage(run, page);
-      await cursorStorage.saveCursor(account, page.cursor);
+      if (page.records.length > 0) {
+        await storePage(run, page);
+        await cursorStorage.saveCursor(account, page.cursor);
+      }
     },
   );
+  return contact;
+}
+
+/** Replaces the settings of format 1 that a pull has stored. */
+export async function convertPulledSettings(run: SyncRun): Promise<void> {
   const hasConverted = await runGuardedTask(run, database =>
-    convertStoredSettings(database, run.readToday(), dependencies.clock),
+    convertStoredSettings(database, run.readToday(), run.dependencies.clock),
   );
   if (hasConverted) {
     CONVERTED_RECORD_TYPES.forEach(type => run.changedTypes.add(type));

@@ -1,6 +1,10 @@
+import {
+  getExpectedServerTime,
+  postponeDeletion,
+} from '../../model/sync/deletionTimes';
 import {listStaleTimeTombstones} from '../../model/sync/legacySettings';
 import {getRecordKey, type SyncedRecord} from '../../model/sync/records';
-import {postponeDeletion} from '../../model/sync/syncAccount';
+import {setPendingDeletion} from '../../model/sync/syncAccount';
 import {hasStatus, TimeoutError} from '../api/apiError';
 import {REQUEST_TIMEOUT_MS} from '../api/sendRequest';
 import {buildMerge} from '../db/recordStatements';
@@ -48,14 +52,10 @@ function extendPendingDeletion({
     if (userId in metadata.pendingDeletions) {
       const deletion = postponeDeletion(metadata.pendingDeletions[userId], {
         now: clock.now(),
-        maxDelayMs: REQUEST_TIMEOUT_MS,
+        timeoutMs: REQUEST_TIMEOUT_MS,
       });
-      const pendingDeletions = {
-        ...metadata.pendingDeletions,
-        [userId]: deletion,
-      };
       await database.executeBatch([
-        buildSyncMetadataWrite({...metadata, pendingDeletions}),
+        buildSyncMetadataWrite(setPendingDeletion(metadata, userId, deletion)),
       ]);
     }
   });
@@ -66,9 +66,18 @@ async function pushBatch(
   records: PendingRecord[],
 ): Promise<void> {
   const {account, api, session, cursorStorage} = run;
-  const response = await session.callAuthorized(account.userId, accessToken =>
-    api.push(accessToken, {dataEpoch: account.dataEpoch, records}),
-  );
+  const response = await session
+    .callAuthorized(account.userId, accessToken =>
+      api.push(accessToken, {
+        dataEpoch: account.dataEpoch,
+        expectedServerTime: getExpectedServerTime(
+          account,
+          run.dependencies.clock.now(),
+        ),
+        records,
+      }),
+    )
+    .finally(() => (run.pushState.isInFlight = false));
   const {conflictRecords, rejectedRecords, previousCursor, cursor} = response;
   const lastContact = readContact(run, response);
   const rejectedKeys = new Set(rejectedRecords.map(getRecordKey));
@@ -99,15 +108,16 @@ async function pushBatch(
 
 /** Ends after a partial batch, so that continuous counting cannot prolong it. */
 export async function pushRecords(run: SyncRun): Promise<void> {
-  const {databaseQueue, dependencies, pushLimit} = run;
+  const {databaseQueue, dependencies, pushState} = run;
   for (;;) {
-    const pendingRecords = await runGuardedTask(run, database => {
+    const pendingRecords = await runGuardedTask(run, async database => {
       databaseQueue.closeSegment();
-      return loadPendingRecords(
-        database,
-        pushLimit.batchSize,
-        dependencies.clock.now(),
-      );
+      const loadedRecords = await loadPendingRecords(database, run.account, {
+        limit: pushState.batchSize,
+        now: dependencies.clock.now(),
+      });
+      pushState.isInFlight = loadedRecords.length > 0;
+      return loadedRecords;
     });
     const records = limitBatchBytes(pendingRecords);
     try {
@@ -119,7 +129,7 @@ export async function pushRecords(run: SyncRun): Promise<void> {
       await extendPendingDeletion(run);
       const isTooLarge = hasStatus(error, 413) && records.length > 1;
       if (isTooLarge || error instanceof TimeoutError) {
-        pushLimit.batchSize = Math.ceil(records.length / 2);
+        pushState.batchSize = Math.ceil(records.length / 2);
       }
       if (isTooLarge) {
         continue;
@@ -128,9 +138,9 @@ export async function pushRecords(run: SyncRun): Promise<void> {
     }
     if (
       records.length === pendingRecords.length &&
-      records.length < pushLimit.batchSize
+      records.length < pushState.batchSize
     ) {
-      pushLimit.batchSize = MAX_BATCH_SIZE;
+      pushState.batchSize = MAX_BATCH_SIZE;
       return;
     }
   }

@@ -21,7 +21,8 @@ import {
   type SyncScheduler,
 } from './syncScheduler';
 
-export interface SyncEngine extends Pick<SyncContext, 'api' | 'session'> {
+export interface SyncEngine
+  extends Pick<SyncContext, 'api' | 'session' | 'pushState'> {
   scheduler: SyncScheduler;
   /** Copies the stored account and upload status to the sync store. */
   loadStatus(): Promise<void>;
@@ -43,7 +44,7 @@ export function createSyncEngine(
     api,
     session,
     cursorStorage: createCursorStorage(keyValueStorage, installationId),
-    pushLimit: {batchSize: MAX_BATCH_SIZE},
+    pushState: {batchSize: MAX_BATCH_SIZE, isInFlight: false},
     isSyncOn: () => settingsStore.getState().device.syncOn,
   };
 
@@ -95,6 +96,10 @@ export function createSyncEngine(
       await loadStatus();
     }
     if (!canSync() || !connectivity.isOnline()) {
+      if (account) {
+        // As a push would, so that a tally does not span a deletion made elsewhere.
+        await databaseQueue.runTask(async () => databaseQueue.closeSegment());
+      }
       return null;
     }
     syncStore.setState({
@@ -139,5 +144,6 @@ export function createSyncEngine(
   const attemptSync = (mode: SyncMode): Promise<AttemptResult> =>
     runSync(mode).then(finishAttempt, error => failAttempt(error, mode));
   const scheduler = createSyncScheduler(clock, attemptSync, reportError);
-  return {api, session, scheduler, loadStatus, canSync};
+  const {pushState} = context;
+  return {api, session, pushState, scheduler, loadStatus, canSync};
 }

@@ -1,6 +1,7 @@
 import type {RecordType} from '../../model/sync/records';
 import {
   updateAccount,
+  type ServerContact,
   type SyncAccount,
   type SyncMetadata,
 } from '../../model/sync/syncAccount';
@@ -15,8 +16,11 @@ export interface SyncContext extends CoreServices {
   api: ApiClient;
   session: Session;
   cursorStorage: CursorStorage;
-  /** Outlasts a run, so that the retry of a timed-out push is smaller. */
-  pushLimit: {batchSize: number};
+  pushState: {
+    /** Outlasts a run, so that the retry of a timed-out push is smaller. */
+    batchSize: number;
+    isInFlight: boolean;
+  };
   /** While false, only a pending deletion is sent. */
   isSyncOn(): boolean;
 }
@@ -64,6 +68,6 @@ export function buildAccountUpdate(
 export function readContact(
   {dependencies: {clock}}: SyncRun,
   {serverTime}: {serverTime: number},
-): NonNullable<SyncAccount['lastContact']> {
+): ServerContact {
   return {serverTime, deviceTime: clock.now()};
 }

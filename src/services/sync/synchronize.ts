@@ -1,18 +1,28 @@
+import {
+  getDeletionTimes,
+  getLocalCutoff,
+  postponeDeletion,
+} from '../../model/sync/deletionTimes';
 import {RECORD_TYPES} from '../../model/sync/records';
 import {
   confirmDeletion,
-  getDeletionTimes,
-  getLocalCutoff,
+  type ServerContact,
   type PendingDeletion,
   type SyncAccount,
 } from '../../model/sync/syncAccount';
 import {findEpochMismatch, type EpochMismatch} from '../api/apiClient';
+import {REQUEST_TIMEOUT_MS} from '../api/sendRequest';
 import {buildRemoteDeletion} from '../db/deletionStatements';
-import {loadSyncMetadata} from '../db/syncRepository';
+import {loadSyncMetadata, loadUploadStatus} from '../db/syncRepository';
 import {buildEpochRequeue} from '../db/syncStatements';
 import {disableUnlistedDefaultTime} from '../reminder/reminderActions';
 import {updateMetadata} from './accountChanges';
-import {pullAndJoinRecords, pullRecords} from './pullRecords';
+import {removeDeletionCopy} from './deletionCopy';
+import {
+  convertPulledSettings,
+  pullAndJoinRecords,
+  pullRecords,
+} from './pullRecords';
 import {pushRecords} from './pushRecords';
 import {
   buildAccountUpdate,
@@ -26,17 +36,28 @@ import type {SyncMode} from './syncScheduler';
 const MAX_EPOCH_CHANGE_COUNT = 2;
 
 async function sendDeletion(
-  {api, databaseQueue, dependencies: {clock}, session}: SyncContext,
+  context: SyncContext,
   account: SyncAccount,
   deletion: PendingDeletion,
 ): Promise<void> {
+  const {api, databaseQueue, dependencies, session} = context;
   const {userId} = account;
   const deletionId = deletion.id;
-  const {deletedBefore} = await session.callAuthorized(userId, accessToken =>
-    api.deleteData(accessToken, {
-      deletionId,
-      ...getDeletionTimes(deletion, account, clock.now()),
-    }),
+  const {deletedBefore} = await session.callAuthorized(userId, accessToken => {
+    const timing = {
+      now: dependencies.clock.now(),
+      timeoutMs: REQUEST_TIMEOUT_MS,
+    };
+    // isPushInFlight is still set if the app was killed during that push.
+    const times = getDeletionTimes(
+      postponeDeletion(deletion, timing),
+      account,
+      timing,
+    );
+    return api.deleteData(accessToken, {deletionId, ...times});
+  });
+  await removeDeletionCopy(context, userId, deletionId).catch(
+    dependencies.reportError,
   );
   await updateMetadata(databaseQueue, metadata =>
     confirmDeletion(metadata, userId, {deletionId, deletedBefore}),
@@ -73,6 +94,22 @@ async function adoptEpoch(
   });
 }
 
+function storeCompletion(
+  run: SyncRun,
+  lastContact: ServerContact,
+): Promise<void> {
+  return runGuardedTask(run, async (database, metadata) => {
+    const {hasPendingRecords} = await loadUploadStatus(database);
+    await database.executeBatch([
+      buildAccountUpdate(metadata, {
+        lastSyncedAt: run.dependencies.clock.now(),
+        lastContact,
+        ...(!hasPendingRecords && {lastCleanContact: lastContact}),
+      }),
+    ]);
+  });
+}
+
 /** Returns false if it adopted a new epoch instead, and has to be repeated. */
 async function exchangeRecords(run: SyncRun, mode: SyncMode): Promise<boolean> {
   try {
@@ -82,11 +119,12 @@ async function exchangeRecords(run: SyncRun, mode: SyncMode): Promise<boolean> {
     if (run.account.isJoining || mode === 'pushAndPull') {
       await pushRecords(run);
     }
-    await pullRecords(run);
-    const lastSyncedAt = run.dependencies.clock.now();
-    await runGuardedTask(run, (database, metadata) =>
-      database.executeBatch([buildAccountUpdate(metadata, {lastSyncedAt})]),
-    );
+    const lastContact = await pullRecords(run);
+    // The sync that follows an interrupted pull is never a periodic one.
+    if (mode === 'pushAndPull' || run.changedTypes.has('setting')) {
+      await convertPulledSettings(run);
+    }
+    await storeCompletion(run, lastContact);
     return true;
   } catch (error) {
     const mismatch = findEpochMismatch(error);

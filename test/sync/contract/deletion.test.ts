@@ -59,6 +59,46 @@ describeEachServer(signIn => {
     expect((await (await signIn(user.subject)).pull()).records).toEqual([]);
   });
 
+  it('dates a record by the age of its last change', async () => {
+    const user = await signIn();
+    await user.push([
+      {...createTally('a', 5), changeAgeMs: 2 * HOUR_MS},
+      {...createTally('b', 3), changeAgeMs: HOUR_MS / 2},
+    ]);
+
+    await user.deleteData(HOUR_MS);
+
+    expect((await (await signIn(user.subject)).pull()).records).toEqual([
+      createTally('b', 3),
+    ]);
+  });
+
+  it('counts an age back from a later expectedServerTime', async () => {
+    const user = await signIn();
+    const record = {...createTally('a', 5), changeAgeMs: 2 * HOUR_MS};
+    await user.push([record], Date.now() + 2 * HOUR_MS);
+
+    await user.deleteData(HOUR_MS);
+
+    expect((await (await signIn(user.subject)).pull()).records).toEqual([
+      createTally('a', 5),
+    ]);
+  });
+
+  it('takes no cutoff later than notAfter', async () => {
+    const {api, accessToken} = await signIn();
+    const notAfter = Date.now() - HOUR_MS;
+
+    const {deletedBefore} = await api.deleteData(accessToken, {
+      deletionId: randomUUID(),
+      ageMs: 0,
+      notBefore: 0,
+      notAfter,
+    });
+
+    expect(deletedBefore).toBe(notAfter);
+  });
+
   it('ignores a repeated deletion', async () => {
     const deletionId = randomUUID();
     const {subject, deleteData} = await signIn();

@@ -26,8 +26,8 @@ async function signInTo(server: TestServer, subject: string = randomUUID()) {
     api,
     subject,
     httpClient: server.httpClient,
-    push: (records: PendingRecord[]) =>
-      api.push(accessToken, {dataEpoch, records}),
+    push: (records: PendingRecord[], expectedServerTime?: number) =>
+      api.push(accessToken, {dataEpoch, expectedServerTime, records}),
     pull: (since = 0) => api.pull(accessToken, {since, dataEpoch}),
     deleteData: (ageMs = 0, deletionId: string = randomUUID(), notBefore = 0) =>
       api.deleteData(accessToken, {deletionId, ageMs, notBefore}),

@@ -71,7 +71,10 @@ export function createMemoryAccount(subject: string) {
     listRecords: () => [...rows.values()].map(row => row.record),
 
     pushRecords: (
-      inputs: PendingRecord[],
+      {
+        records: inputs,
+        expectedServerTime = 0,
+      }: {records: PendingRecord[]; expectedServerTime?: number},
       now: number,
       rejectedTypes: string[],
     ) => {
@@ -89,17 +92,25 @@ export function createMemoryAccount(subject: string) {
           });
           continue;
         }
-        const importedAt = now - (input.importAgeMs ?? Infinity);
-        const keptReceivedAt = Math.max(stored?.receivedAt ?? 0, importedAt);
-        if (stored && !isLaterVersion(record, stored.record)) {
-          conflictRecords.push(stored.record);
-          stored.receivedAt = keptReceivedAt;
-          revision++;
+        const ageMs = input.importAgeMs ?? input.changeAgeMs ?? 0;
+        const datedAt = Math.min(
+          now,
+          Math.max(now, expectedServerTime) - ageMs,
+        );
+        const isWinner = !stored || isLaterVersion(record, stored.record);
+        const isNewReceipt =
+          input.importAgeMs !== undefined ||
+          (isWinner && record.type !== 'tally');
+        const receivedAt = Math.max(
+          stored?.receivedAt ?? datedAt,
+          isNewReceipt ? datedAt : 0,
+        );
+        if (isWinner) {
+          account.storeRecord(record, receivedAt);
         } else {
-          const isNewReceipt =
-            input.importAgeMs === undefined &&
-            !(stored && record.type === 'tally');
-          account.storeRecord(record, isNewReceipt ? now : keptReceivedAt);
+          conflictRecords.push(stored.record);
+          stored.receivedAt = receivedAt;
+          revision++;
         }
       }
       return {
@@ -139,10 +150,17 @@ export function createMemoryAccount(subject: string) {
         deletionId,
         ageMs,
         notBefore,
-      }: {deletionId: string; ageMs: number; notBefore: number},
+        notAfter = Infinity,
+      }: {
+        deletionId: string;
+        ageMs: number;
+        notBefore: number;
+        notAfter?: number;
+      },
       now: number,
     ) => {
-      const cutoff = Math.min(now, Math.max(now - ageMs, notBefore));
+      const requestedAt = Math.min(now - ageMs, notAfter);
+      const cutoff = Math.min(now, Math.max(requestedAt, notBefore));
       if (deletionCutoffs.has(deletionId) || cutoff < account.deletedBefore) {
         return deletionCutoffs.get(deletionId) ?? cutoff;
       }

@@ -18,10 +18,12 @@ export interface MemoryRequest {
     refreshToken: string;
     dataEpoch: string;
     records: SyncedRecord[];
+    expectedServerTime?: number;
     since: number;
     deletionId: string;
     ageMs: number;
     notBefore: number;
+    notAfter?: number;
   };
 }
 
@@ -140,11 +142,7 @@ export function createMemoryApi(clock: Clock) {
       return createErrorResponse(403, 'quota_exceeded');
     }
     account.protocolVersion = protocolVersion;
-    const body = account.pushRecords(
-      input.records,
-      clock.now(),
-      limits.rejectedTypes,
-    );
+    const body = account.pushRecords(input, clock.now(), limits.rejectedTypes);
     return {status: 200, body};
   }
 

@@ -19,7 +19,6 @@ import {
 import {
   createShiftedClock,
   createSyncFixture,
-  SUBJECT,
   type SyncClient,
 } from './syncClient';
 import {createTapLedger, type Tap} from './tapLedger';
@@ -119,7 +118,7 @@ export async function createSimulation() {
         client,
         client.counterStore.getState().undoTap,
       )) {
-        // "Delete all" discards a pending undo along with the older tally.
+        // An import after "Delete all" restores the tap despite a pending undo.
         tap.isDeleted ||= !tap.removals.has('deleteAll');
         tap.removals.add('undo');
       }
@@ -144,12 +143,10 @@ export async function createSimulation() {
       await client.deleteEntry({parentId, date});
     },
     deleteAll: async client => {
-      const ownTaps = (await listShownTaps(client)).filter(
-        tap => tap.deviceId === client.deviceId,
-      );
-      const serverTaps = listTaps(server.findAccount(SUBJECT)!.listRecords());
-      taps.forEach(tap => tap.removals.add('deleteAll'));
-      [...ownTaps, ...serverTaps].forEach(tap => (tap.isDeleted = true));
+      for (const tap of taps) {
+        tap.removals.add('deleteAll');
+        tap.isDeleted = true;
+      }
       await client.deleteAllData();
     },
     setGoal: async (client, amount) => {

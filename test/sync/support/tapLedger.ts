@@ -48,6 +48,10 @@ export function createTapLedger() {
           isDeleted: false,
         }),
       );
+      if (newTaps.length > 0) {
+        // A tally that spans another device's "Delete all" stays whole.
+        earlierTaps.forEach(tap => (tap.isDeleted = false));
+      }
       taps.push(...newTaps);
       tapsByVersion.set(
         getVersionKey(tally),
