@@ -50,8 +50,8 @@ export function getPreviewRow(app: LaunchedApp, title: string) {
   return element;
 }
 
-// These flows use the English interface. Apart from the first two, they start
-// on the backup screen.
+// These flows use the English interface. Apart from the first two and the last,
+// they start on the backup screen.
 
 export async function openBackup(app: LaunchedApp) {
   await app.pressTestId('tab-settings');
@@ -83,4 +83,24 @@ export async function chooseFile(app: LaunchedApp, text: string) {
 export async function importFile(app: LaunchedApp, text: string) {
   await chooseFile(app, text);
   await runOperation(app, 'Import');
+}
+
+/** Exports from `app`, and returns a new device's app that imported the file. */
+export async function moveToNewDevice(app: LaunchedApp) {
+  const text = await exportFile(app);
+  app.unmount();
+  const newApp = await launchBackup();
+  await importFile(newApp, text);
+  return newApp;
+}
+
+/** Starts and ends on the tabs. */
+export async function runOnBackupScreen<Result>(
+  app: LaunchedApp,
+  runSteps: (app: LaunchedApp) => Promise<Result>,
+) {
+  await openBackup(app);
+  const result = await runSteps(app);
+  await app.press('Back');
+  return result;
 }
