@@ -1,8 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useGoBack} from '../../hooks/common/useGoBack';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme/spacing';
 import AppText from './AppText';
 import Column from './Column';
@@ -28,7 +28,7 @@ const StackScreen: React.FC<StackScreenProps> = ({
   children,
 }) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const padding = {
     paddingTop: insets.top + spacing.sm,
@@ -51,7 +51,7 @@ const StackScreen: React.FC<StackScreenProps> = ({
         <IconButton
           icon="chevron-left"
           label={t('common.back')}
-          onPress={() => navigation.goBack()}
+          onPress={goBack}
         />
         {titleAction ? (
           <Touchable

@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
+import {useGoBack} from '../../hooks/common/useGoBack';
 import {useLabelField} from '../../hooks/counter/useLabelField';
 import {useRenameCounter} from '../../hooks/counter/useNamedCounters';
 import AppText from '../common/AppText';
@@ -33,7 +33,7 @@ const CounterMenuSheet: React.FC<CounterMenuSheetProps> = ({
   onClose,
 }) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const {counterStore} = useServices();
   const [page, setPage] = useState<keyof typeof PAGE_TITLE_KEYS>('menu');
   const field = useLabelField(label);
@@ -42,7 +42,7 @@ const CounterMenuSheet: React.FC<CounterMenuSheetProps> = ({
   const finishCounter = (): void => {
     onClose();
     counterStore.getState().closeSession();
-    navigation.goBack();
+    goBack();
   };
   return (
     <Sheet

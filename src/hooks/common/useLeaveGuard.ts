@@ -10,8 +10,11 @@ export interface LeaveGuard {
   isConfirming: boolean;
   confirmLeave(): void;
   cancelLeave(): void;
-  /** Disables the guard; call it before navigating after a save or deletion. */
-  allowLeave(): void;
+  /**
+   * Runs `navigate` without the guard, after a save or a deletion. Does nothing
+   * if the user has left meanwhile, since it would close another screen.
+   */
+  closeForm(navigate: () => void): void;
 }
 
 /** Blocks the screen's removal while `isDirty`. Pass the result to `FormScreen`. */
@@ -30,8 +33,11 @@ export function useLeaveGuard(isDirty: boolean): LeaveGuard {
     isConfirming: blockedAction !== undefined,
     confirmLeave: () => blockedAction && navigation.dispatch(blockedAction),
     cancelLeave: () => setBlockedAction(undefined),
-    allowLeave: () => {
-      isLeaveAllowed.current = true;
+    closeForm: navigate => {
+      if (navigation.isFocused()) {
+        isLeaveAllowed.current = true;
+        navigate();
+      }
     },
   };
 }

@@ -48,14 +48,12 @@ export function useDhikrForm({
   const leaveGuard = useLeaveGuard(fieldList.some(field => field.isDirty));
   const saving = useFormMutation(
     (input: DhikrInput) => saveCustomDhikr(services, input),
-    () => {
-      leaveGuard.allowLeave();
-      if (params.dhikrId) {
-        navigation.goBack();
-      } else {
-        navigation.replace('DhikrDetail', {dhikrId: id});
-      }
-    },
+    () =>
+      leaveGuard.closeForm(() =>
+        params.dhikrId
+          ? navigation.goBack()
+          : navigation.replace('DhikrDetail', {dhikrId: id}),
+      ),
   );
 
   return {
@@ -90,9 +88,8 @@ export function useDhikrForm({
     },
     deleteRecord: async () => {
       await archiveCustomRecord(services, 'customDhikr', id);
-      leaveGuard.allowLeave();
       // The dhikr's detail screen is below the form.
-      navigation.pop(2);
+      leaveGuard.closeForm(() => navigation.pop(2));
     },
   };
 }

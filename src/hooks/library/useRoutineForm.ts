@@ -57,15 +57,13 @@ export function useRoutineForm({
     navigation.getState().routes.some(route => route.name === 'Sequence');
   const saving = useFormMutation(
     (input: RoutineInput) => saveCustomRoutine(services, input),
-    () => {
-      leaveGuard.allowLeave();
-      // A copy is listed on Home, not in the built-in routine that it came from.
-      if (!edited && isAboveSequence()) {
-        navigation.popToTop();
-      } else {
-        navigation.goBack();
-      }
-    },
+    // A copy is listed on Home, not in the built-in routine that it came from.
+    () =>
+      leaveGuard.closeForm(() =>
+        !edited && isAboveSequence()
+          ? navigation.popToTop()
+          : navigation.goBack(),
+      ),
   );
 
   return {
@@ -90,8 +88,7 @@ export function useRoutineForm({
     },
     deleteRecord: async () => {
       await archiveCustomRecord(services, 'customRoutine', id);
-      leaveGuard.allowLeave();
-      navigation.pop(isAboveSequence() ? 2 : 1);
+      leaveGuard.closeForm(() => navigation.pop(isAboveSequence() ? 2 : 1));
     },
   };
 }

@@ -66,11 +66,11 @@ export function useGoalForm(
   );
   const saving = useFormMutation(
     (input: GoalInput) => saveLongTermGoal(services, input, editedGoal),
-    () => {
-      leaveGuard.allowLeave();
-      // Replaces the form when no goal's screen is below it.
-      navigation.popTo('LongTermGoal', {goalId: id});
-    },
+    // Replaces the form when no goal's screen is below it.
+    () =>
+      leaveGuard.closeForm(() =>
+        navigation.popTo('LongTermGoal', {goalId: id}),
+      ),
   );
 
   return {
@@ -99,8 +99,7 @@ export function useGoalForm(
     },
     deleteGoal: async () => {
       await deleteLongTermGoal(services, id);
-      leaveGuard.allowLeave();
-      navigation.popToTop();
+      leaveGuard.closeForm(() => navigation.popToTop());
     },
   };
 }

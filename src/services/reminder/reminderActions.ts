@@ -11,12 +11,21 @@ export type ReminderSwitches = Partial<
   Pick<DeviceSettings, 'remindersOn' | 'inactivityOn'>
 >;
 
+/** Calls made while the system's dialog is open wait for the same answer. */
 export async function requestUndeterminedPermission({
   dependencies: {notifier},
   reminderStore,
 }: CoreServices): Promise<void> {
-  if (reminderStore.getState().permission === 'undetermined') {
-    reminderStore.setState({permission: await notifier.requestPermission()});
+  const {permission, permissionRequest} = reminderStore.getState();
+  if (permission !== 'undetermined') {
+    return;
+  }
+  const request = permissionRequest ?? notifier.requestPermission();
+  reminderStore.setState({permissionRequest: request});
+  try {
+    reminderStore.setState({permission: await request});
+  } finally {
+    reminderStore.setState({permissionRequest: undefined});
   }
 }
 
