@@ -49,7 +49,7 @@ describe('the deleting device', () => {
     expect(await first.listRecords()).toEqual([]);
   });
 
-  it('changes nothing when the wipe cannot be written', async () => {
+  it('keeps the records when the wipe cannot be written', async () => {
     const {first, server} = await createSyncedPair();
     first.device.database.failingWriteCount = 1;
 

@@ -121,8 +121,9 @@ export async function resolveSignIn(
 export async function signOut(services: AppServices): Promise<void> {
   const account = await loadAccount(services);
   if (account) {
-    await storeSignedOut(services.databaseQueue, true);
+    // First, so that an interruption leaves no tokens on a signed-out device.
     await requireSyncEngine(services).session.endSession(account.userId);
+    await storeSignedOut(services.databaseQueue, true);
     await applyAccountChange(services);
   }
 }

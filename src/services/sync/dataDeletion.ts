@@ -29,13 +29,14 @@ export async function clearDisplayedData({
 export async function deleteAllData(services: AppServices): Promise<void> {
   const {deleteCorruptDatabases, notifier, reportError} = services.dependencies;
   await deleteCorruptDatabases();
-  const metadata = await storeDeletion(services);
-  await saveDeletionCopy(services, metadata).catch(reportError);
+  // These precede the wipe, so an interrupted deletion does not look complete.
   const {syncOn} = services.settingsStore.getState().device;
   const defaults = deviceSettingsSchema.parse({syncOn});
   await updateDeviceSettings(services, defaults).catch(reportError);
   // Not awaited, since the keychain can hang.
   clearPosition(services).catch(reportError);
+  const metadata = await storeDeletion(services);
+  await saveDeletionCopy(services, metadata).catch(reportError);
   await notifier.cancelAll().catch(reportError);
   await clearDisplayedData(services);
   await applyAccountChange(services);
