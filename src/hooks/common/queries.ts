@@ -1,7 +1,9 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {
+  useInfiniteQuery,
   useQuery,
   type QueryKey,
+  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useEffect, useId} from 'react';
@@ -10,10 +12,19 @@ import type {RecordType} from '../../model/sync/records';
 import type {Database} from '../../platform/database';
 import type {LocalDate} from '../../utils/dates';
 
-/**
- * Runs `load` after the queued taps, and again when `recordTypes` change or the
- * screen gains focus. Losing focus renders nothing, unlike with `useIsFocused`.
- */
+// Each query is enabled while its screen has focus, and refetches when that
+// gains focus. Unlike with `useIsFocused`, a change of focus renders nothing.
+
+function useRefetchOnFocus({refetch}: Pick<UseQueryResult, 'refetch'>): void {
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => refetch({cancelRefetch: false})),
+    [navigation, refetch],
+  );
+}
+
+/** Runs `load` after the queued taps, and again when `recordTypes` change. */
 export function useRecordQuery<Data, Result = Data>(
   queryKey: QueryKey,
   recordTypes: readonly RecordType[],
@@ -21,33 +32,56 @@ export function useRecordQuery<Data, Result = Data>(
   select?: (data: Data) => Result,
 ): UseQueryResult<Result> {
   const {databaseQueue, readToday} = useServices();
-  const navigation = useNavigation();
   const query = useQuery({
     queryKey,
     queryFn: () =>
       databaseQueue.runTask(database => load(database, readToday())),
     select,
     meta: {recordTypes},
-    enabled: () => navigation.isFocused(),
+    enabled: useNavigation().isFocused,
   });
-  const {refetch} = query;
-  useEffect(
-    () =>
-      navigation.addListener('focus', () => refetch({cancelRefetch: false})),
-    [navigation, refetch],
-  );
+  useRefetchOnFocus(query);
   return query;
 }
 
-/** Runs `loadStore` when the screen gains focus and when `params` change. */
+/**
+ * Like `useRecordQuery`, for rows that load by page. The first page's cursor is
+ * null, and `getNextCursor` returns null for the last page.
+ */
+export function usePagedRecordQuery<Row, Cursor>(
+  queryKey: QueryKey,
+  recordTypes: readonly RecordType[],
+  loadPage: (database: Database, cursor: Cursor | null) => Promise<Row[]>,
+  getNextCursor: (page: Row[]) => Cursor | null,
+): UseInfiniteQueryResult<Row[]> {
+  const {databaseQueue} = useServices();
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({pageParam}) =>
+      databaseQueue.runTask(database =>
+        loadPage(database, pageParam as Cursor | null),
+      ),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: getNextCursor,
+    select: ({pages}) => pages.flat(),
+    meta: {recordTypes},
+    enabled: useNavigation().isFocused,
+  });
+  useRefetchOnFocus(query);
+  return query;
+}
+
+/** Runs `loadStore`, and again when `params` change. */
 export function useStoreQuery(
   params: unknown,
   loadStore: () => Promise<unknown>,
 ): UseQueryResult<null> {
-  return useQuery({
+  const query = useQuery({
     // Screens share the store, so one's result is not valid for another.
     queryKey: [useId(), params],
     queryFn: () => loadStore().then(() => null),
-    enabled: useIsFocused(),
+    enabled: useNavigation().isFocused,
   });
+  useRefetchOnFocus(query);
+  return query;
 }

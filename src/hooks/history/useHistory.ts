@@ -1,10 +1,7 @@
-import {useIsFocused} from '@react-navigation/native';
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
+import type {
+  UseInfiniteQueryResult,
+  UseQueryResult,
 } from '@tanstack/react-query';
-import {useServices} from '../../contexts/ServicesContext';
 import type {DailyTotal} from '../../model/goal/progress';
 import type {DaySummary, HistoryOverview} from '../../model/history/history';
 import {RECORD_TYPES} from '../../model/sync/records';
@@ -16,7 +13,7 @@ import {
 } from '../../services/db/historyRepository';
 import type {LocalDate} from '../../utils/dates';
 import {getMonthEnd} from '../../utils/months';
-import {useRecordQuery} from '../common/queries';
+import {usePagedRecordQuery, useRecordQuery} from '../common/queries';
 
 /** The data is null before the first count. */
 export function useHistoryOverview(): UseQueryResult<HistoryOverview | null> {
@@ -25,18 +22,13 @@ export function useHistoryOverview(): UseQueryResult<HistoryOverview | null> {
 
 /** The days with counts, newest first, a page at a time. */
 export function useDaySummaries(): UseInfiniteQueryResult<DaySummary[]> {
-  const {databaseQueue} = useServices();
-  return useInfiniteQuery({
-    queryKey: ['daySummaries'],
-    queryFn: ({pageParam: nextDate}) =>
-      databaseQueue.runTask(database => loadDaySummaries(database, nextDate)),
-    initialPageParam: null as LocalDate | null,
-    getNextPageParam: days =>
+  return usePagedRecordQuery(
+    ['daySummaries'],
+    RECORD_TYPES,
+    loadDaySummaries,
+    days =>
       days.length === DAY_PAGE_SIZE ? days[DAY_PAGE_SIZE - 1].date : null,
-    select: ({pages}) => pages.flat(),
-    meta: {recordTypes: RECORD_TYPES},
-    enabled: useIsFocused(),
-  });
+  );
 }
 
 /** The days with counts in the month that begins on `monthStart`. */
