@@ -85,6 +85,7 @@ const CollectionScreen: React.FC = () => {
       </Column>
       <FlatList
         ref={listRef}
+        testID="collection-list"
         data={entries}
         windowSize={LIST_WINDOW_SIZE}
         keyExtractor={({occasion}) => occasion.id}

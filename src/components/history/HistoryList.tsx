@@ -9,6 +9,7 @@ import {spacing} from '../../theme/spacing';
 import type {LocalDate} from '../../utils/dates';
 import Banner from '../common/Banner';
 import {columnStyle} from '../common/Column';
+import {LIST_WINDOW_SIZE} from '../common/listWindow';
 import SectionTitle from '../common/SectionTitle';
 import DayRow from './DayRow';
 import HistorySummary from './HistorySummary';
@@ -56,7 +57,9 @@ const HistoryList: React.FC<HistoryListProps> = ({overview}) => {
         />
       )}
       initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={LIST_WINDOW_SIZE}
       onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
       contentContainerStyle={[columnStyle, styles.content]}
       ListHeaderComponent={
         <View style={styles.header}>
