@@ -6,7 +6,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useSettings} from '../../hooks/settings/useSettings';
 import {CALENDAR_NAMES} from '../../i18n/calendarNames';
 import {formatHijriMonths, formatMonth} from '../../i18n/formatDate';
-import {spacing} from '../../theme/spacing';
+import {MIN_TOUCH_SIZE, spacing} from '../../theme/spacing';
 import {addDays, type LocalDate} from '../../utils/dates';
 import {
   getFirstWeekday,
@@ -79,21 +79,21 @@ const MonthCalendar: React.FC<MonthCalendarProps> = ({
         <View>
           <View aria-hidden testID="calendar-weekdays" style={styles.weekdays}>
             {listWeekdays(firstWeekday).map(weekday => (
-              <View key={weekday} style={styles.fill}>
-                <AppText
-                  variant="small"
-                  color="textSecondary"
-                  align="center"
-                  isCompact>
-                  {CALENDAR_NAMES[language].weekdayInitials[weekday]}
-                </AppText>
-              </View>
+              <AppText
+                key={weekday}
+                variant="small"
+                color="textSecondary"
+                align="center"
+                isCompact
+                style={styles.fill}>
+                {CALENDAR_NAMES[language].weekdayInitials[weekday]}
+              </AppText>
             ))}
           </View>
           {listMonthWeeks(monthStart, firstWeekday).map((week, weekIndex) => (
             <View key={weekIndex} testID="calendar-week" style={styles.week}>
               {week.map((date, columnIndex) => (
-                <View key={columnIndex} style={styles.fill}>
+                <View key={columnIndex} style={styles.cell}>
                   {date && renderDay(date)}
                 </View>
               ))}
@@ -109,7 +109,8 @@ const styles = StyleSheet.create({
   card: {gap: spacing.sm, padding: spacing.sm, paddingVertical: spacing.md},
   header: {flexDirection: 'row', alignItems: 'center'},
   weekdays: {flexDirection: 'row', paddingBottom: spacing.xs},
-  week: {flexDirection: 'row'},
+  week: {flexDirection: 'row', minHeight: MIN_TOUCH_SIZE},
+  cell: {flex: 1, justifyContent: 'center'},
   fill: {flex: 1},
 });
 

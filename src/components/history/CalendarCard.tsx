@@ -6,6 +6,7 @@ import {getMonthEnd, getMonthStart} from '../../utils/months';
 import MonthCalendar from '../common/MonthCalendar';
 import QueryResult from '../common/QueryResult';
 import CalendarDay from './CalendarDay';
+import CalendarDayNumber from './CalendarDayNumber';
 
 interface CalendarCardProps {
   /** Paging stops at this date's month. */
@@ -15,7 +16,7 @@ interface CalendarCardProps {
   onSelectDate: (date: LocalDate) => void;
 }
 
-/** The heatmap of one month. */
+/** The heatmap of one month. A day after today without counts is only its number. */
 const CalendarCard: React.FC<CalendarCardProps> = ({
   earliestDate,
   initialDate,
@@ -26,6 +27,23 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
   const [pagedDate, setPagedDate] = useState(initialDate);
   const monthStart = getMonthStart(pagedDate ?? today);
   const totals = useMonthTotals(monthStart);
+
+  const renderDay = (date: LocalDate): React.ReactNode => {
+    if (totals.isPending) {
+      return null;
+    }
+    const day = totals.data?.find(total => total.date === date);
+    return date > today && day === undefined ? (
+      <CalendarDayNumber date={date} color="textSecondary" aria-hidden />
+    ) : (
+      <CalendarDay
+        date={date}
+        isToday={date === today}
+        day={day}
+        onSelectDate={onSelectDate}
+      />
+    );
+  };
   return (
     <MonthCalendar
       monthStart={monthStart}
@@ -34,14 +52,7 @@ const CalendarCard: React.FC<CalendarCardProps> = ({
       onShowMonth={date =>
         setPagedDate(date < getMonthStart(today) ? date : undefined)
       }
-      renderDay={date => (
-        <CalendarDay
-          date={date}
-          today={today}
-          day={totals.data?.find(day => day.date === date)}
-          onSelectDate={onSelectDate}
-        />
-      )}
+      renderDay={renderDay}
       fallback={totals.isError ? <QueryResult query={totals} /> : undefined}
     />
   );

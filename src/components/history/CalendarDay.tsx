@@ -4,52 +4,35 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {describeDayTotal} from '../../i18n/descriptions';
 import {formatLongDate} from '../../i18n/formatDate';
-import {formatNumber} from '../../i18n/formatNumber';
 import {getHeatLevel} from '../../model/history/history';
 import type {DailyTotal} from '../../model/goal/progress';
 import {MIN_TOUCH_SIZE, radius} from '../../theme/spacing';
-import {splitDate, type LocalDate} from '../../utils/dates';
-import AppText from '../common/AppText';
+import type {LocalDate} from '../../utils/dates';
 import Touchable from '../common/Touchable';
+import CalendarDayNumber from './CalendarDayNumber';
 import {HEAT_COLORS} from './heatColors';
+
+/** Holds today's ring and its gap from the bead. */
+const BEAD_MARGIN = 3.5;
 
 interface CalendarDayProps {
   date: LocalDate;
-  today: LocalDate;
+  isToday: boolean;
   day: DailyTotal | undefined;
   onSelectDate: (date: LocalDate) => void;
 }
 
-/** One bead of the calendar. A day after today without counts is only its number. */
+/** One bead of the calendar. */
 const CalendarDay: React.FC<CalendarDayProps> = ({
   date,
-  today,
+  isToday,
   day,
   onSelectDate,
 }) => {
   const {t} = useTranslation();
   const {colors, locale} = useTheme();
-  const isUpcoming = date > today && day === undefined;
   const level = getHeatLevel(day);
   const {fill, text} = HEAT_COLORS[level];
-  const dayNumber = (
-    <AppText
-      variant="small"
-      fontSize={locale.numberingSystem === 'arab' ? 15 : 13}
-      color={text}
-      align="center"
-      isCompact>
-      {formatNumber(splitDate(date).day, locale)}
-    </AppText>
-  );
-  if (isUpcoming) {
-    return (
-      <View aria-hidden style={styles.cell}>
-        {dayNumber}
-      </View>
-    );
-  }
-  const isToday = date === today;
   return (
     <Touchable
       aria-label={t(`history.spoken.${isToday ? 'today' : 'day'}`, {
@@ -58,17 +41,14 @@ const CalendarDay: React.FC<CalendarDayProps> = ({
       })}
       onPress={() => onSelectDate(date)}
       style={styles.cell}>
-      <View
-        style={[
-          styles.ring,
-          {borderColor: isToday ? colors.highlight : colors.surface},
-        ]}>
-        <View style={[styles.bead, {backgroundColor: colors[fill]}]}>
-          {dayNumber}
-          {level === 'goalMet' && (
-            <View style={[styles.dot, {backgroundColor: colors[text]}]} />
-          )}
-        </View>
+      <View style={[styles.bead, {backgroundColor: colors[fill]}]}>
+        <CalendarDayNumber date={date} color={text} />
+        {level === 'goalMet' && (
+          <View style={[styles.dot, {backgroundColor: colors[text]}]} />
+        )}
+        {isToday && (
+          <View style={[styles.ring, {borderColor: colors.highlight}]} />
+        )}
       </View>
     </Touchable>
   );
@@ -78,22 +58,22 @@ const styles = StyleSheet.create({
   // Seven cells of the minimum touch size do not fit the narrowest phones.
   cell: {
     minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  ring: {
-    width: '100%',
-    maxWidth: MIN_TOUCH_SIZE,
-    aspectRatio: 1,
-    padding: 1.5,
-    borderWidth: 2,
-    borderRadius: radius.full,
+    paddingHorizontal: BEAD_MARGIN,
   },
   bead: {
-    flex: 1,
+    width: '100%',
+    maxWidth: MIN_TOUCH_SIZE - 2 * BEAD_MARGIN,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  ring: {
+    position: 'absolute',
+    inset: -BEAD_MARGIN,
+    borderWidth: 2,
     borderRadius: radius.full,
   },
   dot: {

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useToday} from '../../hooks/goal/useProgress';
 import {formatShortDate} from '../../i18n/formatDate';
-import type {DateTotal} from '../../model/goal/progress';
+import {listGoalSegments, type ChartDay} from '../../model/history/chart';
 import {spacing} from '../../theme/spacing';
 import {sumBy} from '../../utils/arrays';
 import AppText from '../common/AppText';
@@ -12,10 +12,7 @@ import Card from '../common/Card';
 
 const PLOT_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;
-
-interface ChartDay extends DateTotal {
-  goal?: number;
-}
+const BAR_WIDTH_FRACTION = 0.62;
 
 interface DailyChartProps {
   title: string;
@@ -43,6 +40,8 @@ const DailyChart: React.FC<DailyChartProps> = ({
     PLOT_HEIGHT / Math.max(1, highest, ...days.map(day => day.goal ?? 0));
   const goalColor = {backgroundColor: colors.highlight};
 
+  const getPlotWidth = (dayCount: number): `${number}%` =>
+    `${(100 * dayCount) / days.length}%`;
   const getBarColor = (day: ChartDay): string => {
     if (day.total === 0) {
       return colors.track;
@@ -70,26 +69,31 @@ const DailyChart: React.FC<DailyChartProps> = ({
       </View>
       <View style={styles.plot}>
         {days.map(day => (
-          <View key={day.date} style={styles.column}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  height: Math.max(MIN_BAR_HEIGHT, day.total * scale),
-                  backgroundColor: getBarColor(day),
-                },
-              ]}
-            />
-            {day.goal !== undefined && (
-              <View
-                style={[
-                  styles.goalLine,
-                  goalColor,
-                  {bottom: day.goal * scale - 1},
-                ]}
-              />
-            )}
-          </View>
+          <View
+            key={day.date}
+            style={[
+              styles.bar,
+              {
+                width: getPlotWidth(BAR_WIDTH_FRACTION),
+                height: Math.max(MIN_BAR_HEIGHT, day.total * scale),
+                backgroundColor: getBarColor(day),
+              },
+            ]}
+          />
+        ))}
+        {listGoalSegments(days).map(({goal, startIndex, dayCount}) => (
+          <View
+            key={startIndex}
+            style={[
+              styles.goalLine,
+              goalColor,
+              {
+                start: getPlotWidth(startIndex),
+                width: getPlotWidth(dayCount),
+                bottom: goal * scale - 1,
+              },
+            ]}
+          />
         ))}
       </View>
       <View style={styles.captions}>
@@ -123,10 +127,15 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  plot: {flexDirection: 'row', height: PLOT_HEIGHT, marginTop: spacing.xs},
-  column: {flex: 1, alignItems: 'center', justifyContent: 'flex-end'},
-  bar: {width: '62%', maxWidth: spacing.xl, borderRadius: spacing.sm},
-  goalLine: {position: 'absolute', width: '100%', height: 2},
+  plot: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-around',
+    height: PLOT_HEIGHT,
+    marginTop: spacing.xs,
+  },
+  bar: {maxWidth: spacing.xl, borderRadius: spacing.sm},
+  goalLine: {position: 'absolute', height: 2},
   legend: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   legendLine: {width: spacing.lg, height: 2},
 });
