@@ -93,6 +93,29 @@ describe('a manual entry', () => {
     expect(app.getByLabelText('Name')).toHaveDisplayValue('Ya Latif');
   });
 
+  const launchWithManyLabels = () =>
+    launchCounterChoice(
+      Array.from({length: 200}, (_, index) =>
+        createSessionRecords(TODAY, 1, {label: `Counter ${index}`}),
+      ).flat(),
+    );
+
+  it('renders only the first of many labels', async () => {
+    const app = await launchWithManyLabels();
+
+    expect(app.getAllByRole('radio').length).toBeLessThan(20);
+  });
+
+  it('finds one of many labels by search', async () => {
+    const app = await launchWithManyLabels();
+
+    await actAndFlush(() =>
+      fireEvent.changeText(app.getByRole('searchbox'), 'counter 150'),
+    );
+
+    expect(app.getByRole('radio', {name: 'Counter 150'})).toBeOnTheScreen();
+  });
+
   it('accepts a dhikr that was found by search', async () => {
     const app = await launchCounterChoice();
 

@@ -7,6 +7,10 @@ import {useDhikrSearch} from '../../hooks/collection/useDhikrSearch';
 import {useLabels} from '../../hooks/counter/useNamedCounters';
 import {useTitles} from '../../hooks/library/useTitles';
 import {FREE_DHIKR_KEY, type CounterKey} from '../../model/counter/counter';
+import {
+  listCounterChoiceRows,
+  type CounterChoiceRow,
+} from '../../model/history/counterChoiceRows';
 import {spacing} from '../../theme/spacing';
 import {normalizeSearchText} from '../../utils/searchText';
 import DhikrRow from '../collection/DhikrRow';
@@ -15,12 +19,16 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import CardSegment from '../common/CardSegment';
 import {LIST_WINDOW_SIZE} from '../common/listWindow';
-import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import OptionRow from '../common/OptionRow';
 import QueryResult from '../common/QueryResult';
 import SectionTitle from '../common/SectionTitle';
 import SelectionIcon from '../common/SelectionIcon';
+
+const HEADING_KEYS = {
+  labels: 'counter.named.title',
+  dhikrs: 'common.tabs.Collection',
+} as const;
 
 interface CounterChoiceProps {
   selectedKey: CounterKey | null;
@@ -48,40 +56,74 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
   const [query, setQuery] = useState('');
   const entries = useDhikrSearch(query);
 
+  const normalizedQuery = normalizeSearchText(query);
   const matchesQuery = (key: CounterKey): boolean =>
-    normalizeSearchText(getCounterTitle(key)).includes(
-      normalizeSearchText(query),
-    );
+    normalizedQuery === '' ||
+    normalizeSearchText(getCounterTitle(key)).includes(normalizedQuery);
+  const labelKeys =
+    onRequestNewLabel && labelsQuery.isSuccess
+      ? [
+          FREE_DHIKR_KEY,
+          ...labelsQuery.data.map(label => ({dhikrId: null, label})),
+        ].filter(matchesQuery)
+      : undefined;
   const isSelected = ({dhikrId, label}: CounterKey): boolean =>
     selectedKey?.dhikrId === dhikrId && selectedKey.label === label;
-  const header = onRequestNewLabel && (
-    <View style={styles.header}>
-      <QueryResult query={labelsQuery}>
-        {labels => (
-          <ListGroup title={t('counter.named.title')}>
-            {[FREE_DHIKR_KEY, ...labels.map(label => ({dhikrId: null, label}))]
-              .filter(matchesQuery)
-              .map(key => (
-                <OptionRow
-                  key={key.label ?? ''}
-                  title={getCounterTitle(key)}
-                  isSelected={isSelected(key)}
-                  onPress={() => onSelect(key)}
-                />
-              ))}
+
+  const renderRow = ({
+    item: row,
+  }: {
+    item: CounterChoiceRow;
+  }): React.ReactElement => {
+    switch (row.kind) {
+      case 'heading':
+        return (
+          <View
+            style={
+              row.section === 'labels' ? styles.heading : styles.laterHeading
+            }>
+            <SectionTitle title={t(HEADING_KEYS[row.section])} />
+          </View>
+        );
+      case 'label':
+        return (
+          <CardSegment index={row.index} rowCount={row.rowCount}>
+            <OptionRow
+              title={getCounterTitle(row.counterKey)}
+              hasDivider={false}
+              isSelected={isSelected(row.counterKey)}
+              onPress={() => onSelect(row.counterKey)}
+            />
+          </CardSegment>
+        );
+      case 'newLabel':
+        return (
+          <CardSegment index={row.index} rowCount={row.rowCount}>
             <ListRow
               icon="plus"
               title={t('history.entry.newLabel')}
-              onPress={() => onRequestNewLabel(query)}
+              hasDivider={false}
+              onPress={() => onRequestNewLabel?.(query)}
             />
-          </ListGroup>
-        )}
-      </QueryResult>
-      {entries.length > 0 && (
-        <SectionTitle title={t('common.tabs.Collection')} />
-      )}
-    </View>
-  );
+          </CardSegment>
+        );
+      case 'dhikr':
+        return (
+          <CardSegment index={row.index} rowCount={row.rowCount}>
+            <DhikrRow
+              role="radio"
+              aria-checked={isSelected(row.counterKey)}
+              dhikr={row.dhikr}
+              title={row.dhikr.titles[language]}
+              accessory={
+                <SelectionIcon isSelected={isSelected(row.counterKey)} />
+              }
+              onPress={() => onSelect(row.counterKey)}
+            />
+          </CardSegment>
+        );
+    }
+  };
   return (
     <View style={[styles.choice, {height}]}>
       <View style={styles.search}>
@@ -90,44 +132,36 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
       <FlatList
         // Each query starts at the top.
         key={query}
-        data={entries}
+        data={listCounterChoiceRows(labelKeys, entries)}
+        renderItem={renderRow}
         windowSize={LIST_WINDOW_SIZE}
-        keyExtractor={({dhikr}) => dhikr.id}
-        renderItem={({item: {dhikr}, index}) => {
-          const key = {dhikrId: dhikr.id, label: null};
-          return (
-            <CardSegment index={index} rowCount={entries.length}>
-              <DhikrRow
-                role="radio"
-                aria-checked={isSelected(key)}
-                dhikr={dhikr}
-                title={dhikr.titles[language]}
-                accessory={<SelectionIcon isSelected={isSelected(key)} />}
-                onPress={() => onSelect(key)}
-              />
-            </CardSegment>
-          );
-        }}
-        ListHeaderComponent={header}
-        ListFooterComponent={
-          onRequestNewDhikr && (
-            <Button
-              variant="secondary"
-              icon="plus"
-              title={t('library.dhikr.add')}
-              onPress={() => onRequestNewDhikr(query.trim())}
-              style={styles.footer}
-            />
-          )
+        ListHeaderComponent={
+          onRequestNewLabel && <QueryResult query={labelsQuery} />
         }
-        ListEmptyComponent={
-          <AppText color="textSecondary" align="center">
-            {t(
-              onRequestNewLabel
-                ? 'history.entry.noResults'
-                : 'history.entry.noDhikrs',
+        ListFooterComponent={
+          <>
+            {entries.length === 0 && (
+              <AppText
+                color="textSecondary"
+                align="center"
+                style={labelKeys && styles.message}>
+                {t(
+                  onRequestNewLabel
+                    ? 'history.entry.noResults'
+                    : 'history.entry.noDhikrs',
+                )}
+              </AppText>
             )}
-          </AppText>
+            {onRequestNewDhikr && (
+              <Button
+                variant="secondary"
+                icon="plus"
+                title={t('library.dhikr.add')}
+                onPress={() => onRequestNewDhikr(query.trim())}
+                style={styles.footer}
+              />
+            )}
+          </>
         }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.list, {paddingBottom}]}
@@ -141,7 +175,9 @@ const styles = StyleSheet.create({
   search: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
   list: {paddingHorizontal: spacing.lg},
   footer: {marginTop: spacing.md},
-  header: {gap: spacing.md, paddingVertical: spacing.sm},
+  heading: {paddingVertical: spacing.sm},
+  laterHeading: {paddingTop: spacing.md, paddingBottom: spacing.sm},
+  message: {marginTop: spacing.sm},
 });
 
 export default CounterChoice;
