@@ -41,6 +41,18 @@ test('keeps the scroll offset after an entry on an old day', async ({
   await expect(row).toBeInViewport();
 });
 
+test('keeps the size of its rows while a day covers it', async ({openApp}) => {
+  const page = await openApp(OPTIONS);
+  const row = await scrollToOldDay(page);
+  const readHeight = () => row.evaluate(element => element.clientHeight);
+  const expectedHeight = await readHeight();
+
+  await row.click();
+
+  await expect(row).toBeHidden();
+  expect(await readHeight()).toBe(expectedHeight);
+});
+
 test('scrolls to the calendar when its tab is pressed again', async ({
   openApp,
 }) => {
