@@ -50,6 +50,7 @@ const RunCard: React.FC<RunCardProps> = ({entry, onRequestDeletion}) => {
           key={step.stepIndex}
           isNested
           title={getDhikrName(step.dhikrId)}
+          caption={step.skipStatus && t(`sequence.${step.skipStatus}`)}
           count={step.count}
         />
       ))}

@@ -2,6 +2,8 @@ import {groupBy, sumBy} from '../../utils/arrays';
 import type {CounterKey} from '../counter/counter';
 import type {DailyTotal} from '../goal/progress';
 import type {Library} from '../library/library';
+import type {RoutineStep} from '../routine/routines';
+import {isRunFinished} from '../routine/sequence';
 import type {SequenceRun} from '../sync/records';
 
 type SessionState = 'open' | 'closed' | 'manual';
@@ -20,6 +22,10 @@ export interface StepTotal extends CounterKey {
 export interface DayRun extends SequenceRun {
   /** The run's latest tap on any date. */
   lastTapAt: number;
+  /** Its tallies on other dates, deleted ones included. */
+  otherDateTallyCount: number;
+  /** Null unless the routine is a custom one. */
+  routineUpdatedAt: number | null;
 }
 
 export interface DayRecords extends DailyTotal {
@@ -41,10 +47,16 @@ export interface SessionEntry extends DayEntry {
   sessionState: SessionState | null;
 }
 
+export interface RunStep
+  extends Pick<StepTotal, 'stepIndex' | 'dhikrId' | 'count'> {
+  /** Set when the run is known to have finished with this step below its target. */
+  skipStatus?: 'skipped' | 'partial';
+}
+
 export interface RunEntry extends DayEntry {
   /** Undefined when the tallies synced before their run. */
   run: DayRun | undefined;
-  steps: StepTotal[];
+  steps: RunStep[];
 }
 
 /** The sessions of one dhikr or label. */
@@ -62,14 +74,58 @@ function sumCounts(steps: StepTotal[]): number {
   return sumBy(steps, step => step.count);
 }
 
+/**
+ * True when `run` is finished, has all of its taps on one date, and had the
+ * routine's current steps. A run without `scheduleDate` had those of version 1.0.
+ */
+function canDeriveSkips(run: DayRun): boolean {
+  return (
+    isRunFinished(run) &&
+    run.otherDateTallyCount === 0 &&
+    run.scheduleDate !== null &&
+    (run.routineUpdatedAt ?? 0) <= run.startedAt
+  );
+}
+
+/** Omits a conditional step without taps, which may not have been in the run. */
+function markSkippedSteps(
+  steps: RunStep[],
+  routineSteps: readonly RoutineStep[],
+): RunStep[] {
+  const countedSteps = steps.map((step): RunStep => {
+    const routineStep = routineSteps.find(
+      ({number}) => number === step.stepIndex,
+    );
+    return routineStep && step.count < routineStep.target
+      ? {...step, skipStatus: 'partial'}
+      : step;
+  });
+  const skippedSteps = routineSteps
+    .filter(step => !step.isOptional && !step.onlyAfterPrayer)
+    .filter(({number}) => !steps.some(step => step.stepIndex === number))
+    .map(
+      ({number, dhikrId}): RunStep => ({
+        stepIndex: number,
+        dhikrId,
+        count: 0,
+        skipStatus: 'skipped',
+      }),
+    );
+  return [...countedSteps, ...skippedSteps];
+}
+
 /** Sorts in the routine's order, or by step number when that is unknown. */
-function sortSteps(
-  steps: StepTotal[],
+function listRunSteps(
+  stepTotals: StepTotal[],
   run: DayRun | undefined,
   library: Library,
-): StepTotal[] {
+): RunStep[] {
   const routineSteps = (run && library.findRoutine(run.routineId)?.steps) ?? [];
-  const getIndex = ({stepIndex}: StepTotal): number =>
+  const steps: RunStep[] =
+    run && canDeriveSkips(run)
+      ? markSkippedSteps(stepTotals, routineSteps)
+      : stepTotals;
+  const getIndex = ({stepIndex}: RunStep): number =>
     routineSteps.findIndex(step => step.number === stepIndex);
   return steps.sort(
     (a, b) => getIndex(a) - getIndex(b) || a.stepIndex - b.stepIndex,
@@ -108,7 +164,7 @@ export function deriveDayEntries(
         tallyIds: steps.flatMap(step => step.tallyIds),
         count: sumCounts(steps),
         lastTapAt: Math.max(...steps.map(step => step.lastTapAt)),
-        steps: sortSteps(steps, run, library),
+        steps: listRunSteps(steps, run, library),
       };
     }),
   };

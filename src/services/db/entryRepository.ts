@@ -28,12 +28,18 @@ export async function loadDayRecords(
       ORDER BY MAX(last_tap_at), MIN(tally.rowid)`,
     [date],
   );
+  // A tombstone has only its id, which starts with the run's and has the date.
   const runs = await database.query<DayRun>(
     `SELECT id, ${RUN_COLUMNS_SQL},
         (SELECT MAX(last_tap_at) FROM tallies
-          WHERE parent_id = sequence_runs.id) AS lastTapAt
-      FROM sequence_runs
-      WHERE deleted = 0 AND id IN (SELECT parent_id FROM tallies WHERE date = ?)`,
+          WHERE parent_id = run.id) AS lastTapAt,
+        (SELECT COUNT(*) FROM tallies
+          WHERE id BETWEEN run.id || ':' AND run.id || ';'
+            AND id NOT LIKE '%:' || ?1 || '%') AS otherDateTallyCount,
+        (SELECT updated_at FROM json_records
+          WHERE id = 'customRoutine/' || routine_id) AS routineUpdatedAt
+      FROM sequence_runs run
+      WHERE deleted = 0 AND id IN (SELECT parent_id FROM tallies WHERE date = ?1)`,
     [date],
   );
   const stepTotals = stepRows.map(row => ({
