@@ -71,3 +71,23 @@ export function uniqueBy<Item>(
     return isFirst;
   });
 }
+
+/** Returns a copy of `items` with the one at `index` moved by `offset`. */
+export function moveElement<Item>(
+  items: readonly Item[],
+  index: number,
+  offset: number,
+): Item[] {
+  const movedItems = [...items];
+  movedItems.splice(index + offset, 0, ...movedItems.splice(index, 1));
+  return movedItems;
+}
+
+/** The oldest first; the id breaks a tie, so every device has one order. */
+export function sortByCreation<Item extends {id: string; createdAt: number}>(
+  items: readonly Item[],
+): Item[] {
+  return [...items].sort(
+    (a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1),
+  );
+}

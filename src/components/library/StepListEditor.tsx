@@ -2,12 +2,13 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTitles} from '../../hooks/library/useTitles';
-import {COMMON_TARGETS, moveStep} from '../../model/library/customRoutines';
+import {COMMON_TARGETS} from '../../model/library/customRoutines';
 import {MAX_STEP_COUNT} from '../../model/limits';
 import type {CustomStep} from '../../model/sync/customRoutine';
 import {parseAmount} from '../../model/userInput';
 import {spacing} from '../../theme/spacing';
 import {sumBy} from '../../utils/arrays';
+import {moveElement} from '../../utils/arrays';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import NumberSheet from '../common/NumberSheet';
@@ -87,14 +88,14 @@ const StepListEditor: React.FC<StepListEditorProps> = ({steps, onChange}) => {
               title={t('library.steps.moveUp')}
               accessory={null}
               disabled={sheet.index === 0}
-              onPress={() => applyChange(moveStep(steps, sheet.index, -1))}
+              onPress={() => applyChange(moveElement(steps, sheet.index, -1))}
             />
             <ListRow
               icon="arrow-down"
               title={t('library.steps.moveDown')}
               accessory={null}
               disabled={sheet.index === steps.length - 1}
-              onPress={() => applyChange(moveStep(steps, sheet.index, 1))}
+              onPress={() => applyChange(moveElement(steps, sheet.index, 1))}
             />
             <ListRow
               icon="trash-can-outline"

@@ -1,3 +1,5 @@
+import {moveElement} from '../../utils/arrays';
+
 /** The user's edits to the Today list, as item keys. */
 export interface TodayLayout {
   /** An item that is not listed follows those that are. */
@@ -41,7 +43,6 @@ export function moveItem(
   index: number,
   offset: -1 | 1,
 ): TodayLayout {
-  const order = visibleItems.map(({key}) => key);
-  order.splice(index + offset, 0, ...order.splice(index, 1));
-  return {...layout, order};
+  const keys = visibleItems.map(({key}) => key);
+  return {...layout, order: moveElement(keys, index, offset)};
 }

@@ -23,13 +23,3 @@ export function createStep(
   const number = parseInt(uuid.slice(-RANDOM_HEX_DIGIT_COUNT), 16) + 1;
   return {number, dhikrId, occasionId, target};
 }
-
-export function moveStep(
-  steps: readonly CustomStep[],
-  index: number,
-  offset: -1 | 1,
-): CustomStep[] {
-  const movedSteps = [...steps];
-  movedSteps.splice(index + offset, 0, ...movedSteps.splice(index, 1));
-  return movedSteps;
-}

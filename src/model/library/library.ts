@@ -1,3 +1,4 @@
+import {sortByCreation} from '../../utils/arrays';
 import {findDhikr, findOccasion, hasOccasion} from '../collection/catalogue';
 import {
   listOccasionEntries,
@@ -32,9 +33,7 @@ export interface Library {
 function listActive<Item extends CustomDhikr | CustomRoutine>(
   items: readonly Item[],
 ): Item[] {
-  return items
-    .filter(item => !item.isArchived)
-    .sort((a, b) => a.createdAt - b.createdAt);
+  return sortByCreation(items.filter(item => !item.isArchived));
 }
 
 export function createLibrary(

@@ -12,7 +12,7 @@ import {RECENT_DAY_COUNT} from '../../model/history/history';
 import type {LongTermGoal} from '../../model/sync/longTermGoal';
 import {getRecordKey} from '../../model/sync/records';
 import type {Database} from '../../platform/database';
-import {splitIntoChunks} from '../../utils/arrays';
+import {sortByCreation, splitIntoChunks} from '../../utils/arrays';
 import {addDays, type LocalDate} from '../../utils/dates';
 import {loadDhikrDays} from './dhikrTotalRepository';
 import {loadLiveRecords} from './recordRepository';
@@ -70,9 +70,7 @@ async function loadLongTermGoals(
     : loadLiveRecords(database, type, 'id = ?', [
         getRecordKey({type, id: goalId}),
       ]));
-  return records
-    .map(({id, data}) => ({id, ...data}))
-    .sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+  return sortByCreation(records.map(({id, data}) => ({id, ...data})));
 }
 
 /** Returns the progress of every goal, or only of `goalId`, the oldest first. */

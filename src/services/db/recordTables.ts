@@ -59,7 +59,7 @@ function createColumnTable(
 }
 
 /** The types that SQL joins and sums. Parents precede their tallies. */
-export const COLUMN_TABLES = {
+const COLUMN_TABLES = {
   dayGoal: createColumnTable('dayGoal', 'day_goals'),
   counterSession: createColumnTable(
     'counterSession',

@@ -1,6 +1,7 @@
 import type {SubjectRecords} from '../../model/reminder/reminderSubjects';
 import type {PracticeReminder} from '../../model/sync/practiceReminder';
 import type {Database} from '../../platform/database';
+import {sortByCreation} from '../../utils/arrays';
 import type {LocalDate} from '../../utils/dates';
 import {loadLongTermProgress} from './longTermGoalRepository';
 import {loadLiveRecords} from './recordRepository';
@@ -19,9 +20,7 @@ export async function loadReminderData(
   const reminders = await loadLiveRecords(database, 'practiceReminder');
   const targets = await loadLiveRecords(database, 'counterTarget');
   return {
-    reminders: reminders
-      .map(({id, data}) => ({id, ...data}))
-      .sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1)),
+    reminders: sortByCreation(reminders.map(({id, data}) => ({id, ...data}))),
     targets: new Map(targets.map(({id, data}) => [id, data.target])),
     goalProgresses: await loadLongTermProgress(database, today),
     runRecords: await loadCurrentRunRecords(database, deviceId, today),
