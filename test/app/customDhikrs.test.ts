@@ -1,3 +1,4 @@
+import {Modal} from 'react-native';
 import {loadLibrary} from '../../src/services/db/libraryRepository';
 import {
   chooseFile,
@@ -120,6 +121,17 @@ describe("a custom dhikr's form", () => {
     await app.press('Back');
 
     expect(app.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('presents a new dialog for each attempt to leave', async () => {
+    const app = await launchForm();
+    await app.typeText('Meaning', 'Typed');
+    await app.openLink('dhakir://general-counter');
+    const firstModal = app.UNSAFE_getByType(Modal).instance;
+
+    await app.openLink('dhakir://general-counter');
+
+    expect(app.UNSAFE_getByType(Modal).instance === firstModal).toBe(false);
   });
 
   it('gives a changed target to a counter that is already open', async () => {

@@ -1,3 +1,4 @@
+import {Modal} from 'react-native';
 import {
   exportFile,
   importFile,
@@ -126,6 +127,17 @@ describe('adding a reminder', () => {
     await app.press('Save');
 
     expect(listPracticeTimes(app.device)[0]).toBe('01-10 22:30');
+  });
+
+  it('stays in the modal of a routine’s menu', async () => {
+    const app = await launchRoutine('sleep');
+    await app.press('More options');
+    const menuModal = app.UNSAFE_getByType(Modal).instance;
+
+    await app.press('Add a reminder');
+
+    const modals = app.UNSAFE_getAllByType(Modal);
+    expect(modals.map(({instance}) => instance === menuModal)).toEqual([true]);
   });
 
   it('keeps the choice through a denial, until the system allows it', async () => {

@@ -25,8 +25,10 @@ const FormScreen: React.FC<FormScreenProps> = ({
       <StackScreen {...screenProps}>
         <ScrollColumn>{children}</ScrollColumn>
       </StackScreen>
+      {/* iOS cannot present it above an open sheet, so each attempt remounts it. */}
       {leaveGuard.isConfirming && (
         <ConfirmationDialog
+          key={leaveGuard.blockedCount}
           icon="alert-circle-outline"
           title={t('common.discard.title')}
           message={t('common.discard.message')}

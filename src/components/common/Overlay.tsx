@@ -15,7 +15,8 @@ interface OverlayProps extends React.PropsWithChildren {
 
 /**
  * The modal layer of sheets and dialogs. iOS cannot present one modal while
- * another is closing, so a flow of several steps stays in one `Overlay`.
+ * another is closing, or dismiss two nested ones at once, so a flow of several
+ * steps stays in one `Overlay`.
  */
 const Overlay: React.FC<OverlayProps> = ({
   position,

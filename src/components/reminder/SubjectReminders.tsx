@@ -1,13 +1,9 @@
 import React, {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {usePracticeReminders} from '../../hooks/reminder/usePracticeReminders';
-import {listSubjectReminders} from '../../model/reminder/practiceReminders';
 import {isSubjectAvailable} from '../../model/reminder/reminderSubjects';
 import type {ReminderSubject} from '../../model/sync/practiceReminder';
-import ListGroup from '../common/ListGroup';
-import ListRow from '../common/ListRow';
-import PracticeReminderRow from './PracticeReminderRow';
 import ReminderSheet, {type ReminderEdit} from './ReminderSheet';
+import SubjectReminderRows from './SubjectReminderRows';
 
 interface SubjectRemindersProps {
   subject: ReminderSubject;
@@ -15,39 +11,25 @@ interface SubjectRemindersProps {
   title?: string;
 }
 
-/** The reminders of `subject` on its own screen, or the row that adds one. */
+/** The reminders of `subject` on its own screen, with the sheet that edits them. */
 const SubjectReminders: React.FC<SubjectRemindersProps> = ({
   subject,
   title,
 }) => {
-  const {t} = useTranslation();
   const {data} = usePracticeReminders();
   const [edit, setEdit] = useState<ReminderEdit>();
   if (!data || !isSubjectAvailable(subject, data)) {
     return null;
   }
 
-  const reminders = listSubjectReminders(data.reminders, subject);
   return (
     <>
-      <ListGroup title={title}>
-        {reminders.map(reminder => (
-          <PracticeReminderRow
-            key={reminder.id}
-            data={data}
-            reminder={reminder}
-            showsSubject={false}
-            onEdit={() => setEdit({editedReminder: reminder})}
-          />
-        ))}
-        {reminders.length === 0 && (
-          <ListRow
-            icon="bell-plus-outline"
-            title={t('reminders.practice.add')}
-            onPress={() => setEdit({subject})}
-          />
-        )}
-      </ListGroup>
+      <SubjectReminderRows
+        data={data}
+        subject={subject}
+        title={title}
+        onEdit={setEdit}
+      />
       {edit && (
         <ReminderSheet
           data={data}

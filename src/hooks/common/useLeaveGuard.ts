@@ -8,6 +8,8 @@ import {useRef, useState} from 'react';
 export interface LeaveGuard {
   /** True while a blocked navigation awaits the user's answer. */
   isConfirming: boolean;
+  /** How many navigations have been blocked. */
+  blockedCount: number;
   confirmLeave(): void;
   cancelLeave(): void;
   /**
@@ -22,15 +24,20 @@ export function useLeaveGuard(isDirty: boolean): LeaveGuard {
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const [blockedCount, setBlockedCount] = useState(0);
 
-  usePreventRemove(isDirty, ({data: {action}}) =>
-    isLeaveAllowed.current
-      ? navigation.dispatch(action)
-      : setBlockedAction(action),
-  );
+  usePreventRemove(isDirty, ({data: {action}}) => {
+    if (isLeaveAllowed.current) {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+      setBlockedCount(count => count + 1);
+    }
+  });
 
   return {
     isConfirming: blockedAction !== undefined,
+    blockedCount,
     confirmLeave: () => blockedAction && navigation.dispatch(blockedAction),
     cancelLeave: () => setBlockedAction(undefined),
     closeForm: navigate => {
