@@ -120,6 +120,17 @@ export const scenes: Scene[] = [
   },
   {name: 'library-routine-form', run: fillRoutineForm},
   {
+    name: 'library-new-routine-reminder',
+    run: async (page, t) => {
+      await fillRoutineForm(page, t);
+      await pressButton(page, t('reminders.practice.add'));
+      await pressButton(page, t('common.done'));
+      await page
+        .getByRole('button', {name: t('reminders.practice.reminder')})
+        .click();
+    },
+  },
+  {
     name: 'library-routine-reminder',
     run: async (page, t) => {
       await createRoutine(page, t);

@@ -31,7 +31,7 @@ const ReminderEditor: React.FC<ReminderEditorProps> = ({
   const {t} = useTranslation();
   const {describeNextTime} = useReminderTexts(data);
   const form = useReminderForm(data, subject, editedReminder, onDone);
-  const {values, rule, saving, deletion} = form;
+  const {weekdays, rule, saving, deletion} = form;
 
   if (form.isAtLimit) {
     return (
@@ -46,11 +46,8 @@ const ReminderEditor: React.FC<ReminderEditorProps> = ({
     <>
       <PermissionBanner />
       <TimingFields form={form} />
-      <WeekdayPicker
-        weekdays={values.weekdays}
-        onChange={weekdays => form.setValues({weekdays})}
-      />
-      {values.weekdays.length === 0 && (
+      <WeekdayPicker weekdays={weekdays} onChange={form.setWeekdays} />
+      {weekdays.length === 0 && (
         <Banner tone="error" message={t('reminders.practice.dayRequired')} />
       )}
       {rule && (

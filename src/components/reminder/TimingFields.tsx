@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ReminderForm} from '../../hooks/reminder/useReminderForm';
+import type {TimingForm} from '../../hooks/reminder/useTimingForm';
 import {COMMON_OFFSETS} from '../../model/reminder/practiceReminders';
 import {PRAYERS} from '../../model/routine/prayers';
 import Chip from '../common/Chip';
@@ -11,7 +11,7 @@ import TimeField from './TimeField';
 const TIMING_KINDS = ['prayer', 'clock'] as const;
 
 interface TimingFieldsProps {
-  form: ReminderForm;
+  form: TimingForm;
 }
 
 const TimingFields: React.FC<TimingFieldsProps> = ({

@@ -2,13 +2,19 @@ import {useState} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
 import {createStep, EVERY_WEEKDAY} from '../../model/library/customRoutines';
 import {MAX_CUSTOM_ROUTINE_COUNT} from '../../model/limits';
+import {
+  getReminderWeekdays,
+  type ReminderRule,
+} from '../../model/reminder/practiceReminders';
 import type {CustomStep} from '../../model/sync/customRoutine';
+import type {ReminderTiming} from '../../model/sync/practiceReminder';
 import type {RootScreenProps} from '../../navigation/routes';
 import {
   archiveCustomRecord,
   saveCustomRoutine,
   type RoutineInput,
 } from '../../services/library/libraryActions';
+import {addPracticeReminder} from '../../services/reminder/practiceReminderActions';
 import {useFormMutation} from '../common/mutations';
 import type {InputField} from '../common/useInputField';
 import {useLeaveGuard} from '../common/useLeaveGuard';
@@ -24,6 +30,9 @@ interface RoutineForm extends LibraryForm {
   isStepMissing: boolean;
   weekdays: number[];
   setWeekdays(weekdays: number[]): void;
+  /** A new routine's reminder, which is saved with it and has its weekdays. */
+  reminderRule: ReminderRule | null;
+  setReminderTiming(timing: ReminderTiming | null): void;
 }
 
 export function useRoutineForm({
@@ -31,7 +40,7 @@ export function useRoutineForm({
   route: {params: {routineId, template} = {}},
 }: RootScreenProps<'RoutineForm'>): RoutineForm {
   const services = useServices();
-  const {generateId} = services.dependencies;
+  const {clock, generateId} = services.dependencies;
   const {customRoutines} = useLibrary();
   const [id] = useState(routineId ?? generateId);
   const [edited] = useState(customRoutines.find(routine => routine.id === id));
@@ -47,16 +56,35 @@ export function useRoutineForm({
   const nameField = useNameField(otherRoutines, edited?.name, template?.name);
   const [steps, setSteps] = useState(initial.steps);
   const [weekdays, setWeekdays] = useState(initial.weekdays);
+  const [reminderId] = useState(generateId);
+  const [reminderTiming, setReminderTiming] = useState<ReminderTiming | null>(
+    null,
+  );
+  const reminderRule: ReminderRule | null = reminderTiming && {
+    subject: {kind: 'routine', id},
+    timing: reminderTiming,
+    weekdays: getReminderWeekdays(weekdays),
+  };
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isStepMissing = isSubmitted && steps.length === 0;
   const leaveGuard = useLeaveGuard(
     nameField.isDirty ||
+      reminderRule !== null ||
       JSON.stringify({steps, weekdays}) !== JSON.stringify(initial),
   );
   const isAboveSequence = (): boolean =>
     navigation.getState().routes.some(route => route.name === 'Sequence');
   const saving = useFormMutation(
-    (input: RoutineInput) => saveCustomRoutine(services, input),
+    async (input: RoutineInput) => {
+      await saveCustomRoutine(services, input);
+      if (reminderRule) {
+        await addPracticeReminder(services, {
+          ...reminderRule,
+          id: reminderId,
+          createdAt: clock.now(),
+        });
+      }
+    },
     // A copy is listed on Home, not in the built-in routine that it came from.
     () =>
       leaveGuard.closeForm(() =>
@@ -73,6 +101,8 @@ export function useRoutineForm({
     isStepMissing,
     weekdays,
     setWeekdays,
+    reminderRule,
+    setReminderTiming,
     leaveGuard,
     saving,
     isNew: !edited,

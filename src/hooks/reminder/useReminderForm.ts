@@ -1,48 +1,29 @@
 import {useState} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
-import {useTheme} from '../../contexts/ThemeContext';
-import {formatEditableNumber} from '../../i18n/formatNumber';
+import {MAX_PRACTICE_REMINDER_COUNT} from '../../model/limits';
 import {
-  MAX_PRACTICE_REMINDER_COUNT,
-  MAX_REMINDER_OFFSET_MINUTES,
-} from '../../model/limits';
-import {
-  DEFAULT_CLOCK_TIMING,
-  DEFAULT_PRAYER_TIMING,
   suggestRule,
   type ReminderRule,
 } from '../../model/reminder/practiceReminders';
-import type {Prayer} from '../../model/routine/prayers';
 import type {
   PracticeReminder,
   ReminderSubject,
-  ReminderTiming,
 } from '../../model/sync/practiceReminder';
-import {parseAmount, type ParsedInput} from '../../model/userInput';
 import {
   addPracticeReminder,
   deletePracticeReminder,
   savePracticeReminder,
 } from '../../services/reminder/practiceReminderActions';
 import {useFormMutation, type FormMutation} from '../common/mutations';
-import {useInputField, type InputField} from '../common/useInputField';
 import {
   useReminderSwitch,
   type PracticeReminders,
 } from './usePracticeReminders';
+import {useTimingForm, type TimingForm} from './useTimingForm';
 
-/** Keeps the values of both kinds of timing while the user switches. */
-interface FormValues {
-  timingKind: ReminderTiming['kind'];
-  time: string;
-  prayer: Prayer;
+export interface ReminderForm extends TimingForm {
   weekdays: number[];
-}
-
-export interface ReminderForm {
-  values: FormValues;
-  setValues(values: Partial<FormValues>): void;
-  offsetField: InputField<number>;
+  setWeekdays(weekdays: number[]): void;
   /** Undefined while the minutes are invalid or no weekday is chosen. */
   rule: ReminderRule | undefined;
   isAtLimit: boolean;
@@ -51,30 +32,6 @@ export interface ReminderForm {
   saving: FormMutation<PracticeReminder>;
   deletion: FormMutation;
   submitForm(): void;
-}
-
-function parseOffset(text: string): ParsedInput<number> {
-  return parseAmount(text, MAX_REMINDER_OFFSET_MINUTES);
-}
-
-function buildRule(
-  subject: ReminderSubject,
-  {timingKind, time, prayer, weekdays}: FormValues,
-  offset: ParsedInput<number>,
-): ReminderRule | undefined {
-  if (weekdays.length === 0) {
-    return undefined;
-  }
-  if (timingKind === 'clock') {
-    return {subject, weekdays, timing: {kind: 'clock', time}};
-  }
-  return offset.isValid
-    ? {
-        subject,
-        weekdays,
-        timing: {kind: 'prayer', prayer, offsetMinutes: offset.value},
-      }
-    : undefined;
 }
 
 /** Without `editedReminder`, the form adds a reminder of `subject`. */
@@ -86,29 +43,13 @@ export function useReminderForm(
 ): ReminderForm {
   const services = useServices();
   const {clock, generateId} = services.dependencies;
-  const {locale} = useTheme();
   const [id] = useState(editedReminder?.id ?? generateId);
-  const {timing, weekdays} = editedReminder ?? suggestRule(subject, library);
-  const {time, prayer, offsetMinutes} = {
-    ...DEFAULT_CLOCK_TIMING,
-    ...DEFAULT_PRAYER_TIMING,
-    ...timing,
-  };
-  const [values, setValues] = useState<FormValues>({
-    timingKind: timing.kind,
-    time,
-    prayer,
-    weekdays,
-  });
-  const offsetField = useInputField(
-    parseOffset,
-    formatEditableNumber(offsetMinutes, locale),
-  );
-  const rule = buildRule(
-    subject,
-    values,
-    parseOffset(offsetField.fieldProps.value),
-  );
+  const initialRule = editedReminder ?? suggestRule(subject, library);
+  const timingForm = useTimingForm(initialRule.timing);
+  const [weekdays, setWeekdays] = useState(initialRule.weekdays);
+  const {timing, offsetField} = timingForm;
+  const rule =
+    timing && weekdays.length > 0 ? {subject, weekdays, timing} : undefined;
   const saveReminder = editedReminder
     ? savePracticeReminder
     : addPracticeReminder;
@@ -120,9 +61,9 @@ export function useReminderForm(
   const otherCount = reminders.filter(reminder => reminder.id !== id).length;
 
   return {
-    values,
-    setValues: patch => setValues(previous => ({...previous, ...patch})),
-    offsetField,
+    ...timingForm,
+    weekdays,
+    setWeekdays,
     rule,
     isAtLimit: !editedReminder && otherCount >= MAX_PRACTICE_REMINDER_COUNT,
     isOff: editedReminder !== undefined && !isOn,

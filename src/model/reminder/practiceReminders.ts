@@ -53,6 +53,11 @@ export function getRunSubject(
   return prayer === 'none' ? undefined : {kind: 'afterPrayer', id: prayer};
 }
 
+/** A reminder needs a weekday, so a routine without one gets every day. */
+export function getReminderWeekdays(routineWeekdays: number[]): number[] {
+  return routineWeekdays.length > 0 ? routineWeekdays : EVERY_WEEKDAY;
+}
+
 /** Returns the initial values of a new reminder of `subject`. */
 export function suggestRule(
   subject: ReminderSubject,
@@ -65,7 +70,7 @@ export function suggestRule(
       subject.kind === 'afterPrayer'
         ? {kind: 'prayer', prayer: subject.id, offsetMinutes: 20}
         : ROUTINE_TIMINGS[subject.id] ?? DEFAULT_CLOCK_TIMING,
-    weekdays: routine?.weekdays.length ? routine.weekdays : EVERY_WEEKDAY,
+    weekdays: getReminderWeekdays(routine?.weekdays ?? []),
   };
 }
 
