@@ -179,3 +179,12 @@ describe('sign-out', () => {
     expect((await client.signOut()).status).toBe(204);
   });
 });
+
+test('an access token that was already verified expires after 15 minutes', async () => {
+  const client = await server.signIn();
+  await client.pullPage().expect(200);
+
+  server.time += 15 * 60_000;
+
+  expect((await client.pullPage()).body.code).toBe('invalid_access_token');
+});

@@ -6,10 +6,17 @@ import {ApiError} from '../http/errors.js';
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'dhakir-api';
 const LIFETIME_MS = 15 * 60_000;
+const MAX_CACHE_SIZE = 10_000;
 
 export interface VerifiedToken {
   userId: string;
   isExpired: boolean;
+}
+
+interface Claims {
+  sub: string;
+  /** Epoch seconds. */
+  exp: number;
 }
 
 export interface AccessTokens {
@@ -35,6 +42,30 @@ export function createAccessTokens(secret: Buffer, clock: Clock): AccessTokens {
     ['sign', 'verify'],
   );
 
+  // A device reuses its token until it expires, and each signature check takes
+  // a round trip through the thread pool.
+  const claimsByToken = new Map<string, Claims>();
+
+  /** Also returns the claims of an expired token. */
+  async function verifyClaims(token: string): Promise<Claims> {
+    const key = await keyPromise;
+    try {
+      const {payload} = await jwtVerify<Claims>(token, key, {
+        algorithms: [ALGORITHM],
+        audience: AUDIENCE,
+        requiredClaims: ['sub', 'exp'],
+        currentDate: new Date(clock.now()),
+      });
+      return payload;
+    } catch (error) {
+      // jose checks the expiry after the signature and the other claims.
+      if (error instanceof errors.JWTExpired) {
+        return error.payload as Claims;
+      }
+      throw createInvalidTokenError();
+    }
+  }
+
   return {
     async issueToken(userId): Promise<string> {
       return new SignJWT()
@@ -46,22 +77,15 @@ export function createAccessTokens(secret: Buffer, clock: Clock): AccessTokens {
     },
 
     async verifyToken(token): Promise<VerifiedToken> {
-      const key = await keyPromise;
-      try {
-        const {payload} = await jwtVerify<{sub: string}>(token, key, {
-          algorithms: [ALGORITHM],
-          audience: AUDIENCE,
-          requiredClaims: ['sub', 'exp'],
-          currentDate: new Date(clock.now()),
-        });
-        return {userId: payload.sub, isExpired: false};
-      } catch (error) {
-        // jose checks the expiry after the signature and the other claims.
-        if (error instanceof errors.JWTExpired && error.payload.sub) {
-          return {userId: error.payload.sub, isExpired: true};
+      let claims = claimsByToken.get(token);
+      if (!claims) {
+        claims = await verifyClaims(token);
+        if (claimsByToken.size >= MAX_CACHE_SIZE) {
+          claimsByToken.clear();
         }
-        throw createInvalidTokenError();
+        claimsByToken.set(token, claims);
       }
+      return {userId: claims.sub, isExpired: claims.exp * 1000 <= clock.now()};
     },
   };
 }
