@@ -2,7 +2,7 @@ import {
   createDeviceWithHistory,
   createHistory,
 } from '../../benchmarks/histories';
-import {createSyncFixture, startClient} from './support/syncClient';
+import {createSyncFixture, startClient, SUBJECT} from './support/syncClient';
 
 async function startUploader() {
   const fixture = createSyncFixture();
@@ -65,4 +65,56 @@ it('halves the batch after a 413', async () => {
   );
   expect(sizes.slice(0, 4)).toEqual([1000, 500, 250, 250]);
   expect(getServerTotal()).toBe(uploader.getTotal());
+});
+
+it('sends no batch that it had read before a deletion', async () => {
+  const {uploader, server, clock, getServerTotal} = await startUploader();
+  server.httpClient.interceptors.response.use(async response => {
+    if (response.config.url === '/sync/push') {
+      await clock.createDelay(100);
+    }
+    return response;
+  });
+  await uploader.signIn();
+  server.takeRoutes();
+
+  await uploader.deleteAllData();
+  await clock.advance(100);
+
+  expect(server.takeRoutes()).not.toContain('POST /sync/push');
+  expect(getServerTotal()).toBe(0);
+});
+
+it('keeps the acknowledgement of a batch when the next one fails', async () => {
+  const {uploader, server} = await startUploader();
+  let pushCount = 0;
+  server.isResponseDropped = route =>
+    route === 'POST /sync/push' && ++pushCount === 2;
+  await uploader.signIn();
+  server.takeRoutes();
+
+  await uploader.sync();
+
+  const records = server.requests.flatMap(({input}) => input.records ?? []);
+  expect(records).toHaveLength((await uploader.listRecords()).length - 1000);
+});
+
+it('uploads every record although one changes during each request', async () => {
+  const {uploader, server} = await startUploader();
+  server.limits.maxBatchSize = 300;
+  let goal = 100;
+  await uploader.setGoal(goal);
+  server.httpClient.interceptors.response.use(async response => {
+    if (response.config.url === '/sync/push' && goal < 108) {
+      await uploader.setGoal(++goal);
+    }
+    return response;
+  });
+
+  await uploader.signIn();
+
+  expect(uploader.getStatus()).toBe('upToDate');
+  expect(server.findAccount(SUBJECT)!.listRecords()).toHaveLength(
+    (await uploader.listRecords()).length,
+  );
 });

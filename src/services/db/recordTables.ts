@@ -48,13 +48,13 @@ function createColumnTable(
         const value = (data as Row)[fieldName];
         return isBoolean ? Number(value) : value;
       }),
-    parseData: row =>
-      Object.fromEntries(
-        fields.map(({fieldName, columnName, isBoolean}) => [
-          fieldName,
-          isBoolean ? row[columnName] === 1 : row[columnName],
-        ]),
-      ),
+    parseData: row => {
+      const data: Record<string, SqlValue | boolean> = {};
+      for (const {fieldName, columnName, isBoolean} of fields) {
+        data[fieldName] = isBoolean ? row[columnName] === 1 : row[columnName];
+      }
+      return data;
+    },
   };
 }
 

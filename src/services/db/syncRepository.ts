@@ -9,7 +9,7 @@ import type {SyncStatusInput} from '../../model/sync/syncStatus';
 import type {Database, SqlStatement} from '../../platform/database';
 import {buildMetadataWrite, loadMetadata} from './metadataRepository';
 import {parseRow, selectRows} from './recordRepository';
-import {RECORD_TABLES} from './recordTables';
+import {getRecordTable, RECORD_TABLES} from './recordTables';
 import {buildStatusCondition} from './syncStatements';
 
 const METADATA_KEY = 'sync';
@@ -30,17 +30,31 @@ export function buildSyncMetadataWrite(metadata: SyncMetadata): SqlStatement {
   return buildMetadataWrite(METADATA_KEY, JSON.stringify(metadata));
 }
 
+interface PendingRecordQuery {
+  limit: number;
+  now: number;
+  /**
+   * A batch in flight. As many rows are skipped as it has, so a concurrent
+   * write can repeat a row, or leave one for a query without `sentRecords`.
+   */
+  sentRecords: SyncedRecord[];
+}
+
 /** Returns at most `limit` records that wait for upload, parents first. */
 export async function loadPendingRecords(
   database: Database,
   account: SyncAccount,
-  {limit, now}: {limit: number; now: number},
+  {limit, now, sentRecords}: PendingRecordQuery,
 ): Promise<PendingRecord[]> {
   const records: PendingRecord[] = [];
   for (const table of RECORD_TABLES) {
+    const offset = sentRecords.filter(
+      ({type}) => getRecordTable(type) === table,
+    ).length;
     const clauseSql = `WHERE ${buildStatusCondition('pending')}
-      LIMIT ${limit - records.length}`;
-    for (const row of await selectRows(database, table, clauseSql)) {
+      LIMIT ? OFFSET ?`;
+    const params = [limit - records.length, offset];
+    for (const row of await selectRows(database, table, clauseSql, params)) {
       const record: PendingRecord = parseRow(table, row);
       if (row.imported_at !== null) {
         record.importAgeMs = Math.max(0, now - row.imported_at);

@@ -1,45 +1,18 @@
-import {
-  getExpectedServerTime,
-  postponeDeletion,
-} from '../../model/sync/deletionTimes';
-import {listStaleTimeTombstones} from '../../model/sync/legacySettings';
-import {getRecordKey, type SyncedRecord} from '../../model/sync/records';
+import {postponeDeletion} from '../../model/sync/deletionTimes';
 import {setPendingDeletion} from '../../model/sync/syncAccount';
-import {hasStatus, TimeoutError} from '../api/apiError';
 import {REQUEST_TIMEOUT_MS} from '../api/sendRequest';
-import {buildMerge} from '../db/recordStatements';
+import {buildSyncMetadataWrite, loadSyncMetadata} from '../db/syncRepository';
 import {
-  buildSyncMetadataWrite,
-  loadPendingRecords,
-  loadSyncMetadata,
-  type PendingRecord,
-} from '../db/syncRepository';
-import {buildAcknowledgement} from '../db/syncStatements';
-import {
-  buildAccountUpdate,
-  readContact,
-  runGuardedTask,
-  type SyncRun,
-} from './syncRun';
+  BatchTooLargeError,
+  loadBatch,
+  sendBatch,
+  storeResponse,
+  type Batch,
+  type SentBatch,
+} from './pushBatch';
+import type {SyncRun} from './syncRun';
 
 export const MAX_BATCH_SIZE = 1000;
-/** The server's body limit of 1 MiB, less the rest of the request. */
-const MAX_BATCH_BYTES = 1023 * 1024;
-
-function countUtf8Bytes(text: string): number {
-  return text.replace(/[^ -~]+/g, nonAscii =>
-    encodeURIComponent(nonAscii).replace(/%../g, '%'),
-  ).length;
-}
-
-/** Returns the first of `records` whose JSON fits in `MAX_BATCH_BYTES`. */
-function limitBatchBytes(records: PendingRecord[]): PendingRecord[] {
-  let byteCount = 0;
-  return records.filter(record => {
-    byteCount += countUtf8Bytes(`${JSON.stringify(record)},`);
-    return byteCount <= MAX_BATCH_BYTES;
-  });
-}
 
 /** Makes a deletion that was requested during a push cover that push. */
 function extendPendingDeletion({
@@ -61,86 +34,55 @@ function extendPendingDeletion({
   });
 }
 
-async function pushBatch(
+/** Stores the `previous` response, and returns the batch after `batch` if both are full. */
+async function prepareNextBatch(
   run: SyncRun,
-  records: PendingRecord[],
-): Promise<void> {
-  const {account, api, session, cursorStorage} = run;
-  const response = await session
-    .callAuthorized(account.userId, accessToken =>
-      api.push(accessToken, {
-        dataEpoch: account.dataEpoch,
-        expectedServerTime: getExpectedServerTime(
-          account,
-          run.dependencies.clock.now(),
-        ),
-        records,
-      }),
-    )
-    .finally(() => (run.pushState.isInFlight = false));
-  const {conflictRecords, rejectedRecords, previousCursor, cursor} = response;
-  const lastContact = readContact(run, response);
-  const rejectedKeys = new Set(rejectedRecords.map(getRecordKey));
-  const isRejected = (record: SyncedRecord): boolean =>
-    rejectedKeys.has(getRecordKey(record));
-  const acceptedRecords = records.filter(record => !isRejected(record));
-  const staleTombstones = listStaleTimeTombstones(records, conflictRecords);
-
-  await runGuardedTask(run, (database, metadata) =>
-    database.executeBatch([
-      ...buildAcknowledgement(acceptedRecords, records.filter(isRejected)),
-      ...buildMerge(conflictRecords, 'server', lastContact.deviceTime),
-      ...buildMerge(staleTombstones, 'device', lastContact.deviceTime),
-      buildAccountUpdate(metadata, {lastContact}),
-    ]),
-  );
-  conflictRecords.forEach(({type}) => run.changedTypes.add(type));
-  if (staleTombstones.length > 0) {
-    run.changedTypes.add('reminderTime');
-    run.events.emit('editStored');
+  batch: Batch,
+  previous: SentBatch | null,
+): Promise<Batch | null> {
+  if (previous) {
+    await storeResponse(run, previous);
   }
-  // No other device has written since the last pull, so the next one would
-  // return only this batch.
-  if ((await cursorStorage.loadCursor(account)) === previousCursor) {
-    await cursorStorage.saveCursor(account, cursor);
+  const nextBatch = batch.isFull ? await loadBatch(run, batch.records) : null;
+  return nextBatch?.isFull ? nextBatch : null;
+}
+
+/** Sends `firstBatch` and the full ones after it. The database works during each request. */
+async function pushBatches(run: SyncRun, firstBatch: Batch): Promise<void> {
+  let batch = firstBatch;
+  let previous: SentBatch | null = null;
+  for (;;) {
+    const request = sendBatch(run, batch);
+    const preparation = prepareNextBatch(run, batch, previous);
+    // Neither may outlast the other's failure, which ends the run.
+    await Promise.allSettled([request, preparation]);
+    previous = await request;
+    const nextBatch = await preparation;
+    if (!nextBatch) {
+      return storeResponse(run, previous);
+    }
+    batch = nextBatch;
   }
 }
 
 /** Ends after a partial batch, so that continuous counting cannot prolong it. */
 export async function pushRecords(run: SyncRun): Promise<void> {
-  const {databaseQueue, dependencies, pushState} = run;
   for (;;) {
-    const pendingRecords = await runGuardedTask(run, async database => {
-      databaseQueue.closeSegment();
-      const loadedRecords = await loadPendingRecords(database, run.account, {
-        limit: pushState.batchSize,
-        now: dependencies.clock.now(),
-      });
-      pushState.isInFlight = loadedRecords.length > 0;
-      return loadedRecords;
-    });
-    const records = limitBatchBytes(pendingRecords);
+    const batch = await loadBatch(run);
     try {
-      if (records.length > 0) {
-        await pushBatch(run, records);
+      if (batch.records.length > 0) {
+        await pushBatches(run, batch);
       }
     } catch (error) {
       // A deletion cancels the run, so a push that it overlaps always ends here.
       await extendPendingDeletion(run);
-      const isTooLarge = hasStatus(error, 413) && records.length > 1;
-      if (isTooLarge || error instanceof TimeoutError) {
-        pushState.batchSize = Math.ceil(records.length / 2);
-      }
-      if (isTooLarge) {
+      if (error instanceof BatchTooLargeError) {
         continue;
       }
       throw error;
     }
-    if (
-      records.length === pendingRecords.length &&
-      records.length < pushState.batchSize
-    ) {
-      pushState.batchSize = MAX_BATCH_SIZE;
+    if (!batch.isFull) {
+      run.pushState.batchSize = MAX_BATCH_SIZE;
       return;
     }
   }
