@@ -36,6 +36,43 @@ describe("a long-term goal's form", () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows the daily amount of the entered values', async () => {
+    const app = await launchForm();
+
+    await app.typeText('Total', '70 000');
+    await app.typeText('Already counted', '10,000');
+    await app.press('40 days', 'radio');
+
+    expect(app.getByText('1,500 a day')).toBeOnTheScreen();
+  });
+
+  it("takes the earlier days' counts off an edited goal's daily amount", async () => {
+    const app = await launchGoal({total: 800}, createCount(TODAY, 70));
+    await app.press('Edit goal');
+
+    await app.press('7 days', 'radio');
+
+    expect(app.getByText('100 a day')).toBeOnTheScreen();
+  });
+
+  it('shows no daily amount for an end date that has passed', async () => {
+    const app = await launchGoal({endDate: '2027-01-09'});
+
+    await app.press('Choose a new date');
+
+    expect(app.queryByText(/a day$/)).toBeNull();
+  });
+
+  it('opens the new goal without a chart until its first count', async () => {
+    const app = await launchForm();
+    await chooseDhikr(app);
+
+    await saveTotal(app, '1000');
+
+    expectGoalCount(app, '0');
+    expect(app.queryByLabelText(/^Chart/)).toBeNull();
+  });
+
   it("includes the start day's earlier taps, and says so", async () => {
     const app = await launchForm(createCount(TODAY, 300));
 

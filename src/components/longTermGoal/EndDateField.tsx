@@ -16,10 +16,16 @@ const DAY_COUNT_PRESETS = [7, 40, 100];
 
 interface EndDateFieldProps {
   endDate: LocalDate | null;
+  /** The count a day that finishes the goal on `endDate`. */
+  dailyAmount: number | undefined;
   onChange: (endDate: LocalDate | null) => void;
 }
 
-const EndDateField: React.FC<EndDateFieldProps> = ({endDate, onChange}) => {
+const EndDateField: React.FC<EndDateFieldProps> = ({
+  endDate,
+  dailyAmount,
+  onChange,
+}) => {
   const {t} = useTranslation();
   const {locale} = useTheme();
   const today = useToday();
@@ -42,6 +48,11 @@ const EndDateField: React.FC<EndDateFieldProps> = ({endDate, onChange}) => {
               ? t('history.entry.chooseDay')
               : formatLongDate(endDate, locale)
           }
+          caption={
+            dailyAmount === undefined
+              ? undefined
+              : t('longTermGoal.form.dailyAmount', {value: dailyAmount})
+          }
           onPress={() => setIsCalendarOpen(true)}
         />
       </ListGroup>
@@ -49,6 +60,7 @@ const EndDateField: React.FC<EndDateFieldProps> = ({endDate, onChange}) => {
         {options.map(({title, date}) => (
           <Chip
             key={title}
+            isStretched
             title={title}
             isSelected={date === endDate}
             onPress={() => onChange(date)}

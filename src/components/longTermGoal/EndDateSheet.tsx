@@ -5,7 +5,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useToday} from '../../hooks/goal/useProgress';
 import {formatLongDate} from '../../i18n/formatDate';
 import {formatNumber} from '../../i18n/formatNumber';
-import {radius} from '../../theme/spacing';
+import {MIN_TOUCH_SIZE, radius} from '../../theme/spacing';
 import {splitDate, type LocalDate} from '../../utils/dates';
 import {getMonthStart} from '../../utils/months';
 import AppText from '../common/AppText';
@@ -39,17 +39,20 @@ const EndDateSheet: React.FC<EndDateSheetProps> = ({
       aria-selected={date === endDate}
       disabled={date < today}
       onPress={() => onSelect(date)}
-      style={[
-        styles.day,
-        date === endDate && {backgroundColor: colors.primary},
-      ]}>
-      <AppText
-        variant="label"
-        color={date === endDate ? 'onPrimary' : 'text'}
-        align="center"
-        isCompact>
-        {formatNumber(splitDate(date).day, locale)}
-      </AppText>
+      style={styles.day}>
+      <View
+        style={[
+          styles.bead,
+          date === endDate && {backgroundColor: colors.primary},
+        ]}>
+        <AppText
+          variant="label"
+          color={date === endDate ? 'onPrimary' : 'text'}
+          align="center"
+          isCompact>
+          {formatNumber(splitDate(date).day, locale)}
+        </AppText>
+      </View>
     </Touchable>
   );
   return (
@@ -69,7 +72,14 @@ const EndDateSheet: React.FC<EndDateSheetProps> = ({
 
 const styles = StyleSheet.create({
   calendar: {minHeight: SIX_WEEK_HEIGHT},
-  day: {minWidth: 0, justifyContent: 'center', borderRadius: radius.full},
+  day: {minWidth: 0, alignItems: 'center', justifyContent: 'center'},
+  bead: {
+    width: '100%',
+    maxWidth: MIN_TOUCH_SIZE,
+    aspectRatio: 1,
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
 });
 
 export default EndDateSheet;

@@ -78,7 +78,11 @@ const GoalForm: React.FC<GoalFormProps> = ({editedGoal, initialDhikrId}) => {
         presets={TOTAL_PRESETS}
         {...form.totalField.fieldProps}
       />
-      <EndDateField endDate={form.endDate} onChange={form.setEndDate} />
+      <EndDateField
+        endDate={form.endDate}
+        dailyAmount={form.pace?.dailyAmount}
+        onChange={form.setEndDate}
+      />
       <NumberField
         label={t('longTermGoal.form.initialCount')}
         hint={

@@ -65,13 +65,15 @@ const GoalOverview: React.FC<GoalOverviewProps> = ({detail}) => {
       )}
       <GoalRingCard progress={detail} />
       <StatisticCards statistics={statistics} />
-      <DailyChart
-        title={t('longTermGoal.since', {
-          date: formatDayAndMonth(recentDays[0].date, today, locale),
-        })}
-        days={recentDays.map(day => ({...day, goal: pace?.dailyAmount}))}
-        goalLabel={pace ? t('longTermGoal.dailyAmount') : undefined}
-      />
+      {recentDays.some(day => day.total > 0) && (
+        <DailyChart
+          title={t('longTermGoal.since', {
+            date: formatDayAndMonth(recentDays[0].date, today, locale),
+          })}
+          days={recentDays.map(day => ({...day, goal: pace?.dailyAmount}))}
+          goalLabel={pace ? t('longTermGoal.dailyAmount') : undefined}
+        />
+      )}
     </>
   );
 };

@@ -4,9 +4,14 @@ import {useState} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {formatEditableNumber} from '../../i18n/formatNumber';
+import {previewPace, type GoalPace} from '../../model/goal/longTermProgress';
 import {MAX_GOAL_TOTAL} from '../../model/limits';
 import type {LongTermGoal} from '../../model/sync/longTermGoal';
-import {parseAmount, parseInitialCount} from '../../model/userInput';
+import {
+  parseAmount,
+  parseInitialCount,
+  type ParsedInput,
+} from '../../model/userInput';
 import type {RootStackParamList} from '../../navigation/routes';
 import {
   deleteLongTermGoal,
@@ -17,6 +22,8 @@ import type {LocalDate} from '../../utils/dates';
 import {useFormMutation, type FormMutation} from '../common/mutations';
 import {useInputField, type InputField} from '../common/useInputField';
 import {useLeaveGuard, type LeaveGuard} from '../common/useLeaveGuard';
+import {useToday} from '../goal/useProgress';
+import {useGoalProgress} from './useLongTermGoals';
 
 interface GoalForm {
   dhikrId: string | undefined;
@@ -27,10 +34,16 @@ interface GoalForm {
   initialCountField: InputField<number>;
   endDate: LocalDate | null;
   setEndDate(endDate: LocalDate | null): void;
+  /** What the entered values ask for; null without an end date or a total. */
+  pace: GoalPace | null;
   leaveGuard: LeaveGuard;
   saving: FormMutation<GoalInput>;
   submitGoal(): void;
   deleteGoal(): Promise<void>;
+}
+
+function parseTotal(text: string): ParsedInput<number> {
+  return parseAmount(text, MAX_GOAL_TOTAL);
 }
 
 /** Without `editedGoal`, creates one goal per mount, so a retry adds no second. */
@@ -42,6 +55,7 @@ export function useGoalForm(
   const navigation =
     useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const {locale} = useTheme();
+  const today = useToday();
   const formatText = (value = 0): string =>
     value === 0 ? '' : formatEditableNumber(value, locale);
   const initialEndDate = editedGoal?.endDate ?? null;
@@ -50,13 +64,33 @@ export function useGoalForm(
   const [dhikrId, setDhikrId] = useState(initialDhikrId);
   const [endDate, setEndDate] = useState(initialEndDate);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const parseTotal = (text: string): ReturnType<typeof parseAmount> =>
-    parseAmount(text, MAX_GOAL_TOTAL);
   const totalField = useInputField(parseTotal, formatText(editedGoal?.total));
-  const initialCountField = useInputField(text => {
-    const total = parseTotal(totalField.fieldProps.value);
-    return parseInitialCount(text, total.isValid ? total.value : Infinity);
-  }, formatText(editedGoal?.initialCount));
+  const enteredTotal = parseTotal(totalField.fieldProps.value);
+  const parseInitial = (text: string): ParsedInput<number> =>
+    parseInitialCount(
+      text,
+      enteredTotal.isValid ? enteredTotal.value : Infinity,
+    );
+  const initialCountField = useInputField(
+    parseInitial,
+    formatText(editedGoal?.initialCount),
+  );
+  const enteredInitialCount = parseInitial(initialCountField.fieldProps.value);
+  const storedProgress = useGoalProgress(id).data;
+  const pace =
+    storedProgress !== undefined &&
+    enteredTotal.isValid &&
+    enteredInitialCount.isValid
+      ? previewPace(
+          {
+            total: enteredTotal.value,
+            initialCount: enteredInitialCount.value,
+            endDate,
+          },
+          storedProgress,
+          today,
+        )
+      : null;
 
   const leaveGuard = useLeaveGuard(
     totalField.isDirty ||
@@ -81,6 +115,7 @@ export function useGoalForm(
     initialCountField,
     endDate,
     setEndDate,
+    pace,
     leaveGuard,
     saving,
     submitGoal: () => {

@@ -32,6 +32,7 @@ export const longTermGoal: Translation<'longTermGoal', 'ar'> = {
     totalHint: 'أي عدد تختاره، حتى {{value}}.',
     endDate: 'تاريخ الانتهاء',
     noEndDate: 'بلا تاريخ',
+    dailyAmount: '{{value}} يوميًا',
     initialCount: 'ما عددته سابقًا',
     initialCountHint: 'اختياري. ما عددته قبل اليوم الأول للهدف.',
     includedHint:

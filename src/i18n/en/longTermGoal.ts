@@ -30,6 +30,7 @@ export const longTermGoal = {
     totalHint: 'Any number you choose, up to {{value}}.',
     endDate: 'End date',
     noEndDate: 'None',
+    dailyAmount: '{{value}} a day',
     initialCount: 'Already counted',
     initialCountHint: 'Optional. What you counted before the goal’s first day.',
     includedHint:

@@ -9,7 +9,7 @@ export const longTermGoal: Translation<'longTermGoal', 'tr'> = {
   onCourse: 'Bugünün payı tamam',
   remainingToday: 'bugün {{value}} kaldı',
   doneToday: 'bugünlük tamam',
-  pace: '{{date}} tarihine kadar bitirmek için günde {{value}}',
+  pace: 'Günde {{value}} ile {{date}} tarihinde biter',
   dailyAmount: 'Günlük pay',
   dailyAverage: 'Günlük ortalama',
   daysLeft: 'Kalan gün',
@@ -32,6 +32,7 @@ export const longTermGoal: Translation<'longTermGoal', 'tr'> = {
     totalHint: 'Dilediğiniz bir sayı; en fazla {{value}}.',
     endDate: 'Bitiş tarihi',
     noEndDate: 'Yok',
+    dailyAmount: 'Günde {{value}}',
     initialCount: 'Önceden çekilen',
     initialCountHint: 'İsteğe bağlı. Hedefin ilk gününden önce çektikleriniz.',
     includedHint:

@@ -92,6 +92,26 @@ export function deriveLongTermProgress(
   return {...counts, status: 'active', pace};
 }
 
+/**
+ * Returns the pace that `draft` would have once saved, or null without one.
+ * `stored` is the edited goal's progress, and null for a new goal.
+ */
+export function previewPace(
+  {
+    total,
+    initialCount,
+    endDate,
+  }: Pick<LongTermGoal, 'total' | 'initialCount' | 'endDate'>,
+  stored: LongTermProgress | null,
+  today: LocalDate,
+): GoalPace | null {
+  const countedTotal = stored ? stored.count - stored.goal.initialCount : 0;
+  const remainingCount = total - initialCount - countedTotal;
+  return endDate !== null && endDate >= today && remainingCount > 0
+    ? derivePace(endDate, today, remainingCount, stored?.todayCount ?? 0)
+    : null;
+}
+
 export function isGoalCompleted({status}: LongTermProgress): boolean {
   return status === 'completed';
 }
