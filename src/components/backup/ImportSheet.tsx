@@ -1,5 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {OperationState} from '../../hooks/backup/useBackup';
@@ -7,6 +8,7 @@ import {formatLongDate} from '../../i18n/formatDate';
 import type {ImportChoices} from '../../model/backup/backup';
 import type {ImportPreview} from '../../model/backup/importSummary';
 import type {JoinSide} from '../../model/goal/goalJoin';
+import {spacing} from '../../theme/spacing';
 import {toLocalDate} from '../../utils/dates';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
@@ -66,7 +68,23 @@ const ImportSheet: React.FC<ImportSheetProps> = ({
     });
 
   return (
-    <Sheet title={t(TEXT_KEYS[mode].title)} onClose={onClose}>
+    <Sheet
+      title={t(TEXT_KEYS[mode].title)}
+      onClose={onClose}
+      footer={
+        <View style={styles.footer}>
+          <FailureBanner state={state} />
+          <Button
+            title={t(
+              state.isPending
+                ? 'backup.preview.running'
+                : TEXT_KEYS[mode].action,
+            )}
+            isBusy={state.isPending}
+            onPress={mode === 'nothingNew' ? onClose : confirmImport}
+          />
+        </View>
+      }>
       <ListGroup>
         <ListRow
           icon="file-document-outline"
@@ -110,16 +128,12 @@ const ImportSheet: React.FC<ImportSheetProps> = ({
         />
       )}
       <ImportOmissions backup={backup} />
-      <FailureBanner state={state} />
-      <Button
-        title={t(
-          state.isPending ? 'backup.preview.running' : TEXT_KEYS[mode].action,
-        )}
-        isBusy={state.isPending}
-        onPress={mode === 'nothingNew' ? onClose : confirmImport}
-      />
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  footer: {gap: spacing.md},
+});
 
 export default ImportSheet;
