@@ -2,7 +2,7 @@ export const backup = {
   export: {
     title: 'Keep a copy',
     description:
-      'Save your history, counters, favourites and settings in one file. No account is needed.',
+      'Save your history, goals, own dhikrs, routines and settings in one file. No account is needed.',
     start: 'Export a backup',
     running: 'Preparing your backup…',
     succeeded: 'Your backup is saved.',

@@ -16,7 +16,7 @@ export const library = {
     deleted: 'This dhikr was deleted',
     deletionTitle: 'Delete this dhikr?',
     deletionMessage:
-      'Its text is deleted, and it leaves your routines. Its counts stay in History, and a long-term goal goes on, under its name.',
+      'Its text is deleted, and it leaves your routines. Its counts and any long-term goal stay, under its name.',
     limit:
       'You can keep up to {{value}} dhikrs of your own. Delete one to add another.',
     nameHint: 'Only the name is required.',

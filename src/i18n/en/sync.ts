@@ -152,11 +152,11 @@ export const sync = {
     title: 'Delete all your data?',
     messages: {
       device:
-        'Your history, counters, streak, favourites, reminders and settings are deleted from this device. The dhikr collection stays. This cannot be undone.',
+        'Your history, goals, own dhikrs and routines, favourites, reminders and settings are deleted from this device. The built-in collection stays. This cannot be undone.',
       account:
-        'Your history, counters, streak, favourites, reminders and settings are deleted from this device and the server, and your other devices lose their history when they next sync. The dhikr collection and your account stay. This cannot be undone.',
+        'Your history, goals, own dhikrs and routines, favourites, reminders and settings are deleted from this device and the server, and your other devices lose their history when they next sync. The built-in collection and your account stay. This cannot be undone.',
       signedOutAccount:
-        'Your history, counters, streak, favourites, reminders and settings are deleted from this device now. The copies on the server and your other devices follow when you sign in here again. The dhikr collection stays. This cannot be undone.',
+        'Your history, goals, own dhikrs and routines, favourites, reminders and settings are deleted from this device now. The copies on the server and your other devices follow when you sign in here again. The built-in collection stays. This cannot be undone.',
     },
     confirm: 'Delete everything',
     failure: 'Nothing was deleted. Please try again.',

@@ -4,7 +4,7 @@ export const backup: Translation<'backup', 'tr'> = {
   export: {
     title: 'Bir kopya saklayın',
     description:
-      'Geçmişinizi, sayaçlarınızı, favorilerinizi ve ayarlarınızı tek bir dosyaya kaydedin. Hesap gerekmez.',
+      'Geçmişinizi, hedeflerinizi, kendi zikirlerinizi, virdlerinizi ve ayarlarınızı tek bir dosyaya kaydedin. Hesap gerekmez.',
     start: 'Yedeği dışa aktar',
     running: 'Yedeğiniz hazırlanıyor…',
     succeeded: 'Yedeğiniz kaydedildi.',
@@ -59,7 +59,7 @@ export const backup: Translation<'backup', 'tr'> = {
   },
   deletedEntries: {
     title: 'Bu yedekten sonra silinenler',
-    sheetTitle: 'Silinenler geri yüklensin mi?',
+    sheetTitle: 'Geri yüklensin mi?',
     restoreSwitch: 'Bu kayıtları geri yükle',
     restore: 'Geri yükle',
     nothingElse: 'Bu yedekteki diğer her şey bu cihazda zaten var.',

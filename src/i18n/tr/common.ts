@@ -27,7 +27,7 @@ export const common: Translation<'common', 'tr'> = {
     none: 'Belirli bir gün yok',
   },
   discard: {
-    title: 'Değişikliklerden vazgeçilsin mi?',
+    title: 'Kaydetmeden çıkılsın mı?',
     message: 'Burada yaptığınız değişiklikler kaydedilmedi.',
     confirm: 'Kaydetmeden çık',
   },

@@ -154,11 +154,11 @@ export const sync: Translation<'sync', 'tr'> = {
     title: 'Tüm verileriniz silinsin mi?',
     messages: {
       device:
-        'Geçmişiniz, sayaçlarınız, seriniz, favorileriniz, hatırlatmalarınız ve ayarlarınız bu cihazdan silinir. Zikir listesi kalır. Bu işlem geri alınamaz.',
+        'Geçmişiniz, hedefleriniz, kendi zikir ve virdleriniz, favorileriniz, hatırlatmalarınız ve ayarlarınız bu cihazdan silinir. Hazır zikirler kalır. Bu işlem geri alınamaz.',
       account:
-        'Geçmişiniz, sayaçlarınız, seriniz, favorileriniz, hatırlatmalarınız ve ayarlarınız bu cihazdan ve sunucudan silinir; diğer cihazlarınızdaki geçmiş de ilk eşitlemede silinir. Zikir listesi ve hesabınız kalır. Bu işlem geri alınamaz.',
+        'Geçmişiniz, hedefleriniz, kendi zikir ve virdleriniz, favorileriniz, hatırlatmalarınız ve ayarlarınız bu cihazdan ve sunucudan silinir; diğer cihazlarınızdaki geçmiş de ilk eşitlemede silinir. Hazır zikirler ve hesabınız kalır. Bu işlem geri alınamaz.',
       signedOutAccount:
-        'Geçmişiniz, sayaçlarınız, seriniz, favorileriniz, hatırlatmalarınız ve ayarlarınız bu cihazdan hemen silinir. Sunucudaki ve diğer cihazlarınızdaki kopyalar, burada yeniden giriş yaptığınızda silinir. Zikir listesi kalır. Bu işlem geri alınamaz.',
+        'Geçmişiniz, hedefleriniz, kendi zikir ve virdleriniz, favorileriniz, hatırlatmalarınız ve ayarlarınız bu cihazdan hemen silinir. Sunucudaki ve diğer cihazlarınızdaki kopyalar, burada yeniden giriş yaptığınızda silinir. Hazır zikirler kalır. Bu işlem geri alınamaz.',
     },
     confirm: 'Hepsini sil',
     failure: 'Hiçbir şey silinmedi. Lütfen tekrar deneyin.',
