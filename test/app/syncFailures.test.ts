@@ -119,6 +119,15 @@ describe('a full account', () => {
     return launched;
   }
 
+  it('leads to the backup that it advises', async () => {
+    const {app} = await launchWithFullAccount();
+    await app.pressTestId('sync-prompt');
+
+    await app.press('Export a backup');
+
+    expect(app.getByText('Keep a copy')).toBeOnTheScreen();
+  });
+
   it('is named while pulls go on', async () => {
     const {app, server, addSignedInClient} = await launchWithFullAccount();
     server.limits.isQuotaExceeded = false;

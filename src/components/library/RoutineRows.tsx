@@ -14,6 +14,7 @@ import {
   getBuiltInRoutine,
 } from '../../model/routine/routines';
 import {MIN_TOUCH_SIZE} from '../../theme/spacing';
+import IconBadge from '../common/IconBadge';
 import IconButton from '../common/IconButton';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
@@ -41,7 +42,7 @@ const RoutineRows: React.FC = () => {
         return (
           <View key={routineId} style={styles.routine}>
             <ListRow
-              icon="format-list-checks"
+              artwork={<IconBadge name="format-list-checks" />}
               title={title}
               caption={joinPhrases(
                 [stepCount, describeWeekdays(weekdays)],

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSyncPrompt} from '../../hooks/sync/useSync';
+import IconBadge from '../common/IconBadge';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import {STATUS_ICONS} from './statusIcons';
@@ -19,7 +20,12 @@ const SyncPromptCard: React.FC = () => {
     <ListGroup>
       <ListRow
         testID="sync-prompt"
-        icon={isGoalConflict ? 'flag-outline' : STATUS_ICONS[prompt]}
+        artwork={
+          <IconBadge
+            name={isGoalConflict ? 'flag-outline' : STATUS_ICONS[prompt]}
+            size={40}
+          />
+        }
         title={t(
           isGoalConflict ? 'sync.goalChoice.title' : `sync.titles.${prompt}`,
         )}

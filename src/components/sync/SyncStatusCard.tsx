@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSync, useSyncMessage, useSyncStatus} from '../../hooks/sync/useSync';
@@ -16,8 +17,12 @@ const ATTENTION_STATUSES: SyncStatus[] = [
   'recordsFailed',
 ];
 
+/** Their messages advise a backup. */
+const BACKUP_STATUSES: SyncStatus[] = ['accountDeleted', 'quotaExceeded'];
+
 const SyncStatusCard: React.FC = () => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {status, title} = useSyncStatus();
   const message = useSyncMessage(status);
   const {syncNow} = useSyncActions();
@@ -41,6 +46,14 @@ const SyncStatusCard: React.FC = () => {
       title={title}
       message={message}
       needsAttention={ATTENTION_STATUSES.includes(status)}>
+      {BACKUP_STATUSES.includes(status) && (
+        <Button
+          title={t('backup.export.start')}
+          variant="secondary"
+          icon="tray-arrow-up"
+          onPress={() => navigation.navigate('Backup')}
+        />
+      )}
       {!isSignedIn && <AppleSignInButton />}
       {isSignedIn && status !== 'off' && (
         <Button
