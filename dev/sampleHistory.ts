@@ -1,17 +1,21 @@
-import type {LiveRecord} from '../src/model/sync/records';
 import type {AppDependencies} from '../src/platform/dependencies';
 import {migrateDatabase} from '../src/services/db/migrateDatabase';
 import {buildLocalWrite, buildMerge} from '../src/services/db/recordStatements';
-import {toLocalDate} from '../src/utils/dates';
-import {createSampleRecords, type SampleDay} from './sampleRecords';
+import {getMinuteOfDay, toLocalDate} from '../src/utils/dates';
+import {
+  countEndedRuns,
+  createSampleRecords,
+  type SampleDay,
+} from './sampleRecords';
 
 const FAVOURITE_IDS = ['subhanallahi-wa-bihamdihi', 'astaghfirullah'];
 
 /** A 12-day streak, some shorter days, an inactive week and an earlier, lower goal. */
-function planDay(dayAge: number): SampleDay {
+function planDay(dayAge: number, currentMinuteOfDay: number): SampleDay {
   const goal = dayAge > 75 ? 300 : 500;
   if (dayAge === 0) {
-    return {goal, runCount: 3, sessionCount: 1};
+    const runCount = countEndedRuns(currentMinuteOfDay);
+    return {goal, runCount, sessionCount: Math.min(runCount, 1)};
   }
   if (dayAge === 17 || (dayAge >= 50 && dayAge < 57)) {
     return {goal, runCount: 0, sessionCount: 0};
@@ -22,14 +26,6 @@ function planDay(dayAge: number): SampleDay {
     runCount: isShortDay ? 1 + (dayAge % 3) : 5,
     sessionCount: dayAge % 3,
   };
-}
-
-/** Today's sample taps have fixed times, some of which are in the future. */
-function clampTimestamps(record: LiveRecord, now: number): LiveRecord {
-  const updatedAt = Math.min(record.updatedAt, now);
-  return record.type === 'tally'
-    ? {...record, updatedAt, data: {...record.data, lastTapAt: updatedAt}}
-    : {...record, updatedAt};
 }
 
 /** Fills the preview's separate database with five months of history. */
@@ -44,15 +40,12 @@ export async function seedSampleHistory({
   const records = createSampleRecords({
     endDate: toLocalDate(now, clock),
     dayCount: 150,
-    planDay,
+    timeZone: clock,
+    planDay: dayAge => planDay(dayAge, getMinuteOfDay(now, clock)),
     generateId,
   });
   await database.executeBatch([
-    ...buildMerge(
-      records.map(record => clampTimestamps(record, now)),
-      'device',
-      now,
-    ),
+    ...buildMerge(records, 'device', now),
     ...FAVOURITE_IDS.map(id =>
       buildLocalWrite({
         type: 'favourite',

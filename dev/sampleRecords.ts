@@ -2,7 +2,14 @@ import {PRAYERS} from '../src/model/routine/prayers';
 import {type LiveRecord, type Tally} from '../src/model/sync/records';
 import {getBuiltInRoutine} from '../src/model/routine/routines';
 import {getTallyId} from '../src/model/sync/tally';
-import {HOUR_MS, listDatesEndingOn, type LocalDate} from '../src/utils/dates';
+import {
+  listDatesEndingOn,
+  MINUTE_MS,
+  parseTimeOfDay,
+  toTimestamp,
+  type LocalDate,
+  type TimeZone,
+} from '../src/utils/dates';
 
 const DEVICE_ID =
   '0F3B6C1E-8D52-4A77-9C41-5E2A7B90D3F6.6a1d9e40-27c8-4b53-a0f2-c83e51b7d946';
@@ -15,6 +22,13 @@ const DHIKR_IDS = [
   'astaghfirullah',
 ];
 const POST_PRAYER_STEPS = getBuiltInRoutine('post-prayer').steps;
+/** The minute of the day at which each prayer's run starts. */
+const RUN_MINUTES = ['05:35', '12:40', '16:25', '18:45', '20:20'].map(
+  parseTimeOfDay,
+);
+/** Sessions follow the day's last run at this interval. */
+const SESSION_INTERVAL_MINUTES = 5;
+const UTC: TimeZone = {getUtcOffset: () => 0};
 
 export interface SampleDay {
   goal: number;
@@ -25,6 +39,7 @@ export interface SampleDay {
 interface SampleOptions {
   endDate: LocalDate;
   dayCount: number;
+  timeZone?: TimeZone;
   /** `dayAge` is 0 for `endDate`, 1 for the day before it, and so on. */
   planDay: (dayAge: number) => SampleDay;
   generateId: () => string;
@@ -44,10 +59,10 @@ function createTallyRecord(tally: Omit<Tally, 'deviceId'>): LiveRecord {
 function createRunRecords(
   id: string,
   date: LocalDate,
+  startedAt: number,
   index: number,
 ): LiveRecord[] {
-  const startedAt = Date.parse(date) + (5 + index * 3.5) * HOUR_MS;
-  const completedAt = startedAt + 120_000;
+  const completedAt = startedAt + 2 * MINUTE_MS;
   return [
     {
       type: 'sequenceRun',
@@ -80,10 +95,10 @@ function createRunRecords(
 function createSessionRecords(
   id: string,
   date: LocalDate,
+  startedAt: number,
   index: number,
   dayAge: number,
 ): LiveRecord[] {
-  const startedAt = Date.parse(date) + (13 + index) * HOUR_MS;
   const dhikrId = DHIKR_IDS[(index + dayAge) % DHIKR_IDS.length];
   const count = 40 + ((dayAge * 37 + index * 11) % 61);
   const status = dayAge === 0 ? 'open' : 'closed';
@@ -109,21 +124,34 @@ function createSessionRecords(
       date,
       dhikrId,
       count,
-      lastTapAt: startedAt + 60_000,
+      lastTapAt: startedAt + MINUTE_MS,
     }),
   ];
+}
+
+/** Counts the runs that have ended by `minuteOfDay`, with one session after them. */
+export function countEndedRuns(minuteOfDay: number): number {
+  return RUN_MINUTES.filter(
+    minute => minute + 2 * SESSION_INTERVAL_MINUTES <= minuteOfDay,
+  ).length;
 }
 
 /** Returns the records of a history in which each day follows `planDay`. */
 export function createSampleRecords({
   endDate,
   dayCount,
+  timeZone = UTC,
   planDay,
   generateId,
 }: SampleOptions): LiveRecord[] {
   return listDatesEndingOn(endDate, dayCount).flatMap((date, dayIndex) => {
     const dayAge = dayCount - 1 - dayIndex;
     const {goal, runCount, sessionCount} = planDay(dayAge);
+    const getRunStart = (index: number): number =>
+      toTimestamp(date, RUN_MINUTES[index], timeZone);
+    const getSessionStart = (index: number): number =>
+      getRunStart(Math.max(runCount - 1, 0)) +
+      (index + 1) * SESSION_INTERVAL_MINUTES * MINUTE_MS;
     const dayGoal: LiveRecord = {
       type: 'dayGoal',
       id: date,
@@ -134,10 +162,16 @@ export function createSampleRecords({
     return [
       ...(dayIndex === 0 || goal !== planDay(dayAge + 1).goal ? [dayGoal] : []),
       ...Array.from({length: runCount}, (_, index) =>
-        createRunRecords(generateId(), date, index),
+        createRunRecords(generateId(), date, getRunStart(index), index),
       ).flat(),
       ...Array.from({length: sessionCount}, (_, index) =>
-        createSessionRecords(generateId(), date, index, dayAge),
+        createSessionRecords(
+          generateId(),
+          date,
+          getSessionStart(index),
+          index,
+          dayAge,
+        ),
       ).flat(),
     ];
   });
