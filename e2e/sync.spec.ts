@@ -4,7 +4,7 @@ import {
   startRealServer,
   type RealServer,
 } from '../test/sync/support/realServer';
-import {expect, test as baseTest} from './support/fixtures';
+import {expect, test as baseTest, VIEWPORTS} from './support/fixtures';
 
 let server: RealServer;
 
@@ -113,6 +113,20 @@ test('12. Delete all data: both histories empty, the catalogue intact', async ({
     await device.getByTestId('tab-collection').click();
     await expect(device.getByTestId(/^dhikr-row-/).first()).toBeVisible();
   }
+});
+
+test('the sync prompt on Home needs no scrolling at 320 pt', async ({
+  pages: [page, otherPage],
+}) => {
+  await otherPage.setViewportSize(VIEWPORTS[320]);
+
+  await openSyncScreen(page);
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+
+  await expect(otherPage.getByTestId('sync-prompt')).toBeInViewport({
+    timeout: 30_000,
+  });
 });
 
 test('a device whose account was deleted elsewhere can refill a new one', async ({

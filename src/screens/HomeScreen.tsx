@@ -12,6 +12,7 @@ import PromptCard from '../components/home/PromptCard';
 import SeasonLine from '../components/home/SeasonLine';
 import Shortcuts from '../components/home/Shortcuts';
 import TodayList from '../components/home/TodayList';
+import SyncPromptCard from '../components/sync/SyncPromptCard';
 import {useHome} from '../hooks/home/useHome';
 import {useSky} from '../hooks/home/useSky';
 import {spacing} from '../theme/spacing';
@@ -48,6 +49,7 @@ const HomeScreen: React.FC = () => {
             previousDays={home.data?.previousDays ?? []}
             dueAction={renderDueAction()}
           />
+          <SyncPromptCard />
           <Shortcuts />
           <SeasonLine />
           <PromptCard />

@@ -1,11 +1,9 @@
 import React from 'react';
 import {usePrompt, type Prompt} from '../../hooks/home/usePrompt';
 import ReminderOffer from '../reminder/ReminderOffer';
-import SyncPromptCard from '../sync/SyncPromptCard';
 import GoalCard from './GoalCard';
 
 const CARDS: Record<Prompt, React.FC> = {
-  sync: SyncPromptCard,
   reminders: ReminderOffer,
   goal: GoalCard,
 };

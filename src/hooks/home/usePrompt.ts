@@ -4,9 +4,9 @@ import {useReminders} from '../reminder/useReminders';
 import {useSettings} from '../settings/useSettings';
 import {useSyncPrompt} from '../sync/useSync';
 
-export type Prompt = 'sync' | 'reminders' | 'goal';
+export type Prompt = 'reminders' | 'goal';
 
-/** Returns the most important prompt, since Home shows at most one. */
+/** Home shows at most one prompt, so this returns none beside `SyncPromptCard`. */
 export function usePrompt(): Prompt | undefined {
   const {device, hasChosenGoal} = useSettings(state => state);
   const {isPermissionDenied} = useReminders();
@@ -16,7 +16,7 @@ export function usePrompt(): Prompt | undefined {
   );
   const syncPrompt = useSyncPrompt();
   if (syncPrompt) {
-    return 'sync';
+    return undefined;
   }
   if (hasCounted && !device.isReminderOfferDismissed && !isPermissionDenied) {
     return 'reminders';
