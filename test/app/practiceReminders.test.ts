@@ -154,6 +154,19 @@ describe('adding a reminder', () => {
 });
 
 describe('an added reminder', () => {
+  it('is listed in the order of its time of day', async () => {
+    const app = await launchWithReminder('Before sleep');
+
+    await addPracticeReminder(app, 'After Maghrib');
+    await addPracticeReminder(app, 'On waking');
+
+    const switches = app.getAllByRole('switch', {name: /^Reminder: /});
+    expect(switches).toHaveLength(3);
+    expect(switches[0]).toHaveAccessibleName(/On waking/);
+    expect(switches[1]).toHaveAccessibleName(/After Maghrib/);
+    expect(switches[2]).toHaveAccessibleName(/Before sleep/);
+  });
+
   it('stays off when it is changed while off', async () => {
     const app = await launchWithReminder('Before sleep');
     await app.press(SLEEP_SWITCH.name, 'switch');

@@ -1,5 +1,6 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useServices} from '../../contexts/ServicesContext';
+import {sortByTime} from '../../model/reminder/practiceReminders';
 import {
   isSubjectAvailable,
   type SubjectContext,
@@ -16,7 +17,7 @@ import {useSettings} from '../settings/useSettings';
 import {useReminders} from './useReminders';
 
 export interface PracticeReminders extends SubjectContext {
-  /** Those whose subject is available, the oldest first. */
+  /** Those whose subject is available, in the order of their times today. */
   reminders: PracticeReminder[];
 }
 
@@ -24,6 +25,7 @@ export function usePracticeReminders(): UseQueryResult<PracticeReminders> {
   const {deviceId, timeStore} = useServices();
   const library = useLibrary();
   const schedule = useFocusedStore(timeStore, time => time.schedule);
+  const scheduleDate = useFocusedStore(timeStore, time => time.scheduleDate);
   const dayStartHour = useSettings(state => state.dayStartHour);
   return useRecordQuery(
     ['practiceReminders'],
@@ -31,11 +33,12 @@ export function usePracticeReminders(): UseQueryResult<PracticeReminders> {
     (database, today) => loadReminderData(database, deviceId, today),
     ({reminders, ...records}) => {
       const context = {...records, library, schedule, dayStartHour};
+      const availableReminders = reminders.filter(({subject}) =>
+        isSubjectAvailable(subject, context),
+      );
       return {
         ...context,
-        reminders: reminders.filter(({subject}) =>
-          isSubjectAvailable(subject, context),
-        ),
+        reminders: sortByTime(availableReminders, scheduleDate, schedule),
       };
     },
   );

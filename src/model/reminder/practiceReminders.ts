@@ -11,6 +11,7 @@ import {EVERY_WEEKDAY} from '../library/customRoutines';
 import type {Library} from '../library/library';
 import type {PrayerChoice} from '../routine/prayers';
 import {isAfterPrayerRoutine} from '../routine/routines';
+import type {Schedule} from '../schedule/schedule';
 import type {
   PracticeReminder,
   ReminderSubject,
@@ -74,6 +75,30 @@ export function suggestRule(
   };
 }
 
+function resolveTiming(
+  timing: ReminderTiming,
+  date: LocalDate,
+  schedule: Schedule,
+): number {
+  return timing.kind === 'clock'
+    ? toTimestamp(date, parseTimeOfDay(timing.time), schedule.timeZone)
+    : schedule.getPrayerTime(date, timing.prayer) +
+        timing.offsetMinutes * MINUTE_MS;
+}
+
+/** Orders `reminders` by their times on `date`, whatever their weekdays. */
+export function sortByTime(
+  reminders: readonly PracticeReminder[],
+  date: LocalDate,
+  schedule: Schedule,
+): PracticeReminder[] {
+  return [...reminders].sort(
+    (a, b) =>
+      resolveTiming(a.timing, date, schedule) -
+      resolveTiming(b.timing, date, schedule),
+  );
+}
+
 /**
  * Returns when `rule` fires for the calendar date `date`; undefined when it is
  * not one of its weekdays or the subject is done. A time after Isha can fall on
@@ -87,12 +112,7 @@ export function findFireTime(
   if (!weekdays.includes(getWeekday(date))) {
     return undefined;
   }
-  const {schedule} = context;
-  const fireAt =
-    timing.kind === 'clock'
-      ? toTimestamp(date, parseTimeOfDay(timing.time), schedule.timeZone)
-      : schedule.getPrayerTime(date, timing.prayer) +
-        timing.offsetMinutes * MINUTE_MS;
+  const fireAt = resolveTiming(timing, date, context.schedule);
   return isSubjectDue(subject, fireAt, context) ? fireAt : undefined;
 }
 
