@@ -16,7 +16,7 @@ it('uses all six Arabic plural forms without a built-in Intl.PluralRules', () =>
 
   expect(texts).toEqual([
     'لا أيام متتالية',
-    'يوم واحد',
+    'مداومة يوم واحد',
     'يومان متتاليان',
     '٣ أيام متتالية',
     '١١ يومًا متتاليًا',

@@ -165,8 +165,8 @@ describe('the seasonal line', () => {
   it.each([
     ['2027-01-14T19:00', /^Friday/, /Abu Dawud.*1047/],
     ['2027-02-08T13:00', /^Ramadan/, /Abu Dawud.*2357/],
-    ['2027-02-27T19:00', /^The last ten nights/, /Ibn Majah.*3850/],
-    ['2027-05-08T13:00', /^The ten days/, /Tirmidhi.*3585/],
+    ['2027-02-27T19:00', /^Last ten nights/, /Ibn Majah.*3850/],
+    ['2027-05-08T13:00', /^Ten days/, /Tirmidhi.*3585/],
   ])('at %s reads %s and leads to %s', async (time, line, source) => {
     const app = await launchAt(time);
 

@@ -19,7 +19,7 @@ export const common: Translation<'common', 'ar'> = {
   remaining: 'بقي {{value}}',
   goalReached: 'بلغت هدفك',
   streak_zero: 'لا أيام متتالية',
-  streak_one: 'يوم واحد',
+  streak_one: 'مداومة يوم واحد',
   streak_two: 'يومان متتاليان',
   streak_few: '{{count}} أيام متتالية',
   streak_many: '{{count}} يومًا متتاليًا',

@@ -22,7 +22,7 @@ export const home: Translation<'home', 'ar'> = {
   startAgain: 'العدّ من جديد',
   goalCard: {
     title: 'اختر هدفك اليومي',
-    message: 'ابدأ بالقليل. يمكنك تغييره متى شئت من الإعدادات.',
+    message: 'ابدأ بالقليل. يمكنك تغييره متى شئت.',
     captions: {
       gentle: 'بداية يسيرة',
       steady: 'عادة ثابتة',

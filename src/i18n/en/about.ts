@@ -46,7 +46,7 @@ export const about = {
     },
     position: {
       title: 'Time zone positions',
-      text: 'Prayer periods are estimated from the centre of your time zone’s larger cities, calculated from GeoNames (geonames.org, CC BY 4.0) and the tz database.',
+      text: 'Prayer times are estimated from the centre of your time zone’s larger cities, calculated from GeoNames (geonames.org, CC BY 4.0) and the tz database.',
     },
     tanzilNotice: 'Tanzil copyright notice',
   },

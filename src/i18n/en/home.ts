@@ -16,7 +16,7 @@ export const home = {
   startAgain: 'Count again',
   goalCard: {
     title: 'Choose your daily goal',
-    message: 'Start small. You can change it at any time in Settings.',
+    message: 'Start small. You can change it later.',
     captions: {
       gentle: 'A gentle start',
       steady: 'A steady habit',
@@ -26,9 +26,9 @@ export const home = {
   },
   seasons: {
     friday: 'Friday · Send blessings on the Prophet',
-    ramadan: 'Ramadan · The dua for breaking the fast',
-    lastTenNights: 'The last ten nights · The dua of Laylat al-Qadr',
-    dhulHijjah: 'The ten days of Dhul-Hijjah · The dua of Arafa',
+    ramadan: 'Ramadan · Dua for breaking the fast',
+    lastTenNights: 'Last ten nights · Laylat al-Qadr dua',
+    dhulHijjah: 'Ten days of Dhul-Hijjah · Arafa dua',
   },
   list: {
     edit: 'Edit',

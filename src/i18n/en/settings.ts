@@ -28,7 +28,7 @@ export const settings = {
     title: 'Use my location',
     update: 'Update my location',
     statuses: {
-      off: 'Prayer periods are estimated from your time zone.',
+      off: 'Prayer times are estimated from your time zone.',
       on: 'Your approximate location stays on this device.',
       timeZoneChanged:
         'Your time zone has changed, so Dhakir estimates from it until you update your location.',

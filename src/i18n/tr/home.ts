@@ -18,8 +18,7 @@ export const home: Translation<'home', 'tr'> = {
   startAgain: 'Yeniden say',
   goalCard: {
     title: 'Günlük hedefinizi seçin',
-    message:
-      'Azla başlayın. Dilediğiniz zaman Ayarlar’dan değiştirebilirsiniz.',
+    message: 'Azla başlayın, sonra değiştirirsiniz.',
     captions: {
       gentle: 'Kolay başlangıç',
       steady: 'Düzenli zikir',

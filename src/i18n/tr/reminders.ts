@@ -56,8 +56,8 @@ export const reminders: Translation<'reminders', 'tr'> = {
     timingKinds: {prayer: 'Namazdan sonra', clock: 'Belirli saatte'},
     offset: 'Kaç dakika sonra',
     dayRequired: 'En az bir gün seçin.',
-    afterPrayer_one: '{{prayer}} vaktinden yaklaşık {{count}} dakika sonra',
-    afterPrayer_other: '{{prayer}} vaktinden yaklaşık {{count}} dakika sonra',
+    afterPrayer_one: '{{prayer}} vaktinden yaklaşık {{count}} dk sonra',
+    afterPrayer_other: '{{prayer}} vaktinden yaklaşık {{count}} dk sonra',
     tomorrow: 'Yarın',
     nextTime: {
       prayer: '{{day}}, yaklaşık {{time}}',

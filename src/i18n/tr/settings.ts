@@ -11,7 +11,7 @@ export const settings: Translation<'settings', 'tr'> = {
   goalLabel: 'Günlük zikir sayısı',
   goalHint: 'Bugünden itibaren geçerlidir. Geçmiş günlerin hedefi değişmez.',
   dayStart: {
-    title: 'Günümün başlangıcı',
+    title: 'Gün başlangıcı',
     midnight: 'Gece yarısı',
     hint: 'Bu saatten önceki zikirler önceki güne sayılır. Daha önce çektiklerinizin tarihi değişmez.',
   },
