@@ -99,12 +99,12 @@ export const scenes: Scene[] = [
     name: 'failure-render',
     run: async (page, t) => {
       await page.getByTestId('tab-home').waitFor();
-      // The counter formats its number with this method while it renders.
+      // The counter formats the daily goal with this method while it renders.
       await page.evaluate(() => {
         const {replace} = String.prototype;
         Object.assign(String.prototype, {
           replace(this: string, ...args: Parameters<typeof replace>) {
-            if (String(this) === '0') {
+            if (String(this) === '100') {
               throw new Error('Simulated render failure');
             }
             return replace.apply(this, args);
