@@ -1,8 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import AppText from '../components/common/AppText';
 import EmptyState from '../components/common/EmptyState';
+import Hint from '../components/common/Hint';
 import IconButton from '../components/common/IconButton';
 import ListGroup from '../components/common/ListGroup';
 import QueryResult from '../components/common/QueryResult';
@@ -15,7 +14,6 @@ import ReminderSheet, {
 import LocationRows from '../components/settings/LocationRows';
 import {usePracticeReminders} from '../hooks/reminder/usePracticeReminders';
 import {MAX_PRACTICE_REMINDER_COUNT} from '../model/limits';
-import {spacing} from '../theme/spacing';
 
 /** The reminders of routines, dhikrs and long-term goals. */
 const RemindersScreen: React.FC = () => {
@@ -66,15 +64,12 @@ const RemindersScreen: React.FC = () => {
                   />
                 ))}
               </ListGroup>
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                style={styles.hint}>
-                {t(
+              <Hint
+                text={t(
                   `reminders.practice.${isAtLimit ? 'limitReached' : 'hint'}`,
                   {maxCount: MAX_PRACTICE_REMINDER_COUNT},
                 )}
-              </AppText>
+              />
               <ListGroup>
                 <LocationRows />
               </ListGroup>
@@ -92,9 +87,5 @@ const RemindersScreen: React.FC = () => {
     </ScrollScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  hint: {paddingHorizontal: spacing.xs},
-});
 
 export default RemindersScreen;

@@ -34,6 +34,7 @@ const NumberField: React.FC<NumberFieldProps> = ({presets, ...fieldProps}) => {
           {presets.map(preset => (
             <Chip
               key={preset}
+              isStretched
               title={formatNumber(preset, locale)}
               isSelected={amount.isValid && amount.value === preset}
               onPress={() =>

@@ -4,13 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts/ServicesContext';
-import {MIN_TOUCH_SIZE, spacing} from '../../theme/spacing';
+import {useTheme} from '../../contexts/ThemeContext';
+import {MIN_TOUCH_SIZE, radius, spacing} from '../../theme/spacing';
 import Banner from './Banner';
 import Column from './Column';
 
 /** Overlays the area below the header of any screen while a save has failed. */
 const SaveFailureBanner: React.FC = () => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const {saveStatusStore} = useServices();
   const top = useSafeAreaInsets().top + MIN_TOUCH_SIZE + spacing.lg;
   const hasUnsavedChanges = useStore(
@@ -35,15 +37,18 @@ const SaveFailureBanner: React.FC = () => {
       pointerEvents={hasUnsavedChanges ? 'none' : 'box-none'}
       style={[styles.overlay, {top}]}>
       <Column>
-        {hasUnsavedChanges ? (
-          <Banner tone="error" message={t('common.errors.unsavedTaps')} />
-        ) : (
-          <Banner
-            tone="error"
-            message={t('common.errors.saveFailed')}
-            action={dismissAction}
-          />
-        )}
+        <View
+          style={[styles.card, {boxShadow: `0 6px 18px -6px ${colors.scrim}`}]}>
+          {hasUnsavedChanges ? (
+            <Banner tone="error" message={t('common.errors.unsavedTaps')} />
+          ) : (
+            <Banner
+              tone="error"
+              message={t('common.errors.saveFailed')}
+              action={dismissAction}
+            />
+          )}
+        </View>
       </Column>
     </View>
   );
@@ -51,6 +56,7 @@ const SaveFailureBanner: React.FC = () => {
 
 const styles = StyleSheet.create({
   overlay: {position: 'absolute', start: 0, end: 0},
+  card: {borderRadius: radius.md},
 });
 
 export default SaveFailureBanner;

@@ -1,6 +1,5 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useReminders} from '../../hooks/reminder/useReminders';
 import {useFormMutation} from '../../hooks/common/mutations';
 import {MAX_REMINDER_TIME_COUNT} from '../../model/limits';
@@ -8,10 +7,10 @@ import {
   suggestReminderTime,
   type ReminderTimeEdit,
 } from '../../model/reminder/reminderTimes';
-import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
+import Hint from '../common/Hint';
 import ListGroup from '../common/ListGroup';
 import EditableSwitchRow from './EditableSwitchRow';
 import PermissionBanner from './PermissionBanner';
@@ -32,9 +31,9 @@ const TimeList: React.FC<TimeListProps> = ({onEdit}) => {
 
   return (
     <>
-      <AppText variant="caption" color="textSecondary" style={styles.hint}>
-        {t(`reminders.times.${times.length > 0 ? 'hint' : 'empty'}`)}
-      </AppText>
+      <Hint
+        text={t(`reminders.times.${times.length > 0 ? 'hint' : 'empty'}`)}
+      />
       <PermissionBanner />
       {!reminders.remindersOn && !isPermissionDenied && times.length > 0 && (
         <Banner
@@ -91,9 +90,5 @@ const TimeList: React.FC<TimeListProps> = ({onEdit}) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  hint: {paddingHorizontal: spacing.xs},
-});
 
 export default TimeList;

@@ -1,5 +1,5 @@
 import React, {useState} from 'react';
-import AppText from '../common/AppText';
+import Hint from '../common/Hint';
 import type {IconName} from '../common/Icon';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
@@ -45,11 +45,7 @@ function ChoiceRow<Option extends string | number>({
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-          {hint !== undefined && (
-            <AppText variant="caption" color="textSecondary">
-              {hint}
-            </AppText>
-          )}
+          {hint !== undefined && <Hint text={hint} />}
           {preview}
           <ListGroup>
             {options.map(option => (
