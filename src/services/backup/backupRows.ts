@@ -15,15 +15,12 @@ const NULLABLE_FIELDS = new Map<TableName, string[]>(
   RECORD_TYPES.map(type => [type, listNullableFields(type)]),
 );
 
-/** A tally's row has no id; its valid data gives a valid one. */
-const tallyRowSchema = z
-  .object({data: tallySchema, updatedAt: timestampSchema, deleted: z.boolean()})
-  .transform(({data, updatedAt, deleted}): SyncedRecord => {
-    const id = getTallyId(data);
-    return deleted
-      ? createTombstone({type: 'tally', id}, updatedAt)
-      : {type: 'tally', id, updatedAt, deleted, data};
-  });
+// Without a `transform`, whose objects outlive a page and raise the peak memory.
+const tallyRowSchema = z.object({
+  data: tallySchema,
+  updatedAt: timestampSchema,
+  deleted: z.boolean(),
+});
 
 export interface RowLayout {
   tableName: TableName;
@@ -102,6 +99,21 @@ export function decodeValidRow(
   } as SyncedRecord;
 }
 
+/** A tally's row has no id; its valid data gives a valid one. */
+function decodeTally(value: unknown): DecodedRow {
+  const result = tallyRowSchema.safeParse(value);
+  if (!result.success) {
+    return describeError(result.error);
+  }
+  const {data, updatedAt, deleted} = result.data;
+  const id = getTallyId(data);
+  return {
+    record: deleted
+      ? createTombstone({type: 'tally', id}, updatedAt)
+      : {type: 'tally', id, updatedAt, deleted, data},
+  };
+}
+
 /** Returns the record of `row`, or the name of its first invalid column. */
 export function decodeRow(
   row: unknown[],
@@ -129,7 +141,9 @@ export function decodeRow(
     // The schema removes the envelope's fields from `data`.
     data: fields,
   };
-  const schema = tableName === 'tally' ? tallyRowSchema : syncedRecordSchema;
-  const result = schema.safeParse(record);
+  if (tableName === 'tally') {
+    return decodeTally(record);
+  }
+  const result = syncedRecordSchema.safeParse(record);
   return result.success ? {record: result.data} : describeError(result.error);
 }
