@@ -39,8 +39,10 @@ function QueryResult<Data>({
         <Animated.View
           entering={FadeIn.delay(SPINNER_DELAY_MS)}
           style={styles.loading}>
+          {/* React Native does not map `aria-label` on this component. */}
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             color={colors.primary}
           />
         </Animated.View>
