@@ -24,3 +24,19 @@ for (const language of ['en', 'tr', 'ar'] as const) {
     expect(box?.height).toBeGreaterThanOrEqual(VIEWPORT.height / 2);
   });
 }
+
+test('the scroll arrow is below the text', async ({openApp}) => {
+  const page = await openApp({
+    viewport: VIEWPORT,
+    query: {link: 'dhakir://sequence/morning'},
+  });
+  const arrow = page.getByRole('button', {name: 'Scroll the text down'});
+  const text = page.getByTestId('dhikr-reading');
+
+  // The text is offset until its enter animation ends.
+  await expect(async () => {
+    const arrowBox = (await arrow.boundingBox())!;
+    const textBox = (await text.boundingBox())!;
+    expect(arrowBox.y).toBeGreaterThanOrEqual(textBox.y + textBox.height);
+  }).toPass();
+});

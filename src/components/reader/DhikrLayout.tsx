@@ -5,7 +5,6 @@ import {useTextParts} from '../../hooks/reader/useTextParts';
 import {useSettings} from '../../hooks/settings/useSettings';
 import type {Dhikr, Occasion} from '../../model/collection/dhikr';
 import CountingLayout from '../counter/CountingLayout';
-import CountStrip from './CountStrip';
 import DhikrReading from './DhikrReading';
 import EvidenceSheet from './EvidenceSheet';
 
@@ -65,16 +64,13 @@ const DhikrLayout: React.FC<DhikrLayoutProps> = ({
           />
         </CountingLayout>
       ) : (
-        <>
-          <DhikrReading
-            isExpanded
-            dhikr={dhikr}
-            title={title}
-            evidenceTitle={evidenceTitle}
-            onShowEvidence={showEvidence}
-          />
-          <CountStrip />
-        </>
+        <DhikrReading
+          isExpanded
+          dhikr={dhikr}
+          title={title}
+          evidenceTitle={evidenceTitle}
+          onShowEvidence={showEvidence}
+        />
       )}
       {isEvidenceOpen && (
         <EvidenceSheet

@@ -5,7 +5,6 @@ import {useTextParts} from '../../hooks/reader/useTextParts';
 import type {Dhikr} from '../../model/collection/dhikr';
 import {radius, spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
-import EnterAnimation from '../common/EnterAnimation';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import CustomDhikrText from '../library/CustomDhikrText';
@@ -15,7 +14,7 @@ import RecitationText from './RecitationText';
 interface DhikrReadingProps {
   dhikr: Dhikr;
   title?: string;
-  /** Takes the available height instead of the height of its text. */
+  /** Takes the available height, and adds the count strip below the text. */
   isExpanded?: boolean;
   /** Adds a button with this title below the text. */
   evidenceTitle?: string;
@@ -35,41 +34,37 @@ const DhikrReading: React.FC<DhikrReadingProps> = ({
   const {colors} = useTheme();
   const {visibleParts} = useTextParts();
   return (
-    <EnterAnimation style={isExpanded ? styles.expanded : styles.fitted}>
-      <ReadingScrollView onOverflow={onOverflow}>
-        {title !== undefined && (
-          <AppText
-            role="heading"
-            variant="label"
-            color="primary"
-            align="center"
-            isCompact>
-            {title}
+    <ReadingScrollView isExpanded={isExpanded} onOverflow={onOverflow}>
+      {title !== undefined && (
+        <AppText
+          role="heading"
+          variant="label"
+          color="primary"
+          align="center"
+          isCompact>
+          {title}
+        </AppText>
+      )}
+      {dhikr.isCustom ? (
+        <CustomDhikrText dhikr={dhikr} parts={visibleParts} />
+      ) : (
+        <RecitationText dhikr={dhikr} parts={visibleParts} />
+      )}
+      {evidenceTitle !== undefined && !dhikr.isCustom && (
+        <Touchable
+          onPress={onShowEvidence}
+          style={[styles.evidence, {backgroundColor: colors.surface}]}>
+          <Icon name="book-open-variant" size={18} color="primary" />
+          <AppText variant="label" isCompact>
+            {evidenceTitle}
           </AppText>
-        )}
-        {dhikr.isCustom ? (
-          <CustomDhikrText dhikr={dhikr} parts={visibleParts} />
-        ) : (
-          <RecitationText dhikr={dhikr} parts={visibleParts} />
-        )}
-        {evidenceTitle !== undefined && !dhikr.isCustom && (
-          <Touchable
-            onPress={onShowEvidence}
-            style={[styles.evidence, {backgroundColor: colors.surface}]}>
-            <Icon name="book-open-variant" size={18} color="primary" />
-            <AppText variant="label" isCompact>
-              {evidenceTitle}
-            </AppText>
-          </Touchable>
-        )}
-      </ReadingScrollView>
-    </EnterAnimation>
+        </Touchable>
+      )}
+    </ReadingScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  expanded: {flex: 1},
-  fitted: {flexShrink: 1},
   evidence: {
     flexDirection: 'row',
     alignItems: 'center',

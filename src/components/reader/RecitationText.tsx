@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useSettings} from '../../hooks/settings/useSettings';
 import {getTransliteration} from '../../i18n/titles';
-import type {Dhikr} from '../../model/collection/dhikr';
+import {isLongDhikr, type Dhikr} from '../../model/collection/dhikr';
 import {
   alignWithPassages,
   listPassages,
@@ -79,15 +79,22 @@ const RecitationText: React.FC<RecitationTextProps> = ({
           )}
         </View>
       ))}
-      {meaning && dhikr.isSummary && (
-        <AppText role="heading" variant="label" color="primary" align="center">
-          {t('sources.summary')}
-        </AppText>
-      )}
       {meaning && (
-        <AppText color="textSecondary" {...textProps}>
-          {meaning.replace(/\n/g, ' ')}
-        </AppText>
+        <View
+          style={[styles.passages, isLongDhikr(dhikr) && styles.longMeaning]}>
+          {dhikr.isSummary && (
+            <AppText
+              role="heading"
+              variant="label"
+              color="primary"
+              align="center">
+              {t('sources.summary')}
+            </AppText>
+          )}
+          <AppText color="textSecondary" {...textProps}>
+            {meaning.replace(/\n/g, ' ')}
+          </AppText>
+        </View>
       )}
     </View>
   );
@@ -95,6 +102,7 @@ const RecitationText: React.FC<RecitationTextProps> = ({
 
 const styles = StyleSheet.create({
   passages: {gap: spacing.sm},
+  longMeaning: {marginTop: spacing.sm},
 });
 
 export default RecitationText;
