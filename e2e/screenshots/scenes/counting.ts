@@ -44,16 +44,18 @@ function createNamedCounterScene(
   });
 }
 
+const undoOnNextDay: Scene['run'] = async (page, t) => {
+  await page.clock.setSystemTime('2026-03-13T08:00:00Z');
+  await pressButton(page, t('counter.undo'));
+};
+
 const DHIKR_LINK = 'counter/subhanallahi-wa-bihamdihi';
+const LONG_DHIKR_LINK = 'counter/last-two-verses-of-al-baqara';
 
 export const scenes: Scene[] = [
   createCounterScene('counter', DHIKR_LINK, 67),
   createCounterScene('counter-second-round', DHIKR_LINK, 170),
-  createCounterScene(
-    'counter-long-text',
-    'counter/last-two-verses-of-al-baqara',
-    1,
-  ),
+  createCounterScene('counter-long-text', LONG_DHIKR_LINK, 1),
   createCounterScene(
     'counter-menu',
     DHIKR_LINK,
@@ -102,14 +104,12 @@ export const scenes: Scene[] = [
       await pressButton(page, t('common.save'));
     },
   ),
+  createCounterScene('counter-undo-yesterday', DHIKR_LINK, 5, undoOnNextDay),
   createCounterScene(
-    'counter-undo-yesterday',
-    DHIKR_LINK,
+    'counter-long-text-undo',
+    LONG_DHIKR_LINK,
     5,
-    async (page, t) => {
-      await page.clock.setSystemTime('2026-03-13T08:00:00Z');
-      await pressButton(page, t('counter.undo'));
-    },
+    undoOnNextDay,
   ),
   createCounterScene('sequence', 'sequence/post-prayer', 21),
   createCounterScene('sequence-options', 'sequence/post-prayer', 1, (page, t) =>

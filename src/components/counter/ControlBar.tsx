@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/spacing';
 import Card from '../common/Card';
 import ControlButton from './ControlButton';
@@ -15,9 +15,9 @@ interface ControlBarProps extends React.PropsWithChildren {
 const ControlBar: React.FC<ControlBarProps> = ({canUndo, onUndo, children}) => {
   const {t} = useTranslation();
   return (
-    <>
+    <Card style={styles.bar}>
       <UndoNotice />
-      <Card style={styles.bar}>
+      <View style={styles.buttons}>
         <ControlButton
           testID="undo-button"
           icon="undo-variant"
@@ -26,17 +26,14 @@ const ControlBar: React.FC<ControlBarProps> = ({canUndo, onUndo, children}) => {
           onPress={onUndo}
         />
         {children}
-      </Card>
-    </>
+      </View>
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    paddingVertical: 0,
-    paddingHorizontal: spacing.xs,
-  },
+  bar: {paddingVertical: 0, paddingHorizontal: spacing.xs},
+  buttons: {flexDirection: 'row'},
 });
 
 export default ControlBar;

@@ -7,7 +7,6 @@ import {useFocusedStore} from '../../hooks/common/useFocusedStore';
 import {useLibrary} from '../../hooks/library/useLibrary';
 import {useTitles} from '../../hooks/library/useTitles';
 import {formatNumber} from '../../i18n/formatNumber';
-import IconButton from '../common/IconButton';
 import StackScreen from '../common/StackScreen';
 import GoalCounterLine from '../longTermGoal/GoalCounterLine';
 import GoalProgressObserver from '../longTermGoal/GoalProgressObserver';
@@ -59,17 +58,7 @@ const CounterView: React.FC<CounterViewProps> = ({goalId}) => {
   ) : (
     <StackScreen
       title={getCounterTitle({dhikrId, label})}
-      headerAction={
-        dhikrId === null ? (
-          <IconButton
-            icon="dots-horizontal"
-            label={t('counter.menu')}
-            onPress={() => setOverlayName('menu')}
-          />
-        ) : (
-          <TextOptionsButton />
-        )
-      }
+      headerAction={dhikrId !== null && <TextOptionsButton />}
       footer={
         <ControlBar canUndo={canUndo} onUndo={undoTap}>
           <HapticsButton />
@@ -92,14 +81,12 @@ const CounterView: React.FC<CounterViewProps> = ({goalId}) => {
             disabled={!hasCount}
             onPress={() => setOverlayName('reset')}
           />
-          {dhikrId !== null && (
-            <ControlButton
-              icon="dots-horizontal"
-              title={t('reader.more')}
-              aria-label={t('counter.menu')}
-              onPress={() => setOverlayName('menu')}
-            />
-          )}
+          <ControlButton
+            icon="dots-horizontal"
+            title={t('reader.more')}
+            aria-label={t('counter.menu')}
+            onPress={() => setOverlayName('menu')}
+          />
         </ControlBar>
       }>
       {goalId && <GoalCounterLine goalId={goalId} />}

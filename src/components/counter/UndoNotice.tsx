@@ -1,10 +1,12 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useAnnouncement} from '../../hooks/common/useAnnouncement';
 import {useUndoneDate} from '../../hooks/counter/useUndoneDate';
 import {useToday} from '../../hooks/goal/useProgress';
 import {getDayTitle} from '../../i18n/titles';
+import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 
 /** Names the day that an undo changed, since today's total does not show it. */
@@ -23,10 +25,15 @@ const UndoNotice: React.FC = () => {
       variant="label"
       color="primary"
       align="center"
-      isCompact>
+      isCompact
+      style={styles.notice}>
       {message}
     </AppText>
   ) : null;
 };
+
+const styles = StyleSheet.create({
+  notice: {paddingTop: spacing.md, paddingHorizontal: spacing.sm},
+});
 
 export default UndoNotice;

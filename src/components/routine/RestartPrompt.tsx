@@ -20,11 +20,7 @@ const RestartPrompt: React.FC<RestartPromptProps> = ({
     <>
       <AppText color="textSecondary">{t('sequence.restart.message')}</AppText>
       <Button title={confirmTitle} onPress={onConfirm} />
-      <Button
-        variant="secondary"
-        title={t('common.cancel')}
-        onPress={onCancel}
-      />
+      <Button variant="plain" title={t('common.cancel')} onPress={onCancel} />
     </>
   );
 };
