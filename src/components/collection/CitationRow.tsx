@@ -9,12 +9,26 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Tag from '../common/Tag';
 
+const ICON_SIZE = 18;
+
+/** The Qur'an has no grade to show. */
+const GradeTag: React.FC<Pick<Grading, 'grade'>> = ({grade}) => {
+  const {t} = useTranslation();
+  return grade === 'quran' ? null : (
+    <Tag
+      title={t(`sources.grades.${grade}`)}
+      isNeutral={grade === 'daif' || grade === 'mawdu'}
+    />
+  );
+};
+
 interface CitationRowProps {
   reference: Reference;
   gradings?: Grading[];
   caption?: string;
 }
 
+/** A grade follows the reference, or has its own line with its grader. */
 const CitationRow: React.FC<CitationRowProps> = ({
   reference,
   gradings = [],
@@ -23,53 +37,55 @@ const CitationRow: React.FC<CitationRowProps> = ({
   const {t} = useTranslation();
   const {locale} = useTheme();
   return (
-    <View accessible style={styles.row}>
-      <Icon name="book-open-variant" size={18} color="primary" />
-      <View style={styles.texts}>
-        <AppText variant="label">
-          {formatReference(reference, t, locale)}
-        </AppText>
-        {caption !== undefined && (
-          <AppText variant="small" color="textSecondary">
-            {caption}
+    <View accessible style={styles.citation}>
+      <View style={styles.heading}>
+        <Icon name="book-open-variant" size={ICON_SIZE} color="primary" />
+        <View style={[styles.line, styles.text]}>
+          <AppText variant="label" style={styles.text}>
+            {formatReference(reference, t, locale)}
           </AppText>
-        )}
-        {gradings.map(
-          ({grade, gradedBy}) =>
-            grade !== 'quran' && (
-              <View key={grade} style={styles.grading}>
-                <Tag
-                  title={t(`sources.grades.${grade}`)}
-                  isNeutral={grade === 'daif' || grade === 'mawdu'}
-                />
-                {gradedBy !== null && (
-                  <AppText
-                    variant="small"
-                    color="textSecondary"
-                    style={styles.grader}>
-                    {t('sources.gradedBy', {
-                      grader: t(`sources.graders.${gradedBy}`),
-                    })}
-                  </AppText>
-                )}
-              </View>
-            ),
-        )}
+          {gradings.map(
+            ({grade, gradedBy}) =>
+              gradedBy === null && <GradeTag key={grade} grade={grade} />,
+          )}
+        </View>
       </View>
+      {caption !== undefined && (
+        <AppText variant="small" color="textSecondary" style={styles.detail}>
+          {caption}
+        </AppText>
+      )}
+      {gradings.map(
+        ({grade, gradedBy}) =>
+          gradedBy !== null && (
+            <View key={grade} style={[styles.line, styles.detail]}>
+              <GradeTag grade={grade} />
+              <AppText
+                variant="small"
+                color="textSecondary"
+                style={styles.text}>
+                {t('sources.gradedBy', {
+                  grader: t(`sources.graders.${gradedBy}`),
+                })}
+              </AppText>
+            </View>
+          ),
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
-  texts: {flex: 1, gap: spacing.xs},
-  grading: {
+  citation: {gap: spacing.xs},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  grader: {flexShrink: 1},
+  text: {flexShrink: 1},
+  detail: {marginStart: ICON_SIZE + spacing.sm},
 });
 
 export default CitationRow;

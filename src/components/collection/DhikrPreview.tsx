@@ -15,7 +15,7 @@ import {MAX_FONT_SCALE} from '../../theme/typography';
 import AppText from '../common/AppText';
 import ArabicText from '../common/ArabicText';
 
-const ARABIC_FONT_SIZE = 21;
+const ARABIC_FONT_SIZE = 20;
 /** Upper estimates of the mean width of a letter at the default sizes, in points. */
 const ARABIC_LETTER_WIDTH = 7.9;
 const LATIN_LETTER_WIDTH = 6.9;

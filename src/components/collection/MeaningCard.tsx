@@ -17,7 +17,7 @@ const MeaningCard: React.FC<OccasionEntry> = ({dhikr, occasion}) => {
   return (
     <Card style={styles.card}>
       {dhikr.placeholder !== undefined && (
-        <View>
+        <View style={styles.placeholder}>
           <AppText role="heading" variant="label" color="primary">
             {t('collection.placeholder')}
           </AppText>
@@ -39,6 +39,7 @@ const MeaningCard: React.FC<OccasionEntry> = ({dhikr, occasion}) => {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.lg},
+  placeholder: {alignItems: 'flex-start'},
   meaning: {gap: spacing.xs},
 });
 

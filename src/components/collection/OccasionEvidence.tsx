@@ -26,9 +26,15 @@ const OccasionEvidence: React.FC<OccasionEvidenceProps> = ({occasion}) => {
         {source ? narratedHeading : t('sources.customary.title')}
       </AppText>
       <AppText>{virtues?.[language] ?? t('sources.customary.text')}</AppText>
-      {notes && <AppText color="textSecondary">{notes[language]}</AppText>}
+      {notes && (
+        <AppText color="textSecondary" style={styles.note}>
+          {notes[language]}
+        </AppText>
+      )}
       {isDisputed(occasion) && (
-        <AppText color="textSecondary">{t('sources.disputedNote')}</AppText>
+        <AppText color="textSecondary" style={styles.note}>
+          {t('sources.disputedNote')}
+        </AppText>
       )}
       {source && (
         <View style={[styles.citations, {borderTopColor: colors.divider}]}>
@@ -58,6 +64,7 @@ const OccasionEvidence: React.FC<OccasionEvidenceProps> = ({occasion}) => {
 
 const styles = StyleSheet.create({
   section: {gap: spacing.xs},
+  note: {marginTop: spacing.sm},
   citations: {
     gap: spacing.md,
     marginTop: spacing.sm,
