@@ -9,6 +9,9 @@ import Button from '../components/common/Button';
 import CardSegment from '../components/common/CardSegment';
 import Column, {columnStyle} from '../components/common/Column';
 import EmptyState from '../components/common/EmptyState';
+import IconButton from '../components/common/IconButton';
+import ListGroup from '../components/common/ListGroup';
+import ListRow from '../components/common/ListRow';
 import {LIST_WINDOW_SIZE} from '../components/common/listWindow';
 import QueryResult from '../components/common/QueryResult';
 import TabScreen from '../components/common/TabScreen';
@@ -44,7 +47,7 @@ const CollectionScreen: React.FC = () => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [query]);
 
-  const emptyState = isSearching ? (
+  const noMatchState = (
     <EmptyState
       icon="magnify"
       title={t('collection.noMatch.title')}
@@ -57,29 +60,39 @@ const CollectionScreen: React.FC = () => {
         },
       }}>
       <Button
-        variant="secondary"
+        variant="plain"
         icon="plus"
         title={t('library.dhikr.add')}
         onPress={() => navigation.navigate('DhikrForm', {name: query.trim()})}
       />
     </EmptyState>
-  ) : (
-    <QueryResult query={favourites}>
-      {() => (
-        <EmptyState
-          icon="heart-outline"
-          title={t('collection.noFavourites.title')}
-          message={t('collection.noFavourites.message')}
-          action={{
-            title: t('collection.noFavourites.action'),
-            onPress: () => setFilter('all'),
-          }}
-        />
-      )}
-    </QueryResult>
   );
+  // A row fits below the list's header, where an `EmptyState` needs scrolling.
+  const noFavouritesState =
+    filter === 'favourites' ? (
+      <QueryResult query={favourites}>
+        {() => (
+          <ListGroup>
+            <ListRow
+              icon="heart-outline"
+              title={t('collection.noFavourites.title')}
+              caption={t('collection.noFavourites.message')}
+            />
+          </ListGroup>
+        )}
+      </QueryResult>
+    ) : null;
   return (
-    <TabScreen title={t('common.tabs.Collection')}>
+    <TabScreen
+      title={t('common.tabs.Collection')}
+      headerAction={
+        <IconButton
+          icon="plus"
+          color="primary"
+          label={t('library.title')}
+          onPress={() => navigation.navigate('CustomLibrary')}
+        />
+      }>
       <Column style={styles.search}>
         <SearchField query={query} onChangeQuery={setQuery} />
       </Column>
@@ -106,7 +119,7 @@ const CollectionScreen: React.FC = () => {
             />
           )
         }
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={isSearching ? noMatchState : noFavouritesState}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

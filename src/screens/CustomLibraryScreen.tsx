@@ -5,21 +5,16 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import OccasionRow from '../components/collection/OccasionRow';
 import CardSegment from '../components/common/CardSegment';
 import {columnStyle} from '../components/common/Column';
-import ListGroup from '../components/common/ListGroup';
-import ListRow from '../components/common/ListRow';
 import StackScreen from '../components/common/StackScreen';
-import RoutineRows from '../components/library/RoutineRows';
+import LibraryActions from '../components/library/LibraryActions';
 import {useFavouriteIds} from '../hooks/collection/useFavouriteIds';
 import {useLibrary} from '../hooks/library/useLibrary';
 import {listOccasionEntries} from '../model/collection/dhikr';
 import {convertCustomDhikr} from '../model/library/customDhikrs';
-import type {RootScreenProps} from '../navigation/routes';
 import {spacing} from '../theme/spacing';
 
 /** Lists the user's own routines and dhikrs. */
-const CustomLibraryScreen: React.FC<RootScreenProps<'CustomLibrary'>> = ({
-  navigation,
-}) => {
+const CustomLibraryScreen: React.FC = () => {
   const {t} = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const favouriteIds = useFavouriteIds().data ?? [];
@@ -42,15 +37,7 @@ const CustomLibraryScreen: React.FC<RootScreenProps<'CustomLibrary'>> = ({
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <RoutineRows />
-            <ListGroup title={t('library.dhikr.listTitle')}>
-              <ListRow
-                icon="plus"
-                title={t('library.dhikr.create')}
-                caption={t('library.dhikr.createCaption')}
-                onPress={() => navigation.navigate('DhikrForm')}
-              />
-            </ListGroup>
+            <LibraryActions />
           </View>
         }
         contentContainerStyle={[columnStyle, styles.content, {paddingBottom}]}

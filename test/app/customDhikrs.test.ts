@@ -159,6 +159,26 @@ describe('a custom dhikr', () => {
     expect(app.getByRole('button', {name: `${name}, Mine`})).toBeOnTheScreen();
   });
 
+  it('is the only dhikr under the filter "Mine"', async () => {
+    const app = await launchWithRecords([DHIKR]);
+    await app.pressTestId('tab-collection');
+
+    await app.press('Mine', 'radio');
+
+    expect(app.getByTestId(/^dhikr-row-/)).toHaveAccessibleName(
+      `${name}, Mine`,
+    );
+  });
+
+  it('can be created under the filter "Mine"', async () => {
+    const app = await launchWithRecords();
+    await app.pressTestId('tab-collection');
+
+    await app.press('Mine', 'radio');
+
+    expect(app.getByRole('button', {name: /^New dhikr/})).toBeOnTheScreen();
+  });
+
   it('can be a favourite', async () => {
     const app = await launchDetail();
 

@@ -95,6 +95,7 @@ export const scenes: Scene[] = [
     },
   },
   createCollectionScene('collection-favourites', {filter: 'favourites'}),
+  createCollectionScene('collection-mine', {filter: 'mine'}),
   createCollectionScene('collection-search', {query: 'البقرة'}),
   createCollectionScene('collection-no-match', {query: 'xyzzy'}),
   {

@@ -8,8 +8,7 @@ import {
 import {spacing} from '../../theme/spacing';
 import Chip from '../common/Chip';
 import ChipGroup from '../common/ChipGroup';
-import ListGroup from '../common/ListGroup';
-import LibraryRow from '../library/LibraryRow';
+import LibraryActions from '../library/LibraryActions';
 import GroupGrid from './GroupGrid';
 import NamesBanner from './NamesBanner';
 
@@ -28,9 +27,6 @@ const CollectionHeader: React.FC<CollectionHeaderProps> = ({
     <View style={styles.header}>
       <GroupGrid />
       <NamesBanner />
-      <ListGroup>
-        <LibraryRow />
-      </ListGroup>
       <ChipGroup>
         {COLLECTION_FILTERS.map(filter => (
           <Chip
@@ -41,6 +37,7 @@ const CollectionHeader: React.FC<CollectionHeaderProps> = ({
           />
         ))}
       </ChipGroup>
+      {selectedFilter === 'mine' && <LibraryActions />}
     </View>
   );
 };

@@ -8,6 +8,7 @@ export const collection: Translation<'collection', 'ar'> = {
   filters: {
     all: 'الكل',
     favourites: 'المفضلة',
+    mine: 'إضافاتي',
   },
   onlyAfterPrayer: {
     fajr: 'بعد صلاة الفجر',
@@ -41,6 +42,5 @@ export const collection: Translation<'collection', 'ar'> = {
   noFavourites: {
     title: 'لا أذكار في المفضلة بعد',
     message: 'افتح ذِكرًا وانقر على القلب ليظهر هنا.',
-    action: 'تصفُّح الأذكار',
   },
 };

@@ -6,6 +6,7 @@ export const collection = {
   filters: {
     all: 'All',
     favourites: 'Favourites',
+    mine: 'Mine',
   },
   onlyAfterPrayer: {
     fajr: 'After Fajr',
@@ -35,6 +36,5 @@ export const collection = {
   noFavourites: {
     title: 'No favourites yet',
     message: 'Open a dhikr and tap the heart to keep it here.',
-    action: 'Browse the collection',
   },
 } as const;

@@ -8,6 +8,7 @@ export const collection: Translation<'collection', 'tr'> = {
   filters: {
     all: 'Tümü',
     favourites: 'Favoriler',
+    mine: 'Eklediklerim',
   },
   onlyAfterPrayer: {
     fajr: 'Sabah namazından sonra',
@@ -38,6 +39,5 @@ export const collection: Translation<'collection', 'tr'> = {
   noFavourites: {
     title: 'Henüz favoriniz yok',
     message: 'Bir zikri açıp kalbe dokunduğunuzda burada görünür.',
-    action: 'Zikirlere göz at',
   },
 };
