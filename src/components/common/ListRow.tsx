@@ -77,12 +77,12 @@ const ListRow: React.FC<ListRowProps> = ({
           </AppText>
           {tag !== undefined && <Tag title={tag} />}
         </View>
+        {isLargeText && valueText}
         {caption !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {caption}
           </AppText>
         )}
-        {isLargeText && valueText}
       </View>
       {!isLargeText && valueText}
       {accessory}
