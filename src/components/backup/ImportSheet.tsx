@@ -1,6 +1,6 @@
-import React, {useState} from 'react';
+import React, {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import type {ScrollView} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {OperationState} from '../../hooks/backup/useBackup';
@@ -8,7 +8,6 @@ import {formatLongDate} from '../../i18n/formatDate';
 import type {ImportChoices} from '../../model/backup/backup';
 import type {ImportPreview} from '../../model/backup/importSummary';
 import type {JoinSide} from '../../model/goal/goalJoin';
-import {spacing} from '../../theme/spacing';
 import {toLocalDate} from '../../utils/dates';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
@@ -67,24 +66,30 @@ const ImportSheet: React.FC<ImportSheetProps> = ({
       pickedSide: goalConflict ? pickedSide : undefined,
     });
 
+  const scrollRef = useRef<ScrollView>(null);
+  const hasFailed = state.failure !== undefined;
+  // The failure's banner is at the top of the content.
+  useEffect(() => {
+    if (hasFailed) {
+      scrollRef.current?.scrollTo({y: 0, animated: false});
+    }
+  }, [hasFailed]);
+
   return (
     <Sheet
       title={t(TEXT_KEYS[mode].title)}
       onClose={onClose}
+      scrollRef={scrollRef}
       footer={
-        <View style={styles.footer}>
-          <FailureBanner state={state} />
-          <Button
-            title={t(
-              state.isPending
-                ? 'backup.preview.running'
-                : TEXT_KEYS[mode].action,
-            )}
-            isBusy={state.isPending}
-            onPress={mode === 'nothingNew' ? onClose : confirmImport}
-          />
-        </View>
+        <Button
+          title={t(
+            state.isPending ? 'backup.preview.running' : TEXT_KEYS[mode].action,
+          )}
+          isBusy={state.isPending}
+          onPress={mode === 'nothingNew' ? onClose : confirmImport}
+        />
       }>
+      <FailureBanner state={state} />
       <ListGroup>
         <ListRow
           icon="file-document-outline"
@@ -131,9 +136,5 @@ const ImportSheet: React.FC<ImportSheetProps> = ({
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({
-  footer: {gap: spacing.md},
-});
 
 export default ImportSheet;
