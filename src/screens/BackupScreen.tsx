@@ -1,11 +1,11 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '../components/common/AppText';
 import FailureBanner from '../components/backup/FailureBanner';
 import ImportSheet from '../components/backup/ImportSheet';
 import OperationCard from '../components/backup/OperationCard';
 import SuccessBanner from '../components/backup/SuccessBanner';
 import Button from '../components/common/Button';
+import Hint from '../components/common/Hint';
 import ScrollScreen from '../components/common/ScrollScreen';
 import {useBackup} from '../hooks/backup/useBackup';
 
@@ -57,9 +57,7 @@ const BackupScreen: React.FC = () => {
           onPress={() => startOperation({operation: 'preview'})}
         />
       </OperationCard>
-      <AppText variant="caption" color="textSecondary" align="center">
-        {t('backup.privacyNote')}
-      </AppText>
+      <Hint text={t('backup.privacyNote')} />
       {preview && (
         <ImportSheet
           preview={preview}

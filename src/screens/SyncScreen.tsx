@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import Banner from '../components/common/Banner';
+import Hint from '../components/common/Hint';
 import ScrollScreen from '../components/common/ScrollScreen';
 import AccountGroups from '../components/sync/AccountGroups';
 import GoalChoiceCard from '../components/sync/GoalChoiceCard';
@@ -27,7 +27,7 @@ const SyncScreen: React.FC = () => {
           <AccountGroups />
         </>
       )}
-      <Banner icon="shield-lock-outline" message={t('sync.privacy')} />
+      <Hint text={t('sync.privacy')} />
     </ScrollScreen>
   );
 };
