@@ -36,6 +36,15 @@ describe("a long-term goal's form", () => {
     ).toBeOnTheScreen();
   });
 
+  it('says above Save that a field is invalid', async () => {
+    const app = await launchForm();
+    await chooseDhikr(app);
+
+    await saveTotal(app, '');
+
+    expect(app.getByText(/^Not saved yet/)).toBeOnTheScreen();
+  });
+
   it('shows the daily amount of the entered values', async () => {
     const app = await launchForm();
 

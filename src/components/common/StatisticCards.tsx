@@ -15,7 +15,7 @@ const StatisticCards: React.FC<StatisticCardsProps> = ({statistics}) => {
   const {locale} = useTheme();
   const isLargeText = useLargeText();
   // The cards share a row equally, and wrap when a number needs more.
-  const minWidth = `${90 / statistics.length}%` as const;
+  const minWidth = `${84 / statistics.length}%` as const;
   return (
     <View style={[styles.cards, !isLargeText && styles.row]}>
       {statistics.map(({label, value}) => {

@@ -32,7 +32,7 @@ const LibraryFormScreen: React.FC<LibraryFormScreenProps> = ({
   const errorMessage = [
     form.isAtLimit && t(`library.${kind}.limit`, {value: MAX_COUNTS[kind]}),
     // The field can be scrolled out of view.
-    form.hasInvalidField && t('library.invalidField'),
+    form.hasInvalidField && t('common.errors.invalidField'),
     form.saving.isError && t('common.errors.saveFailed'),
   ].find(Boolean);
 

@@ -47,6 +47,10 @@ const GoalForm: React.FC<GoalFormProps> = ({editedGoal, initialDhikrId}) => {
       }
       footer={
         <>
+          {/* The field can be scrolled out of view. */}
+          {form.hasInvalidField && (
+            <Banner tone="error" message={t('common.errors.invalidField')} />
+          )}
           {form.saving.isError && (
             <Banner tone="error" message={t('common.errors.saveFailed')} />
           )}

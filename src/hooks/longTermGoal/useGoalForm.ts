@@ -30,6 +30,7 @@ interface GoalForm {
   setDhikrId(dhikrId: string): void;
   /** True after a submit without a dhikr. */
   isDhikrMissing: boolean;
+  hasInvalidField: boolean;
   totalField: InputField<number>;
   initialCountField: InputField<number>;
   endDate: LocalDate | null;
@@ -64,6 +65,7 @@ export function useGoalForm(
   const [dhikrId, setDhikrId] = useState(initialDhikrId);
   const [endDate, setEndDate] = useState(initialEndDate);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const isDhikrMissing = isSubmitted && dhikrId === undefined;
   const totalField = useInputField(parseTotal, formatText(editedGoal?.total));
   const enteredTotal = parseTotal(totalField.fieldProps.value);
   const parseInitial = (text: string): ParsedInput<number> =>
@@ -110,7 +112,12 @@ export function useGoalForm(
   return {
     dhikrId,
     setDhikrId,
-    isDhikrMissing: isSubmitted && dhikrId === undefined,
+    isDhikrMissing,
+    hasInvalidField:
+      isDhikrMissing ||
+      [totalField, initialCountField].some(
+        field => field.fieldProps.errorMessage !== undefined,
+      ),
     totalField,
     initialCountField,
     endDate,

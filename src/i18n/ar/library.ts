@@ -7,7 +7,6 @@ export const library: Translation<'library', 'ar'> = {
   editNamed: 'تعديل {{title}}',
   confirmDeletion: 'حذف',
   deletedMessage: 'لم يعد موجودًا على أي من أجهزتك.',
-  invalidField: 'لم يُحفظ بعد. السبب مذكور أسفل الحقل.',
   dhikr: {
     listTitle: 'الأذكار',
     create: 'ذِكر جديد',

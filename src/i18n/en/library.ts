@@ -5,7 +5,6 @@ export const library = {
   editNamed: 'Edit {{title}}',
   confirmDeletion: 'Delete',
   deletedMessage: 'It is no longer on any of your devices.',
-  invalidField: 'Not saved yet. See the message beside the field.',
   dhikr: {
     listTitle: 'Dhikrs',
     create: 'New dhikr',

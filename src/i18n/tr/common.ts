@@ -65,6 +65,7 @@ export const common: Translation<'common', 'tr'> = {
   errors: {
     unsavedTaps:
       'Son dokunuşlarınız henüz kaydedilmedi. Tekrar denenirken uygulamayı açık tutun ve cihazınızda boş yer olduğundan emin olun.',
+    invalidField: 'Henüz kaydedilmedi. Alanın altındaki uyarıya bakın.',
     saveFailed:
       'Kaydedilemedi. Cihazınızda boş yer olduğundan emin olup tekrar deneyin.',
     loadTitle: 'Yüklenemedi',

@@ -7,7 +7,6 @@ export const library: Translation<'library', 'tr'> = {
   editNamed: 'Düzenle: {{title}}',
   confirmDeletion: 'Sil',
   deletedMessage: 'Artık hiçbir cihazınızda yok.',
-  invalidField: 'Henüz kaydedilmedi. Alanın altındaki uyarıya bakın.',
   dhikr: {
     listTitle: 'Zikirler',
     create: 'Yeni zikir',

@@ -11,7 +11,7 @@ export const longTermGoal: Translation<'longTermGoal', 'tr'> = {
   doneToday: 'bugünlük tamam',
   pace: 'Günde {{value}} ile {{date}} tarihinde biter',
   dailyAmount: 'Günlük pay',
-  dailyAverage: 'Günlük ortalama',
+  dailyAverage: 'Ortalama',
   daysLeft: 'Kalan gün',
   daysTaken: 'Gün sayısı',
   since: '{{date}} ve sonrası',
