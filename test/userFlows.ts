@@ -26,6 +26,13 @@ export async function setDailyGoal(app: LaunchedApp, goalText: string) {
   await app.press('Save');
 }
 
+export async function setDayStart(app: LaunchedApp, hourTitle: string) {
+  await app.pressTestId('tab-settings');
+  await app.press(/^My day starts at/);
+  await app.press(hourTitle, 'radio');
+  await app.pressTestId('tab-home');
+}
+
 export async function chooseLanguage(app: LaunchedApp, languageName: string) {
   await app.pressTestId('tab-settings');
   await app.press(/^Language/);

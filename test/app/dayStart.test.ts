@@ -9,14 +9,7 @@ import {
   pressReminderSwitch,
 } from '../reminderFlows';
 import {createSyncFixture} from '../sync/support/syncClient';
-import {countOnGeneralCounter} from '../userFlows';
-
-async function setDayStart(app: LaunchedApp, hourTitle: string) {
-  await app.pressTestId('tab-settings');
-  await app.press(/^My day starts at/);
-  await app.press(hourTitle, 'radio');
-  await app.pressTestId('tab-home');
-}
+import {countOnGeneralCounter, setDayStart} from '../userFlows';
 
 /** At 01:00 on 11 January, with a day that starts at 04:00. */
 async function launchAfterMidnight() {

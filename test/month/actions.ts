@@ -42,12 +42,6 @@ export async function openDay(app: LaunchedApp, date: string) {
   await app.pressElement(await findCalendarDay(app, date));
 }
 
-export async function setDayStart(app: LaunchedApp, hourTitle: string) {
-  await app.pressTestId('tab-settings');
-  await app.press(/^My day starts at/);
-  await app.press(hourTitle, 'radio');
-}
-
 async function pickAstaghfirullah(app: LaunchedApp) {
   await app.typeText('Search the collection', 'astaghfirullah');
   await app.press(/^Seeking forgiveness/, 'radio');

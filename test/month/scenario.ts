@@ -9,12 +9,12 @@ import {createDevice, type Device} from '../createDevice';
 import type {LaunchedApp} from '../launchApp';
 import {openPracticeReminders, pressReminderSwitch} from '../reminderFlows';
 import {openSyncScreen, setOnline, signIn} from '../sync/support/syncFlows';
+import {setDayStart} from '../userFlows';
 import {
   addRoutineReminder,
   createActions,
   createLongTermGoal,
   createRoutine,
-  setDayStart,
 } from './actions';
 import {createDevices} from './devices';
 import {createLedger, listDates, shiftDate} from './ledger';
