@@ -49,9 +49,10 @@ function listParents(
   const parents = records.filter(
     ({type, id}) => PARENT_TYPES.includes(type) && ids.has(id),
   );
+  const otherRecords = records.filter(record => !parents.includes(record));
   return parents.length === 0
     ? []
-    : [...parents, ...listParents(parents, records)];
+    : [...parents, ...listParents(parents, otherRecords)];
 }
 
 /** One user's records in the in-memory server, under the real server's rules. */
