@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import type {Translate} from '../../support/translate';
+import {completeSequence} from '../completeSequence';
 import type {Scene} from '../scene';
 
 function waitForPlan(page: Page, t: Translate): Promise<void> {
@@ -48,12 +49,7 @@ export const scenes: Scene[] = [
     time: '2027-01-12T13:00:00Z',
     run: async (page, t) => {
       await page.getByTestId('due-button').click();
-      for (const [index, clickCount] of [33, 33, 34].entries()) {
-        await page
-          .getByText(t('sequence.step', {step: index + 1, total: 3}))
-          .waitFor();
-        await page.getByTestId('tap-area').click({clickCount});
-      }
+      await completeSequence(page, t);
       await page
         .getByRole('button', {name: t('common.done'), exact: true})
         .click();
