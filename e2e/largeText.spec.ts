@@ -29,6 +29,26 @@ for (const fontScale of ['1.3', '2']) {
       expect(await listBrokenWords(page)).toEqual([]);
     });
 
+    test('keeps the month buttons in position while paging', async ({
+      openApp,
+    }) => {
+      const page = await openApp({
+        ...OPTIONS,
+        time: '2026-03-12T17:45:00Z',
+        query: {fontScale},
+      });
+      await page.getByTestId('tab-history').click();
+      const button = page.getByRole('button', {
+        name: t('history.calendar.previousMonth'),
+      });
+      const expectedBounds = await button.boundingBox();
+
+      await button.click({clickCount: 3});
+
+      await expect(page.getByText('Aralık 2025')).toBeVisible();
+      expect(await button.boundingBox()).toEqual(expectedBounds);
+    });
+
     test('shows both buttons of a dialog', async ({openApp}) => {
       const page = await openApp({...OPTIONS, query: {fontScale}});
       await page.getByTestId('tab-settings').click();

@@ -28,6 +28,9 @@ const TAB_ICONS: Record<
   Settings: {selected: 'cog', idle: 'cog-outline'},
 };
 
+/** Keeps the longest label inside a quarter of 320 pt. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
 // iOS has no trait for a tab: VoiceOver reads the buttons of a tab bar as tabs.
 const TAB_ROLE: Role = Platform.OS === 'ios' ? 'button' : 'tab';
 const TAB_LIST_ROLE: ViewProps['accessibilityRole'] =
@@ -73,7 +76,7 @@ const TabBar: React.FC<BottomTabBarProps> = ({state, navigation, insets}) => {
               <AppText
                 variant={isSelected ? 'smallStrong' : 'small'}
                 color={color}
-                isCompact
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 numberOfLines={1}
                 adjustsFontSizeToFit>
                 {t(`common.tabs.${name}`)}

@@ -12,6 +12,8 @@ interface BannerProps {
   tone?: 'information' | 'error';
   icon?: IconName;
   action?: {title: string; onPress: () => void};
+  /** Limits text scaling, for a banner that covers content and cannot scroll. */
+  isCompact?: boolean;
 }
 
 const Banner: React.FC<BannerProps> = ({
@@ -19,6 +21,7 @@ const Banner: React.FC<BannerProps> = ({
   tone = 'information',
   icon = tone === 'error' ? 'alert-circle-outline' : 'information-outline',
   action,
+  isCompact = false,
 }) => {
   const {colors} = useTheme();
   const isError = tone === 'error';
@@ -31,12 +34,12 @@ const Banner: React.FC<BannerProps> = ({
     <View style={[styles.banner, {backgroundColor}]}>
       <Icon name={icon} size={20} color={accentColor} />
       <View style={styles.content}>
-        <AppText role="alert" variant="caption">
+        <AppText role="alert" variant="caption" isCompact={isCompact}>
           {message}
         </AppText>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText variant="label" color={accentColor}>
+            <AppText variant="label" color={accentColor} isCompact={isCompact}>
               {action.title}
             </AppText>
           </Touchable>
@@ -54,7 +57,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   content: {flex: 1},
-  action: {justifyContent: 'center', marginBottom: -spacing.sm},
+  action: {
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    marginBottom: -spacing.sm,
+  },
 });
 
 export default Banner;

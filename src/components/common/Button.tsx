@@ -1,6 +1,7 @@
 import React from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import type {ColorName} from '../../theme/colors';
 import {radius, spacing} from '../../theme/spacing';
 import AppText from './AppText';
@@ -30,6 +31,7 @@ const Button: React.FC<ButtonProps> = ({
   ...touchableProps
 }) => {
   const {colors} = useTheme();
+  const isLargeText = useLargeText();
   const {foreground, background} = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -41,7 +43,9 @@ const Button: React.FC<ButtonProps> = ({
       ]}
       {...touchableProps}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
+      {icon && !isBusy && !isLargeText && (
+        <Icon name={icon} size={20} color={foreground} />
+      )}
       <AppText
         variant="bodyStrong"
         color={foreground}

@@ -1,5 +1,6 @@
 import React from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {spacing} from '../../theme/spacing';
 import AppText from './AppText';
 import BeadRing from './BeadRing';
@@ -24,12 +25,21 @@ const EmptyState: React.FC<EmptyStateProps> = ({
   children,
 }) => {
   const isShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const isLargeText = useLargeText();
   const ringSize = isShort ? 84 : 124;
   return (
-    <View style={[styles.container, isShort && styles.short]}>
-      <BeadRing size={ringSize} count={1} target={15}>
-        <Icon name={icon} size={Math.round(ringSize * 0.3)} color="primary" />
-      </BeadRing>
+    <View
+      style={[
+        styles.container,
+        isShort && styles.short,
+        !isLargeText && styles.inset,
+      ]}>
+      {/* Large text needs the ring's height to keep the action in view. */}
+      {!isLargeText && (
+        <BeadRing size={ringSize} count={1} target={15}>
+          <Icon name={icon} size={Math.round(ringSize * 0.3)} color="primary" />
+        </BeadRing>
+      )}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -56,9 +66,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  inset: {paddingHorizontal: spacing.lg},
   short: {gap: spacing.md, paddingVertical: spacing.sm},
   texts: {gap: spacing.sm, maxWidth: 340},
   button: {minWidth: 200},

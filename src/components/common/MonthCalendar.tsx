@@ -61,10 +61,14 @@ const MonthCalendar: React.FC<MonthCalendarProps> = ({
           onPress={() => showMonth(addDays(monthStart, -1))}
         />
         <View style={styles.fill}>
-          <AppText role="heading" variant="bodyStrong" align="center">
+          <AppText role="heading" variant="bodyStrong" align="center" isCompact>
             {formatMonth(monthStart, locale)}
           </AppText>
-          <AppText variant="caption" color="textSecondary" align="center">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            isCompact>
             {formatHijriMonths(monthStart, locale, hijriAdjustment)}
           </AppText>
         </View>
@@ -107,7 +111,8 @@ const MonthCalendar: React.FC<MonthCalendarProps> = ({
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm, padding: spacing.sm, paddingVertical: spacing.md},
-  header: {flexDirection: 'row', alignItems: 'center'},
+  // The titles' height varies by month, which must not move the buttons.
+  header: {flexDirection: 'row', alignItems: 'flex-start'},
   weekdays: {flexDirection: 'row', paddingBottom: spacing.xs},
   week: {flexDirection: 'row', minHeight: MIN_TOUCH_SIZE},
   cell: {flex: 1, justifyContent: 'center'},

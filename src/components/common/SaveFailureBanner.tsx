@@ -40,10 +40,15 @@ const SaveFailureBanner: React.FC = () => {
         <View
           style={[styles.card, {boxShadow: `0 6px 18px -6px ${colors.scrim}`}]}>
           {hasUnsavedChanges ? (
-            <Banner tone="error" message={t('common.errors.unsavedTaps')} />
+            <Banner
+              tone="error"
+              isCompact
+              message={t('common.errors.unsavedTaps')}
+            />
           ) : (
             <Banner
               tone="error"
+              isCompact
               message={t('common.errors.saveFailed')}
               action={dismissAction}
             />

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {useIslamicDay} from '../../hooks/home/useIslamicDay';
 import {useSettings} from '../../hooks/settings/useSettings';
 import {findSeason, SEASON_DHIKRS} from '../../model/schedule/islamicDay';
@@ -14,6 +15,7 @@ import Icon from '../common/Icon';
 const SeasonLine: React.FC = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useLargeText();
   const hijriAdjustment = useSettings(state => state.hijriAdjustment);
   const season = findSeason(useIslamicDay(), hijriAdjustment);
   return (
@@ -24,7 +26,9 @@ const SeasonLine: React.FC = () => {
           navigation.navigate('DhikrDetail', SEASON_DHIKRS[season])
         }
         style={styles.line}>
-        <Icon name="star-crescent" size={18} color="primary" />
+        {!isLargeText && (
+          <Icon name="star-crescent" size={18} color="primary" />
+        )}
         <AppText variant="caption" style={styles.text}>
           {t(`home.seasons.${season}`)}
         </AppText>
