@@ -146,4 +146,15 @@ describe('the large ring', () => {
 
     expect(app.getByTestId('count-strip')).toHaveTextContent('2of 100');
   });
+
+  it('is not replaced by a source button when a short phrase overflows', async () => {
+    const app = await launchRoutine('post-prayer');
+    const scrollView = app.getByTestId('dhikr-reading');
+
+    fireEvent(scrollView, 'layout', {nativeEvent: {layout: {height: 200}}});
+    fireEvent(scrollView, 'contentSizeChange', 320, 400);
+
+    expect(app.getByTestId('count-strip')).toBeOnTheScreen();
+    expect(app.queryByRole('button', {name: /source/i})).toBeNull();
+  });
 });

@@ -3,7 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTextParts} from '../../hooks/reader/useTextParts';
 import {useSettings} from '../../hooks/settings/useSettings';
-import type {Dhikr, Occasion} from '../../model/collection/dhikr';
+import {
+  isLongDhikr,
+  type Dhikr,
+  type Occasion,
+} from '../../model/collection/dhikr';
 import CountingLayout from '../counter/CountingLayout';
 import DhikrReading from './DhikrReading';
 import EvidenceSheet from './EvidenceSheet';
@@ -48,6 +52,8 @@ const DhikrLayout: React.FC<DhikrLayoutProps> = ({
   const evidenceTitle = t(
     occasion.statesVirtue ? 'reader.virtueAndSource' : 'reader.source',
   );
+  // Below a short phrase, the button would appear where the ring was tapped.
+  const hasEvidenceInReader = hasEvidenceAboveRing || isLongDhikr(dhikr);
 
   return (
     <View
@@ -68,7 +74,7 @@ const DhikrLayout: React.FC<DhikrLayoutProps> = ({
           isExpanded
           dhikr={dhikr}
           title={title}
-          evidenceTitle={evidenceTitle}
+          evidenceTitle={hasEvidenceInReader ? evidenceTitle : undefined}
           onShowEvidence={showEvidence}
         />
       )}
