@@ -90,6 +90,10 @@ export const scenes: Scene[] = [
     await tapStrip(page, 1);
     await page.getByTestId('progress-line').click();
   }),
+  createReaderScene('reader-optional-steps', 'sequence/morning', async page => {
+    await selectStep(page, 8);
+    await page.getByTestId('progress-line').click();
+  }),
   createReaderScene(
     'reader-start-over',
     'sequence/morning',

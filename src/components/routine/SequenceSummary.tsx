@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   useSequence,
   useSequenceDispatch,
@@ -28,7 +28,9 @@ import RoutineReminderOffer from '../reminder/RoutineReminderOffer';
 import SequenceFrame from './SequenceFrame';
 import StepRow from './StepRow';
 
-const RING_SIZE = 196;
+const MAX_RING_SIZE = 196;
+/** Of the window's height. */
+const RING_HEIGHT_RATIO = 0.25;
 
 const SequenceSummary: React.FC = () => {
   const {t} = useTranslation();
@@ -36,6 +38,8 @@ const SequenceSummary: React.FC = () => {
   const sequence = useSequence(state => state.sequence);
   const canUndo = useSequence(selectCanUndo);
   const dispatchAction = useSequenceDispatch();
+  const {height} = useWindowDimensions();
+  const ringSize = Math.min(MAX_RING_SIZE, height * RING_HEIGHT_RATIO);
   const isCompleted = !isMostlySkipped(sequence);
   const outcome = isCompleted ? 'completed' : 'skipped';
   const subject = getRunSubject(sequence.routine.id, sequence.prayer);
@@ -64,13 +68,13 @@ const SequenceSummary: React.FC = () => {
         contentContainerStyle={styles.content}>
         <EnterAnimation style={styles.result}>
           <BeadRing
-            size={RING_SIZE}
+            size={ringSize}
             count={Math.floor(getRecitedFraction(sequence) * BEAD_COUNT)}
             target={BEAD_COUNT}>
             {isCompleted && (
               <Icon name="check-circle" size={26} color="primary" />
             )}
-            <RingNumber value={sequence.count} ringSize={RING_SIZE} />
+            <RingNumber value={sequence.count} ringSize={ringSize} />
           </BeadRing>
           <View>
             <AppText role="heading" variant="title" align="center">

@@ -83,6 +83,7 @@ const StepRow: React.FC<StepRowProps> = ({
       {getCountText()}
     </AppText>
   );
+  const contentStyle = [styles.content, isLargeText && styles.fullWidth];
   const content = (
     <>
       <StepBadge {...badgeProps} />
@@ -111,11 +112,11 @@ const StepRow: React.FC<StepRowProps> = ({
           testID="step-row"
           aria-selected={isCurrent}
           onPress={onPress}
-          style={styles.content}>
+          style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}
@@ -125,7 +126,13 @@ const StepRow: React.FC<StepRowProps> = ({
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm, borderTopWidth: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    borderTopWidth: 1,
+  },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -134,6 +141,8 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: spacing.sm,
   },
+  // Wraps the accessory, whose width large text needs to keep long words whole.
+  fullWidth: {minWidth: '100%'},
   fill: {flex: 1},
   badge: {
     width: 28,

@@ -43,8 +43,8 @@ const TesbihatOffer: React.FC = () => {
 
 const styles = StyleSheet.create({
   // With large text the offer scrolls, and leaves room for the count.
-  offer: {flexGrow: 0, maxHeight: '45%'},
-  content: {paddingBottom: spacing.sm},
+  offer: {flexGrow: 0, maxHeight: '45%', marginBottom: spacing.xs},
+  content: {paddingBottom: spacing.xs},
 });
 
 export default TesbihatOffer;
