@@ -42,7 +42,7 @@ describe("a long-term goal's form", () => {
 
     await saveTotal(app, '');
 
-    expect(app.getByText(/^Not saved yet/)).toBeOnTheScreen();
+    expect(app.getByText('Check the marked field.')).toBeOnTheScreen();
   });
 
   it('shows the daily amount of the entered values', async () => {

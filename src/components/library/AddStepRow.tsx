@@ -23,7 +23,6 @@ const AddStepRow: React.FC<AddStepRowProps> = ({onAdd}) => {
       <ListRow
         icon="plus"
         title={t('library.steps.add')}
-        accessory={null}
         onPress={picker.openPicker}
       />
       {picker.isOpen && <DhikrPickerSheet {...picker.sheetProps} />}

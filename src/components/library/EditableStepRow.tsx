@@ -42,7 +42,11 @@ const EditableStepRow: React.FC<EditableStepRowProps> = ({
         aria-label={t('library.steps.editTarget', {title, value: step.target})}
         onPress={onEditTarget}
         style={[styles.target, {backgroundColor: colors.surfaceTinted}]}>
-        <AppText variant="label" color="primary" align="center" isCompact>
+        <AppText
+          variant="label"
+          color="primary"
+          align="center"
+          isCompact={!isLargeText}>
           {t('common.times', {value: step.target})}
         </AppText>
       </Touchable>

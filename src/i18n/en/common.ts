@@ -63,7 +63,7 @@ export const common = {
   errors: {
     unsavedTaps:
       'Your latest taps are not saved yet. Keep the app open while it tries again, and check that your device has free space.',
-    invalidField: 'Not saved yet. See the message beside the field.',
+    invalidField: 'Check the marked field.',
     saveFailed:
       'That could not be saved. Check that your device has free space, then try again.',
     loadTitle: 'This could not be loaded',

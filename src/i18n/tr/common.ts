@@ -65,7 +65,7 @@ export const common: Translation<'common', 'tr'> = {
   errors: {
     unsavedTaps:
       'Son dokunuşlarınız henüz kaydedilmedi. Tekrar denenirken uygulamayı açık tutun ve cihazınızda boş yer olduğundan emin olun.',
-    invalidField: 'Henüz kaydedilmedi. Alanın altındaki uyarıya bakın.',
+    invalidField: 'İşaretli alanı düzeltin.',
     saveFailed:
       'Kaydedilemedi. Cihazınızda boş yer olduğundan emin olup tekrar deneyin.',
     loadTitle: 'Yüklenemedi',
