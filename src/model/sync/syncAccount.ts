@@ -47,12 +47,15 @@ export const pendingDeletionSchema = z.object({
   isPushInFlight: z.boolean().default(false),
 });
 
-/** Database version 2 stored only the time, so the id is derived from it. */
+/** Returns the id of a deletion of which only `timestamp` is stored. */
+export function deriveDeletionId(timestamp: number): string {
+  const suffix = timestamp.toString(16).padStart(12, '0').slice(-12);
+  return `00000000-0000-4000-8000-${suffix}`;
+}
+
+/** Database version 2 stored only the time. */
 const legacyPendingDeletionSchema = z.int().transform(requestedAt => ({
-  id: `00000000-0000-4000-8000-${requestedAt
-    .toString(16)
-    .padStart(12, '0')
-    .slice(-12)}`,
+  id: deriveDeletionId(requestedAt),
   requestedAt,
   notBefore: 0,
   isPushInFlight: false,

@@ -1,3 +1,4 @@
+import {MAX_TIMESTAMP} from '../../model/limits';
 import {
   getDeletionTimes,
   getLocalCutoff,
@@ -6,6 +7,7 @@ import {
 import {RECORD_TYPES} from '../../model/sync/records';
 import {
   confirmDeletion,
+  deriveDeletionId,
   type ServerContact,
   type PendingDeletion,
   type SyncAccount,
@@ -64,6 +66,18 @@ async function sendDeletion(
   );
 }
 
+/** Sends the last deletion that the device applied, with its original cutoff. */
+function repeatDeletion({account, api, session}: SyncRun): Promise<unknown> {
+  return session.callAuthorized(account.userId, accessToken =>
+    api.deleteData(accessToken, {
+      deletionId: deriveDeletionId(account.deletedBefore),
+      // The greatest age makes the server use notBefore.
+      ageMs: MAX_TIMESTAMP,
+      notBefore: account.deletedBefore,
+    }),
+  );
+}
+
 /** Without a new deletion, the server was restored or applied this device's. */
 async function adoptEpoch(
   run: SyncRun,
@@ -72,6 +86,10 @@ async function adoptEpoch(
   const {account, databaseQueue, dependencies} = run;
   const {dataEpoch, deletedBefore, sentAt} = mismatch;
   const isNewDeletion = deletedBefore > account.deletedBefore;
+  if (deletedBefore < account.deletedBefore) {
+    // The server was restored from a backup that precedes the deletion.
+    await repeatDeletion(run);
+  }
   if (isNewDeletion) {
     await dependencies.deleteCorruptDatabases().catch(dependencies.reportError);
     await disableUnlistedDefaultTime(run);
@@ -86,7 +104,7 @@ async function adoptEpoch(
       ...buildEpochRequeue(),
       buildAccountUpdate(metadata, {
         dataEpoch,
-        deletedBefore,
+        deletedBefore: Math.max(deletedBefore, account.deletedBefore),
         generationId: dependencies.generateId(),
         ...(isNewDeletion && {goalConflict: null}),
       }),

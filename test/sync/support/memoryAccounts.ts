@@ -180,6 +180,19 @@ export function createMemoryAccount(subject: string) {
       return account.deletedBefore;
     },
 
+    /** Returns the function that restores the present state and assigns epochs. */
+    createBackup: () => {
+      const {deletedBefore} = account;
+      const backup = {rows: [...rows.values()], revision, deletedBefore};
+      return () => {
+        account.restoreEmptyBackup();
+        deletionCutoffs.clear();
+        backup.rows.forEach(row => rows.set(getRecordKey(row.record), row));
+        revision = backup.revision;
+        account.deletedBefore = backup.deletedBefore;
+      };
+    },
+
     /** Acts as the operator who restores an empty backup and assigns epochs. */
     restoreEmptyBackup: () => {
       rows.clear();
