@@ -106,6 +106,16 @@ it.each([
   await expect(parseText(text)).rejects.toMatchObject({failure: {code}});
 });
 
+it('refuses a file without the format marker before parsing it', async () => {
+  const parseSpy = jest.spyOn(JSON, 'parse');
+
+  await expect(parseText('{"records":{}}')).rejects.toMatchObject({
+    failure: {code: 'foreignFile'},
+  });
+
+  expect(parseSpy).not.toHaveBeenCalledWith('{"records":{}}');
+});
+
 it.each([
   ['version', editFixture(file => delete file.version)],
   ['records.tally', editFixture(file => delete file.records.tally)],

@@ -29,13 +29,17 @@ function parseJson(json: string): unknown {
   if (json === '') {
     throw new BackupError({code: 'emptyFile'});
   }
+  // Checked first, because `parseOutline` visits each token of a large file.
+  const canBeBackup =
+    json.includes(`"${FORMAT_MARKER}"`) ||
+    `{"format":"${FORMAT_MARKER}"`.startsWith(json);
+  if (!canBeBackup) {
+    throw new BackupError({code: 'foreignFile'});
+  }
   try {
     return parseOutline(json);
   } catch {
-    const isBackup =
-      json.includes(`"${FORMAT_MARKER}"`) ||
-      `{"format":"${FORMAT_MARKER}"`.startsWith(json);
-    throw new BackupError({code: isBackup ? 'damagedFile' : 'foreignFile'});
+    throw new BackupError({code: 'damagedFile'});
   }
 }
 

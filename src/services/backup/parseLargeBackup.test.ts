@@ -46,6 +46,17 @@ it('reads the keys in any order', async () => {
   expect(await parseRecords(reversedText)).toEqual(await parseRecords(text));
 });
 
+it.each([
+  ['an escape in a key', '"records"', '"rec\\u006frds"'],
+  ['an earlier duplicate of a key', '"rows"', '"rows":[[1],[2]],"rows"'],
+])('reads a file with %s identically', async (_, keyText, replacement) => {
+  const text = createLargeFile();
+
+  const editedText = text.replace(keyText, replacement);
+
+  expect(await parseRecords(editedText)).toEqual(await parseRecords(text));
+});
+
 it('reads brackets, quotes and backslashes in a label as text', async () => {
   const label = '"]],[{\\"}\\';
   const text = createLargeFile(({records: {counterSession}}) => {
