@@ -113,6 +113,16 @@ export const scenes: Scene[] = [
     'sequence/waking',
     createPresses(CREDIT, SKIP, SKIP, SKIP),
   ),
+  createReaderScene(
+    'reader-skipped-in-history',
+    'sequence/waking',
+    async (page, t) => {
+      await createPresses(CREDIT, SKIP, CREDIT, SKIP, 'common.done')(page, t);
+      await page.getByTestId('tab-history').click();
+      await page.getByTestId('day-row-2026-03-12').click();
+      await pressButton(page, t('history.day.showAllSteps'));
+    },
+  ),
   createReaderScene('reader-tesbihat-offer', 'sequence/post-prayer', page =>
     page.getByTestId('count-value').waitFor(),
   ),

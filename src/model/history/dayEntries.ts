@@ -2,7 +2,11 @@ import {groupBy, sumBy} from '../../utils/arrays';
 import type {CounterKey} from '../counter/counter';
 import type {DailyTotal} from '../goal/progress';
 import type {Library} from '../library/library';
-import type {RoutineStep} from '../routine/routines';
+import {
+  hasFixedSteps,
+  isRoutineId,
+  type RoutineStep,
+} from '../routine/routines';
 import {isRunFinished} from '../routine/sequence';
 import type {SequenceRun} from '../sync/records';
 
@@ -22,10 +26,10 @@ export interface StepTotal extends CounterKey {
 export interface DayRun extends SequenceRun {
   /** The run's latest tap on any date. */
   lastTapAt: number;
-  /** Its tallies on other dates, deleted ones included. */
-  otherDateTallyCount: number;
-  /** Null unless the routine is a custom one. */
-  routineUpdatedAt: number | null;
+  /** Its tallies that are deleted or on another date. */
+  omittedTallyCount: number;
+  /** From the step marks, which only the run's own device has. */
+  skippedStepNumbers: number[];
 }
 
 export interface DayRecords extends DailyTotal {
@@ -75,16 +79,25 @@ function sumCounts(steps: StepTotal[]): number {
 }
 
 /**
- * True when `run` is finished, has all of its taps on one date, and had the
- * routine's current steps. A run without `scheduleDate` had those of version 1.0.
+ * Returns the `routineSteps` that `run` is known to have skipped if their count
+ * is below the target. A run without `scheduleDate` had the steps of version 1.0,
+ * and a custom routine can have had other steps or targets on the run's device.
  */
-function canDeriveSkips(run: DayRun): boolean {
-  return (
-    isRunFinished(run) &&
-    run.otherDateTallyCount === 0 &&
-    run.scheduleDate !== null &&
-    (run.routineUpdatedAt ?? 0) <= run.startedAt
-  );
+function listSkippableSteps(
+  run: DayRun,
+  routineSteps: readonly RoutineStep[],
+): readonly RoutineStep[] {
+  if (
+    !isRunFinished(run) ||
+    hasFixedSteps(run.routineId) ||
+    run.omittedTallyCount > 0 ||
+    run.scheduleDate === null
+  ) {
+    return [];
+  }
+  return isRoutineId(run.routineId)
+    ? routineSteps
+    : routineSteps.filter(step => run.skippedStepNumbers.includes(step.number));
 }
 
 /** Omits a conditional step without taps, which may not have been in the run. */
@@ -121,10 +134,10 @@ function listRunSteps(
   library: Library,
 ): RunStep[] {
   const routineSteps = (run && library.findRoutine(run.routineId)?.steps) ?? [];
-  const steps: RunStep[] =
-    run && canDeriveSkips(run)
-      ? markSkippedSteps(stepTotals, routineSteps)
-      : stepTotals;
+  const steps = markSkippedSteps(
+    stepTotals,
+    run ? listSkippableSteps(run, routineSteps) : [],
+  );
   const getIndex = ({stepIndex}: RunStep): number =>
     routineSteps.findIndex(step => step.number === stepIndex);
   return steps.sort(

@@ -9,6 +9,9 @@ import {loadConsecutiveDays} from './dailyTotalRepository';
 import {RUN_COLUMNS_SQL} from './recordTables';
 
 type StepRow = Omit<StepTotal, 'tallyIds'> & {tallyIds: string};
+type RunRow = Omit<DayRun, 'skippedStepNumbers'> & {
+  skippedStepNumbers: string | null;
+};
 
 /** Includes the tallies whose session or run is absent or deleted. */
 export async function loadDayRecords(
@@ -28,16 +31,16 @@ export async function loadDayRecords(
       ORDER BY MAX(last_tap_at), MIN(tally.rowid)`,
     [date],
   );
-  // A tombstone has only its id, which starts with the run's and has the date.
-  const runs = await database.query<DayRun>(
+  // A tombstone has only its id, which starts with the run's.
+  const runRows = await database.query<RunRow>(
     `SELECT id, ${RUN_COLUMNS_SQL},
         (SELECT MAX(last_tap_at) FROM tallies
           WHERE parent_id = run.id) AS lastTapAt,
         (SELECT COUNT(*) FROM tallies
           WHERE id BETWEEN run.id || ':' AND run.id || ';'
-            AND id NOT LIKE '%:' || ?1 || '%') AS otherDateTallyCount,
-        (SELECT updated_at FROM json_records
-          WHERE id = 'customRoutine/' || routine_id) AS routineUpdatedAt
+            AND (deleted = 1 OR date != ?1)) AS omittedTallyCount,
+        (SELECT GROUP_CONCAT(step_index) FROM step_marks
+          WHERE run_id = run.id AND credited_count = 0) AS skippedStepNumbers
       FROM sequence_runs run
       WHERE deleted = 0 AND id IN (SELECT parent_id FROM tallies WHERE date = ?1)`,
     [date],
@@ -45,6 +48,10 @@ export async function loadDayRecords(
   const stepTotals = stepRows.map(row => ({
     ...row,
     tallyIds: row.tallyIds.split(','),
+  }));
+  const runs = runRows.map(row => ({
+    ...row,
+    skippedStepNumbers: row.skippedStepNumbers?.split(',').map(Number) ?? [],
   }));
   return {...day, stepTotals, runs};
 }
