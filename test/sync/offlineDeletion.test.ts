@@ -1,5 +1,6 @@
 import {TAP_PUSH_DELAY_MS} from '../../src/services/sync/syncScheduler';
 import {HOUR_MS, MINUTE_MS} from '../../src/utils/dates';
+import {flushPromises} from '../flushPromises';
 import {exportText, importText} from './support/backupSteps';
 import {
   createSyncFixture,
@@ -101,6 +102,7 @@ describe.each([
     [0, -DAY_MS],
     [DAY_MS, 0],
     [-DAY_MS, 0],
+    [-DAY_MS, DAY_MS],
   ])(
     'keeps later taps if its clock moves %i ms before them and %i ms after',
     async (earlierShiftMs, laterShiftMs) => {
@@ -131,30 +133,56 @@ describe.each([
     expect(await syncTotals()).toEqual([2, 2, 2]);
   });
 
-  it('keeps a later import if its clock is set forward', async () => {
-    const {phone, tablet, skipTime, syncTotals} = await createOrderedPair();
-    await phone.tap(3);
-    const text = await exportText(phone);
-    await phone.deleteAllData();
-    skipTime();
+  it.each([0, -DAY_MS])(
+    'keeps a later import if its clock moves %i ms before it and is then set forward',
+    async earlierShiftMs => {
+      const {phone, tablet, skipTime, syncTotals} = await createOrderedPair();
+      await phone.tap(3);
+      const text = await exportText(phone);
+      await phone.deleteAllData();
+      skipTime();
 
-    await importText(tablet, text);
+      shiftClock(tablet, earlierShiftMs);
+      await importText(tablet, text);
+      shiftClock(tablet, DAY_MS);
+
+      expect(await syncTotals()).toEqual([3, 3, 3]);
+    },
+  );
+
+  it('loses older, synced taps that it undid with its clock set back', async () => {
+    const {phone, tablet, skipTime, syncTotals} = await createOrderedPair();
+    await tablet.tap(3);
+    skipTime(MINUTE_MS);
+    await tablet.setOnline(true);
+    await tablet.setOnline(false);
+    skipTime();
+    await phone.deleteAllData();
+
+    shiftClock(tablet, -DAY_MS);
+    tablet.counterStore.getState().undoTap();
+    await flushPromises();
     shiftClock(tablet, DAY_MS);
 
-    expect(await syncTotals()).toEqual([3, 3, 3]);
+    expect(await syncTotals()).toEqual([0, 0, 0]);
   });
 });
 
-it('pushes no age for taps that are dated before the last sync', async () => {
-  const {phone, tablet, skipTime, syncTotals} = await createOfflinePair();
+it('keeps taps that followed a deletion in the counter that was open at a sign-in', async () => {
+  const {phone, addClient, server, skipTime, syncTotals} =
+    await createOfflinePair();
+  const newClient = await addClient();
+  await newClient.tap(3);
+  server.isResponseDropped = route => route === 'GET /sync/pull';
+  await newClient.signIn();
+  skipTime();
   await phone.deleteAllData();
   skipTime();
 
-  shiftClock(tablet, -DAY_MS);
-  await tablet.tap(2);
-  shiftClock(tablet, DAY_MS);
+  await newClient.tap(2);
+  server.isResponseDropped = () => false;
 
-  expect(await syncTotals()).toEqual([2, 2, 2]);
+  expect(await syncTotals([newClient, phone])).toEqual([2, 2, 2]);
 });
 
 describe('the deleting device', () => {

@@ -47,6 +47,18 @@ export function getChangeAge(
     : undefined;
 }
 
+/** Returns the age of a pending record's import, or 0 if it is in doubt. */
+export function getImportAge(
+  account: SyncAccount,
+  importedAt: number,
+  now: number,
+): number {
+  // The import of a first sign-in precedes every clean contact.
+  return account.lastCleanContact
+    ? getChangeAge(account, importedAt, now) ?? 0
+    : Math.max(0, now - importedAt);
+}
+
 /**
  * Returns this device's time of a deletion that the server reported, in answer
  * to a request sent at `sentAt`.

@@ -6,6 +6,12 @@ const serverContactSchema = z.object({
   deviceTime: z.int(),
 });
 
+/** A contact after which no record was pending. */
+const cleanContactSchema = serverContactSchema.extend({
+  /** A tally with a greater `rowid` was written after the contact. */
+  maxTallyRowId: z.int(),
+});
+
 const syncAccountSchema = z.object({
   userId: z.string(),
   /** Apple's identifier of the user. */
@@ -26,8 +32,7 @@ const syncAccountSchema = z.object({
   deletionSource: z.enum(['local', 'remote']).nullable().default(null),
   lastSyncedAt: z.int().nullable(),
   lastContact: serverContactSchema.nullable().default(null),
-  /** The last contact after which no record was pending. */
-  lastCleanContact: serverContactSchema.nullable().default(null),
+  lastCleanContact: cleanContactSchema.nullable().default(null),
   /** True until the device's goals have been joined with the account's. */
   isJoining: z.boolean().default(false),
   /** Set from a join of two chosen goals until the user picks one. */
@@ -71,6 +76,7 @@ export const syncMetadataSchema = z.object({
 });
 
 export type ServerContact = z.infer<typeof serverContactSchema>;
+export type CleanContact = z.infer<typeof cleanContactSchema>;
 export type SyncAccount = z.infer<typeof syncAccountSchema>;
 export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 export type SyncMetadata = z.infer<typeof syncMetadataSchema>;

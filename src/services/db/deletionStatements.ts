@@ -1,3 +1,4 @@
+import type {CleanContact} from '../../model/sync/syncAccount';
 import type {SqlStatement} from '../../platform/database';
 import {RECORD_TABLES} from './recordTables';
 
@@ -37,6 +38,21 @@ export function buildRecordWipe(): SqlStatement[] {
   return [...tableNames, ...CACHE_TABLE_NAMES].map(name => ({
     sql: `DELETE FROM ${name}`,
   }));
+}
+
+/**
+ * Dates at `now` the tallies that were written or imported after `contact` and
+ * are dated before it, which shows that the clock was set back.
+ */
+export function buildTallyRedating(
+  contact: CleanContact | null,
+  now: number,
+): SqlStatement[] {
+  const sql = `UPDATE tallies SET changed_at = ?
+    WHERE changed_at < ? AND (rowid > ? OR imported_at IS NOT NULL)`;
+  return contact
+    ? [{sql, params: [now, contact.deviceTime, contact.maxTallyRowId]}]
+    : [];
 }
 
 /**

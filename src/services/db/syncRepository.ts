@@ -1,4 +1,4 @@
-import {getChangeAge} from '../../model/sync/deletionTimes';
+import {getChangeAge, getImportAge} from '../../model/sync/deletionTimes';
 import type {SyncedRecord} from '../../model/sync/records';
 import {
   syncMetadataSchema,
@@ -57,7 +57,7 @@ export async function loadPendingRecords(
     for (const row of await selectRows(database, table, clauseSql, params)) {
       const record: PendingRecord = parseRow(table, row);
       if (row.imported_at !== null) {
-        record.importAgeMs = Math.max(0, now - row.imported_at);
+        record.importAgeMs = getImportAge(account, row.imported_at, now);
       } else if (!(record.type === 'tally' && record.deleted)) {
         // A tally's tombstone has no age, since it outlasts a deletion.
         record.changeAgeMs = getChangeAge(account, row.changed_at, now);
@@ -66,6 +66,13 @@ export async function loadPendingRecords(
     }
   }
   return records;
+}
+
+export async function loadMaxTallyRowId(database: Database): Promise<number> {
+  const [{rowId}] = await database.query<{rowId: number}>(
+    'SELECT COALESCE(MAX(rowid), 0) AS rowId FROM tallies',
+  );
+  return rowId;
 }
 
 function buildUnion(columnSql: string, conditionSql: string): string {

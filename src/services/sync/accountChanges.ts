@@ -67,6 +67,8 @@ export function storeAccountJoin(
   choice: HistoryChoice,
 ): Promise<void> {
   return databaseQueue.runTask(async database => {
+    // The join dates each tally now, so a later tap needs a new one.
+    databaseQueue.closeSegment();
     const metadata = joinAccount(await loadSyncMetadata(database), signIn, {
       generationId: generateId(),
       isJoining: choice === 'merge' && (await hasRecords(database)),

@@ -14,8 +14,15 @@ import {
 } from '../../model/sync/syncAccount';
 import {findEpochMismatch, type EpochMismatch} from '../api/apiClient';
 import {REQUEST_TIMEOUT_MS} from '../api/sendRequest';
-import {buildRemoteDeletion} from '../db/deletionStatements';
-import {loadSyncMetadata, loadUploadStatus} from '../db/syncRepository';
+import {
+  buildRemoteDeletion,
+  buildTallyRedating,
+} from '../db/deletionStatements';
+import {
+  loadMaxTallyRowId,
+  loadSyncMetadata,
+  loadUploadStatus,
+} from '../db/syncRepository';
 import {buildEpochRequeue} from '../db/syncStatements';
 import {disableUnlistedDefaultTime} from '../reminder/reminderActions';
 import {updateMetadata} from './accountChanges';
@@ -99,7 +106,10 @@ async function adoptEpoch(
     databaseQueue.closeSegment();
     return database.executeBatch([
       ...(isNewDeletion
-        ? buildRemoteDeletion(getLocalCutoff(account, mismatch, sentAt))
+        ? [
+            ...buildTallyRedating(account.lastCleanContact, sentAt),
+            ...buildRemoteDeletion(getLocalCutoff(account, mismatch, sentAt)),
+          ]
         : []),
       ...buildEpochRequeue(),
       buildAccountUpdate(metadata, {
@@ -118,11 +128,14 @@ function storeCompletion(
 ): Promise<void> {
   return runGuardedTask(run, async (database, metadata) => {
     const {hasPendingRecords} = await loadUploadStatus(database);
+    const maxTallyRowId = await loadMaxTallyRowId(database);
     await database.executeBatch([
       buildAccountUpdate(metadata, {
         lastSyncedAt: run.dependencies.clock.now(),
         lastContact,
-        ...(!hasPendingRecords && {lastCleanContact: lastContact}),
+        ...(!hasPendingRecords && {
+          lastCleanContact: {...lastContact, maxTallyRowId},
+        }),
       }),
     ]);
   });
