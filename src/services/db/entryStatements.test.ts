@@ -7,12 +7,20 @@ import {
 } from '../../../test/historyRecords';
 import {loadAllRecords} from '../../../test/loadAllRecords';
 import {syncedRecordSchema, type SyncedRecord} from '../../model/sync/records';
+import type {SyncAccount} from '../../model/sync/syncAccount';
+import type {Database} from '../../platform/database';
 import {buildEntryDeletion, buildManualEntryWrite} from './entryStatements';
 import {loadPendingRecords} from './syncRepository';
 
 const TODAY = '2027-01-10';
 const YESTERDAY = '2027-01-09';
 const PARENT_ID = randomUUID();
+
+function loadUploads(database: Database) {
+  const account = {lastCleanContact: null} as SyncAccount;
+  const query = {limit: 10, now: 0, sentRecords: []};
+  return loadPendingRecords(database, account, query);
+}
 
 describe('buildManualEntryWrite', () => {
   async function writeEntry(date: string) {
@@ -36,7 +44,7 @@ describe('buildManualEntryWrite', () => {
   it('writes a valid pending closed session and tally', async () => {
     const {database} = await writeEntry(YESTERDAY);
 
-    const records = await loadPendingRecords(database, 10, 0);
+    const records = await loadUploads(database);
 
     expect(
       records.map(record => syncedRecordSchema.parse(record)),
@@ -88,7 +96,7 @@ describe('buildEntryDeletion', () => {
 
     const database = await deleteEntry(tallies);
 
-    expect(await loadPendingRecords(database, 10, 0)).toEqual(
+    expect(await loadUploads(database)).toEqual(
       tallies.map(({type, id}) => ({
         type,
         id,
