@@ -10,6 +10,7 @@ import {
   EDIT_PUSH_DELAY_MS,
   PULL_INTERVAL_MS,
 } from '../../src/services/sync/syncScheduler';
+import {HOUR_MS} from '../../src/utils/dates';
 import {createDevice} from '../createDevice';
 import context from '../fixtures/database-v2-context.json';
 import {setUpTemporaryDirectory} from '../temporaryDirectory';
@@ -175,6 +176,27 @@ describe('a version 2 database', () => {
     await second.signIn();
 
     expect(getServerTotal()).toBe(0);
+  });
+
+  it('spares later taps after a deletion that it dated by a fast clock', async () => {
+    const {upgradeDevice, addSignedInClient, clock, skipTime, getServerTotal} =
+      createReleasedFixture();
+    const other = await addSignedInClient();
+    // Stands for the first release's request, which the server dated by its own clock.
+    await other.deleteAllData();
+    skipTime();
+    await other.tap(3);
+    await other.sync();
+    skipTime();
+    const client = await upgradeDevice(`DELETE FROM tallies;
+      UPDATE metadata SET value = json_set(value, '$.account.deletedBefore', ${
+        clock.now() + HOUR_MS
+      })
+        WHERE key = 'sync'`);
+
+    await client.signIn();
+
+    expect(getServerTotal()).toBe(3);
   });
 
   it('does not bring back the goal and reminder times that another device deleted', async () => {

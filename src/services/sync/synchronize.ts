@@ -93,7 +93,10 @@ async function adoptEpoch(
   const {account, databaseQueue, dependencies} = run;
   const {dataEpoch, deletedBefore, sentAt} = mismatch;
   const isNewDeletion = deletedBefore > account.deletedBefore;
-  if (deletedBefore < account.deletedBefore) {
+  // Before the first contact, `deletedBefore` can be version 1.0's device time.
+  const isDeletionMissing =
+    account.lastContact !== null && deletedBefore < account.deletedBefore;
+  if (isDeletionMissing) {
     // The server was restored from a backup that precedes the deletion.
     await repeatDeletion(run);
   }
@@ -114,7 +117,9 @@ async function adoptEpoch(
       ...buildEpochRequeue(),
       buildAccountUpdate(metadata, {
         dataEpoch,
-        deletedBefore: Math.max(deletedBefore, account.deletedBefore),
+        deletedBefore: isDeletionMissing
+          ? account.deletedBefore
+          : deletedBefore,
         generationId: dependencies.generateId(),
         ...(isNewDeletion && {goalConflict: null}),
       }),
