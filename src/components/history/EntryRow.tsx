@@ -21,6 +21,8 @@ interface EntryRowProps {
   /** When the entry was counted, or that it was added by hand. */
   timeText?: string;
   count: number;
+  /** Shown in place of `count`. */
+  countText?: string;
   /** Marks a row that is part of the count of the row above. */
   isNested?: boolean;
   deletion?: {entry: TitledEntry; onRequest: (entry: TitledEntry) => void};
@@ -32,6 +34,7 @@ const EntryRow: React.FC<EntryRowProps> = ({
   caption,
   timeText,
   count,
+  countText,
   isNested = false,
   deletion,
 }) => {
@@ -55,13 +58,15 @@ const EntryRow: React.FC<EntryRowProps> = ({
             </AppText>
           )}
           {caption !== undefined && (
-            <AppText variant="caption" color="primary">
+            <AppText
+              variant="caption"
+              color={isNested ? 'textSecondary' : 'primary'}>
               {caption}
             </AppText>
           )}
         </View>
         <AppText variant={variant} color={color}>
-          {formatNumber(count, locale)}
+          {countText ?? formatNumber(count, locale)}
         </AppText>
       </View>
       <View style={styles.action}>

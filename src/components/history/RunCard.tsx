@@ -50,8 +50,13 @@ const RunCard: React.FC<RunCardProps> = ({entry, onRequestDeletion}) => {
           key={step.stepIndex}
           isNested
           title={getDhikrName(step.dhikrId)}
-          caption={step.skipStatus && t(`sequence.${step.skipStatus}`)}
+          caption={
+            step.skipStatus === 'partial' ? t('sequence.partial') : undefined
+          }
           count={step.count}
+          countText={
+            step.skipStatus === 'skipped' ? t('sequence.skipped') : undefined
+          }
         />
       ))}
       {steps.length > COLLAPSED_STEP_COUNT && (
