@@ -1,12 +1,5 @@
 import {Modal} from 'react-native';
-import {
-  exportFile,
-  importFile,
-  chooseFile,
-  launchBackup,
-  openBackup,
-} from '../backupFlows';
-import {createDevice, TODAY} from '../createDevice';
+import {TODAY} from '../createDevice';
 import {
   createLongTermGoalRecord,
   createReminderRecord,
@@ -17,27 +10,16 @@ import {
   addPracticeReminder,
   listPracticeNotices,
   listPracticeTimes,
-  openPracticeReminders,
 } from '../reminderFlows';
 import {creditSteps, launchRoutine} from '../routineFlows';
-import {launchSignedIn} from '../sync/support/syncFlows';
-import {createSyncFixture} from '../sync/support/syncClient';
 import {completeSequence} from '../userFlows';
+import {
+  launchReminderList,
+  launchWithReminder,
+  SLEEP_SWITCH,
+} from '../practiceReminderFlows';
 
 const WAKING_STEP_COUNT = 4;
-const SLEEP_SWITCH = {name: /^Reminder: Before sleep/};
-
-async function launchList(device = createDevice()) {
-  const app = await launchApp(device);
-  await openPracticeReminders(app);
-  return app;
-}
-
-async function launchWithReminder(subjectTitle: string, time?: string) {
-  const app = await launchList();
-  await addPracticeReminder(app, subjectTitle, time);
-  return app;
-}
 
 async function pressFirstNotice({device}: LaunchedApp) {
   const [{url}] = listPracticeNotices(device);
@@ -47,7 +29,7 @@ async function pressFirstNotice({device}: LaunchedApp) {
 
 describe('adding a reminder', () => {
   it('starts with none, and asks for no permission', async () => {
-    const app = await launchList();
+    const app = await launchReminderList();
 
     expect(app.getByText('Each at its own time')).toBeOnTheScreen();
     expect(app.device.notifier.permissionRequestCount).toBe(0);
@@ -64,7 +46,7 @@ describe('adding a reminder', () => {
   });
 
   it('says "about" for a time after a prayer', async () => {
-    const app = await launchList();
+    const app = await launchReminderList();
     await app.press('Add a reminder');
     await app.press('Morning adhkar');
     expect(app.getByText(/^Tomorrow at about 0\d:\d[05]$/)).toBeOnTheScreen();
@@ -98,7 +80,7 @@ describe('adding a reminder', () => {
   });
 
   it('refuses more minutes than the limit', async () => {
-    const app = await launchList();
+    const app = await launchReminderList();
     await app.press('Add a reminder');
     await app.press('Morning adhkar');
     await app.typeText('Minutes after', '241');
@@ -113,7 +95,7 @@ describe('adding a reminder', () => {
 
   it('states the limit, and adds no more', async () => {
     const records = Array.from({length: 20}, () => createReminderRecord());
-    const app = await launchList(await createSyncedDevice(records));
+    const app = await launchReminderList(await createSyncedDevice(records));
 
     expect(app.getByText(/up to 20 reminders/)).toBeOnTheScreen();
     expect(app.getByRole('button', {name: 'Add a reminder'})).toBeDisabled();
@@ -141,7 +123,7 @@ describe('adding a reminder', () => {
   });
 
   it('keeps the choice through a denial, until the system allows it', async () => {
-    const app = await launchList();
+    const app = await launchReminderList();
     app.device.notifier.permissionAnswer = 'denied';
     await addPracticeReminder(app, 'Before sleep');
     expect(app.getByRole('switch', SLEEP_SWITCH)).toBeDisabled();
@@ -236,7 +218,7 @@ describe('an added reminder', () => {
 
   it('opens its long-term goal, and ends with the goal', async () => {
     const goal = createLongTermGoalRecord(TODAY, {endDate: '2027-01-11'});
-    const app = await launchList(await createSyncedDevice([goal]));
+    const app = await launchReminderList(await createSyncedDevice([goal]));
     await addPracticeReminder(app, 'Astaghfirullah', '18:00');
 
     await pressFirstNotice(app);
@@ -253,57 +235,8 @@ describe('an added reminder', () => {
     const subject = {kind: 'goal', id: 'deleted-goal'} as const;
     const device = await createSyncedDevice([createReminderRecord({subject})]);
 
-    const app = await launchList(device);
+    const app = await launchReminderList(device);
 
     expect(app.getByText('Each at its own time')).toBeOnTheScreen();
-  });
-});
-
-describe('on another device', () => {
-  it('arrives by sync with its switch off', async () => {
-    const fixture = createSyncFixture();
-    const first = await launchSignedIn(fixture);
-    await first.press('Back');
-    await openPracticeReminders(first);
-    await addPracticeReminder(first, 'Before sleep');
-    await first.advanceTime(3000);
-    first.unmount();
-
-    const second = await launchSignedIn(fixture);
-    await second.press('Back');
-    await openPracticeReminders(second);
-
-    expect(second.getByRole('switch', SLEEP_SWITCH)).not.toBeChecked();
-  });
-
-  async function exportWithReminder() {
-    const app = await launchWithReminder('Before sleep');
-    await app.press('Back');
-    await openBackup(app);
-    const text = await exportFile(app);
-    app.unmount();
-    return text;
-  }
-
-  it('is named in a backup’s preview', async () => {
-    const text = await exportWithReminder();
-    const app = await launchBackup();
-
-    await chooseFile(app, text);
-
-    expect(
-      app.getByText(/reminders of routines and dhikrs/i),
-    ).toBeOnTheScreen();
-  });
-
-  it('arrives by a backup with its switch off', async () => {
-    const text = await exportWithReminder();
-    const app = await launchBackup();
-
-    await importFile(app, text);
-    await app.press('Back');
-    await openPracticeReminders(app);
-
-    expect(app.getByRole('switch', SLEEP_SWITCH)).not.toBeChecked();
   });
 });
