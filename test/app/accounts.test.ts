@@ -115,7 +115,7 @@ describe("an earlier user's pending deletion", () => {
     expectStatus(app, 'A deletion is waiting');
     expect(getServerTotal()).toBe(7);
 
-    await app.press('Delete it and sign in');
+    await app.press('Delete the data and sign in');
 
     expect(getServerTotal()).toBe(0);
   });
@@ -137,7 +137,7 @@ describe("an earlier user's pending deletion", () => {
     await signOut(app);
     await signIn(app, fixture);
 
-    await app.press('Delete it and sign in');
+    await app.press('Delete the data and sign in');
 
     expectStatus(app, 'This is a different account');
   });

@@ -1,5 +1,6 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -22,31 +23,36 @@ const StatusCard: React.FC<StatusCardProps> = ({
   needsAttention = false,
   testID = 'sync-status',
   children,
-}) => (
-  <Card style={styles.card}>
-    <View style={styles.texts}>
-      <IconBadge
-        name={icon}
-        size={72}
-        isRound
-        color={needsAttention ? 'danger' : 'primary'}
-        backgroundColor={needsAttention ? 'dangerSurface' : 'surfaceTinted'}
-      />
-      <AppText
-        testID={testID}
-        role="heading"
-        aria-live="polite"
-        variant="heading"
-        align="center">
-        {title}
-      </AppText>
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
-    </View>
-    {children}
-  </Card>
-);
+}) => {
+  const isLargeText = useLargeText();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.texts}>
+        {!isLargeText && (
+          <IconBadge
+            name={icon}
+            size={72}
+            isRound
+            color={needsAttention ? 'danger' : 'primary'}
+            backgroundColor={needsAttention ? 'dangerSurface' : 'surfaceTinted'}
+          />
+        )}
+        <AppText
+          testID={testID}
+          role="heading"
+          aria-live="polite"
+          variant="heading"
+          align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   card: {gap: spacing.md},

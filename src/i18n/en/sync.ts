@@ -94,7 +94,7 @@ export const sync = {
     title: 'A deletion is waiting',
     message:
       '“Delete all my data” was chosen for this account on this device ({{time}}), and has not reached the server. Signing in deletes what the account held until then from the server and your other devices.',
-    confirm: 'Delete it and sign in',
+    confirm: 'Delete the data and sign in',
   },
   goalChoice: {
     title: 'Which daily goal do you want?',
