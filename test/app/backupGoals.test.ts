@@ -58,7 +58,7 @@ describe('goals', () => {
     await chooseFile(app, VERSION_2_BACKUP);
 
     expect(getPreviewRow(app, 'Days whose goal changes')).toHaveTextContent(
-      /1$/,
+      /changes1A day/,
     );
   });
 
@@ -77,7 +77,7 @@ describe('goals', () => {
       await chooseFile(app, text);
 
       expect(getPreviewRow(app, 'Daily goal')).toHaveTextContent(
-        new RegExp(`in place of 100${backupGoal}$`),
+        new RegExp(`goal${backupGoal}From today, in place of 100$`),
       );
       expect(app.queryByRole('radio')).toBeNull();
     });

@@ -37,7 +37,7 @@ it.each([
     'no preferences',
     file => delete file.preferences,
     'Missing or unknown settings',
-    /4$/,
+    /settings4/,
   ],
   [
     'an unknown table',

@@ -47,7 +47,7 @@ describe('an entry deleted by mistake', () => {
     await chooseFile(app, text);
 
     expect(getPreviewRow(app, 'Salawat')).toHaveTextContent(
-      /Saturday 9 January 2027.*14/,
+      /14Saturday 9 January 2027/,
     );
     expect(getStoredTotal(app)).toBe(0);
   });

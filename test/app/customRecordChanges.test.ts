@@ -169,7 +169,7 @@ it.each([
     await chooseFile(app, text);
 
     expect(getPreviewRow(app, expectedName)).toHaveTextContent(
-      /Sunday 10 January 2027.*3/,
+      /3Sunday 10 January 2027/,
     );
   },
 );
