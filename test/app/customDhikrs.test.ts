@@ -2,6 +2,7 @@ import {Modal} from 'react-native';
 import {loadLibrary} from '../../src/services/db/libraryRepository';
 import {
   chooseFile,
+  getPreviewRow,
   exportFile,
   launchBackup,
   openBackup,
@@ -245,7 +246,7 @@ describe('a custom dhikr', () => {
     const app = await launchBackup();
 
     await chooseFile(app, text);
-    expect(app.getByText(/own dhikrs/)).toBeOnTheScreen();
+    expect(getPreviewRow(app, 'Other records')).toHaveTextContent(/own dhikrs/);
     await runOperation(app, 'Import');
 
     expect(await loadLibrary(app.device.database)).toMatchObject({
