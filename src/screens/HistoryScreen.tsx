@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import Button from '../components/common/Button';
 import EmptyState from '../components/common/EmptyState';
 import AddEntrySheet from '../components/history/AddEntrySheet';
@@ -12,7 +11,6 @@ import TabScreen from '../components/common/TabScreen';
 import QueryResult from '../components/common/QueryResult';
 import {useHistoryOverview} from '../hooks/history/useHistory';
 import {useToday} from '../hooks/goal/useProgress';
-import {spacing} from '../theme/spacing';
 
 const HistoryScreen: React.FC = () => {
   const {t} = useTranslation();
@@ -44,15 +42,14 @@ const HistoryScreen: React.FC = () => {
                 action={{
                   title: t('history.empty.action'),
                   onPress: () => navigation.navigate('GeneralCounter'),
-                }}
-              />
-              <Button
-                variant="plain"
-                style={styles.addButton}
-                icon="plus"
-                title={t('history.empty.addEntry')}
-                onPress={() => setIsAdding(true)}
-              />
+                }}>
+                <Button
+                  variant="plain"
+                  icon="plus"
+                  title={t('history.empty.addEntry')}
+                  onPress={() => setIsAdding(true)}
+                />
+              </EmptyState>
             </ScrollColumn>
           )
         }
@@ -63,10 +60,5 @@ const HistoryScreen: React.FC = () => {
     </TabScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  // Overlaps the empty state's padding, so that both fit a small phone.
-  addButton: {marginTop: -spacing.xxl},
-});
 
 export default HistoryScreen;

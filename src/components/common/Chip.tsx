@@ -1,6 +1,7 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {radius, spacing} from '../../theme/spacing';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -21,13 +22,19 @@ const Chip: React.FC<ChipProps> = ({
   onPress,
 }) => {
   const {colors} = useTheme();
+  const isLargeText = useLargeText();
   const backgroundColor = isSelected ? colors.primary : colors.surface;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isStretched && styles.stretched, {backgroundColor}]}>
+      style={[
+        styles.chip,
+        isStretched && styles.stretched,
+        isLargeText && styles.largeText,
+        {backgroundColor},
+      ]}>
       <AppText
         variant="label"
         color={isSelected ? 'onPrimary' : 'text'}
@@ -45,6 +52,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   stretched: {flexGrow: 1, paddingHorizontal: spacing.xs},
+  largeText: {paddingHorizontal: spacing.md, paddingVertical: spacing.xs},
 });
 
 export default Chip;

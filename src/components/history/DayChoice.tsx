@@ -28,12 +28,14 @@ const DayChoice: React.FC<DayChoiceProps> = ({
       {recentDates.map(recentDate => (
         <Chip
           key={recentDate}
+          isStretched
           title={getDayTitle(recentDate, today, t, locale)}
           isSelected={recentDate === date}
           onPress={() => onSelectDate(recentDate)}
         />
       ))}
       <Chip
+        isStretched
         title={
           isOtherDay
             ? getDayTitle(date, today, t, locale)

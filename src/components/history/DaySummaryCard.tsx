@@ -15,6 +15,7 @@ import RingNumber from '../common/RingNumber';
 import Tag from '../common/Tag';
 
 const RING_SIZE = 124;
+const LARGE_TEXT_RING_SIZE = 190;
 
 interface DaySummaryCardProps {
   day: DailyTotal;
@@ -25,22 +26,24 @@ const DaySummaryCard: React.FC<DaySummaryCardProps> = ({day}) => {
   const {locale} = useTheme();
   const hijriAdjustment = useSettings(state => state.hijriAdjustment);
   const isLargeText = useLargeText();
+  const ringSize = isLargeText ? LARGE_TEXT_RING_SIZE : RING_SIZE;
   return (
     <Card style={[styles.card, !isLargeText && styles.sideBySide]}>
       <View
         accessible
         aria-label={describeDayTotal(day, t)}
         style={styles.ring}>
-        <BeadRing size={RING_SIZE} count={day.total} target={day.goal}>
+        <BeadRing size={ringSize} count={day.total} target={day.goal}>
           <RingNumber
             testID="day-total"
             value={day.total}
-            ringSize={RING_SIZE * 0.9}
+            ringSize={ringSize * 0.9}
           />
           <AppText
             variant="small"
             color="textSecondary"
-            allowFontScaling={false}>
+            isCompact
+            allowFontScaling={isLargeText}>
             {t('common.ofTotal', {total: day.goal})}
           </AppText>
         </BeadRing>

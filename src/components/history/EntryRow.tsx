@@ -48,8 +48,8 @@ const EntryRow: React.FC<EntryRowProps> = ({
       <View
         accessible
         style={[styles.content, !isLargeText && styles.sideBySide]}>
-        <View style={!isLargeText && styles.texts}>
-          <AppText variant={variant} color={color}>
+        <View style={[styles.texts, !isLargeText && styles.fill]}>
+          <AppText variant={variant} color={color} style={styles.title}>
             {title}
           </AppText>
           {timeText !== undefined && (
@@ -90,7 +90,10 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   content: {flex: 1, paddingVertical: spacing.xs},
   sideBySide: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  texts: {flex: 1},
+  // The time and the caption share the line below the title.
+  texts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+  title: {width: '100%'},
+  fill: {flex: 1},
   action: {width: MIN_TOUCH_SIZE},
 });
 
