@@ -15,24 +15,30 @@ interface DhikrRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   /** Follows the title, or goes below it when both do not fit. */
   accessory?: React.ReactNode;
+  /** Stays beside the title, which wraps instead. */
+  trailingIcon?: React.ReactNode;
 }
 
 const DhikrRow: React.FC<DhikrRowProps> = ({
   dhikr,
   title,
   accessory,
+  trailingIcon,
   ...touchableProps
 }) => {
   const {t} = useTranslation();
   const {language} = useTheme();
   return (
     <Touchable aria-label={title} style={styles.row} {...touchableProps}>
-      <View style={styles.heading}>
-        <AppText variant="bodyStrong" style={styles.title}>
-          {isolateText(title, language)}
-        </AppText>
-        {dhikr.isCustom && <Tag title={t('library.mine')} />}
-        {accessory}
+      <View style={styles.header}>
+        <View style={styles.heading}>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {isolateText(title, language)}
+          </AppText>
+          {dhikr.isCustom && <Tag title={t('library.mine')} />}
+          {accessory}
+        </View>
+        {trailingIcon}
       </View>
       <DhikrPreview dhikr={dhikr} />
     </Touchable>
@@ -41,7 +47,9 @@ const DhikrRow: React.FC<DhikrRowProps> = ({
 
 const styles = StyleSheet.create({
   row: {paddingTop: spacing.md, paddingBottom: spacing.sm},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   heading: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -43,6 +43,7 @@ const BeadsForm: React.FC<BeadsFormProps> = ({counterKey, onSaved}) => {
             <Chip
               key={name}
               title={t(`beads.${name}.mode`)}
+              isStretched
               isSelected={name === mode}
               onPress={() => setMode(name)}
             />

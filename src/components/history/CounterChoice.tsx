@@ -115,7 +115,7 @@ const CounterChoice: React.FC<CounterChoiceProps> = ({
               aria-checked={isSelected(row.counterKey)}
               dhikr={row.dhikr}
               title={row.dhikr.titles[language]}
-              accessory={
+              trailingIcon={
                 <SelectionIcon isSelected={isSelected(row.counterKey)} />
               }
               onPress={() => onSelect(row.counterKey)}

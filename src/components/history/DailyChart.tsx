@@ -2,6 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useLargeText} from '../../hooks/common/useLargeText';
 import {useToday} from '../../hooks/goal/useProgress';
 import {formatShortDate} from '../../i18n/formatDate';
 import {listGoalSegments, type ChartDay} from '../../model/history/chart';
@@ -34,6 +35,7 @@ const DailyChart: React.FC<DailyChartProps> = ({
   const {t} = useTranslation();
   const {colors, locale} = useTheme();
   const today = useToday();
+  const isLargeText = useLargeText();
   const lastDate = days[days.length - 1].date;
   const highest = Math.max(...days.map(day => day.total));
   const scale =
@@ -48,6 +50,14 @@ const DailyChart: React.FC<DailyChartProps> = ({
     }
     return day.total >= (day.goal ?? 0) ? colors.primary : colors.heatmapHigh;
   };
+  const legend = goalLabel !== undefined && (
+    <View style={styles.legend}>
+      <View style={[styles.legendLine, goalColor]} />
+      <AppText variant="small" color="textSecondary" isCompact>
+        {goalLabel}
+      </AppText>
+    </View>
+  );
   return (
     <Card
       accessible
@@ -100,20 +110,14 @@ const DailyChart: React.FC<DailyChartProps> = ({
         <AppText variant="small" color="textSecondary" isCompact>
           {formatShortDate(days[0].date, locale)}
         </AppText>
-        {goalLabel !== undefined && (
-          <View style={styles.legend}>
-            <View style={[styles.legendLine, goalColor]} />
-            <AppText variant="small" color="textSecondary" isCompact>
-              {goalLabel}
-            </AppText>
-          </View>
-        )}
+        {!isLargeText && legend}
         <AppText variant="small" color="textSecondary" isCompact>
           {lastDate === today
             ? t('common.today')
             : formatShortDate(lastDate, locale)}
         </AppText>
       </View>
+      {isLargeText && legend}
     </Card>
   );
 };
