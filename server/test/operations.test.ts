@@ -111,6 +111,16 @@ describe('database outage', () => {
     },
   );
 
+  test('a query after a fatal error gets another connection', async () => {
+    await expect(
+      server.database.raw('SELECT pg_terminate_backend(pg_backend_pid())'),
+    ).rejects.toMatchObject({severity: 'FATAL'});
+
+    const {rows} = await server.database.raw('SELECT 1 AS value');
+
+    expect(rows).toEqual([{value: 1}]);
+  });
+
   test.each([
     ['closed', socket => socket.resume().end()],
     ['reset', socket => socket.resetAndDestroy()],

@@ -47,6 +47,18 @@ function createSocket(timeoutMs: number): Socket {
   return socket.setTimeout(timeoutMs, () => socket.destroy());
 }
 
+/**
+ * pg reports a fatal error only to the running query, so until the socket closes
+ * the pool would hand out the connection again. Knex discards it on `error`.
+ */
+function discardOnFatalError(client: pg.Client): void {
+  client.connection.on('errorMessage', (error: pg.DatabaseError) => {
+    if (error.severity === 'FATAL') {
+      client.emit('error', error);
+    }
+  });
+}
+
 /** Returns the pool for requests, in which every wait has a timeout. */
 export function createDatabase(config: DatabaseConfig, logger: Logger): Knex {
   const timeoutMs = config.DATABASE_TIMEOUT_MS;
@@ -72,8 +84,10 @@ export function createDatabase(config: DatabaseConfig, logger: Logger): Knex {
       ...baseConfig.pool,
       // Closes an idle connection before its socket times out.
       idleTimeoutMillis: Math.round(timeoutMs * 0.8),
-      afterCreate: (client: pg.Client, done: (error: Error) => void) =>
-        client.query(settingsSql, done),
+      afterCreate: (client: pg.Client, done: (error: Error) => void) => {
+        discardOnFatalError(client);
+        client.query(settingsSql, done);
+      },
     },
   });
 }
