@@ -1,16 +1,17 @@
-import React, {useState} from 'react';
+import React, {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useCount} from '../../contexts/CountContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useCountText} from '../../hooks/counter/useCountText';
 import {formatNumber} from '../../i18n/formatNumber';
 import {BEAD_COUNT} from '../../model/counter/beads';
 import {getRound} from '../../model/counter/counter';
-import type {TextVariant} from '../../theme/typography';
 import AppText from '../common/AppText';
 import BeadRing from '../common/BeadRing';
 import RingNumber from '../common/RingNumber';
 import AccessibleAction from './AccessibleAction';
+import TargetCaption from './TargetCaption';
 
 const MAX_RING_SIZE = 440;
 /** Of the window's height. A text that leaves less goes to the reader. */
@@ -18,22 +19,12 @@ const MIN_RING_HEIGHT_RATIO = 0.23;
 /** A smaller ring has room for one short line below its number. */
 const SMALL_RING_SIZE = 190;
 
-const TargetCaption = React.memo<{target: number; variant: TextVariant}>(
-  ({target, variant}) => {
-    const {t} = useTranslation();
-    return (
-      <AppText variant={variant} color="textSecondary" isCompact>
-        {t('common.ofTotal', {total: target})}
-      </AppText>
-    );
-  },
-);
-
 /** Takes the height that the text above it leaves, within limits. */
 const CountRing: React.FC = () => {
   const {count, target, onTap} = useCount();
   const {t} = useTranslation();
   const {locale} = useTheme();
+  const label = useMemo(() => t('counter.count'), [t]);
   const {width, height} = useWindowDimensions();
   const maxSize = Math.min(MAX_RING_SIZE, width * 0.81);
   const [size, setSize] = useState(maxSize);
@@ -42,15 +33,16 @@ const CountRing: React.FC = () => {
 
   const roundLength = target ?? BEAD_COUNT;
   const {roundNumber, countInRound} = getRound(count, roundLength);
+  const getRoundText = useCountText('common.countOfTotal', roundLength);
   const isLaterRound = target !== null && roundNumber > 1;
   const spokenValue =
     target === null || isLaterRound
       ? formatNumber(count, locale)
-      : t('common.countOfTotal', {value: count, total: target});
+      : getRoundText(count);
 
   return (
     <AccessibleAction
-      aria-label={t('counter.count')}
+      aria-label={label}
       aria-valuetext={spokenValue}
       onActivate={onTap}
       onLayout={event => setSize(Math.floor(event.nativeEvent.layout.height))}
@@ -67,7 +59,7 @@ const CountRing: React.FC = () => {
         )}
         {isLaterRound && (
           <AppText variant={captionVariant} color="textSecondary" isCompact>
-            {t('common.countOfTotal', {value: countInRound, total: target})}
+            {getRoundText(countInRound)}
           </AppText>
         )}
         {target !== null && !isLaterRound && (

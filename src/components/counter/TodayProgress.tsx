@@ -1,6 +1,6 @@
 import React from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useCountText} from '../../hooks/counter/useCountText';
 import {useProgress} from '../../hooks/goal/useProgress';
 import {isGoalMet} from '../../model/goal/progress';
 import {spacing} from '../../theme/spacing';
@@ -15,8 +15,8 @@ const GoalMetIcon = React.memo(() => (
 ));
 
 const TodayProgress: React.FC = () => {
-  const {t} = useTranslation();
   const progress = useProgress();
+  const getText = useCountText('common.todayProgress', progress.goal);
   const isMet = isGoalMet(progress);
   return (
     <View style={styles.row}>
@@ -25,10 +25,7 @@ const TodayProgress: React.FC = () => {
         variant="caption"
         color={isMet ? 'primary' : 'textSecondary'}
         isCompact>
-        {t('common.todayProgress', {
-          value: progress.total,
-          total: progress.goal,
-        })}
+        {getText(progress.total)}
       </AppText>
     </View>
   );

@@ -1,8 +1,9 @@
-import React from 'react';
+import React, {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCount} from '../../contexts/CountContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useCountText} from '../../hooks/counter/useCountText';
 import {formatNumber} from '../../i18n/formatNumber';
 import {getRound} from '../../model/counter/counter';
 import type {ColorName} from '../../theme/colors';
@@ -10,6 +11,7 @@ import {MIN_TOUCH_SIZE, radius, spacing} from '../../theme/spacing';
 import AppText from '../common/AppText';
 import ProgressBar from '../common/ProgressBar';
 import AccessibleAction from '../counter/AccessibleAction';
+import TargetCaption from '../counter/TargetCaption';
 
 /** A larger target has a bar instead of one bead a tap. */
 const MAX_BEAD_COUNT = 7;
@@ -27,29 +29,26 @@ const StripCount: React.FC = () => {
   const {count, target, onTap} = useCount();
   const {t} = useTranslation();
   const {colors, locale} = useTheme();
+  const label = useMemo(() => t('counter.count'), [t]);
   const countText = formatNumber(count, locale);
   const {roundNumber, countInRound} = getRound(count, target ?? Infinity);
+  const getSpokenText = useCountText('common.countOfTotal', target ?? 0);
   const hasTarget = target !== null && roundNumber === 1;
   return (
     <AccessibleAction
       testID="count-strip"
-      aria-label={t('counter.count')}
-      aria-valuetext={
-        hasTarget
-          ? t('common.countOfTotal', {value: count, total: target})
-          : countText
-      }
+      aria-label={label}
+      aria-valuetext={hasTarget ? getSpokenText(count) : countText}
       onActivate={onTap}
       style={styles.count}>
       <View style={styles.texts}>
         <AppText testID="count-value" variant="largeTitle" isCompact>
           {countText}
         </AppText>
-        {target !== null && (
+        {hasTarget && <TargetCaption target={target} />}
+        {roundNumber > 1 && (
           <AppText color="textSecondary" isCompact>
-            {hasTarget
-              ? t('common.ofTotal', {total: target})
-              : t('counter.round', {value: roundNumber})}
+            {t('counter.round', {value: roundNumber})}
           </AppText>
         )}
       </View>

@@ -1,6 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useCountText} from '../../hooks/counter/useCountText';
 import {useTitles} from '../../hooks/library/useTitles';
 import {useSequence} from '../../hooks/routine/useSequence';
 import {selectVisibleStepIndex} from '../../model/routine/sequenceState';
@@ -10,11 +11,11 @@ import Column from '../common/Column';
 import ProgressBar from '../common/ProgressBar';
 
 const OverallCount: React.FC = () => {
-  const {t} = useTranslation();
   const {count, target} = useSequence(state => state.sequence);
+  const getText = useCountText('common.countOfTotal', target);
   return (
     <AppText variant="caption" color="textSecondary" isCompact>
-      {t('common.countOfTotal', {value: count, total: target})}
+      {getText(count)}
     </AppText>
   );
 };

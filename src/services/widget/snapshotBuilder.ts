@@ -1,5 +1,6 @@
 import type {i18n, TFunction} from 'i18next';
 import {formatNumber} from '../../i18n/formatNumber';
+import {prepareCountText} from '../../i18n/prepareCountText';
 import {isRightToLeft} from '../../model/settings/language';
 import type {Locale} from '../../model/settings/locale';
 import {
@@ -14,8 +15,6 @@ import type {
   WidgetSnapshot,
 } from '../../model/widget/widgetSnapshot';
 import {addDays} from '../../utils/dates';
-
-const COUNT_PLACEHOLDER = '#';
 
 type SnapshotContent = Omit<WidgetSnapshot, 'dayStartHour'>;
 type TotalToSnapshot = (total: number) => SnapshotContent;
@@ -32,16 +31,18 @@ function prepareEntry(
   const streakText =
     streak > 0 ? t('common.streak', {count: streak}) : t('common.noStreak');
   const goalReachedText = t('common.goalReached');
-  const remainingTemplate = t('common.remaining', {value: COUNT_PLACEHOLDER});
+  const getRemainingText = prepareCountText(
+    t,
+    locale,
+    'common.remaining',
+    goal,
+  );
 
   return total => {
     const totalText = formatNumber(total, locale);
     const statusText = isGoalMet({total, goal})
       ? goalReachedText
-      : remainingTemplate.replace(
-          COUNT_PLACEHOLDER,
-          formatNumber(getRemainingCount({total, goal}), locale),
-        );
+      : getRemainingText(getRemainingCount({total, goal}));
     return {
       date,
       total,
@@ -97,8 +98,8 @@ function prepareSnapshot(
 }
 
 /**
- * The builder runs after every tap, and one `t` call costs about as much as
- * storing the tap, so it translates only when more than the total has changed.
+ * The builder runs after every tap, so it translates only when more than the
+ * total has changed.
  */
 export function createSnapshotBuilder(
   i18nInstance: i18n,
