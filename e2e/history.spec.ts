@@ -5,7 +5,13 @@ const OPTIONS = {sample: true, time: '2026-03-12T17:45:00Z'};
 /** On the fourth page of the sample history. */
 const OLD_DAY_TEST_ID = 'day-row-2026-01-05';
 
-/** Scrolls without wheel events, which can arrive after `scrollIntoView`. */
+/** Longer than a virtualized list takes to handle its last scroll event. */
+const LIST_UPDATE_DELAY_MS = 500;
+
+/**
+ * Scrolls without wheel events, which can arrive after `scrollIntoView`. The
+ * list can still unmount `row` for an earlier offset; it then scrolls again.
+ */
 async function scrollToRow(list: Locator, row: Locator) {
   await expect(async () => {
     await list.evaluate(element => element.scrollBy(0, 300));
@@ -14,6 +20,8 @@ async function scrollToRow(list: Locator, row: Locator) {
       undefined,
       {timeout: 100},
     );
+    await list.page().waitForTimeout(LIST_UPDATE_DELAY_MS);
+    await expect(row).toBeInViewport({timeout: 100});
   }).toPass({intervals: [50]});
 }
 
